@@ -1,0 +1,46 @@
+import * as z from 'zod';
+import { SIGNAL_EVENTS } from '../ranking.ts';
+import { CATEGORIES, TIERS } from '../taxonomy.ts';
+import { idSchema, timeSchema } from './common.ts';
+
+export const displayPriceSchema = z.object({
+  amount: z.number(),
+  currency: z.string(),
+  approximate: z.boolean(),
+});
+
+/** What a favourite or a collection keeps of a product. `price` is the shop's own, in major units. */
+export const snapshotSchema = z.object({
+  title: z.string(),
+  retailer: z.string(),
+  price: z.number(),
+  currency: z.string(),
+  imageUrl: z.string(),
+  productUrl: z.string(),
+});
+export type Snapshot = z.infer<typeof snapshotSchema>;
+
+export const matchSchema = snapshotSchema.extend({
+  /** The product's id, the same in every scan. */
+  id: idSchema,
+  sku: z.string(),
+  /** Shared by the colourways of one style, of which a list shows only the closest. */
+  styleId: idSchema,
+  category: z.enum(CATEGORIES),
+  displayPrice: displayPriceSchema,
+  tier: z.enum(TIERS),
+  score: z.number(),
+  similarity: z.number(),
+  /** The learned term of the score, so that the phone can rank for another style by itself. */
+  preference: z.number(),
+});
+export type Match = z.infer<typeof matchSchema>;
+
+/** POST /signals. Sending the same `id` twice logs one signal; DELETE /signals/:id takes it back. */
+export const newSignalSchema = z.object({
+  id: idSchema.optional(),
+  productMatchId: idSchema,
+  event: z.enum(SIGNAL_EVENTS),
+  at: timeSchema.optional(),
+});
+export type NewSignal = z.infer<typeof newSignalSchema>;

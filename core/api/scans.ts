@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import { SHARED_TEXT_LENGTH } from '../limits.ts';
+import { CATEGORIES, STYLES } from '../taxonomy.ts';
+import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
+import { displayPriceSchema, matchSchema } from './products.ts';
+
+export const PHOTO_SOURCES = ['camera', 'upload', 'share_image'] as const;
+export const SOURCE_TYPES = [...PHOTO_SOURCES, 'share_url'] as const;
+export type SourceType = (typeof SOURCE_TYPES)[number];
+
+export const SCAN_STATUSES = ['pending', 'analysing', 'done', 'failed', 'cancelled'] as const;
+export type ScanStatus = (typeof SCAN_STATUSES)[number];
+
+/** Why an accepted scan failed. None of these uses up one of the day's scans. */
+export const SCAN_FAILURES = ['timeout', 'analysis_failed', 'service_busy', 'consent_required'] as const;
+export type ScanFailure = (typeof SCAN_FAILURES)[number];
+
+/** Fractions of the upright photo, from its top left corner. */
+export const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
+export type Box = z.infer<typeof boxSchema>;
+
+export const itemSchema = z.object({
+  id: idSchema,
+  index: z.number().int(),
+  category: z.enum(CATEGORIES),
+  colour: z.string(),
+  description: z.string(),
+  box: boxSchema,
+  /** Empty until the scan is done. */
+  matches: z.array(matchSchema),
+  /**
+   * For a done scan's item without matches: the price of the good match nearest to the budget
+   * ("No matches in budget"), or null when nothing is alike at any price ("Nothing close yet").
+   */
+  nearestPrice: displayPriceSchema.nullable(),
+});
+export type Item = z.infer<typeof itemSchema>;
+
+/** A row of GET /scans, and the reply of POST /scans/:id/cancel and /retry. */
+export const scanSummarySchema = z.object({
+  id: idSchema,
+  status: z.enum(SCAN_STATUSES),
+  errorCode: z.string().nullable(),
+  sourceType: z.enum(SOURCE_TYPES),
+  sourceUrl: z.string().nullable(),
+  createdAt: timeSchema,
+  photo: z.object({ width: z.number().int(), height: z.number().int() }),
+  itemCount: z.number().int(),
+  /** Rises with every change of status or items. */
+  revision: z.number().int(),
+});
+export type ScanSummary = z.infer<typeof scanSummarySchema>;
+
+/** GET /scans/:id. `budget` and `style` are those that the matches were found with. */
+export const scanSchema = scanSummarySchema.extend({
+  budget: z.object({ min: z.number(), max: z.number(), currency: z.string() }),
+  style: z.enum(STYLES),
+  items: z.array(itemSchema),
+});
+export type Scan = z.infer<typeof scanSchema>;
+
+export const MAX_WAIT_SECONDS = 25;
+
+/** The query of GET /scans/:id. What is left out comes from the profile, which stays as it is. */
+export const scanQuerySchema = z
+  .object({
+    min: z.coerce.number().pipe(amountSchema),
+    max: z.coerce.number().pipe(amountSchema),
+    currency: currencySchema,
+    style: z.enum(STYLES),
+    /** Hold the reply of an unfinished scan until its revision is past this one, for at most `wait` seconds. */
+    after: z.coerce.number().int().min(0),
+    wait: z.coerce.number().min(0).max(MAX_WAIT_SECONDS),
+  })
+  .partial()
+  .refine(({ min = 0, max = Infinity }) => min <= max, { path: ['max'], message: 'Must not be below min' });
+export type ScanQuery = z.infer<typeof scanQuerySchema>;
+
+/** The fields beside `image` in a multipart POST /scans. Sending the same `id` twice makes one scan. */
+export const photoScanFieldsSchema = z.object({
+  id: idSchema.optional(),
+  sourceType: z.enum(PHOTO_SOURCES).default('upload'),
+});
+
+/** POST /links/preview. `url` is a link, or shared text that holds one. */
+export const linkSchema = z.object({ url: z.string().min(1).max(SHARED_TEXT_LENGTH) });
+
+/** A JSON POST /scans. */
+export const linkScanSchema = linkSchema.extend({ id: idSchema.optional() });
+
+export const scanCreatedSchema = z.object({ scanId: idSchema });
+
+/** `image` is a small JPEG as a data: URI, so the phone never calls the post's site. */
+export const linkPreviewSchema = z.object({
+  url: z.string(),
+  image: z.string(),
+  width: z.number().int(),
+  height: z.number().int(),
+});
+export type LinkPreview = z.infer<typeof linkPreviewSchema>;
+
+/** The query of GET /scans/:id/photo. */
+export const photoQuerySchema = z.object({ size: z.enum(['full', 'thumb']).default('full') });

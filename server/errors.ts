@@ -1,0 +1,16 @@
+import type { ErrorCode } from '../core/api/errors.ts';
+
+/** A refusal whose message is written for the shopper or the operator. Any other error is a bug or an outage. */
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  /** When trying again can succeed. */
+  readonly retryAt: Date | undefined;
+
+  constructor(code: ErrorCode, message: string, options: ErrorOptions & { retryAt?: Date } = {}) {
+    super(message, options);
+    this.code = code;
+    this.retryAt = options.retryAt;
+  }
+}
+
+export const messageOf = (error: unknown): string => (error instanceof Error ? error.message : String(error));
