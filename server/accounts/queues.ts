@@ -1,0 +1,3 @@
+import type { Queue } from 'pg-boss';
+
+export const ACCOUNT_QUEUES: Queue[] = [];

@@ -1,0 +1,3 @@
+import type { Queue } from 'pg-boss';
+
+export const CATALOGUE_QUEUES: Queue[] = [];

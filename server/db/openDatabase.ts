@@ -1,0 +1,59 @@
+import { CamelCasePlugin, Kysely } from 'kysely';
+import { PgBoss, type Queue } from 'pg-boss';
+import type { Logger } from 'pino';
+import type { Engine } from './engines.ts';
+import { migrate } from './migrate.ts';
+import type { Db, Tables } from './tables.ts';
+
+/**
+ * Calls `onMessage` for each `pg_notify` on the channel, from any process, until the database closes.
+ * `onGap` runs on each (re)connection, when messages may have been missed.
+ */
+export type Listen = (
+  channel: string,
+  onMessage: (payload: string) => void,
+  onGap: () => void,
+) => Promise<void>;
+
+export interface Database {
+  db: Db;
+  /** To enqueue inside a transaction, pass `{ db: fromKysely(transaction) }`. */
+  boss: PgBoss;
+  listen: Listen;
+  /** Lets running jobs finish first. */
+  close(): Promise<void>;
+}
+
+const JOB_GRACE_MS = 30_000;
+
+export async function openDatabase(engine: Engine, queues: readonly Queue[], log: Logger): Promise<Database> {
+  const db = new Kysely<Tables>({
+    dialect: engine.dialect,
+    plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+  });
+  const boss = new PgBoss({ ...engine.bossOptions, useListenNotify: true });
+  boss.on('error', (error) => log.warn(`The job queue failed: ${error.message}`));
+  const listeners: { close(): Promise<void> }[] = [];
+
+  const listen: Listen = async (channel, onMessage, onGap) => {
+    // Both of pg-boss's drivers have this, and the PostgreSQL one reconnects by itself.
+    listeners.push(await boss.getDb().listen!(channel, onMessage, onGap));
+  };
+
+  async function close(): Promise<void> {
+    await Promise.all(listeners.map((listener) => listener.close()));
+    await boss.stop({ timeout: JOB_GRACE_MS });
+    await db.destroy();
+    engine.release();
+  }
+
+  try {
+    await migrate(db);
+    await boss.start();
+    for (const { name, ...options } of queues) await boss.createQueue(name, options);
+  } catch (error) {
+    await close();
+    throw error;
+  }
+  return { db, boss, listen, close };
+}

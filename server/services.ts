@@ -1,0 +1,39 @@
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { ACCOUNT_QUEUES } from './accounts/queues.ts';
+import { CATALOGUE_QUEUES } from './catalogue/queues.ts';
+import { embeddedEngine, postgresEngine } from './db/engines.ts';
+import { openDatabase, type Database } from './db/openDatabase.ts';
+import { createGuardedFetch, type GuardedFetch } from './outbound/guardedFetch.ts';
+import { SCAN_QUEUES } from './scans/queues.ts';
+import type { Settings } from './settings.ts';
+import { diskStore } from './storage/diskStore.ts';
+import type { BlobStore } from './storage/types.ts';
+
+/** What a process holds open. A function picks just the parts that it uses. */
+export interface Services extends Database {
+  settings: Settings;
+  /** Where phones reach this server, with no closing slash. */
+  publicUrl: string;
+  blobs: BlobStore;
+  fetch: GuardedFetch;
+  log: Logger;
+  now: () => Date;
+}
+
+export async function openServices(settings: Settings, log: Logger): Promise<Services> {
+  const { DATABASE_URL, OUTFIT_HOME, S3_BUCKET } = settings;
+  const blobs = S3_BUCKET
+    ? (await import('./storage/s3Store.ts')).s3Store(S3_BUCKET, settings.S3_ENDPOINT)
+    : diskStore(join(OUTFIT_HOME, 'photos'));
+  const engine = DATABASE_URL ? postgresEngine(DATABASE_URL, log) : await embeddedEngine(OUTFIT_HOME);
+  return {
+    ...(await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log)),
+    settings,
+    publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
+    blobs,
+    fetch: createGuardedFetch(settings.OUTFIT_FETCH_ALLOW),
+    log,
+    now: () => new Date(),
+  };
+}

@@ -1,0 +1,68 @@
+import { availableParallelism, homedir } from 'node:os';
+import { join, resolve } from 'node:path';
+import * as z from 'zod';
+import { Refusal } from './errors.ts';
+
+export type Environment = Record<string, string | undefined>;
+
+const text = z.string({ error: 'is not set' });
+const address = z
+  .url({ protocol: /^https?$/, error: 'must be an http(s) address' })
+  .transform((url) => url.replace(/\/+$/, ''));
+const count = z.coerce.number({ error: 'must be a number' }).int('must be a whole number');
+const folder = text.transform((path) => resolve(path));
+const list = text.transform((value) => value.split(/[\s,]+/).filter(Boolean));
+
+/** Every setting that has a default or may be left out. `serve` and `worker` require more. */
+export const settingsSchema = z.object({
+  OUTFIT_HOME: folder.prefault(join(homedir(), '.local', 'share', 'outfit')),
+  OUTFIT_MODELS: folder.prefault(join(homedir(), '.cache', 'outfit', 'models')),
+  OUTFIT_SAMPLES: folder.prefault(resolve(import.meta.dirname, '../../shared/data/shops')),
+  OUTFIT_THREADS: count.min(1, 'must be 1 or more').default(Math.min(availableParallelism(), 8)),
+  OUTFIT_DETECTOR: z.enum(['claude', 'local'], 'must be claude or local').optional(),
+  OUTFIT_FETCH_ALLOW: list.pipe(z.array(text.regex(/^.+:\d+$/, 'must list host:port pairs'))).default([]),
+  OUTFIT_QUEUE_LIMIT: count.min(1, 'must be 1 or more').default(100),
+  OUTFIT_CLAUDE_DAILY_CALLS: count.min(0, 'must be 0 or more').default(20_000),
+  OUTFIT_RATES_URL: address.default('https://latest.currency-api.pages.dev/v1/currencies/eur.json'),
+  OUTFIT_PROXY_HOPS: count.min(0, 'must be 0 or more').default(0),
+  HF_ENDPOINT: address.default('https://huggingface.co'),
+  HOST: text.default('0.0.0.0'),
+  PORT: count.min(0, 'must be a port').max(65_535, 'must be a port').default(8787),
+  PUBLIC_URL: address.optional(),
+  DATABASE_URL: text.regex(/^postgres(ql)?:\/\//, 'must start with postgres://').optional(),
+  S3_BUCKET: text.optional(),
+  S3_ENDPOINT: address.optional(),
+  ANTHROPIC_API_KEY: text.optional(),
+  ANTHROPIC_BASE_URL: address.optional(),
+  ANTHROPIC_MODEL: text.default('claude-sonnet-5-6'),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be a log level').optional(),
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+/** Apple and RevenueCat. `demo` fills these in from its stand-ins. */
+export const outsideSettingsSchema = z.object({
+  APPLE_TEAM_ID: text,
+  APPLE_KEY_ID: text,
+  APPLE_PRIVATE_KEY: text
+    .includes('BEGIN PRIVATE KEY', 'must be the text of the .p8 file')
+    .transform((pem) => pem.replaceAll('\\n', '\n')),
+  APPLE_BUNDLE_ID: text,
+  APPLE_SERVICES_ID: text,
+  APPLE_REDIRECT_URI: z.url('must be an address'),
+  APPLE_URL: address.default('https://appleid.apple.com'),
+  REVENUECAT_SECRET_KEY: text,
+  REVENUECAT_WEBHOOK_AUTHORIZATION: text,
+  REVENUECAT_URL: address.default('https://api.revenuecat.com'),
+});
+export type OutsideSettings = z.infer<typeof outsideSettingsSchema>;
+
+/** Names every setting that is missing or wrong, never its value. An empty one counts as not set. */
+export function readSettings<T>(schema: z.ZodType<T>, environment: Environment): T {
+  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
+  const result = schema.safeParse(given);
+  if (result.success) return result.data;
+  const faults = result.error.issues.map(({ path: [name], message }) =>
+    String(name) in given ? `  ${String(name)} ${message}` : `  ${String(name)} is not set`,
+  );
+  throw new Refusal('bad_request', `Check these settings:\n${faults.join('\n')}`);
+}
