@@ -1,0 +1,59 @@
+import { sql, type Selectable } from 'kysely';
+import type { ScanSummary } from '../../core/api/scans.ts';
+import type { Db } from '../db/tables.ts';
+import { Refusal } from '../errors.ts';
+import type { ScanTable } from './tables.ts';
+
+const COLUMNS = [
+  'id',
+  'status',
+  'errorCode',
+  'sourceType',
+  'sourceUrl',
+  'createdAt',
+  'photoWidth',
+  'photoHeight',
+  'revision',
+] as const;
+
+export const SUMMARY_COLUMNS = [...COLUMNS, sql<number>`jsonb_array_length(items)`.as('itemCount')] as const;
+
+type SummaryRow = Pick<Selectable<ScanTable>, (typeof COLUMNS)[number]> & { itemCount: number };
+
+export const toSummary = (row: SummaryRow): ScanSummary => ({
+  id: row.id,
+  status: row.status,
+  errorCode: row.errorCode,
+  sourceType: row.sourceType,
+  sourceUrl: row.sourceUrl,
+  createdAt: row.createdAt.toISOString(),
+  photo: { width: row.photoWidth, height: row.photoHeight },
+  itemCount: row.itemCount,
+  revision: row.revision,
+});
+
+/** Another user's scan gets the same answer as one that never was. */
+export const noSuchScan = (): Refusal => new Refusal('not_found', 'There is no such scan.');
+
+/** Those of `ids` that are this user's, by id. */
+export async function scanSummaries(
+  db: Db,
+  userId: string,
+  ids: readonly string[],
+): Promise<Map<string, ScanSummary>> {
+  if (ids.length === 0) return new Map();
+  const rows = await db
+    .selectFrom('scan')
+    .select(SUMMARY_COLUMNS)
+    .where('userId', '=', userId)
+    .where('id', 'in', ids)
+    .execute();
+  return new Map(rows.map((row) => [row.id, toSummary(row)]));
+}
+
+/** Refuses with `not_found` unless the scan is this user's. */
+export async function scanSummary(db: Db, userId: string, id: string): Promise<ScanSummary> {
+  const summary = (await scanSummaries(db, userId, [id])).get(id);
+  if (!summary) throw noSuchScan();
+  return summary;
+}
