@@ -1,0 +1,25 @@
+/** CIELAB under D65: lightness from 0 to 100, green to red, and blue to yellow. */
+export type Lab = [l: number, a: number, b: number];
+
+const LINEAR = Float32Array.from({ length: 256 }, (_, byte) => {
+  const value = byte / 255;
+  return value <= 0.04045 ? value / 12.92 : ((value + 0.055) / 1.055) ** 2.4;
+});
+
+const compress = (t: number): number => (t > 0.008856 ? Math.cbrt(t) : 7.787 * t + 16 / 116);
+
+export function labOf(rgb: ArrayLike<number>): Lab {
+  const [r, g, b] = [LINEAR[rgb[0]!]!, LINEAR[rgb[1]!]!, LINEAR[rgb[2]!]!];
+  const x = compress((0.4124 * r + 0.3576 * g + 0.1805 * b) / 0.9505);
+  const y = compress(0.2126 * r + 0.7152 * g + 0.0722 * b);
+  const z = compress((0.0193 * r + 0.1192 * g + 0.9505 * b) / 1.089);
+  return [116 * y - 16, 500 * (x - y), 200 * (y - z)];
+}
+
+export const labDistance = (p: Lab, q: Lab): number => Math.hypot(p[0] - q[0], p[1] - q[1], p[2] - q[2]);
+
+export function medianLab(colours: Lab[]): Lab {
+  const median = (axis: 0 | 1 | 2): number =>
+    Float32Array.from(colours, (colour) => colour[axis]).sort()[colours.length >> 1]!;
+  return [median(0), median(1), median(2)];
+}

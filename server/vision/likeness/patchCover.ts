@@ -1,0 +1,28 @@
+import type { Box } from '../../../core/api/scans.ts';
+import type { Mask } from '../detection/Mask.ts';
+
+const SAMPLES_A_SIDE = 3;
+
+function weightAt({ region, width, height, weights }: Mask, x: number, y: number): number {
+  const column = Math.floor(((x - region.x) / region.w) * width);
+  const row = Math.floor(((y - region.y) / region.h) * height);
+  return column >= 0 && column < width && row >= 0 && row < height ? weights[row * width + column]! : 0;
+}
+
+/** How much of each patch the mask covers, by row, when `box` is cut into `side` × `side` patches. */
+export function patchCover(mask: Mask, box: Box, side: number): Float32Array {
+  const cover = new Float32Array(side * side);
+  const steps = side * SAMPLES_A_SIDE;
+  for (let down = 0; down < steps; down++) {
+    for (let across = 0; across < steps; across++) {
+      const weight = weightAt(
+        mask,
+        box.x + (box.w * (across + 0.5)) / steps,
+        box.y + (box.h * (down + 0.5)) / steps,
+      );
+      const patch = Math.floor(down / SAMPLES_A_SIDE) * side + Math.floor(across / SAMPLES_A_SIDE);
+      cover[patch]! += weight / SAMPLES_A_SIDE ** 2;
+    }
+  }
+  return cover;
+}

@@ -1,0 +1,44 @@
+import { InferenceSession, Tensor } from 'onnxruntime-node';
+import { messageOf } from '../../errors.ts';
+import type { LaneReply, LaneRequest, Outputs } from './passes.ts';
+
+const sessions = new Map<string, InferenceSession>();
+
+async function sessionOf(path: string, threads: number): Promise<InferenceSession> {
+  const key = `${threads} ${path}`;
+  const session =
+    sessions.get(key) ??
+    (await InferenceSession.create(path, {
+      intraOpNumThreads: threads,
+      logSeverityLevel: 3,
+      // A plan is kept for each shape of input, and photos come in many shapes.
+      enableMemPattern: false,
+      // Idle threads that spin would take cores from the other lanes.
+      extra: { session: { intra_op: { allow_spinning: '0' } } },
+    }));
+  sessions.set(key, session);
+  return session;
+}
+
+async function answer({ path, threads, inputs }: LaneRequest): Promise<LaneReply> {
+  try {
+    const session = await sessionOf(path, threads);
+    const outputs: Outputs = {};
+    if (!inputs) return { outputs };
+    const feeds = Object.entries(inputs).map(([name, { data, dims }]) => [name, new Tensor(data, dims)]);
+    for (const [name, { data, dims }] of Object.entries(await session.run(Object.fromEntries(feeds)))) {
+      outputs[name] = { data: data as Float32Array, dims };
+    }
+    return { outputs };
+  } catch (error) {
+    return { error: messageOf(error) };
+  }
+}
+
+// Ctrl-C and service managers signal the whole group. The server may still be finishing a scan, so a lane
+// lives until its parent ends it or goes away.
+process.on('SIGINT', () => {});
+process.on('SIGTERM', () => {});
+process.on('message', async (request: LaneRequest) => {
+  process.send?.(await answer(request), (error: Error | null) => error && process.exit());
+});

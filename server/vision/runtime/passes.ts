@@ -1,0 +1,42 @@
+/** An ONNX graph on disk. */
+export interface Model {
+  path: string;
+  /** For a pass that a scan waits on with nothing else to run. Other passes run side by side, one to a lane. */
+  usesAllCores: boolean;
+}
+
+export interface Tensor<Data = Float32Array | Uint8Array | Int32Array> {
+  data: Data;
+  dims: readonly number[];
+}
+
+export type Inputs = Record<string, Tensor>;
+/** The outputs of every model are floats. */
+export type Outputs = Record<string, Tensor<Float32Array>>;
+
+/** Makes one pass of a model. */
+export type RunPass = (model: Model, inputs: Inputs) => Promise<Outputs>;
+
+export interface PassOptions {
+  /** A shopper is waiting for it. */
+  urgent: boolean;
+  signal?: AbortSignal;
+}
+
+/** Where passes run. Benchmarks wrap it to keep, count or replay them. */
+export interface Runner {
+  lanes: number;
+  /** Loads the models in every lane, so that no scan waits for that. */
+  load(models: Model[]): Promise<void>;
+  run(model: Model, inputs: Inputs, options: PassOptions): Promise<Outputs>;
+  close(): Promise<void>;
+}
+
+/** Without inputs, the model is only loaded. */
+export interface LaneRequest {
+  path: string;
+  threads: number;
+  inputs?: Inputs;
+}
+
+export type LaneReply = { outputs: Outputs } | { error: string };

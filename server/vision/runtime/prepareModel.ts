@@ -1,0 +1,32 @@
+import { readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { Graph } from '../graphs/Graph.ts';
+import { Weights } from '../graphs/Weights.ts';
+import { downloadModelFile, type ModelStore } from './downloadModelFile.ts';
+import { ensureFile, removeAbandonedDrafts } from './ensureFile.ts';
+import type { ModelFile } from './modelFiles.ts';
+import type { Model } from './passes.ts';
+
+export interface ModelSpec {
+  /** Names the cached graph, so it must change whenever the weights or `build` do. */
+  name: string;
+  /** A safetensors file: on the hub, or at a path in this package. */
+  weights: ModelFile | string;
+  /** See `Model`. */
+  usesAllCores?: boolean;
+  build(graph: Graph, weights: Weights): void;
+}
+
+/** Writes the model's ONNX graph into the models folder on first use. */
+export async function prepareModel(spec: ModelSpec, store: ModelStore): Promise<Model> {
+  const path = await ensureFile(join(store.modelsDir, `${spec.name}.onnx`), async (draft) => {
+    await removeAbandonedDrafts(store.modelsDir);
+    const source =
+      typeof spec.weights === 'string' ? spec.weights : await downloadModelFile(spec.weights, store);
+    store.onProgress(`Preparing the model ${spec.name}`);
+    const graph = new Graph();
+    spec.build(graph, new Weights(await readFile(source)));
+    await writeFile(draft, graph.toOnnx(spec.name), { flush: true });
+  });
+  return { path, usesAllCores: spec.usesAllCores ?? false };
+}

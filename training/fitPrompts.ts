@@ -1,0 +1,32 @@
+import { ALL_KINDS, type Kind } from '../core/kinds.ts';
+import { fittedPath } from '../server/vision/fittedPath.ts';
+import { meanOf, unit } from '../server/vision/likeness/vectors.ts';
+import type { EmbedText } from './siglipText.ts';
+import { writeWeights } from './writeWeights.ts';
+
+/** Where the kind's own name is ambiguous or is not how a caption would put it. */
+const WORDING: Partial<Record<Kind, string>> = {
+  shirt: 'a button-up shirt',
+  'long-sleeve top': 'a long-sleeve t-shirt',
+  vest: 'a sleeveless vest jacket',
+  heels: 'high heel shoes',
+  flats: 'ballet flat shoes',
+  clutch: 'a clutch bag',
+  watch: 'a wrist watch',
+  tie: 'a necktie',
+  ring: 'a finger ring',
+};
+
+function promptsOf(kind: Kind): string[] {
+  const isPlural = kind.endsWith('s') && kind !== 'dress';
+  const noun = WORDING[kind] ?? (isPlural ? kind : `a ${kind}`);
+  return [`a photo of ${noun}`, noun, `a product photo of ${noun}`, `a person wearing ${noun}`];
+}
+
+/** Each kind's vector is the mean of four plain prompts, so that the product needs no text tower. */
+export async function fitPrompts(embedText: EmbedText): Promise<void> {
+  const vectors: Record<string, Float32Array> = {};
+  for (const kind of ALL_KINDS)
+    vectors[kind] = unit(meanOf(await Promise.all(promptsOf(kind).map(embedText))));
+  await writeWeights(fittedPath('prompts.safetensors'), vectors);
+}
