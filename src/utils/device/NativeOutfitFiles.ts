@@ -1,6 +1,7 @@
 import { TurboModuleRegistry, type CodegenTypes, type TurboModule } from 'react-native';
 
 export type InboxShare = {
+  /** A UUID in lower case. */
   id: string;
   /** Milliseconds since 1970. */
   receivedAt: number;
@@ -21,10 +22,14 @@ export interface Spec extends TurboModule {
   /** The folder's file: URI, with a closing slash. iOS moves it on updates, so store names and not URIs. */
   folderUri(): string;
   listFiles(): Promise<string[]>;
-  /** Copies a local file into the folder. A name is letters, digits, dots, dashes and underscores. */
+  /**
+   * Copies a local file into the folder, replacing one of that name.
+   * A name is letters, digits, dots, dashes and underscores, and does not start with a dot.
+   */
   copyFile(uri: string, name: string): Promise<void>;
   /** Rejects on any status but 200 and then leaves no file. An empty `authorization` sends no header. */
   downloadFile(url: string, authorization: string, name: string): Promise<void>;
+  /** Resolves for a missing file too, as `removeShare` does for a missing share. */
   removeFile(name: string): Promise<void>;
 }
 
