@@ -17,7 +17,7 @@ const list = text.transform((value) => value.split(/[\s,]+/).filter(Boolean));
 export const settingsSchema = z.object({
   OUTFIT_HOME: folder.prefault(join(homedir(), '.local', 'share', 'outfit')),
   OUTFIT_MODELS: folder.prefault(join(homedir(), '.cache', 'outfit', 'models')),
-  OUTFIT_SAMPLES: folder.prefault(resolve(import.meta.dirname, '../../shared/data/shops')),
+  OUTFIT_SAMPLES: folder.prefault('../shared/data/shops'),
   OUTFIT_THREADS: count.min(1, 'must be 1 or more').default(Math.min(availableParallelism(), 8)),
   OUTFIT_DETECTOR: z.enum(['claude', 'local'], 'must be claude or local').optional(),
   OUTFIT_FETCH_ALLOW: list.pipe(z.array(text.regex(/^.+:\d+$/, 'must list host:port pairs'))).default([]),

@@ -31,7 +31,7 @@ export async function openDatabase(engine: Engine, queues: readonly Queue[], log
     dialect: engine.dialect,
     plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
   });
-  const boss = new PgBoss({ ...engine.bossOptions, useListenNotify: true });
+  const boss = new PgBoss({ ...engine.bossOptions, useListenNotify: true, instanceHeartbeatSeconds: 5 });
   boss.on('error', (error) => log.warn(`The job queue failed: ${error.message}`));
   const listeners: { close(): Promise<void> }[] = [];
 

@@ -1,0 +1,51 @@
+import { spawn, type ChildProcess } from 'node:child_process';
+import { once } from 'node:events';
+import { resolve } from 'node:path';
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Environment } from '../settings.ts';
+
+const MAIN = resolve(import.meta.dirname, '../cli/main.ts');
+const HEALTH_WAIT_MS = 120_000;
+
+// Only what Node and the model cache need: a developer's own keys and database must never reach a test.
+const INHERITED = /^(PATH|HOME|TMPDIR|NODE_EXTRA_CA_CERTS|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
+
+export interface Ended {
+  code: number | null;
+  stdout: string;
+  stderr: string;
+}
+
+export interface OutfitProcess {
+  child: ChildProcess;
+  ended: Promise<Ended>;
+  stop(signal?: NodeJS.Signals): Promise<Ended>;
+}
+
+/** Starts the `outfit` command as an operator would. */
+export function outfitProcess(args: readonly string[], environment: Environment): OutfitProcess {
+  const inherited = Object.fromEntries(Object.entries(process.env).filter(([name]) => INHERITED.test(name)));
+  const child = spawn(process.execPath, [MAIN, ...args], { env: { ...inherited, ...environment } });
+  const output = { stdout: '', stderr: '' };
+  for (const stream of ['stdout', 'stderr'] as const) {
+    child[stream].setEncoding('utf8').on('data', (text) => (output[stream] += text));
+  }
+  const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
+  return {
+    child,
+    ended,
+    stop(signal = 'SIGTERM') {
+      child.kill(signal);
+      return ended;
+    },
+  };
+}
+
+export async function untilHealthy(url: string, server: OutfitProcess): Promise<void> {
+  for (const deadline = Date.now() + HEALTH_WAIT_MS; Date.now() < deadline; await sleep(100)) {
+    if (server.child.exitCode !== null) break;
+    const reply = await fetch(`${url}/health`).catch(() => null);
+    if (reply?.ok) return;
+  }
+  throw new Error(`${url} did not become healthy:\n${(await server.stop()).stderr}`);
+}
