@@ -2,7 +2,7 @@
 // The output is committed: run `npm run icons` after changing the drawing or the palette.
 import { mkdir, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import { dark, light, type Palette } from '../src/utils/theme/palette.ts';
 
 const ANDROID = 'android/app/src/main';
@@ -28,7 +28,7 @@ const mark = (dress: string, box: string): Shape[] => [
 ];
 const iconMark = mark(light.ground, light.ground);
 
-function draw(shapes: Shape[], pixels: number, backdrop = ''): sharp.Sharp {
+function draw(shapes: Shape[], pixels: number, backdrop = ''): Sharp {
   const paths = shapes.map(({ path, colour }) => `<path d="${path}" fill="${colour}" fill-rule="evenodd"/>`);
   const size = `width="${pixels}" height="${pixels}" viewBox="18 18 72 72"`;
   return sharp(
@@ -36,14 +36,14 @@ function draw(shapes: Shape[], pixels: number, backdrop = ''): sharp.Sharp {
   );
 }
 
-const drawIcon = (pixels: number, radius = 0): sharp.Sharp =>
+const drawIcon = (pixels: number, radius = 0): Sharp =>
   draw(
     iconMark,
     pixels,
     `<rect x="18" y="18" width="72" height="72" rx="${radius}" fill="${light.accent}"/>`,
   );
 
-async function save(path: string, content: string | sharp.Sharp): Promise<void> {
+async function save(path: string, content: string | Sharp): Promise<void> {
   const file = join(import.meta.dirname, '..', path);
   await mkdir(dirname(file), { recursive: true });
   await writeFile(file, typeof content === 'string' ? content : await content.png().toBuffer());
