@@ -19,7 +19,7 @@ export async function checkAutolinking(checkout: Checkout): Promise<void> {
       checkout
         .find(`node_modules/${name}/*.podspec`)
         .every((file) => !checkout.read(file).includes('AssetsLibrary')),
-      `${name} links AssetsLibrary, which Xcode 26 rejects. Run \`npx patch-package\``,
+      `${name} links AssetsLibrary, which Xcode 26 rejects. Run \`npm run setup\``,
     );
   }
 }
