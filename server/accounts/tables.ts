@@ -1,9 +1,12 @@
 import type { Generated } from 'kysely';
+import type { EntitlementStatus, Plan } from '../../core/entitlement.ts';
 import type { Category, Department, Style } from '../../core/taxonomy.ts';
 
 /** The budget is in minor units of `currency`. */
 export interface AccountTable {
   id: string;
+  /** Apple's id for the user. */
+  appleSubject: string | null;
   createdAt: Generated<Date>;
   currency: Generated<string>;
   style: Generated<Style>;
@@ -15,6 +18,40 @@ export interface AccountTable {
   consent: Generated<boolean>;
 }
 
+/** Kept only so that it can be revoked. It is of no use without the team's private key. */
+export interface AppleGrantTable {
+  userId: string;
+  clientId: string;
+  refreshToken: string;
+}
+
+export interface SessionTable {
+  tokenHash: string;
+  userId: string;
+  /** Correct to within a day. */
+  usedAt: Date;
+}
+
+/** What RevenueCat said at `readAt`, by its own clock. */
+export interface EntitlementTable {
+  userId: string;
+  status: EntitlementStatus;
+  plan: Plan | null;
+  expiresAt: Date | null;
+  trialUsed: boolean;
+  readAt: Date;
+}
+
+export interface RateWindowTable {
+  keyHash: string;
+  attempts: number;
+  endsAt: Date;
+}
+
 export interface AccountTables {
   account: AccountTable;
+  appleGrant: AppleGrantTable;
+  session: SessionTable;
+  entitlement: EntitlementTable;
+  rateWindow: RateWindowTable;
 }

@@ -1,0 +1,110 @@
+import { hash } from 'node:crypto';
+import {
+  createRemoteJWKSet,
+  decodeJwt,
+  errors,
+  importPKCS8,
+  jwtVerify,
+  SignJWT,
+  type JWTVerifyGetKey,
+} from 'jose';
+import * as z from 'zod';
+import type { AppleSignIn } from '../../core/api/account.ts';
+import { messageOf, Refusal } from '../errors.ts';
+import { unavailable } from '../http/asRefusal.ts';
+import { callOutside } from '../http/callOutside.ts';
+import type { OutsideSettings } from '../settings.ts';
+
+export const APPLE_ISSUER = 'https://appleid.apple.com';
+const SECRET_LIFE_SECONDS = 300;
+
+/** `clientId` is the bundle id for a sign-in on iOS, and the Services ID for one on Android. */
+export interface AppleGrant {
+  clientId: string;
+  refreshToken: string;
+}
+
+export interface Apple {
+  /** Checks the identity token and spends the code, which works once, so a sign-in cannot be replayed. */
+  signIn(credential: AppleSignIn): Promise<AppleGrant & { subject: string }>;
+  revoke(grant: AppleGrant): Promise<void>;
+}
+
+const claimsSchema = z.object({ sub: z.string().min(1), aud: z.string(), nonce: z.string() });
+const tokensSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
+const failureSchema = z.object({ error: z.string() });
+
+const notConfirmed = (): Refusal =>
+  new Refusal('unauthorized', 'Apple did not confirm this sign-in. Try again.');
+
+export function createApple(outside: OutsideSettings, now: () => Date): Apple {
+  const keys = createRemoteJWKSet(new URL(`${outside.APPLE_URL}/auth/keys`));
+
+  // An unknown key is the token's fault. Any other failure here is Apple's or the network's.
+  const findKey: JWTVerifyGetKey = (header, token) =>
+    keys(header, token).catch((error) => {
+      if (error instanceof errors.JWKSNoMatchingKey || error instanceof errors.JWKSMultipleMatchingKeys)
+        throw error;
+      throw unavailable(new Error(`Apple's keys could not be read: ${messageOf(error)}`));
+    });
+
+  async function verify(identityToken: string, nonce: string): Promise<z.infer<typeof claimsSchema>> {
+    const { payload } = await jwtVerify(identityToken, findKey, {
+      algorithms: ['RS256'],
+      issuer: APPLE_ISSUER,
+      audience: [outside.APPLE_BUNDLE_ID, outside.APPLE_SERVICES_ID],
+      requiredClaims: ['exp'],
+      currentDate: now(),
+    }).catch((error) => {
+      throw error instanceof Refusal ? error : notConfirmed();
+    });
+    const claims = claimsSchema.safeParse(payload).data;
+    if (claims?.nonce !== hash('sha256', nonce)) throw notConfirmed();
+    return claims;
+  }
+
+  async function form(clientId: string, fields: Record<string, string>): Promise<RequestInit> {
+    const issuedAt = Math.floor(now().getTime() / 1000);
+    const secret = await new SignJWT({ iss: outside.APPLE_TEAM_ID, sub: clientId, aud: APPLE_ISSUER })
+      .setProtectedHeader({ alg: 'ES256', kid: outside.APPLE_KEY_ID })
+      .setIssuedAt(issuedAt)
+      .setExpirationTime(issuedAt + SECRET_LIFE_SECONDS)
+      .sign(await importPKCS8(outside.APPLE_PRIVATE_KEY, 'ES256'));
+    return {
+      method: 'POST',
+      body: new URLSearchParams({ client_id: clientId, client_secret: secret, ...fields }),
+    };
+  }
+
+  /** Null when Apple rejects the code itself. */
+  async function exchange(clientId: string, code: string): Promise<z.infer<typeof tokensSchema> | null> {
+    const request = await form(clientId, {
+      grant_type: 'authorization_code',
+      code,
+      ...(clientId === outside.APPLE_SERVICES_ID && { redirect_uri: outside.APPLE_REDIRECT_URI }),
+    });
+    return callOutside('Apple', `${outside.APPLE_URL}/auth/token`, request, (status, body) => {
+      if (status === 200) return tokensSchema.parse(JSON.parse(body));
+      const reason = status === 400 ? failureSchema.parse(JSON.parse(body)).error : `status ${status}`;
+      if (reason !== 'invalid_grant') throw new Error(reason);
+      return null;
+    });
+  }
+
+  return {
+    async signIn({ identityToken, nonce, authorizationCode }) {
+      const { sub: subject, aud: clientId } = await verify(identityToken, nonce);
+      const tokens = await exchange(clientId, authorizationCode);
+      // Without this, a stolen identity token would pass with a code from the thief's own Apple ID.
+      if (!tokens || decodeJwt(tokens.id_token).sub !== subject) throw notConfirmed();
+      return { subject, clientId, refreshToken: tokens.refresh_token };
+    },
+
+    async revoke({ clientId, refreshToken }) {
+      const request = await form(clientId, { token: refreshToken, token_type_hint: 'refresh_token' });
+      await callOutside('Apple', `${outside.APPLE_URL}/auth/revoke`, request, (status) => {
+        if (status !== 200) throw new Error(`status ${status}`);
+      });
+    },
+  };
+}

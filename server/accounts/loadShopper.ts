@@ -1,0 +1,25 @@
+import { sql } from 'kysely';
+import { jsonArrayFrom } from 'kysely/helpers/postgres';
+import { SIGNAL_WINDOW } from '../../core/ranking.ts';
+import type { Shopper } from '../catalogue/search/types.ts';
+import { signedOut } from '../http/asRefusal.ts';
+import type { Services } from '../services.ts';
+import { budgetOf } from './profile.ts';
+
+/** One round trip, because every reading of a scan needs it. */
+export async function loadShopper({ db }: Pick<Services, 'db'>, userId: string): Promise<Shopper> {
+  const own = db.selectFrom('signal').where('userId', '=', userId);
+  const recent = own
+    .select(['event', 'tier', 'category'])
+    .orderBy('at', 'desc')
+    .orderBy('id', 'desc')
+    .limit(SIGNAL_WINDOW);
+  const hidden = own.select('productId').distinct().where('event', '=', sql.lit('dismiss'));
+  const { style, department, signals, dismissed, ...band } = await db
+    .selectFrom('account')
+    .select(['style', 'department', 'budgetMin', 'budgetMax', 'currency'])
+    .select([jsonArrayFrom(recent).as('signals'), sql<string[]>`to_json(array${hidden})`.as('dismissed')])
+    .where('id', '=', userId)
+    .executeTakeFirstOrThrow(signedOut);
+  return { budget: budgetOf(band), style, department, signals, dismissed };
+}

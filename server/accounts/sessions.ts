@@ -1,0 +1,45 @@
+import { hash, randomBytes } from 'node:crypto';
+import type { Db } from '../db/tables.ts';
+import { signedOut } from '../http/asRefusal.ts';
+import type { Services } from '../services.ts';
+
+const DAY_MS = 86_400_000;
+export const SESSION_IDLE_MS = 180 * DAY_MS;
+
+function tokenHashOf(authorization: string | undefined): string {
+  const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
+  if (!token) throw signedOut();
+  return hash('sha256', token);
+}
+
+/** Returns the token. Only its hash is stored. */
+export async function startSession(db: Db, userId: string, now: Date): Promise<string> {
+  const token = randomBytes(32).toString('base64url');
+  await db
+    .insertInto('session')
+    .values({ tokenHash: hash('sha256', token), userId, usedAt: now })
+    .execute();
+  return token;
+}
+
+export async function userOfSession(
+  { db, now }: Pick<Services, 'db' | 'now'>,
+  authorization: string | undefined,
+): Promise<string> {
+  const tokenHash = tokenHashOf(authorization);
+  const session = await db
+    .selectFrom('session')
+    .select(['userId', 'usedAt'])
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  const idleMs = session ? +now() - +session.usedAt : Infinity;
+  if (!session || idleMs > SESSION_IDLE_MS) throw signedOut();
+  if (idleMs > DAY_MS) {
+    await db.updateTable('session').set({ usedAt: now() }).where('tokenHash', '=', tokenHash).execute();
+  }
+  return session.userId;
+}
+
+export async function endSession(db: Db, authorization: string | undefined): Promise<void> {
+  await db.deleteFrom('session').where('tokenHash', '=', tokenHashOf(authorization)).execute();
+}

@@ -1,0 +1,39 @@
+export default /* html */ `
+<p>We keep what the app needs to find and save products for you. We show no adverts and sell no data.</p>
+
+<h2>What we keep</h2>
+<ul>
+  <li><strong>Your account:</strong> the identifier that Apple gives us, and a token with which we end that link when you
+  delete the account. We do not store your name or email address.</li>
+  <li><strong>Your choices:</strong> style, budget, currency, department, preferred categories and your consent.</li>
+  <li><strong>Your scans:</strong> a private copy of each photo, without its location or other metadata; the garments
+  found in it; and the address of a post that you shared.</li>
+  <li><strong>What you save and tap:</strong> favourites, collections, and the products that you open, save or mark
+  “Not for me”. These order your later results.</li>
+  <li><strong>Your subscription:</strong> its status, plan and end date. We never see your payment details.</li>
+</ul>
+<p>To limit sign-in attempts we keep a hash of your network address for about an hour.</p>
+
+<h2>Who else receives data</h2>
+<ul>
+  <li><strong>Anthropic</strong> receives a scan's photo, so that its AI model Claude can list the garments. This happens
+  only once you have allowed it, and nothing about your account goes with the photo. We do not use photos to identify
+  people or to train models.</li>
+  <li><strong>Apple</strong> signs you in.</li>
+  <li><strong>RevenueCat</strong> receives your account's random id and your store receipts, and tells us whether you
+  are subscribed.</li>
+  <li><strong>A social site</strong> gets a request from our server, not from your phone, when you share a link to a post.</li>
+  <li><strong>A shop</strong>, and any affiliate network that its link passes through, sees your visit when you open a
+  product, as on any website.</li>
+</ul>
+
+<h2>Your controls</h2>
+<p>All of these are in the app's Profile tab. We keep your data until you use them.</p>
+<ul>
+  <li><strong>Withdraw consent</strong> stops new scans. The rest of the app goes on working.</li>
+  <li><strong>Clear history</strong> removes your scans, their photos and what the app has learned from your taps.
+  Favourites, collections and the scans in them stay. So do the times of your recent scans, for the daily limit.</li>
+  <li><strong><a href="delete-account">Delete account</a></strong> removes everything.</li>
+</ul>
+<p>For a copy of your data, or any question, use the support contact on the app's page in the App Store or Google Play.</p>
+`;

@@ -1,0 +1,124 @@
+import { randomUUID } from 'node:crypto';
+import { sql, type Selectable } from 'kysely';
+import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { Collection, CollectionForm } from '../../core/api/saved.ts';
+import { nameKey } from '../../core/collectionName.ts';
+import { productPictureUrl } from '../catalogue/productPicture.ts';
+import { Refusal } from '../errors.ts';
+import { readPage } from '../http/paging.ts';
+import { removeUnheldScans } from '../scans/clearHistory.ts';
+import type { Services } from '../services.ts';
+import type { CollectionTable } from './tables.ts';
+
+const coverKey = sql<string | null>`(
+  select image_key from collection_entry entry
+  where entry.user_id = collection.user_id and entry.collection_id = collection.id and image_key is not null
+  order by added_at desc, entry.id desc limit 1
+)`;
+const COLUMNS = [
+  'id',
+  'name',
+  'description',
+  'entryCount',
+  'createdAt',
+  'updatedAt',
+  coverKey.as('coverKey'),
+] as const;
+
+type Row = Omit<Selectable<CollectionTable>, 'userId' | 'nameKey'> & { coverKey: string | null };
+
+const toCollection = (row: Row, publicUrl: string): Collection => ({
+  id: row.id,
+  name: row.name,
+  description: row.description,
+  coverImageUrl: row.coverKey && productPictureUrl(publicUrl, row.coverKey),
+  entryCount: row.entryCount,
+  createdAt: row.createdAt.toISOString(),
+  updatedAt: row.updatedAt.toISOString(),
+});
+
+export const noSuchCollection = (): Refusal => new Refusal('not_found', 'There is no such collection.');
+const duplicateName = (): Refusal =>
+  new Refusal('duplicate_name', 'You already have a collection with this name');
+
+export async function listCollections(
+  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Collection>> {
+  const own = db.selectFrom('collection').select(COLUMNS).where('userId', '=', userId);
+  const page = await readPage(own, { time: 'createdAt', id: 'id' }, query);
+  return { ...page, items: page.items.map((row) => toCollection(row, publicUrl)) };
+}
+
+export async function readCollection(
+  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  userId: string,
+  id: string,
+  whenAbsent: () => Refusal = noSuchCollection,
+): Promise<Collection> {
+  const row = await db
+    .selectFrom('collection')
+    .select(COLUMNS)
+    .where((eb) => eb.and({ userId, id }))
+    .executeTakeFirstOrThrow(whenAbsent);
+  return toCollection(row, publicUrl);
+}
+
+export async function createCollection(
+  services: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  userId: string,
+  { id = randomUUID(), name, description }: CollectionForm & { id?: string },
+): Promise<Collection> {
+  const at = services.now();
+  await services.db
+    .insertInto('collection')
+    .values({
+      userId,
+      id,
+      name,
+      nameKey: nameKey(name),
+      description: description || null,
+      createdAt: at,
+      updatedAt: at,
+    })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
+  // The id is there whether this is the first time or a repeat, so if it is absent the name was taken.
+  return readCollection(services, userId, id, duplicateName);
+}
+
+export async function changeCollection(
+  { db, publicUrl, now }: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  userId: string,
+  id: string,
+  { name, description }: Partial<CollectionForm>,
+): Promise<Collection> {
+  const row = await db
+    .updateTable('collection')
+    .set({
+      name,
+      nameKey: name && nameKey(name),
+      description: description === '' ? null : description,
+      updatedAt: now(),
+    })
+    .where((eb) => eb.and({ userId, id }))
+    .returning(COLUMNS)
+    .executeTakeFirstOrThrow(noSuchCollection)
+    .catch((error: { constraint?: string }) => {
+      throw error.constraint === 'collection_name_unique' ? duplicateName() : error;
+    });
+  return toCollection(row, publicUrl);
+}
+
+export async function deleteCollection(
+  services: Pick<Services, 'db'> & Parameters<typeof removeUnheldScans>[0],
+  userId: string,
+  id: string,
+): Promise<void> {
+  await services.db
+    .deleteFrom('collection')
+    .where((eb) => eb.and({ userId, id }))
+    .execute();
+  await removeUnheldScans(services, userId);
+}

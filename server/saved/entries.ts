@@ -1,0 +1,121 @@
+import { randomUUID } from 'node:crypto';
+import type { Selectable } from 'kysely';
+import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { Entry, NewEntry } from '../../core/api/saved.ts';
+import type { Db } from '../db/tables.ts';
+import { Refusal } from '../errors.ts';
+import { readPage } from '../http/paging.ts';
+import { removeUnheldScans } from '../scans/clearHistory.ts';
+import { scanSummaries, scanSummary } from '../scans/scanSummary.ts';
+import type { Services } from '../services.ts';
+import { noSuchCollection } from './collections.ts';
+import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import type { CollectionEntryTable } from './tables.ts';
+
+export interface CollectionKey {
+  userId: string;
+  collectionId: string;
+}
+
+type Row = Selectable<CollectionEntryTable> & { available: boolean };
+
+const entriesOf = (db: Db, key: CollectionKey) =>
+  db
+    .selectFrom('collectionEntry')
+    .selectAll()
+    .select(stillAvailable.as('available'))
+    .where((eb) => eb.and(key));
+
+const collectionOf = (db: Db, { userId, collectionId }: CollectionKey) =>
+  db
+    .selectFrom('collection')
+    .select('id')
+    .where((eb) => eb.and({ userId, id: collectionId }));
+
+async function toEntries(db: Db, publicUrl: string, userId: string, rows: Row[]): Promise<Entry[]> {
+  const scans = await scanSummaries(
+    db,
+    userId,
+    rows.flatMap(({ scanId }) => scanId ?? []),
+  );
+  return rows.flatMap(({ id, collectionId, refId, addedAt, snapshot, imageKey, available }): Entry[] => {
+    const entry = { id, collectionId, refId, addedAt: addedAt.toISOString() };
+    if (snapshot && imageKey) {
+      return [
+        { ...entry, kind: 'product', snapshot: toSnapshot({ snapshot, imageKey }, publicUrl), available },
+      ];
+    }
+    // Absent only if the entry was removed, and its scan with it, since the rows were read.
+    const scan = scans.get(refId);
+    return scan ? [{ ...entry, kind: 'scan', scan }] : [];
+  });
+}
+
+async function countChange(
+  db: Db,
+  { userId, collectionId }: CollectionKey,
+  change: number,
+  at: Date,
+): Promise<void> {
+  await db
+    .updateTable('collection')
+    .set((eb) => ({ entryCount: eb('entryCount', '+', change), updatedAt: at }))
+    .where((eb) => eb.and({ userId, id: collectionId }))
+    .execute();
+}
+
+export async function listEntries(
+  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  key: CollectionKey,
+  query: PageQuery,
+): Promise<Page<Entry>> {
+  const page = await readPage(entriesOf(db, key), { time: 'addedAt', id: 'id' }, query);
+  if (page.items.length === 0) await collectionOf(db, key).executeTakeFirstOrThrow(noSuchCollection);
+  return { ...page, items: await toEntries(db, publicUrl, key.userId, page.items) };
+}
+
+export function addEntry(
+  { db, publicUrl, now }: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  key: CollectionKey,
+  { id = randomUUID(), kind, refId }: NewEntry,
+): Promise<Entry> {
+  return db.transaction().execute(async (transaction) => {
+    // Every change to a collection's entries takes this lock first.
+    await collectionOf(transaction, key).forNoKeyUpdate().executeTakeFirstOrThrow(noSuchCollection);
+    const content =
+      kind === 'scan'
+        ? { scanId: (await scanSummary(transaction, key.userId, refId)).id }
+        : { productId: refId, ...(await takeSnapshot(transaction, key.userId, refId)) };
+    const added = await transaction
+      .insertInto('collectionEntry')
+      .values({ ...key, id, ...content, addedAt: now() })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (added) await countChange(transaction, key, 1, now());
+
+    const rows = await entriesOf(transaction, key).where('refId', '=', refId).execute();
+    const [entry] = await toEntries(transaction, publicUrl, key.userId, rows);
+    if (entry?.kind !== kind) throw new Refusal('conflict', 'id: This id belongs to another entry');
+    return entry;
+  });
+}
+
+/** `id` is the entry's or its `refId`. */
+export async function removeEntry(
+  services: Pick<Services, 'db' | 'now'> & Parameters<typeof removeUnheldScans>[0],
+  key: CollectionKey,
+  id: string,
+): Promise<void> {
+  await services.db.transaction().execute(async (transaction) => {
+    await collectionOf(transaction, key).forNoKeyUpdate().execute();
+    const removed = await transaction
+      .deleteFrom('collectionEntry')
+      .where((eb) => eb.and(key))
+      .where((eb) => eb.or({ id, refId: id }))
+      .returning('id')
+      .execute();
+    if (removed.length > 0) await countChange(transaction, key, -removed.length, services.now());
+  });
+  await removeUnheldScans(services, key.userId);
+}

@@ -1,0 +1,40 @@
+import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
+import { favouriteSchema, newFavouriteSchema } from '../../core/api/saved.ts';
+import { NO_CONTENT, type App } from '../http/App.ts';
+import type { Services } from '../services.ts';
+import { addFavourite, listFavourites, removeFavourite } from './favourites.ts';
+
+export function favouriteRoutes(app: App, services: Pick<Services, 'db' | 'publicUrl' | 'now'>): void {
+  app.get(
+    '/favourites',
+    {
+      schema: {
+        summary: 'List favourites',
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(favouriteSchema) },
+      },
+    },
+    ({ userId, query }) => listFavourites(services, userId, query),
+  );
+
+  app.post(
+    '/favourites',
+    { schema: { summary: 'Save a product', body: newFavouriteSchema, response: { 201: favouriteSchema } } },
+    async ({ userId, body }, reply) => reply.code(201).send(await addFavourite(services, userId, body)),
+  );
+
+  app.delete(
+    '/favourites/:id',
+    {
+      schema: {
+        summary: "Unsave, by the favourite's id or the product's",
+        params: idParamsSchema,
+        response: NO_CONTENT,
+      },
+    },
+    async ({ userId, params }, reply) => {
+      await removeFavourite(services.db, userId, params.id);
+      return reply.code(204).send();
+    },
+  );
+}

@@ -1,0 +1,71 @@
+import { randomUUID } from 'node:crypto';
+import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { Favourite, NewFavourite } from '../../core/api/saved.ts';
+import type { Db } from '../db/tables.ts';
+import { Refusal } from '../errors.ts';
+import { readPage } from '../http/paging.ts';
+import type { Services } from '../services.ts';
+import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import type { FavouriteTable } from './tables.ts';
+
+const COLUMNS = [
+  'id',
+  'productId',
+  'snapshot',
+  'imageKey',
+  'savedAt',
+  stillAvailable.as('available'),
+] as const;
+
+const toFavourite = (
+  row: Omit<FavouriteTable, 'userId'> & { available: boolean },
+  publicUrl: string,
+): Favourite => ({
+  id: row.id,
+  productMatchId: row.productId,
+  snapshot: toSnapshot(row, publicUrl),
+  available: row.available,
+  savedAt: row.savedAt.toISOString(),
+});
+
+export async function listFavourites(
+  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  userId: string,
+  query: PageQuery,
+): Promise<Page<Favourite>> {
+  const own = db.selectFrom('favourite').select(COLUMNS).where('userId', '=', userId);
+  const page = await readPage(own, { time: 'savedAt', id: 'id' }, query);
+  return { ...page, items: page.items.map((row) => toFavourite(row, publicUrl)) };
+}
+
+export async function addFavourite(
+  { db, publicUrl, now }: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  userId: string,
+  { id = randomUUID(), productMatchId: productId }: NewFavourite,
+): Promise<Favourite> {
+  const added = await db
+    .insertInto('favourite')
+    .values({ userId, id, productId, ...(await takeSnapshot(db, userId, productId)), savedAt: now() })
+    .onConflict((conflict) => conflict.doNothing())
+    .returning(COLUMNS)
+    .executeTakeFirst();
+  const row =
+    added ??
+    (await db
+      .selectFrom('favourite')
+      .select(COLUMNS)
+      .where((eb) => eb.and({ userId, id }))
+      .executeTakeFirst());
+  if (!row) throw new Refusal('duplicate_favourite', 'This product is already a favourite.');
+  if (row.productId !== productId) throw new Refusal('conflict', 'id: This id belongs to another favourite');
+  return toFavourite(row, publicUrl);
+}
+
+/** `id` is the favourite's or the product's. */
+export async function removeFavourite(db: Db, userId: string, id: string): Promise<void> {
+  await db
+    .deleteFrom('favourite')
+    .where('userId', '=', userId)
+    .where((eb) => eb.or({ id, productId: id }))
+    .execute();
+}
