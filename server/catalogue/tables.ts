@@ -1,12 +1,25 @@
 import type { Generated } from 'kysely';
 import type { Kind } from '../../core/kinds.ts';
+import type { Rates } from '../../core/money.ts';
 import type { Category, Department, Tier } from '../../core/taxonomy.ts';
 
 export interface ShopTable {
   id: string;
   name: string;
+  /** An absolute path or an address. An address may hold a key, so show it only through `describeSource`. */
   source: string;
   sample: Generated<boolean>;
+  currency: string | null;
+  tier: Tier | null;
+  site: string | null;
+  /** An import began to change products and has not finished. */
+  importing: Generated<boolean>;
+  attemptedAt: Date | null;
+  refreshedAt: Date | null;
+  /** Why the last attempt failed. */
+  error: string | null;
+  /** How many pictures the last import could not get for a reason that may pass. */
+  picturesToRetry: Generated<number>;
 }
 
 /** One colourway. Amounts are minor units of `currency`. */
@@ -29,9 +42,24 @@ export interface ProductTable {
   productUrl: string;
   /** Names the small copy of its picture, which its vector is made from. */
   imageKey: string;
+  /** Changes when the shop's picture does. */
+  imageVersion: Generated<string>;
+  /** Of everything that the feed said, so that a refresh can pass over what is unchanged. */
+  digest: Generated<string>;
+  regularPrice: number | null;
+  salePrice: number | null;
+  saleStartsAt: Date | null;
+  saleEndsAt: Date | null;
+  /** When a sale next starts or ends. */
+  repriceAt: Date | null;
+  /** Since when it is not available. */
+  goneAt: Date | null;
 }
 
 export interface CatalogueTables {
   shop: ShopTable;
   product: ProductTable;
+  /** Every stored picture, so that those which nothing shows any more can be found. */
+  picture: { key: string; storedAt: Date };
+  exchangeRates: Rates & { single: Generated<boolean> };
 }
