@@ -1,0 +1,15 @@
+import { Refusal } from '../../errors.ts';
+import { ROW_MAX_CHARACTERS } from './limits.ts';
+
+/** The feed as a whole cannot be used. The message never holds the feed's address. */
+export class FeedError extends Refusal {
+  constructor(message: string) {
+    super('bad_request', message);
+  }
+}
+
+export const cutOff = (where: string): FeedError =>
+  new FeedError(`The feed is cut off: it ends ${where}. Download or export it again.`);
+
+export const rowTooLong = (row: number): FeedError =>
+  new FeedError(`Row ${row} is longer than the limit of ${ROW_MAX_CHARACTERS / 1e6} million characters.`);

@@ -1,0 +1,40 @@
+import { pipeline, type Readable } from 'node:stream';
+import { createGunzip } from 'node:zlib';
+import { DecodeStream } from 'encoding-sniffer';
+import { cutOff, FeedError } from './FeedError.ts';
+import { FEED_MAX_BYTES } from './limits.ts';
+import { peek } from './peek.ts';
+
+const GZIP = '1f8b';
+const ZIP = '504b0304';
+
+export const feedTooLarge = (): FeedError =>
+  new FeedError(`The feed is larger than the limit of ${FEED_MAX_BYTES / 1e9} GB.`);
+
+/** A pipeline's errors reach whoever reads its last stream. */
+const leaveToReader = (): void => {};
+
+async function* capped(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
+  let bytes = 0;
+  for await (const chunk of chunks) {
+    bytes += chunk.length;
+    if (bytes > FEED_MAX_BYTES) throw feedTooLarge();
+    yield chunk;
+  }
+}
+
+export async function* feedText(bytes: Readable): AsyncGenerator<string> {
+  const { head, whole } = await peek<Buffer>(bytes, ZIP.length / 2);
+  const signature = Buffer.concat(head).toString('hex', 0, ZIP.length / 2);
+  if (signature === ZIP) {
+    throw new FeedError('This is a ZIP archive or a workbook. Unzip it, or save the sheet as CSV.');
+  }
+  const plain = signature.startsWith(GZIP) ? pipeline(whole, createGunzip(), leaveToReader) : whole;
+  try {
+    yield* pipeline(capped(plain), new DecodeStream({ defaultEncoding: 'utf-8' }), leaveToReader);
+  } catch (error) {
+    const { code } = error as NodeJS.ErrnoException;
+    if (code === 'Z_BUF_ERROR') throw cutOff('inside its gzip data');
+    throw code === 'Z_DATA_ERROR' ? new FeedError("The feed's gzip data is damaged.") : error;
+  }
+}

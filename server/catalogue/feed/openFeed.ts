@@ -1,0 +1,62 @@
+import { createReadStream } from 'node:fs';
+import { stat } from 'node:fs/promises';
+import type { Readable } from 'node:stream';
+import { delimitedRows } from './delimitedRows.ts';
+import { FeedError } from './FeedError.ts';
+import type { FeedRow } from './FeedRow.ts';
+import { sourceUrl, type FeedAccess, type FeedSource, type OpenFeed } from './FeedSource.ts';
+import { feedText, feedTooLarge } from './feedText.ts';
+import { jsonLinesRows, jsonRows } from './jsonRows.ts';
+import { FEED_MAX_BYTES, FEED_TIMEOUT_MS } from './limits.ts';
+import { openStorefront } from './openStorefront.ts';
+import { peek } from './peek.ts';
+import { politeFetch } from './politeFetch.ts';
+import { xmlRows } from './xmlRows.ts';
+
+const HEAD_CHARACTERS = 32_000;
+
+async function openFile(path: string, signal: AbortSignal): Promise<Readable> {
+  const file = await stat(path).catch(() => null);
+  if (!file) throw new FeedError(`There is no file ${path}.`);
+  if (file.isDirectory()) throw new FeedError(`${path} is a folder. Name the feed's file.`);
+  if (file.size > FEED_MAX_BYTES) throw feedTooLarge();
+  return createReadStream(path, { signal });
+}
+
+async function download(address: URL, { fetch, signal }: FeedAccess): Promise<{ url: URL; body: Readable }> {
+  const limits = { maxBytes: FEED_MAX_BYTES, timeoutMs: FEED_TIMEOUT_MS, signal };
+  const reply = await politeFetch(fetch, address, limits, 2);
+  if (reply.status === 200) return reply;
+  reply.body.destroy();
+  throw new FeedError(`${reply.url.host} answered ${reply.status} instead of sending the feed.`);
+}
+
+/** Tells the format from the content, since feed addresses seldom have a telling name or type. */
+async function* rowsOf(bytes: Readable, site: string | undefined): AsyncGenerator<FeedRow> {
+  try {
+    const { head: chunks, whole: text } = await peek(feedText(bytes), HEAD_CHARACTERS);
+    const head = chunks.join('');
+    const start = head.trimStart();
+    if (start === '') throw new FeedError('The feed is empty.');
+    if (start.startsWith('<')) yield* xmlRows(text);
+    else if (/^\[\s*[{\]]/.test(start)) yield* jsonRows(text, '$.*', site);
+    else if (!start.startsWith('{')) yield* delimitedRows(text, head);
+    else if (/"products"\s*:\s*\[/.test(start)) yield* jsonRows(text, '$.products.*', site);
+    else yield* jsonLinesRows(text, site);
+  } finally {
+    bytes.destroy();
+  }
+}
+
+/** Streams a feed's rows. Reading them throws if the feed turns out to be cut off or no feed at all. */
+export async function openFeed(feed: FeedSource, access: FeedAccess): Promise<OpenFeed> {
+  const address = sourceUrl(feed.source);
+  const currency = feed.currency ?? undefined;
+  if (address.protocol === 'file:') {
+    const bytes = await openFile(feed.source, access.signal);
+    return { base: address, currency, rows: rowsOf(bytes, feed.site ?? undefined) };
+  }
+  if (address.pathname.endsWith('/products.json')) return openStorefront(address, currency, access);
+  const { url, body } = await download(address, access);
+  return { base: url, currency, rows: rowsOf(body, feed.site ?? url.origin) };
+}

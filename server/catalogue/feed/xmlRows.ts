@@ -1,0 +1,83 @@
+import { Parser } from 'htmlparser2';
+import { cutOff, FeedError, rowTooLong } from './FeedError.ts';
+import { columnName, toFields, type FeedRow } from './FeedRow.ts';
+import { ROW_MAX_CHARACTERS } from './limits.ts';
+
+const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0/;
+const MAX_DEPTH = 100;
+
+interface Item {
+  depth: number;
+  /** Google's elements win over those of RSS and Atom that have the same name. */
+  google: Map<string, string>;
+  plain: Map<string, string>;
+}
+
+/** RSS and Atom. The parser is a forgiving one, so that a stray `&` costs a shop nothing. */
+export async function* xmlRows(text: AsyncIterable<string>): AsyncGenerator<FeedRow> {
+  const googlePrefixes = new Set(['g']);
+  const rows: FeedRow[] = [];
+  let row = 0;
+  let depth = 0;
+  let item: Item | null = null;
+  let value = '';
+  let sinceLastItem = 0;
+
+  function endItem(): void {
+    if (!item) return;
+    const { google, plain } = item;
+    rows.push({ row: ++row, fields: toFields((column) => google.get(column) ?? plain.get(column)) });
+    item = null;
+    sinceLastItem = 0;
+  }
+
+  function endField({ google, plain }: Item, tag: string): void {
+    const [name, prefix] = tag.split(':').reverse() as [string, string?];
+    if (prefix && !googlePrefixes.has(prefix)) return;
+    const values = prefix ? google : plain;
+    const column = columnName(name);
+    if (value.trim() && !values.has(column)) values.set(column, value);
+  }
+
+  const parser = new Parser(
+    {
+      onopentag(tag, attributes) {
+        if (depth === 0 && row === 0 && /^(html|head|body|h1|div|p)$/.test(tag)) {
+          throw new FeedError(
+            "This is a web page (HTML), not a feed. A Shopify shop's feed is at /products.json.",
+          );
+        }
+        if (++depth > MAX_DEPTH) throw new FeedError(`The XML is nested over ${MAX_DEPTH} levels deep.`);
+        for (const [name, address] of Object.entries(attributes)) {
+          if (name.startsWith('xmlns:') && GOOGLE_NAMESPACE.test(address)) {
+            googlePrefixes.add(name.slice('xmlns:'.length).toLowerCase());
+          }
+        }
+        if (/^(\w+:)?(item|entry)$/.test(tag)) {
+          endItem();
+          item = { depth, google: new Map(), plain: new Map() };
+        } else if (depth - 1 === item?.depth) {
+          const isAtomLink = tag === 'link' && (attributes.rel ?? 'alternate') === 'alternate';
+          value = (isAtomLink && attributes.href) || '';
+        }
+      },
+      ontext(piece) {
+        if (item) value += piece;
+      },
+      onclosetag(tag) {
+        if (depth === item?.depth) endItem();
+        else if (depth - 1 === item?.depth) endField(item, tag);
+        depth--;
+      },
+    },
+    { xmlMode: true, lowerCaseTags: true },
+  );
+
+  for await (const chunk of text) {
+    sinceLastItem += chunk.length;
+    parser.write(chunk);
+    if (sinceLastItem > ROW_MAX_CHARACTERS) throw rowTooLong(row + 1);
+    yield* rows.splice(0);
+  }
+  if (depth > 0) throw cutOff(`after ${row} items, before its closing tag`);
+}

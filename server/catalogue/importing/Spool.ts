@@ -1,0 +1,118 @@
+import { DatabaseSync, type SQLInputValue, type StatementSync } from 'node:sqlite';
+import { setImmediate as breathe } from 'node:timers/promises';
+import { cleanText } from '../offers/cleanText.ts';
+import type { Offer } from '../offers/readOffer.ts';
+import type { Skip } from '../offers/Skip.ts';
+
+/** A colourway, as its cheapest size in stock. */
+export interface Listing {
+  id: string;
+  row: number;
+  offer: Offer;
+}
+
+export interface SkippedRow {
+  row: number;
+  reason: string;
+  value: string | null;
+}
+
+export interface SkipCount {
+  reason: string;
+  count: number;
+  examples: SkippedRow[];
+}
+
+const SCHEMA = /* sql */ `
+  pragma journal_mode = off;
+  begin;
+  create table listing (id text not null unique, row integer, in_stock integer, price integer, offer text);
+  create table sku (sku text primary key, listing_id text not null) without rowid;
+  create table skipped (row integer, reason text, value text);
+  create index skipped_order on skipped (row);
+`;
+const ROWS_BETWEEN_BREATHS = 500;
+const EXAMPLES = 3;
+const EXAMPLE_LENGTH = 80;
+
+/**
+ * A feed that has been read, in a temporary SQLite file that goes when it is disposed of or the process dies.
+ * Sizes can lie anywhere in a feed and nothing may change until its end is seen, so it must be held whole:
+ * on disk that takes no more memory for a large feed than for a small one.
+ */
+export class Spool implements Disposable {
+  readonly #db = new DatabaseSync('');
+  readonly #statements = new Map<string, StatementSync>();
+  readonly #skips = new Map<string, SkipCount>();
+  rows = 0;
+
+  constructor() {
+    this.#db.exec(SCHEMA);
+  }
+
+  /** Returns how many rows it changed. */
+  run(sql: string, ...values: SQLInputValue[]): number {
+    return Number(this.#prepared(sql).run(...values).changes);
+  }
+
+  get<Row>(sql: string, ...values: SQLInputValue[]): Row | undefined {
+    return this.#prepared(sql).get(...values) as Row | undefined;
+  }
+
+  /** SQLite is synchronous, so this lets other work run every so often. */
+  async *each<Row>(sql: string): AsyncGenerator<Row> {
+    let count = 0;
+    for (const row of this.#db.prepare(sql).iterate()) {
+      yield row as Row;
+      if (++count % ROWS_BETWEEN_BREATHS === 0) await breathe();
+    }
+  }
+
+  /** Merges a row into its colourway. Returns false if its sku belongs to another one. */
+  add({ id, row, offer }: Listing, price: number): boolean {
+    const isNew = this.run('insert or ignore into sku values (?, ?)', offer.sku, id);
+    if (!isNew && !this.get('select 1 from sku where sku = ? and listing_id = ?', offer.sku, id))
+      return false;
+    this.run(
+      `insert into listing values (?, ?, ?, ?, ?) on conflict (id) do update
+       set row = excluded.row, in_stock = excluded.in_stock, price = excluded.price, offer = excluded.offer
+       where (excluded.in_stock, -excluded.price) > (in_stock, -price)`,
+      ...[id, row, Number(offer.inStock), price, JSON.stringify(offer)],
+    );
+    return true;
+  }
+
+  skip(row: number, { reason, value: text }: Skip): void {
+    const value = text ? cleanText(text).slice(0, EXAMPLE_LENGTH) : null;
+    this.run('insert into skipped values (?, ?, ?)', row, reason, value);
+    const tally = this.#skips.get(reason) ?? { reason, count: 0, examples: [] };
+    this.#skips.set(reason, tally);
+    if (++tally.count <= EXAMPLES) tally.examples.push({ row, reason, value });
+  }
+
+  /** What can be bought, in the feed's order. */
+  async *listings(): AsyncGenerator<Listing> {
+    const sql = 'select id, row, offer from listing where in_stock order by rowid';
+    for await (const { id, row, offer } of this.each<{ id: string; row: number; offer: string }>(sql)) {
+      yield { id, row, offer: JSON.parse(offer) };
+    }
+  }
+
+  skippedRows(): AsyncGenerator<SkippedRow> {
+    return this.each('select row, reason, value from skipped order by row');
+  }
+
+  /** The commonest reason first. */
+  skipCounts(): SkipCount[] {
+    return [...this.#skips.values()].sort((a, b) => b.count - a.count);
+  }
+
+  #prepared(sql: string): StatementSync {
+    if (!this.#statements.has(sql)) this.#statements.set(sql, this.#db.prepare(sql));
+    return this.#statements.get(sql)!;
+  }
+
+  [Symbol.dispose](): void {
+    this.#db.close();
+  }
+}

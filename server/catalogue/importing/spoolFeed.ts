@@ -1,0 +1,58 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { NIL, v5 as uuid } from 'uuid';
+import { FeedError } from '../feed/FeedError.ts';
+import type { FeedAccess, FeedSource } from '../feed/FeedSource.ts';
+import { FEED_MAX_ROWS } from '../feed/limits.ts';
+import { openFeed } from '../feed/openFeed.ts';
+import { priceAt } from '../offers/pricing.ts';
+import { readOffer } from '../offers/readOffer.ts';
+import { Skip } from '../offers/Skip.ts';
+import { Spool } from './Spool.ts';
+
+export interface SpoolOptions extends FeedAccess {
+  /** Product ids are made from it and the colourway. */
+  shopId?: string;
+  now?: Date;
+  onProgress?: (message: string) => void;
+}
+
+const ROWS_BETWEEN_BREATHS = 200;
+const ROWS_BETWEEN_NOTES = 100_000;
+
+async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Promise<void> {
+  const { shopId = NIL, now = new Date(), signal, onProgress } = options;
+  const feed = await openFeed(source, options);
+  for await (const entry of feed.rows) {
+    const { row } = entry;
+    const offer = 'fault' in entry ? new Skip(entry.fault) : readOffer(entry.fields, feed);
+    if (offer instanceof Skip) spool.skip(row, offer);
+    else if (
+      !spool.add({ id: uuid(offer.colourway, shopId), row, offer }, priceAt(offer, now.getTime()).price)
+    ) {
+      spool.skip(row, new Skip('an earlier row gives this id to another product', offer.sku));
+    }
+
+    if (++spool.rows > FEED_MAX_ROWS)
+      throw new FeedError(`The feed has over ${FEED_MAX_ROWS / 1e6} million rows.`);
+    if (spool.rows % ROWS_BETWEEN_NOTES === 0) onProgress?.(`Read ${spool.rows} rows`);
+    if (spool.rows % ROWS_BETWEEN_BREATHS === 0) await breathe(undefined, { signal });
+  }
+  if (spool.rows === 0) throw new FeedError('The feed is empty: it lists no products.');
+
+  const soldOut = "select row, offer ->> 'title' as title from listing where not in_stock";
+  for await (const { row, title } of spool.each<{ row: number; title: string }>(soldOut)) {
+    spool.skip(row, new Skip('sold out', title));
+  }
+}
+
+/** Reads a whole feed and merges its sizes. It needs no database and fetches no picture. */
+export async function spoolFeed(source: FeedSource, options: SpoolOptions): Promise<Spool> {
+  const spool = new Spool();
+  try {
+    await fill(spool, source, options);
+    return spool;
+  } catch (error) {
+    spool[Symbol.dispose]();
+    throw error;
+  }
+}

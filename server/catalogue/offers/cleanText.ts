@@ -1,0 +1,15 @@
+import { decodeHTMLStrict } from 'entities';
+
+const MAX_LENGTH = 300;
+
+/** Plain text on one line, from a value that may hold HTML entities, tags or control characters. */
+export function cleanText(value: string): string {
+  // Twice, since exports often escape what was already escaped.
+  return decodeHTMLStrict(decodeHTMLStrict(value.slice(0, 4 * MAX_LENGTH)))
+    .replace(/<\/?[a-z][^<>]*>/gi, ' ')
+    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .trim()
+    .slice(0, MAX_LENGTH)
+    .toWellFormed()
+    .normalize();
+}

@@ -1,0 +1,119 @@
+import type { Kind } from '../../../core/kinds.ts';
+import type { Category, Department } from '../../../core/taxonomy.ts';
+import type { Fields } from '../feed/FeedRow.ts';
+import type { OpenFeed } from '../feed/FeedSource.ts';
+import { readImageAddress, readLink } from './addresses.ts';
+import { departmentOf, isForChildren } from './audience.ts';
+import { classify, type Wording } from './classify.ts';
+import { cleanText } from './cleanText.ts';
+import { LEFT_OUT } from './lexicon.ts';
+import { readPricing, type Pricing } from './pricing.ts';
+import { Skip } from './Skip.ts';
+
+/** One row, understood. */
+export interface Offer extends Pricing {
+  sku: string;
+  /** The same for every size of one colourway. */
+  colourway: string;
+  /** The same for every colourway of one style. */
+  style: string;
+  title: string;
+  category: Category;
+  kind: Kind | null;
+  department: Department;
+  inStock: boolean;
+  link: string;
+  /** An http(s) or file: address. */
+  image: string;
+}
+
+const IN_STOCK =
+  /^(1|y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder)$/;
+const SOLD_OUT = /^(0|n|no|false|outofstock|soldout|unavailable|notavailable|discontinued)$/;
+/** What a spreadsheet makes of a long number. Different ids then look the same. */
+const ROUNDED_ID = /^\d([.,]\d+)?E\+\d+$/i;
+
+/** Awin leaves the stock blank for shops that list only what they have. */
+function readStock(text = 'yes'): boolean | Skip {
+  const word = text.toLowerCase().replace(/^https?:\/\/schema\.org\/|\.0$|[\s_-]/g, '');
+  if (IN_STOCK.test(word)) return true;
+  return SOLD_OUT.test(word)
+    ? false
+    : new Skip('the availability is not one such as in_stock or out_of_stock', text);
+}
+
+/** "Bootcut Jeans - Size 8" is "Bootcut Jeans" once its sizes are merged. */
+function withoutSize(title: string, size: string): string {
+  const bare = title.replace(/\)$/, '');
+  if (!size || !bare.toLowerCase().endsWith(size.toLowerCase())) return title;
+  const before = bare.slice(0, -size.length);
+  const label = /(\s[-–/|(]|,)\s?(size:?\s)?$|\ssize:?\s$/i.exec(before);
+  return label?.index ? before.slice(0, label.index) : title;
+}
+
+function variantKeys(
+  fields: Fields,
+  offer: Pick<Offer, 'title' | 'image'>,
+): Pick<Offer, 'colourway' | 'style'> {
+  const look = cleanText(`${fields.colour ?? ''} ${fields.pattern ?? ''}`).toLowerCase();
+  if (fields.group) {
+    const style = `group ${fields.group}`;
+    return { style, colourway: `${style}\n${fields.colour ? look : offer.image}` };
+  }
+  // With no group, a title alone proves nothing: a second-hand shop has hundreds of "Blue shirt".
+  const colourway = `${offer.title}\n${look}\n${offer.image}`;
+  const page = fields.page?.split(/[?#]/)[0];
+  return { colourway, style: fields.colour && page ? `${offer.title}\n${page}` : colourway };
+}
+
+export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
+  const text = (value: string | undefined): string => (value ? cleanText(value) : '');
+  const sku = text(fields.id);
+  const title = withoutSize(text(fields.title), text(fields.size));
+  if (!sku) return new Skip('no id');
+  if (!title) return new Skip('no title');
+  const rounded = [sku, fields.group].find((id) => id && ROUNDED_ID.test(id));
+  if (rounded) return new Skip('a spreadsheet has rounded the id; export that column as text', rounded);
+  if (`${sku}${title}${fields.price}${fields.link}${fields.image}`.includes('\uFFFD')) {
+    return new Skip('the text is not UTF-8; save the feed as UTF-8', title);
+  }
+
+  const wording: Wording = {
+    title,
+    brand: text(fields.brand),
+    productType: text(fields.productType),
+    taxonomy: text(fields.taxonomy),
+    tags: text(fields.tags ?? fields.networkCategory),
+  };
+  if (isForChildren(wording, text(fields.ageGroup), text(fields.gender)))
+    return new Skip(LEFT_OUT.children, title);
+  const garment = classify(wording);
+  if (garment instanceof Skip) return garment;
+  const pricing = readPricing(fields, feed.currency);
+  if (pricing instanceof Skip) return pricing;
+  const link = readLink(fields.link);
+  if (link instanceof Skip) return link;
+  const image = readImageAddress(fields.image, feed.base);
+  if (image instanceof Skip) return image;
+  const stock = readStock(fields.stock);
+  if (stock instanceof Skip) return stock;
+
+  return {
+    sku,
+    ...variantKeys(fields, { title, image }),
+    title,
+    ...garment,
+    // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
+    department: departmentOf([
+      text(fields.gender),
+      wording.productType,
+      title,
+      wording.taxonomy,
+      text(fields.tags),
+    ]),
+    inStock: stock && readStock(fields.forSale) !== false,
+    link,
+    image,
+    ...pricing,
+  };
+}
