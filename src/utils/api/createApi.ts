@@ -1,0 +1,128 @@
+import type * as z from 'zod';
+import {
+  entitlementSchema,
+  profileSchema,
+  ratesSchema,
+  sessionSchema,
+  type AppleSignIn,
+  type Entitlement,
+  type Profile,
+  type ProfileChange,
+  type Session,
+} from '../../../core/api/account';
+import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
+import type { NewSignal } from '../../../core/api/products';
+import {
+  collectionSchema,
+  entrySchema,
+  favouriteSchema,
+  type Collection,
+  type CollectionForm,
+  type Entry,
+  type Favourite,
+  type NewEntry,
+  type NewFavourite,
+} from '../../../core/api/saved';
+import {
+  linkPreviewSchema,
+  scanCreatedSchema,
+  scanSchema,
+  scanSummarySchema,
+  type LinkPreview,
+  type Scan,
+  type ScanQuery,
+  type ScanSummary,
+  type SourceType,
+} from '../../../core/api/scans';
+import type { Rates } from '../../../core/money';
+import { config } from './config';
+import type { Request } from './createRequest';
+
+export interface Api {
+  signIn(credential: AppleSignIn): Promise<Session>;
+  signOut(signal: AbortSignal): Promise<void>;
+  deleteAccount(): Promise<void>;
+  profile(): Promise<Profile>;
+  changeProfile(change: ProfileChange): Promise<Profile>;
+  entitlement(): Promise<Entitlement>;
+  syncEntitlement(): Promise<Entitlement>;
+  rates(): Promise<Rates>;
+
+  previewLink(url: string): Promise<LinkPreview>;
+  scanPhoto(id: string, sourceType: SourceType, image: Blob, signal: AbortSignal): Promise<unknown>;
+  scanLink(id: string, url: string, signal: AbortSignal): Promise<unknown>;
+  scan(id: string, query: ScanQuery, signal: AbortSignal): Promise<Scan>;
+  scans(cursor?: string): Promise<Page<ScanSummary>>;
+  cancelScan(id: string): Promise<void>;
+  retryScan(id: string, signal: AbortSignal): Promise<ScanSummary>;
+  clearHistory(): Promise<void>;
+
+  addSignal(signal: NewSignal): Promise<void>;
+  removeSignal(id: string): Promise<void>;
+  favourites(): Promise<Favourite[]>;
+  addFavourite(favourite: NewFavourite): Promise<void>;
+  removeFavourite(productId: string): Promise<void>;
+  collections(): Promise<Collection[]>;
+  addCollection(id: string, form: CollectionForm): Promise<void>;
+  changeCollection(id: string, form: CollectionForm): Promise<void>;
+  removeCollection(id: string): Promise<void>;
+  entries(collectionId: string): Promise<Entry[]>;
+  addEntry(collectionId: string, entry: NewEntry): Promise<void>;
+  removeEntry(collectionId: string, refId: string): Promise<void>;
+}
+
+export const scanPhotoUrl = (scanId: string): string => `${config.serverUrl}/scans/${scanId}/photo`;
+
+export function createApi(request: Request): Api {
+  async function everyPage<T>(path: string, row: z.ZodType<T>): Promise<T[]> {
+    const reply = pageOf(row);
+    const rows: T[] = [];
+    let cursor: string | undefined;
+    do {
+      const page = await request('GET', path, { reply, query: { cursor, limit: MAX_PAGE_SIZE } });
+      rows.push(...page.items);
+      cursor = page.nextCursor ?? undefined;
+    } while (cursor);
+    return rows;
+  }
+
+  return {
+    signIn: (body) => request('POST', '/auth/apple', { body, reply: sessionSchema }),
+    signOut: (signal) => request('POST', '/auth/sign-out', { signal }),
+    deleteAccount: () => request('DELETE', '/account'),
+    profile: () => request('GET', '/profile', { reply: profileSchema }),
+    changeProfile: (body) => request('PATCH', '/profile', { body, reply: profileSchema }),
+    entitlement: () => request('GET', '/entitlement', { reply: entitlementSchema }),
+    syncEntitlement: () => request('POST', '/entitlement/sync', { reply: entitlementSchema }),
+    rates: () => request('GET', '/rates', { reply: ratesSchema }),
+
+    previewLink: (url) => request('POST', '/links/preview', { body: { url }, reply: linkPreviewSchema }),
+    scanPhoto(id, sourceType, image, signal) {
+      const body = new FormData();
+      body.append('id', id);
+      body.append('sourceType', sourceType);
+      body.append('image', image);
+      return request('POST', '/scans', { body, signal, reply: scanCreatedSchema });
+    },
+    scanLink: (id, url, signal) =>
+      request('POST', '/scans', { body: { id, url }, signal, reply: scanCreatedSchema }),
+    scan: (id, query, signal) => request('GET', `/scans/${id}`, { query, signal, reply: scanSchema }),
+    scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
+    cancelScan: (id) => request('POST', `/scans/${id}/cancel`),
+    retryScan: (id, signal) => request('POST', `/scans/${id}/retry`, { signal, reply: scanSummarySchema }),
+    clearHistory: () => request('DELETE', '/scans'),
+
+    addSignal: (body) => request('POST', '/signals', { body }),
+    removeSignal: (id) => request('DELETE', `/signals/${id}`),
+    favourites: () => everyPage('/favourites', favouriteSchema),
+    addFavourite: (body) => request('POST', '/favourites', { body }),
+    removeFavourite: (productId) => request('DELETE', `/favourites/${productId}`),
+    collections: () => everyPage('/collections', collectionSchema),
+    addCollection: (id, form) => request('POST', '/collections', { body: { id, ...form } }),
+    changeCollection: (id, body) => request('PATCH', `/collections/${id}`, { body }),
+    removeCollection: (id) => request('DELETE', `/collections/${id}`),
+    entries: (id) => everyPage(`/collections/${id}/entries`, entrySchema),
+    addEntry: (id, body) => request('POST', `/collections/${id}/entries`, { body }),
+    removeEntry: (id, refId) => request('DELETE', `/collections/${id}/entries/${refId}`),
+  };
+}

@@ -1,0 +1,74 @@
+// What is stored of a user's state, and how much of it.
+import { createSelector } from '@reduxjs/toolkit';
+import uniq from 'lodash/uniq';
+import type { RootState } from '../reducer';
+import { selectSaved } from '../savedSelectors';
+import { selectRecentScans } from '../selectors';
+import type { AccountState } from '../slices/account';
+import type { Edit, Saved, ScanRecord } from '../types';
+import { readValue } from './storage';
+
+const RECENT_SCANS = 100;
+const COLLECTED_SCANS = 100;
+const SAVED_ROWS = 10_000;
+
+export interface Sections {
+  account: AccountState;
+  saved: Saved;
+  scans: ScanRecord[];
+  /** The only copy of this work, so it is never evicted. */
+  unsynced: { outbox: Edit[]; dismissed: Record<string, string>; scans: ScanRecord[] };
+}
+
+export const RESULT_PREFIX = 'result/';
+
+/** A scan that has yet to be sent, as against one that failed before it was. */
+const isUnsynced = ({ sent, status }: ScanRecord): boolean =>
+  !sent && (status === 'pending' || status === 'analysing');
+
+/** The scans that open offline: the newest, and those in collections. */
+export const selectKeptScans = createSelector(
+  [
+    selectRecentScans,
+    (state: RootState) => selectSaved(state).entries,
+    (state: RootState) => state.scans.byId,
+  ],
+  (recent, entries, byId): ScanRecord[] => {
+    const collected = uniq(entries.flatMap(({ kind, refId }) => (kind === 'scan' && byId[refId]) || []));
+    return uniq([
+      ...recent.filter(isUnsynced),
+      ...recent.slice(0, RECENT_SCANS),
+      ...collected.slice(0, COLLECTED_SCANS),
+    ]);
+  },
+);
+
+/** In the order of writing: work is stored in its new place before it leaves `unsynced`. Undefined is not stored. */
+export const SECTIONS: { [Name in keyof Sections]: (state: RootState) => Sections[Name] | undefined } = {
+  account: (state) => state.account,
+  saved: createSelector(
+    [(state: RootState) => state.saved.confirmed, (state: RootState) => state.saved.status],
+    ({ favourites, collections, entries }, status) =>
+      status === 'ready'
+        ? {
+            favourites: favourites.slice(0, SAVED_ROWS),
+            collections: collections.slice(0, SAVED_ROWS),
+            entries: entries.slice(0, SAVED_ROWS),
+          }
+        : undefined,
+  ),
+  scans: createSelector([selectKeptScans], (scans) => scans.filter((scan) => !isUnsynced(scan))),
+  unsynced: createSelector(
+    [
+      (state: RootState) => state.saved.outbox,
+      (state: RootState) => state.saved.dismissed,
+      selectRecentScans,
+    ],
+    (outbox, dismissed, scans) => ({ outbox, dismissed, scans: scans.filter(isUnsynced) }),
+  ),
+};
+
+export async function readSections(userId: string): Promise<Partial<Sections>> {
+  const sections = Object.keys(SECTIONS).map(async (name) => [name, await readValue(userId, name)]);
+  return Object.fromEntries(await Promise.all(sections));
+}

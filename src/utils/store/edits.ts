@@ -1,0 +1,60 @@
+import type { Edit, Saved } from './types';
+
+/** Applying an edit that `saved` already reflects changes nothing. */
+export function applyEdit(saved: Saved, edit: Edit): Saved {
+  const { favourites, collections, entries } = saved;
+  switch (edit.type) {
+    case 'addFavourite':
+      if (favourites.some((row) => row.productMatchId === edit.favourite.productMatchId)) return saved;
+      return { ...saved, favourites: [edit.favourite, ...favourites] };
+    case 'removeFavourite':
+      return { ...saved, favourites: favourites.filter((row) => row.productMatchId !== edit.productId) };
+    case 'addCollection':
+    case 'changeCollection': {
+      const changed = {
+        id: edit.collectionId,
+        name: edit.form.name,
+        description: edit.form.description ?? null,
+      };
+      if (edit.type === 'addCollection' && !collections.some(({ id }) => id === changed.id)) {
+        return { ...saved, collections: [changed, ...collections] };
+      }
+      return { ...saved, collections: collections.map((row) => (row.id === changed.id ? changed : row)) };
+    }
+    case 'removeCollection':
+      return {
+        favourites,
+        collections: collections.filter(({ id }) => id !== edit.collectionId),
+        entries: entries.filter(({ collectionId }) => collectionId !== edit.collectionId),
+      };
+    case 'addEntry': {
+      const { collectionId, refId } = edit.entry;
+      if (entries.some((row) => row.collectionId === collectionId && row.refId === refId)) return saved;
+      return { ...saved, entries: [edit.entry, ...entries] };
+    }
+    case 'removeEntry':
+      return {
+        ...saved,
+        entries: entries.filter((row) => row.collectionId !== edit.collectionId || row.refId !== edit.refId),
+      };
+    case 'addSignal':
+    case 'removeSignal':
+    case 'cancelScan':
+      return saved;
+  }
+}
+
+function heartedProduct(edit: Edit): string | null {
+  if (edit.type === 'addFavourite') return edit.favourite.productMatchId;
+  return edit.type === 'removeFavourite' ? edit.productId : null;
+}
+
+/** A heart keeps only its latest wish. The first edit is never touched, since the server may have it already. */
+export function queueEdit(outbox: readonly Edit[], edit: Edit): Edit[] {
+  const [first, ...waiting] = outbox;
+  const product = heartedProduct(edit);
+  if (!first || !product) return [...outbox, edit];
+  const others = waiting.filter((other) => heartedProduct(other) !== product);
+  const alreadyWished = heartedProduct(first) === product && first.type === edit.type;
+  return alreadyWished ? [first, ...others] : [first, ...others, edit];
+}

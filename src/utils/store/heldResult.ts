@@ -1,0 +1,71 @@
+import isEqual from 'lodash/isEqual';
+import { denormalize, normalize, schema } from 'normalizr';
+import type { Match } from '../../../core/api/products';
+import type { Item, Scan } from '../../../core/api/scans';
+import { withinBudget } from '../../../core/budget';
+import { MATCHES_PER_ITEM, scoreOf } from '../../../core/ranking';
+import type { HeldResult } from './types';
+
+/** The latest reply's twenty, and as many again from earlier budgets for the slider to draw on. */
+const HELD_PER_ITEM = 2 * MATCHES_PER_ITEM;
+
+// A match's id is its product's, but its score belongs to the item, and two items can match one product.
+const matchEntity = new schema.Entity<Match>(
+  'matches',
+  {},
+  { idAttribute: (match, item) => `${item.id}/${match.id}` },
+);
+const itemList = [new schema.Entity<Item>('items', { matches: [matchEntity] })];
+
+export const itemsOf = ({ itemIds, items, matches }: HeldResult): Item[] =>
+  denormalize(itemIds, itemList, { items, matches });
+
+/** A reply is the whole truth about its budget, down to its last match. It says nothing of the rest. */
+function outlives(held: Match, reply: readonly Match[], { budget, style }: Scan): boolean {
+  if (reply.some(({ id }) => id === held.id)) return false;
+  if (!withinBudget(held.displayPrice, budget)) return true;
+  if (reply.some(({ styleId }) => styleId === held.styleId)) return false;
+  const last = reply[MATCHES_PER_ITEM - 1];
+  return last !== undefined && scoreOf(held, style) < last.score;
+}
+
+interface Context {
+  earlier: HeldResult | undefined;
+  ratesDate: string | null;
+  /** The server leaves these out, but Undo needs them back at once. */
+  dismissed: Record<string, string>;
+}
+
+/** Adds a reply to what the phone already holds of the scan. */
+export function holdResult(scan: Scan, { earlier, ratesDate, dismissed }: Context): HeldResult {
+  const samePrices =
+    earlier?.answered.budget.currency === scan.budget.currency && earlier.answered.ratesDate === ratesDate;
+  const earlierItems = samePrices ? itemsOf(earlier) : [];
+
+  const merged = scan.items.map((item) => {
+    const held = earlierItems.find(({ id }) => id === item.id)?.matches ?? [];
+    const undoable = held.filter(
+      ({ id }) => id in dismissed && !item.matches.some((match) => match.id === id),
+    );
+    const kept = held.filter((match) => !(match.id in dismissed) && outlives(match, item.matches, scan));
+    return { ...item, matches: [...item.matches, ...undoable, ...kept].slice(0, HELD_PER_ITEM) };
+  });
+
+  const { result: itemIds, entities } = normalize<
+    Item,
+    Partial<Pick<HeldResult, 'items' | 'matches'>>,
+    string[]
+  >(merged, itemList);
+  const { items = {}, matches = {} } = entities;
+  // An unchanged match stays the same object, so that its card is not drawn again.
+  for (const [key, match] of Object.entries(earlier?.matches ?? {})) {
+    if (isEqual(matches[key], match)) matches[key] = match;
+  }
+  const { budget, style } = scan;
+  return {
+    itemIds,
+    items,
+    matches,
+    answered: { done: scan.status === 'done', budget, style, at: Date.now(), ratesDate },
+  };
+}

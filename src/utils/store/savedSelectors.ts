@@ -1,0 +1,92 @@
+import { createSelector } from '@reduxjs/toolkit';
+import groupBy from 'lodash/groupBy';
+import type { Snapshot } from '../../../core/api/products';
+import type { Entry } from '../../../core/api/saved';
+import { applyEdit } from './edits';
+import type { RootState } from './reducer';
+import { priceIn } from './resultView';
+import { selectRates } from './selectors';
+import type { CollectionView, LoadStatus, Saved, SavedProduct, ScanRecord } from './types';
+
+export const selectSavedStatus = (state: RootState): LoadStatus => state.saved.status;
+
+export const selectSaved = createSelector(
+  [(state: RootState) => state.saved.confirmed, (state: RootState) => state.saved.outbox],
+  (confirmed, outbox): Saved => outbox.reduce(applyEdit, confirmed),
+);
+
+const selectFavouriteRows = (state: RootState): Saved['favourites'] => selectSaved(state).favourites;
+
+const selectFavouriteIds = createSelector(
+  [selectFavouriteRows],
+  (favourites) => new Set(favourites.map((favourite) => favourite.productMatchId)),
+);
+
+export const selectIsFavourite = (state: RootState, productId: string): boolean =>
+  selectFavouriteIds(state).has(productId);
+
+/** Prices a saved row. A row is priced once per currency and rates, so one heart does not redo thousands. */
+const selectPricer = createSelector(
+  [(state: RootState) => state.account.profile?.currency, selectRates],
+  (currency, rates) => {
+    const priced = new WeakMap<object, SavedProduct>();
+    return (id: string, row: { snapshot: Snapshot; available: boolean }): SavedProduct => {
+      const { snapshot, available } = row;
+      const product = priced.get(row) ?? {
+        ...snapshot,
+        id,
+        available,
+        displayPrice: priceIn(currency ?? snapshot.currency, snapshot, rates) ?? {
+          amount: snapshot.price,
+          currency: snapshot.currency,
+          approximate: false,
+        },
+      };
+      priced.set(row, product);
+      return product;
+    };
+  },
+);
+
+export const selectFavourites = createSelector([selectFavouriteRows, selectPricer], (favourites, price) =>
+  favourites.map((favourite) => price(favourite.productMatchId, favourite)),
+);
+
+const selectEntriesByCollection = createSelector(
+  [(state: RootState) => selectSaved(state).entries],
+  (entries): Partial<Record<string, Entry[]>> => groupBy(entries, 'collectionId'),
+);
+
+function coverOf(entries: readonly Entry[]): CollectionView['cover'] {
+  const entry = entries.find(({ kind }) => kind === 'product') ?? entries[0];
+  if (!entry) return null;
+  return entry.kind === 'product'
+    ? { kind: 'product', product: { ...entry.snapshot, id: entry.refId } }
+    : { kind: 'scan', scanId: entry.refId };
+}
+
+export const selectCollections = createSelector(
+  [(state: RootState) => selectSaved(state).collections, selectEntriesByCollection],
+  (collections, entriesByCollection): CollectionView[] =>
+    collections.map(({ id, name, description }) => {
+      const entries = entriesByCollection[id] ?? [];
+      return { id, name, description, entryCount: entries.length, cover: coverOf(entries) };
+    }),
+);
+
+export const selectCollection = (state: RootState, id: string): CollectionView | undefined =>
+  selectCollections(state).find((collection) => collection.id === id);
+
+const selectEntries = (state: RootState, collectionId: string): Entry[] | undefined =>
+  selectEntriesByCollection(state)[collectionId];
+
+export const selectIsInCollection = (state: RootState, collectionId: string, refId: string): boolean =>
+  selectEntries(state, collectionId)?.some((entry) => entry.refId === refId) ?? false;
+
+export const selectCollectionContents = createSelector(
+  [selectEntries, selectPricer, (state: RootState) => state.scans.byId],
+  (entries, price, scansById): { products: SavedProduct[]; scans: ScanRecord[] } => ({
+    products: (entries ?? []).flatMap((entry) => (entry.kind === 'product' ? price(entry.refId, entry) : [])),
+    scans: (entries ?? []).flatMap((entry) => (entry.kind === 'scan' && scansById[entry.refId]) || []),
+  }),
+);

@@ -1,0 +1,18 @@
+import { MAX_BUDGET, type Budget } from '../../../core/budget';
+import type { Rates } from '../../../core/money';
+import { priceIn } from './resultView';
+
+export interface SliderScale {
+  max: number;
+  step: number;
+}
+
+const LEAST_REACH = { price: 100, currency: 'USD' };
+
+/** Reaches twice the saved maximum, and any wider band, in 100 to 1,000 round steps. */
+export function sliderScale(saved: Budget, band: Budget, rates: Rates | null): SliderScale {
+  const least = priceIn(saved.currency, LEAST_REACH, rates)?.amount ?? LEAST_REACH.price;
+  const reach = Math.min(Math.max(2 * saved.max, band.max, least), MAX_BUDGET);
+  const step = Math.max(1, 10 ** Math.floor(Math.log10(reach / 100)));
+  return { max: Math.ceil(reach / step) * step, step };
+}

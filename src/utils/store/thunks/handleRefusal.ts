@@ -1,0 +1,23 @@
+import type { Failure } from '../../api/failure';
+import { consentRefused } from '../slices/account';
+import { noticed, prompted } from '../slices/app';
+import type { Thunk } from '../thunk';
+import { refreshEntitlement } from './billing';
+import { closeSession } from './session';
+
+/** What 401, 402 and 403 do to the app as a whole. The call that met one still fails with it. */
+export const handleRefusal =
+  ({ code, message }: Failure): Thunk =>
+  (dispatch, getState, { session }) => {
+    if (!session) return;
+    if (code === 'unauthorized') {
+      if (getState().app.userId) dispatch(noticed(message));
+      void dispatch(closeSession());
+    } else if (code === 'subscription_required') {
+      dispatch(prompted('paywall'));
+      void dispatch(refreshEntitlement());
+    } else if (code === 'consent_required') {
+      dispatch(consentRefused());
+      dispatch(prompted('consent'));
+    }
+  };

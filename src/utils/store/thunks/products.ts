@@ -1,0 +1,56 @@
+import omit from 'lodash/omit';
+import { snapshotSchema } from '../../../../core/api/products';
+import type { SignalEvent } from '../../../../core/ranking';
+import { newId } from '../../api/newId';
+import { selectIsFavourite } from '../savedSelectors';
+import { dismissedChanged } from '../slices/saved';
+import type { Thunk } from '../thunk';
+import type { Product } from '../types';
+import { keepProductPicture } from './pictures';
+import { makeEdit } from './sendEdits';
+
+/** Enough to cover the cached scans until the server, which remembers every dismissal, has answered for them. */
+const DISMISSALS_KEPT = 1000;
+
+export const toggleFavourite =
+  (product: Product & { available?: boolean }): Thunk =>
+  (dispatch, getState) => {
+    if (selectIsFavourite(getState(), product.id)) {
+      return dispatch(makeEdit({ type: 'removeFavourite', productId: product.id }));
+    }
+    const favourite = {
+      id: newId(),
+      productMatchId: product.id,
+      snapshot: snapshotSchema.parse(product),
+      available: product.available ?? true,
+      savedAt: new Date().toISOString(),
+    };
+    dispatch(makeEdit({ type: 'addFavourite', favourite }));
+    void dispatch(keepProductPicture(product));
+  };
+
+const sendSignal = (id: string, productMatchId: string, event: SignalEvent): Thunk =>
+  makeEdit({ type: 'addSignal', signal: { id, productMatchId, event, at: new Date().toISOString() } });
+
+export const logClick = (productId: string): Thunk => sendSignal(newId(), productId, 'click');
+
+export const dismissProduct =
+  (productId: string): Thunk =>
+  (dispatch, getState) => {
+    const { dismissed } = getState().saved;
+    if (productId in dismissed) return;
+    const signalId = newId();
+    const latest = [...Object.entries(dismissed), [productId, signalId]].slice(-DISMISSALS_KEPT);
+    dispatch(dismissedChanged(Object.fromEntries(latest)));
+    dispatch(sendSignal(signalId, productId, 'dismiss'));
+  };
+
+export const undoDismiss =
+  (productId: string): Thunk =>
+  (dispatch, getState) => {
+    const { dismissed } = getState().saved;
+    const signalId = dismissed[productId];
+    if (!signalId) return;
+    dispatch(dismissedChanged(omit(dismissed, productId)));
+    dispatch(makeEdit({ type: 'removeSignal', signalId }));
+  };

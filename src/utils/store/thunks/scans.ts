@@ -1,0 +1,96 @@
+import { hasAccess } from '../../../../core/entitlement';
+import { FailureError, type FailureCode } from '../../api/failure';
+import { newId } from '../../api/newId';
+import { photos } from '../../device/photos';
+import type { PhotoSource } from '../../device/types';
+import { selectHasAccess, selectRecentScans, selectScan } from '../selectors';
+import { prompted } from '../slices/app';
+import { leftHistory, pageFailed, pageReceived, scanChanged } from '../slices/scans';
+import { createTask, type Thunk } from '../thunk';
+import { addScan } from './addScan';
+import { refreshEntitlement } from './billing';
+import { runScan, startWaitingScans, stopRun } from './runScan';
+import { makeEdit } from './sendEdits';
+
+/** Why a scan cannot start now, if there is a reason. Opens the paywall or the consent dialog where one would help. */
+export const findObstacle = (): Thunk<Promise<FailureCode | null>> => async (dispatch, getState) => {
+  const { app, account } = getState();
+  if (!app.online) return 'offline';
+  // A period that has ended by the clock has most often been renewed since it was read.
+  if (!selectHasAccess(getState()) && hasAccess(account.entitlement?.status ?? 'none')) {
+    await dispatch(refreshEntitlement());
+  }
+  if (!selectHasAccess(getState())) {
+    dispatch(prompted('paywall'));
+    return 'subscription_required';
+  }
+  if (!account.profile?.consent) {
+    dispatch(prompted('consent'));
+    return 'consent_required';
+  }
+  return null;
+};
+
+const requireNoObstacle = (): Thunk<Promise<void>> => async (dispatch) => {
+  const obstacle = await dispatch(findObstacle());
+  if (obstacle) throw new FailureError(obstacle);
+};
+
+export const checkCanScan = createTask('scans/check', (_, { dispatch }) => dispatch(requireNoObstacle()));
+
+export type PhotoOutcome =
+  { outcome: 'started'; scanId: string } | { outcome: 'cancelled' } | { outcome: 'denied' };
+
+/** Answers as soon as the scan has started. */
+export const scanPhoto = createTask(
+  'scans/scanPhoto',
+  async (source: PhotoSource, { dispatch }): Promise<PhotoOutcome> => {
+    await dispatch(requireNoObstacle());
+    const picked = await photos.pick(source);
+    if (typeof picked === 'string') return { outcome: picked };
+    const scanId = newId();
+    await dispatch(addScan(scanId, { sourceType: source, uri: picked.uri }));
+    void dispatch(runScan(scanId));
+    return { outcome: 'started', scanId };
+  },
+);
+
+export const retryScan = createTask('scans/retry', async (id: string, { dispatch, getState }) => {
+  await dispatch(requireNoObstacle());
+  const status = selectScan(getState(), id)?.status;
+  if (status === 'failed' || status === 'pending') void dispatch(runScan(id, { retry: true }));
+});
+
+export const cancelScan = createTask('scans/cancel', async (id: string, { dispatch, getState }) => {
+  const status = selectScan(getState(), id)?.status;
+  if (status === 'pending') dispatch(leftHistory([id]));
+  if (status !== 'analysing') return;
+  dispatch(stopRun(id));
+  dispatch(scanChanged({ id, status: 'cancelled' }));
+  dispatch(makeEdit({ type: 'cancelScan', scanId: id }));
+});
+
+export const refreshScans = createTask('scans/refresh', async (_, { dispatch, getState, extra }) => {
+  const { session } = extra;
+  const knownToServer = selectRecentScans(getState()).filter(({ sent }) => sent);
+  const page = await extra.api.scans().catch((error: unknown) => {
+    if (extra.session === session) dispatch(pageFailed());
+    throw error;
+  });
+  // What the page spans and does not list was cleared on another phone.
+  const listed = new Set(page.items.map(({ id }) => id));
+  const oldest = page.nextCursor ? Date.parse(page.items.at(-1)?.createdAt ?? '') : -Infinity;
+  const cleared = knownToServer.filter(
+    ({ id, createdAt }) => !listed.has(id) && Date.parse(createdAt) > oldest,
+  );
+  dispatch(leftHistory(cleared.map(({ id }) => id)));
+  dispatch(pageReceived(page));
+  dispatch(startWaitingScans());
+});
+
+export const loadMoreScans = createTask('scans/loadMore', async (_, { dispatch, getState, extra }) => {
+  const cursor = getState().scans.nextCursor;
+  if (!cursor) return;
+  const page = await extra.api.scans(cursor);
+  if (getState().scans.nextCursor === cursor) dispatch(pageReceived(page));
+});

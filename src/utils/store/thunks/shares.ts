@@ -1,0 +1,118 @@
+import { findLink } from '../../../../core/sharedText';
+import { FailureError } from '../../api/failure';
+import { newId } from '../../api/newId';
+import type { InboxShare } from '../../device/NativeOutfitFiles';
+import { shareInbox } from '../../device/shareInbox';
+import type { RootState } from '../reducer';
+import { selectRecentScans, selectScan, selectStage } from '../selectors';
+import { noticed, shareArrived, shareSettled } from '../slices/app';
+import { createTask, type Thunk } from '../thunk';
+import type { Share } from '../types';
+import { addScan, type ScanInput } from './addScan';
+import { runScan } from './runScan';
+import { findObstacle } from './scans';
+
+export interface ShareOutcome {
+  scanId: string;
+  /** It waits on Home as a pending scan, and starts by itself once it can. */
+  queued: boolean;
+}
+
+const shareOf = ({ id, text, imageUri }: InboxShare): Share => ({
+  id,
+  text,
+  link: findLink(text),
+  imageUri: imageUri || null,
+});
+
+/** A share's id is its scan's, so one that was taken just before the app was killed is known again. */
+const scanIdOf = ({ id }: Share): string => id.toLowerCase();
+
+function linkIn(text: string): string {
+  const link = findLink(text);
+  if (!link) throw new FailureError('no_link');
+  return link;
+}
+
+const startOrQueue =
+  (scanId: string, input: ScanInput): Thunk<Promise<ShareOutcome>> =>
+  async (dispatch) => {
+    const obstacle = await dispatch(findObstacle());
+    await dispatch(addScan(scanId, input, obstacle));
+    if (!obstacle) void dispatch(runScan(scanId));
+    if (obstacle === 'offline')
+      dispatch(noticed("You're offline. This scan will start when you're back online."));
+    return { scanId, queued: obstacle !== null };
+  };
+
+/** The share leaves the inbox only once its scan is stored. */
+const takeShare =
+  (share: Share): Thunk<Promise<ShareOutcome>> =>
+  async (dispatch, _, { persist }) => {
+    const { imageUri: uri, text } = share;
+    const input: ScanInput = uri ? { sourceType: 'share_image', uri } : { link: linkIn(text) };
+    const outcome = await dispatch(startOrQueue(scanIdOf(share), input));
+    if (await persist()) await Promise.allSettled([shareInbox.remove(share.id)]);
+    dispatch(shareSettled(share.id));
+    return outcome;
+  };
+
+function isRepeat(share: Share, state: RootState): boolean {
+  if (selectScan(state, scanIdOf(share))) return true;
+  if (share.imageUri) return false;
+  const waiting = selectRecentScans(state).filter(
+    ({ status }) => status === 'pending' || status === 'analysing',
+  );
+  return (
+    state.app.shares.some(
+      (other) => !other.imageUri && (other.link ?? other.text) === (share.link ?? share.text),
+    ) || waiting.some(({ sourceUrl }) => sourceUrl !== null && sourceUrl === share.link)
+  );
+}
+
+const receiveShare =
+  (share: Share): Thunk<Promise<unknown>> =>
+  async (dispatch, getState, { persist }) => {
+    const state = getState();
+    if (state.app.shares.some(({ id }) => id === share.id)) return;
+    if (isRepeat(share, state)) return (await persist()) && shareInbox.remove(share.id);
+    const show = (): unknown => dispatch(shareArrived(share));
+    // One that cannot be queued is shown, and the intake then says what is wrong with it.
+    return !state.app.online && selectStage(state) === 'main'
+      ? dispatch(takeShare(share)).catch(show)
+      : show();
+  };
+
+/** A share stays in the native inbox, whoever is signed in, until it is analysed, queued or discarded. */
+export const readShareInbox = createTask('shares/read', (_, { dispatch, getState, extra }) =>
+  extra.inboxTurn(async () => {
+    if (!getState().app.started) return;
+    for (const share of await shareInbox.list()) await dispatch(receiveShare(shareOf(share)));
+  }),
+);
+
+export const discardShare = createTask('shares/discard', (id: string, { dispatch, getState, extra }) => {
+  // A screen that closes because the session ended is not the shopper's "no".
+  if (!getState().app.userId) return Promise.resolve();
+  dispatch(shareSettled(id));
+  return extra.inboxTurn(async () => {
+    await shareInbox.remove(id);
+    dispatch(shareSettled(id));
+  });
+});
+
+export const analyseShare = createTask('shares/analyse', (id: string, { dispatch, getState, extra }) =>
+  extra.inboxTurn(() => {
+    const share = getState().app.shares.find((waiting) => waiting.id === id);
+    if (!share) throw new FailureError('not_found');
+    return dispatch(takeShare(share));
+  }),
+);
+
+export const analyseLink = createTask('shares/analyseLink', async (text: string, { dispatch }) =>
+  dispatch(startOrQueue(newId(), { link: linkIn(text) })),
+);
+
+export const previewLink = createTask('shares/preview', async (text: string, { extra }) =>
+  extra.api.previewLink(linkIn(text)),
+);

@@ -1,0 +1,59 @@
+import isEqual from 'lodash/isEqual';
+import pLimit from 'p-limit';
+import { accountChanged } from '../slices/account';
+import { savedFailed, savedReceived } from '../slices/saved';
+import { createTask, type Thunk } from '../thunk';
+import { refreshEntitlement } from './billing';
+import { keepSavedPictures, trimCache } from './pictures';
+import { startWaitingScans } from './runScan';
+import { refreshScans } from './scans';
+import { sendEdits } from './sendEdits';
+
+const COLLECTIONS_AT_ONCE = 4;
+
+export const refreshSaved = createTask('sync/saved', async (_, { dispatch, extra }) => {
+  const { api, inTurn, session } = extra;
+  await dispatch(sendEdits());
+  await inTurn(async () => {
+    if (extra.session !== session) return;
+    try {
+      const [favourites, collections] = await Promise.all([api.favourites(), api.collections()]);
+      const entries = await pLimit(COLLECTIONS_AT_ONCE).map(collections, ({ id }) => api.entries(id));
+      if (extra.session === session)
+        dispatch(savedReceived({ favourites, collections, entries: entries.flat() }));
+    } catch (error) {
+      if (extra.session === session) dispatch(savedFailed());
+      throw error;
+    }
+  });
+});
+
+const refreshProfile = createTask('sync/profile', async (_, { dispatch, getState, extra }) => {
+  const before = getState().account.profile;
+  const profile = await extra.api.profile();
+  // A change made while the request was out is newer than its reply.
+  if (getState().account.profile === before && !isEqual(profile, before))
+    dispatch(accountChanged({ profile }));
+});
+
+const refreshRates = createTask('sync/rates', async (_, { dispatch, getState, extra }) => {
+  const rates = await extra.api.rates();
+  if (!isEqual(rates, getState().account.rates)) dispatch(accountChanged({ rates }));
+});
+
+/** Never fails: what could not be read stays as the cache has it. */
+export const refreshAccountAndScans = (): Thunk<Promise<void>> => async (dispatch, getState) => {
+  if (!getState().app.userId) return;
+  dispatch(startWaitingScans());
+  void dispatch(sendEdits());
+  await Promise.all([dispatch(refreshProfile()), dispatch(refreshEntitlement()), dispatch(refreshScans())]);
+  dispatch(startWaitingScans());
+};
+
+export const refreshEverything = createTask('sync/everything', async (_, { dispatch, getState, extra }) => {
+  if (!getState().app.userId) return;
+  extra.picturesAsked.clear();
+  await Promise.all([dispatch(refreshAccountAndScans()), dispatch(refreshRates()), dispatch(refreshSaved())]);
+  await dispatch(trimCache());
+  await dispatch(keepSavedPictures());
+});

@@ -1,0 +1,71 @@
+import type { Match, NewSignal, Snapshot } from '../../../core/api/products';
+import type { Collection, CollectionForm, Entry, Favourite } from '../../../core/api/saved';
+import type { Item, ScanSummary } from '../../../core/api/scans';
+import type { Budget } from '../../../core/budget';
+import type { DisplayPrice } from '../../../core/money';
+import type { Style } from '../../../core/taxonomy';
+
+export type LoadStatus = 'loading' | 'ready' | 'failed';
+
+export type Product = Snapshot & { id: string };
+
+export interface SavedProduct extends Product {
+  available: boolean;
+  /** In the shopper's currency, or in the shop's own where there is no rate. */
+  displayPrice: DisplayPrice;
+}
+
+export interface CollectionView {
+  id: string;
+  name: string;
+  description: string | null;
+  entryCount: number;
+  cover: { kind: 'product'; product: Product } | { kind: 'scan'; scanId: string } | null;
+}
+
+export interface ScanRecord extends Omit<ScanSummary, 'photo'> {
+  /** Null until the server has read a link's picture. */
+  photo: ScanSummary['photo'] | null;
+  /** The server is known to have this scan. */
+  sent: boolean;
+  /** False for a scan that only a collection holds. */
+  inHistory: boolean;
+  resetAt?: string;
+}
+
+/** A scan's items and every match that the phone holds for them, flattened by normalizr. */
+export interface HeldResult {
+  itemIds: string[];
+  items: Record<string, Omit<Item, 'matches'> & { matches: string[] }>;
+  matches: Record<string, Match>;
+  /** What the latest reply answered, and the day of the rates that the phone had then. */
+  answered: { done: boolean; budget: Budget; style: Style; at: number; ratesDate: string | null };
+}
+
+/** Each list is newest first. */
+export interface Saved {
+  favourites: Favourite[];
+  collections: Pick<Collection, 'id' | 'name' | 'description'>[];
+  entries: Entry[];
+}
+
+/** A change that shows at once and reaches the server later. Sending one twice does no harm. */
+export type Edit =
+  | { type: 'addFavourite'; favourite: Favourite }
+  | { type: 'removeFavourite'; productId: string }
+  | { type: 'addSignal'; signal: Required<NewSignal> }
+  | { type: 'removeSignal'; signalId: string }
+  | { type: 'addCollection'; collectionId: string; form: CollectionForm }
+  | { type: 'changeCollection'; collectionId: string; form: CollectionForm }
+  | { type: 'removeCollection'; collectionId: string }
+  | { type: 'addEntry'; entry: Entry }
+  | { type: 'removeEntry'; collectionId: string; refId: string }
+  | { type: 'cancelScan'; scanId: string };
+
+export interface Share {
+  id: string;
+  text: string;
+  link: string | null;
+  /** With both a picture and a link, the picture is scanned. */
+  imageUri: string | null;
+}

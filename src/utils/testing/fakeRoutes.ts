@@ -1,0 +1,180 @@
+// The API as core/api describes it, in memory. The browser tests run the same client against the real server.
+import remove from 'lodash/remove';
+import { profileChangeSchema } from '../../../core/api/account';
+import { pageQuerySchema } from '../../../core/api/common';
+import type { ErrorCode } from '../../../core/api/errors';
+import { newSignalSchema } from '../../../core/api/products';
+import {
+  collectionChangeSchema,
+  newCollectionSchema,
+  newEntrySchema,
+  newFavouriteSchema,
+} from '../../../core/api/saved';
+import { linkScanSchema, photoScanFieldsSchema, scanQuerySchema } from '../../../core/api/scans';
+import { convertBudget } from '../../../core/budget';
+import { nameKey } from '../../../core/collectionName';
+import { hasAccess } from '../../../core/entitlement';
+import type { FakeAccount } from './FakeAccount';
+import type { FakeServer } from './fakeServer';
+
+export interface Call {
+  server: FakeServer;
+  account: FakeAccount;
+  ids: string[];
+  query: Record<string, string>;
+  body: Record<string, unknown>;
+}
+
+export class Refusal extends Error {
+  readonly code: ErrorCode;
+  constructor(code: ErrorCode) {
+    super(code);
+    this.code = code;
+  }
+}
+
+function refuse(code: ErrorCode): never {
+  throw new Refusal(code);
+}
+
+const now = () => new Date().toISOString();
+const find = <T extends { id: string }>(rows: T[], id?: string) =>
+  rows.find((row) => row.id === id) ?? refuse('not_found');
+
+function page<T>(rows: T[], query: Call['query']) {
+  const { cursor = 0, limit } = pageQuerySchema.parse(query);
+  const end = Number(cursor) + limit;
+  return { items: rows.slice(Number(cursor), end), nextCursor: end < rows.length ? String(end) : null };
+}
+
+function savedProduct({ server, account }: Call, id: string) {
+  const garments = [...server.outfit, ...account.scans.flatMap((scan) => scan.garments)];
+  return {
+    snapshot: find(
+      garments.flatMap(({ products }) => products),
+      id,
+    ),
+    available: true,
+  };
+}
+
+function requireScanning({ entitlement, profile }: FakeAccount) {
+  if (!hasAccess(entitlement.status)) refuse('subscription_required');
+  if (!profile.consent) refuse('consent_required');
+}
+
+function requireFreeName({ collections }: FakeAccount, name: string, id?: string) {
+  if (collections.some((other) => other.id !== id && nameKey(other.name) === nameKey(name)))
+    refuse('duplicate_name');
+}
+
+export const fakeRoutes: Record<string, (call: Call) => unknown> = {
+  'POST /auth/sign-out': ({ server }) => server.endSessions(),
+  'DELETE /account': ({ server }) => server.endSessions(),
+  'GET /profile': ({ account }) => account.profile,
+  'PATCH /profile': ({ server, account, body }) => {
+    const change = profileChangeSchema.parse(body);
+    const { budgetMin, budgetMax, currency } = account.profile;
+    const { min, max } = convertBudget(
+      { min: budgetMin, max: budgetMax, currency },
+      change.currency ?? currency,
+      server.rates,
+    )!;
+    return Object.assign(account.profile, { budgetMin: min, budgetMax: max }, change);
+  },
+  'GET /entitlement': ({ account }) => account.entitlement,
+  'POST /entitlement/sync': ({ account }) => account.entitlement,
+  'GET /rates': ({ server }) => server.rates,
+
+  'POST /links/preview': ({ body }) => ({
+    url: body.url,
+    image: 'data:image/jpeg;base64,',
+    width: 480,
+    height: 640,
+  }),
+  'POST /scans': ({ server, account, body }) => {
+    const { id, ...source } = body.image
+      ? { ...photoScanFieldsSchema.parse(body), upload: String(body.image) }
+      : { id: linkScanSchema.parse(body).id, sourceType: 'share_url' as const, sourceUrl: String(body.url) };
+    if (account.scans.some((scan) => scan.id === id)) return { scanId: id };
+    requireScanning(account);
+    return { scanId: account.addScan({ id, ...source, ...server.analysis }, server.outfit).id };
+  },
+  'GET /scans': ({ account, query }) => page(account.scans, query),
+  'DELETE /scans': ({ account }) => void Object.assign(account, { scans: [], signals: [] }),
+  'GET /scans/:id': async ({ server, account, ids, query }) => {
+    const scan = find(account.scans, ids[0]);
+    const { after = -1, ...filter } = scanQuerySchema.parse(query);
+    if (scan.status === 'analysing' && scan.revision <= after) await server.nextScanChange();
+    return account.answer(scan, filter, server.rates);
+  },
+  'POST /scans/:id/cancel': ({ server, account, ids }) =>
+    server.changeScan(find(account.scans, ids[0]), { status: 'cancelled' }),
+  'POST /scans/:id/retry': ({ server, account, ids }) => {
+    requireScanning(account);
+    return server.changeScan(find(account.scans, ids[0]), server.analysis);
+  },
+
+  'POST /signals': ({ account, body }) => {
+    const signal = newSignalSchema.parse(body);
+    if (!account.signals.some(({ id }) => id === signal.id)) account.signals.push(signal);
+  },
+  'DELETE /signals/:id': ({ account, ids }) => void remove(account.signals, { id: ids[0] }),
+
+  'GET /favourites': ({ account, query }) => page(account.favourites, query),
+  'POST /favourites': (call) => {
+    const { id, productMatchId } = newFavouriteSchema.required().parse(call.body);
+    const same = call.account.favourites.find((favourite) => favourite.productMatchId === productMatchId);
+    if (same) return same.id === id ? same : refuse('duplicate_favourite');
+    call.account.favourites.unshift({
+      id,
+      productMatchId,
+      ...savedProduct(call, productMatchId),
+      savedAt: now(),
+    });
+  },
+  'DELETE /favourites/:id': ({ account, ids }) => void remove(account.favourites, { productMatchId: ids[0] }),
+
+  'GET /collections': ({ account, query }) => page(account.collections, query),
+  'POST /collections': ({ account, body }) => {
+    const { id = '', name, description = null } = newCollectionSchema.parse(body);
+    if (account.collections.some((collection) => collection.id === id)) return;
+    requireFreeName(account, name);
+    account.collections.unshift({
+      id,
+      name,
+      description,
+      coverImageUrl: null,
+      entryCount: 0,
+      createdAt: now(),
+      updatedAt: now(),
+    });
+  },
+  'PATCH /collections/:id': ({ account, ids, body }) => {
+    const change = collectionChangeSchema.parse(body);
+    requireFreeName(account, change.name ?? '', ids[0]);
+    return Object.assign(find(account.collections, ids[0]), change);
+  },
+  'DELETE /collections/:id': ({ account, ids }) => {
+    remove(account.collections, { id: ids[0] });
+    remove(account.entries, { collectionId: ids[0] });
+  },
+  'GET /collections/:id/entries': ({ account, ids, query }) =>
+    page(
+      account.entries.filter(({ collectionId }) => collectionId === ids[0]),
+      query,
+    ),
+  'POST /collections/:id/entries': (call) => {
+    const { collections, entries, scans } = call.account;
+    const { id, kind, refId } = newEntrySchema.required().parse(call.body);
+    const row = { id, refId, collectionId: find(collections, call.ids[0]).id, addedAt: now() };
+    if (entries.some((entry) => entry.collectionId === row.collectionId && entry.refId === refId)) return;
+    entries.unshift(
+      kind === 'scan'
+        ? { ...row, kind, scan: find(scans, refId) }
+        : { ...row, kind, ...savedProduct(call, refId) },
+    );
+  },
+  'DELETE /collections/:id/entries/:id': ({ account, ids }) =>
+    void remove(account.entries, { collectionId: ids[0], refId: ids[1] }),
+};

@@ -1,0 +1,2 @@
+// Metro gives an asset as a number.
+module.exports = 1;
