@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useTask } from '../utils/store/hooks';
+import { updateProfile } from '../utils/store/thunks/account';
+import { MessageDialog } from './MessageDialog';
+import { useNotice } from './Notices';
+import { CONSENT_TERMS } from './preferences/ConsentSwitch';
+
+export function ConsentDialog({ onClose }: { onClose: () => void }): ReactElement {
+  const update = useTask(updateProfile);
+  const notify = useNotice();
+  const allow = async () => {
+    if (!(await update.run({ consent: true })).ok) return;
+    onClose();
+    notify({ message: 'Photo analysis is on. You can scan now.' });
+  };
+  return (
+    <MessageDialog
+      title="Allow photo analysis?"
+      message={CONSENT_TERMS}
+      action={{ label: 'Allow', busy: update.busy, onPress: allow }}
+      error={update.failure?.message}
+      closeLabel="Not now"
+      onClose={onClose}
+    />
+  );
+}

@@ -1,0 +1,47 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog } from 'react-native-paper';
+import { radius, space } from '../utils/theme/scales';
+import { Action, type ActionProps } from './Action';
+import { ErrorText } from './ErrorText';
+import { Overlay } from './Overlay';
+import { Type } from './Type';
+
+interface Props {
+  title: string;
+  message?: string;
+  action?: ActionProps;
+  error?: string;
+  closeLabel?: string;
+  onClose: () => void;
+}
+
+export function MessageDialog({ title, message, action, error, closeLabel, onClose }: Props): ReactElement {
+  return (
+    <Overlay>
+      <Dialog visible dismissable={!action?.busy} onDismiss={onClose} style={styles.dialog}>
+        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
+          <Type role="heading" variant="heading">
+            {title}
+          </Type>
+          {message ? <Type tone="quiet">{message}</Type> : null}
+          <ErrorText message={error} />
+          <View style={styles.actions}>
+            {action && <Action {...action} />}
+            <Action
+              kind={action ? 'text' : 'outline'}
+              label={closeLabel ?? (action ? 'Cancel' : 'OK')}
+              onPress={onClose}
+            />
+          </View>
+        </ScrollView>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', borderRadius: radius.sheet },
+  content: { gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
+  actions: { gap: space.xs, marginTop: space.s },
+});

@@ -1,0 +1,59 @@
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '../utils/theme/scales';
+import { themedStyles } from '../utils/theme/themedStyles';
+import { OfflineBanner } from './OfflineBanner';
+
+interface Props {
+  children: ReactNode;
+  /** Stays above the keyboard and the home bar while the rest scrolls. */
+  footer?: ReactNode;
+  /** The tab bar already keeps clear of the home bar. */
+  inTab?: boolean;
+}
+
+/** The ground of every screen: clear of the status bar, the home bar and the keyboard. */
+export function Page({ children, footer, inTab = false }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom, left, right } = useSafeAreaInsets();
+  return (
+    <View
+      style={[
+        styles.page,
+        { paddingTop: top, paddingBottom: inTab ? 0 : bottom, paddingLeft: left, paddingRight: right },
+      ]}
+    >
+      {/* Android draws edge to edge, so there too the window keeps its size under the keyboard. */}
+      <KeyboardAvoidingView behavior="padding" style={styles.page}>
+        <OfflineBanner />
+        {children}
+        {footer ? <View style={styles.footer}>{footer}</View> : null}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+/** A page's scrolling column, inside the gutters. */
+export function PageBody({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  return (
+    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles((colours) =>
+  StyleSheet.create({
+    page: { flex: 1, backgroundColor: colours.ground },
+    body: { flexGrow: 1, gap: space.xl, padding: space.gutter },
+    footer: {
+      gap: space.xs,
+      paddingHorizontal: space.gutter,
+      paddingVertical: space.m,
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colours.rule,
+    },
+  }),
+);

@@ -1,0 +1,39 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
+import { space } from '../utils/theme/scales';
+import { useCollectSheet } from './collections/useCollectSheet';
+import { ProductCard, type ShownProduct } from './ProductCard';
+
+type Props = Pick<ComponentProps<typeof ProductCard>, 'removal'> &
+  Pick<
+    FlatListProps<ShownProduct>,
+    'ListHeaderComponent' | 'ListEmptyComponent' | 'refreshing' | 'onRefresh'
+  > & {
+    products: readonly ShownProduct[];
+  };
+
+/** Saved products, two to a row. Only the rows near the screen exist, so thousands open as fast as a few. */
+export function ProductGrid({ products, removal, ...list }: Props): ReactElement {
+  const { collect, sheet } = useCollectSheet();
+  return (
+    <>
+      <FlatList
+        data={products}
+        renderItem={({ item }) => <ProductCard product={item} onCollect={collect} removal={removal} />}
+        numColumns={2}
+        initialNumToRender={3}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.content}
+        {...list}
+      />
+      {sheet}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, paddingHorizontal: space.gutter },
+  row: { justifyContent: 'space-between' },
+});

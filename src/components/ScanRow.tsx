@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { formatMoment } from '../utils/format/dates';
+import { countOf, siteOf, SOURCE_LABELS } from '../utils/format/labels';
+import { useScanPhoto } from '../utils/store/pictureHooks';
+import { scanFailure } from '../utils/store/scanFailure';
+import type { ScanRecord } from '../utils/store/types';
+import { Chevron } from './Chevron';
+import { Picture } from './Picture';
+import { Row } from './Row';
+
+const STATUS_LABELS = {
+  pending: 'Pending',
+  analysing: 'Analysing…',
+  failed: 'Failed',
+  cancelled: 'Cancelled',
+};
+
+function statusOf({ status, itemCount }: ScanRecord): string {
+  if (status !== 'done') return STATUS_LABELS[status];
+  return itemCount === 0 ? 'No outfit found' : countOf(itemCount, 'item');
+}
+
+export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElement }): ReactElement {
+  const navigation = useNavigation();
+  const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
+  const waitsFor = scan.status === 'pending' ? scanFailure(scan)?.message : undefined;
+  return (
+    <Row
+      testID={scan.status === 'pending' ? 'pending-share' : 'scan-row'}
+      leading={<Picture uri={useScanPhoto(scan.id)} width={64} />}
+      title={statusOf(scan)}
+      tone={scan.status === 'failed' ? 'error' : 'ink'}
+      detail={`${formatMoment(scan.createdAt)}\n${waitsFor ?? source}`}
+      trailing={!aside && <Chevron />}
+      aside={aside}
+      onPress={() =>
+        navigation.navigate(scan.status === 'done' ? 'ScanResult' : 'Analysing', { scanId: scan.id })
+      }
+    />
+  );
+}

@@ -1,0 +1,88 @@
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { Modal } from 'react-native-paper';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MOTION_MS, radius, space } from '../utils/theme/scales';
+import { themedStyles } from '../utils/theme/themedStyles';
+import { IconAction } from './IconAction';
+import { MessageDialog } from './MessageDialog';
+import { Type } from './Type';
+
+interface Props {
+  title: string;
+  onClose: () => void;
+  /** There is typed text, so closing asks first. */
+  unsaved?: boolean;
+  children: ReactNode;
+  footer?: ReactNode;
+}
+
+/** A bottom sheet. Render it, or the form that owns it, inside an Overlay. */
+export function Sheet({ title, onClose, unsaved = false, children, footer }: Props): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const [asking, setAsking] = useState(false);
+  const close = unsaved ? () => setAsking(true) : onClose;
+
+  const offset = useSharedValue<number>(space.huge);
+  useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS })), [offset]);
+  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
+
+  return (
+    <Modal visible onDismiss={close} style={styles.screen} contentContainerStyle={styles.surface}>
+      <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: top + space.xl }]}>
+        <Animated.View
+          role="dialog"
+          aria-label={title}
+          aria-hidden={asking}
+          {...{ inert: asking }}
+          style={[styles.sheet, { paddingBottom: bottom + space.m }, rising]}
+        >
+          <View style={styles.header}>
+            <Type role="heading" variant="heading" style={styles.title}>
+              {title}
+            </Type>
+            <IconAction icon="close" label="Close" onPress={close} />
+          </View>
+          <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+          {footer ? <View style={styles.content}>{footer}</View> : null}
+        </Animated.View>
+      </KeyboardAvoidingView>
+      {asking && (
+        <MessageDialog
+          title="Discard your changes?"
+          action={{ kind: 'danger', label: 'Discard', onPress: onClose }}
+          closeLabel="Keep editing"
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles((colours) =>
+  StyleSheet.create({
+    // Paper keeps its modal inside the safe area, but a sheet reaches the bottom edge.
+    screen: { marginTop: 0, marginBottom: 0 },
+    surface: { flex: 1, pointerEvents: 'box-none' },
+    dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    sheet: {
+      flexShrink: 1,
+      borderTopLeftRadius: radius.sheet,
+      borderTopRightRadius: radius.sheet,
+      backgroundColor: colours.raised,
+    },
+    header: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      padding: space.s,
+      paddingLeft: space.gutter,
+      paddingTop: space.m,
+    },
+    title: { flex: 1 },
+    content: { gap: space.l, paddingHorizontal: space.gutter, paddingVertical: space.s },
+  }),
+);

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TOUCH } from '../utils/theme/scales';
+import { Tappable } from './Tappable';
+import { Type } from './Type';
+
+interface Props {
+  label: string;
+  /** For a screen reader, where the label alone would not say what it acts on. */
+  name?: string;
+  onPress: () => void;
+}
+
+/** A minor action: small underlined words with a full-size target. */
+export function TextLink({ label, name, onPress }: Props): ReactElement {
+  return (
+    <Tappable aria-label={name} onPress={onPress} style={styles.target}>
+      <Type variant="fine" tone="quiet" style={styles.words}>
+        {label}
+      </Type>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', alignSelf: 'flex-start' },
+  words: { textDecorationLine: 'underline' },
+});

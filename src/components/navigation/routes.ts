@@ -1,0 +1,34 @@
+import type { NavigatorScreenParams } from '@react-navigation/native';
+import type { StackScreenProps } from '@react-navigation/stack';
+import type { ComponentType } from 'react';
+import type { Share } from '../../utils/store/types';
+
+export type TabRoutes = { Home: undefined; Saved: undefined; Profile: undefined };
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Onboarding: undefined;
+  Paywall: undefined;
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  PasteLink: undefined;
+  ShareIntake: { share: Share };
+  Analysing: { scanId: string };
+  ScanResult: { scanId: string };
+  Browser: { url: string; retailer: string; available: boolean };
+  Collection: { collectionId: string };
+};
+
+export type PageProps<Name extends keyof StackRoutes> = StackScreenProps<StackRoutes, Name>;
+
+/** The navigators are handed their pages, because components do not import pages. */
+export type Pages = Record<keyof TabRoutes, ComponentType> & {
+  [Name in Exclude<keyof StackRoutes, 'Tabs'>]: ComponentType<PageProps<Name>>;
+};
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- how React Navigation types useNavigation
+  namespace ReactNavigation {
+    // eslint-disable-next-line @typescript-eslint/no-empty-object-type
+    interface RootParamList extends StackRoutes {}
+  }
+}

@@ -1,0 +1,69 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
+import { Action } from '../../components/Action';
+import { FailureDialog } from '../../components/FailureDialog';
+import type { PageProps } from '../../components/navigation/routes';
+import { Page, PageBody } from '../../components/Page';
+import { BoxOverlay } from '../../components/plate/BoxOverlay';
+import { WholePhoto } from '../../components/plate/WholePhoto';
+import { TopBar } from '../../components/TopBar';
+import { useScanPicker } from '../../components/useScanPicker';
+import { useAppDispatch, useTask } from '../../utils/store/hooks';
+import { canRetry } from '../../utils/store/scanFailure';
+import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
+import { useScanResult } from '../../utils/store/useScanResult';
+import { ScanProgress } from './ScanProgress';
+import { Sweep } from './Sweep';
+
+/** A scan that has no result: running, waiting, failed or cancelled. */
+export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): ReactElement {
+  const { scanId } = route.params;
+  const dispatch = useAppDispatch();
+  const { scan, items } = useScanResult(scanId);
+  const retry = useTask(retryScan);
+  const { pick, dialog } = useScanPicker();
+
+  const finished = useIsFocused() && scan?.status === 'done';
+  useEffect(() => {
+    if (finished) navigation.replace('ScanResult', { scanId });
+  }, [finished, navigation, scanId]);
+
+  const cancel = () => {
+    dispatch(cancelScan(scanId));
+    navigation.goBack();
+  };
+
+  const stopped = scan?.status === 'failed' || scan?.status === 'cancelled';
+  const retryable = !!scan && canRetry(scan);
+  return (
+    <Page
+      footer={
+        <>
+          {retryable && <Action label="Retry" busy={retry.busy} onPress={() => retry.run(scanId)} />}
+          {stopped ? (
+            <Action kind={retryable ? 'text' : 'main'} label="Pick a photo" onPress={() => pick('upload')} />
+          ) : (
+            <Action kind={retryable ? 'text' : 'outline'} label="Cancel" onPress={cancel} />
+          )}
+        </>
+      }
+    >
+      <TopBar />
+      {scan && (
+        <PageBody>
+          <WholePhoto scan={scan}>
+            {(frame) => (
+              <>
+                {scan.status === 'analysing' && <Sweep height={frame.height} />}
+                <BoxOverlay items={items} frame={frame} />
+              </>
+            )}
+          </WholePhoto>
+          <ScanProgress scan={scan} found={items.length} />
+        </PageBody>
+      )}
+      {dialog}
+      <FailureDialog failure={retry.failure} onClose={retry.reset} />
+    </Page>
+  );
+}

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Message } from '../../components/Message';
+import { adviceFor } from '../../utils/format/failures';
+import { countOf } from '../../utils/format/labels';
+import { scanFailure } from '../../utils/store/scanFailure';
+import type { ScanRecord } from '../../utils/store/types';
+
+function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: string } {
+  const failure = scanFailure(scan);
+  if (scan.status === 'cancelled') return { title: 'Scan cancelled' };
+  if (scan.status === 'pending') {
+    const waiting = !failure || failure.code === 'offline';
+    return {
+      title: failure?.message ?? 'Pending',
+      detail: waiting
+        ? 'This share starts by itself when the connection returns.'
+        : (adviceFor(failure) ?? 'This share is kept for later.'),
+    };
+  }
+  if (failure) {
+    const advice = adviceFor(failure);
+    return advice
+      ? { title: failure.message, detail: advice }
+      : { title: 'Scan failed', detail: failure.message };
+  }
+  return found === 0
+    ? { title: 'Analysing the outfit', detail: 'Looking for each piece…' }
+    : { title: `${countOf(found, 'item')} found`, detail: 'Matching lookalikes to your budget…' };
+}
+
+export function ScanProgress({ scan, found }: { scan: ScanRecord; found: number }): ReactElement {
+  return <Message {...wordsFor(scan, found)} />;
+}

@@ -1,0 +1,77 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { Linking, StyleSheet, View } from 'react-native';
+import { Action } from '../../components/Action';
+import { EmptyState } from '../../components/EmptyState';
+import { IconAction } from '../../components/IconAction';
+import type { PageProps } from '../../components/navigation/routes';
+import { Page, PageBody } from '../../components/Page';
+import { TopBar } from '../../components/TopBar';
+import { Type } from '../../components/Type';
+import { WebPage } from '../../components/WebPage';
+import { siteOf } from '../../utils/format/labels';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectOnline } from '../../utils/store/selectors';
+import { space } from '../../utils/theme/scales';
+import { themedStyles } from '../../utils/theme/themedStyles';
+
+export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactElement {
+  const { url, retailer, available } = route.params;
+  const styles = useStyles();
+  const online = useAppSelector(selectOnline);
+  const [state, setState] = useState<'open' | 'delisted' | 'failed'>(available ? 'open' : 'delisted');
+  const [address, setAddress] = useState(url);
+  const [progress, setProgress] = useState(0);
+  const fail = useCallback(() => setState('failed'), []);
+
+  // Without a connection, a page that fails says nothing about the product.
+  const offline = state === 'failed' && !online;
+  return (
+    <Page>
+      <TopBar title={retailer}>
+        <IconAction
+          icon="open-in-new"
+          label="Open in your browser"
+          onPress={() => Linking.openURL(address)}
+        />
+      </TopBar>
+      <Type variant="fine" tone="quiet" centred numberOfLines={1} ellipsizeMode="head" style={styles.site}>
+        {siteOf(address)}
+      </Type>
+      <View style={styles.track}>
+        {state === 'open' && progress < 1 && (
+          <View style={[styles.bar, { width: `${Math.max(progress, 0.1) * 100}%` }]} />
+        )}
+      </View>
+      {state === 'open' ? (
+        <WebPage url={url} onProgress={setProgress} onNavigate={setAddress} onDead={fail} />
+      ) : (
+        <PageBody>
+          <EmptyState
+            icon={offline ? 'cloud-off-outline' : 'tag-off-outline'}
+            title={offline ? "You're offline" : 'This product may no longer be available'}
+            detail={
+              state === 'failed'
+                ? `The page at ${retailer} didn't load.`
+                : `It has sold out or left ${retailer}.`
+            }
+          >
+            <Action
+              kind="outline"
+              label={state === 'failed' ? 'Try again' : 'Open anyway'}
+              onPress={() => setState('open')}
+            />
+            <Action kind="text" label="Keep browsing" onPress={() => navigation.goBack()} />
+          </EmptyState>
+        </PageBody>
+      )}
+    </Page>
+  );
+}
+
+const useStyles = themedStyles((colours) =>
+  StyleSheet.create({
+    site: { marginTop: -space.l, marginHorizontal: 60, paddingBottom: space.xs, pointerEvents: 'none' },
+    track: { height: 2, borderBottomWidth: StyleSheet.hairlineWidth, borderBottomColor: colours.rule },
+    bar: { height: 2, backgroundColor: colours.accent },
+  }),
+);

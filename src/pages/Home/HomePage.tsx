@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { ListFallback } from '../../components/ListFallback';
+import { Page } from '../../components/Page';
+import { ScanRow } from '../../components/ScanRow';
+import { Section } from '../../components/Section';
+import { Type } from '../../components/Type';
+import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
+import { selectHasMoreScans, selectRecentScans, selectScansStatus } from '../../utils/store/selectors';
+import { loadMoreScans, refreshScans } from '../../utils/store/thunks/scans';
+import { space } from '../../utils/theme/scales';
+import { ScanActions } from './ScanActions';
+
+export function HomePage(): ReactElement {
+  const dispatch = useAppDispatch();
+  const scans = useAppSelector(selectRecentScans);
+  const status = useAppSelector(selectScansStatus);
+  const hasMore = useAppSelector(selectHasMoreScans);
+  const refresh = useTask(refreshScans);
+  return (
+    <Page inTab>
+      <FlatList
+        data={scans}
+        renderItem={({ item }) => <ScanRow scan={item} />}
+        initialNumToRender={6}
+        windowSize={7}
+        refreshing={refresh.busy}
+        onRefresh={() => refresh.run()}
+        onEndReached={() => hasMore && dispatch(loadMoreScans())}
+        contentContainerStyle={styles.content}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <Type role="heading" variant="display">
+              Find the look
+            </Type>
+            <ScanActions />
+            {scans.length > 0 && (
+              <View style={styles.recent}>
+                <Section title="Recent scans" />
+              </View>
+            )}
+          </View>
+        }
+        ListEmptyComponent={
+          <ListFallback status={status} subject="your scans" onRetry={() => refresh.run()}>
+            <EmptyState
+              icon="tshirt-crew-outline"
+              title="Share a post or snap an outfit to start"
+              detail="In Instagram, TikTok or Pinterest, tap Share on a post and choose this app."
+            />
+          </ListFallback>
+        }
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, padding: space.gutter },
+  header: { gap: space.gutter },
+  recent: { marginTop: space.m },
+});

@@ -1,0 +1,123 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { TRIAL_DAYS, type Plan } from '../../../core/entitlement';
+import { Action } from '../../components/Action';
+import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
+import { ErrorText } from '../../components/ErrorText';
+import { IconAction } from '../../components/IconAction';
+import { LegalLinks } from '../../components/LegalLinks';
+import { Loading } from '../../components/Loading';
+import type { PageProps } from '../../components/navigation/routes';
+import { useNotice } from '../../components/Notices';
+import { Page, PageBody } from '../../components/Page';
+import { TextLink } from '../../components/TextLink';
+import { Type } from '../../components/Type';
+import { useRestore } from '../../components/useRestore';
+import { PLAN_LABELS } from '../../utils/format/labels';
+import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
+import { selectHasAccess, selectStage } from '../../utils/store/selectors';
+import { signOut } from '../../utils/store/thunks/account';
+import { purchase } from '../../utils/store/thunks/billing';
+import { space } from '../../utils/theme/scales';
+import { Benefits } from './Benefits';
+import { PlanCard } from './PlanCard';
+import { useOffers } from './useOffers';
+
+export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
+  const dispatch = useAppDispatch();
+  const notify = useNotice();
+  const hasAccess = useAppSelector(selectHasAccess);
+  const overTabs = useAppSelector(selectStage) === 'main';
+  const { offers, failure, reload } = useOffers();
+  const buying = useTask(purchase);
+  const { restore, restoring } = useRestore();
+  const [plan, setPlan] = useState<Plan>('yearly');
+  const [deleting, setDeleting] = useState(false);
+  const offer = offers?.find((candidate) => candidate.plan === plan) ?? offers?.[0];
+
+  // However access comes (a purchase, a restore, a parent's approval), it leads Home.
+  const [hadAccess] = useState(hasAccess);
+  const unlocked = hasAccess && !hadAccess && navigation.canGoBack();
+  useEffect(() => {
+    if (unlocked) navigation.popTo('Tabs', { screen: 'Home' });
+  }, [unlocked, navigation]);
+
+  const buy = async (chosen: Plan) => {
+    const result = await buying.run(chosen);
+    if (result.ok && result.value === 'pending') notify({ message: 'Your purchase is waiting for approval' });
+  };
+
+  return (
+    <Page
+      footer={
+        <>
+          <ErrorText message={(failure ?? buying.failure)?.message} />
+          {failure && <Action label="Retry" onPress={reload} />}
+          {offer && (
+            <Action
+              label={offer.trialEligible ? 'Start trial' : 'Subscribe'}
+              busy={buying.busy}
+              onPress={() => buy(offer.plan)}
+            />
+          )}
+          <View style={styles.links}>
+            <Action kind="text" label="Restore" busy={restoring} onPress={restore} />
+            {overTabs && !hasAccess && (
+              <Action
+                kind="text"
+                label="View saved items"
+                onPress={() => navigation.popTo('Tabs', { screen: 'Saved' })}
+              />
+            )}
+          </View>
+        </>
+      }
+    >
+      {hasAccess && overTabs && (
+        <View style={styles.close}>
+          <IconAction icon="close" label="Close" onPress={() => navigation.goBack()} />
+        </View>
+      )}
+      <PageBody>
+        <Type role="heading" variant="display" style={styles.headline}>
+          {overTabs && !hadAccess ? 'Pick up where\nyou left off.' : 'Every look,\nin your budget.'}
+        </Type>
+        <Benefits />
+        {!offers && !failure && <Loading label="Loading the plans" />}
+        <View role="radiogroup" aria-label="Plan" style={styles.plans}>
+          {offers?.map((each) => (
+            <PlanCard
+              key={each.plan}
+              offer={each}
+              chosen={each === offer}
+              onPress={() => setPlan(each.plan)}
+            />
+          ))}
+        </View>
+        <View style={styles.terms}>
+          <Type variant="fine" tone="quiet" centred>
+            {offer &&
+              `${offer.trialEligible ? `Free for ${TRIAL_DAYS} days, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}. `}
+            Renews automatically until you cancel in your store account, at least 24 hours before a period
+            ends.
+          </Type>
+          <LegalLinks>
+            <>
+              <TextLink label="Sign out" onPress={() => dispatch(signOut())} />
+              <TextLink label="Delete account" onPress={() => setDeleting(true)} />
+            </>
+          </LegalLinks>
+        </View>
+      </PageBody>
+      {deleting && <DeleteAccountDialog onClose={() => setDeleting(false)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  close: { alignItems: 'flex-end', paddingHorizontal: space.s },
+  headline: { marginTop: space.l },
+  plans: { gap: space.m },
+  terms: { marginTop: 'auto', marginBottom: -space.l },
+  links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
+});

@@ -1,0 +1,23 @@
+import { useState, type ReactElement } from 'react';
+import type { Category } from '../../../core/taxonomy';
+import { CategoryChips } from '../../components/preferences/CategoryChips';
+import { Type } from '../../components/Type';
+import { ProfileFormSheet } from './ProfileFormSheet';
+
+export function CategoriesSheet({
+  saved,
+  onClose,
+}: {
+  saved: Category[];
+  onClose: () => void;
+}): ReactElement {
+  const [preferredCategories, setCategories] = useState(saved);
+  return (
+    <ProfileFormSheet title="Show first" read={() => ({ preferredCategories })} onClose={onClose}>
+      <Type variant="small" tone="quiet">
+        These lead the list of a scan's items. Nothing is hidden.
+      </Type>
+      <CategoryChips value={preferredCategories} onChange={setCategories} />
+    </ProfileFormSheet>
+  );
+}

@@ -1,0 +1,49 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
+import { LegalLinks } from '../../components/LegalLinks';
+import { Page, PageBody } from '../../components/Page';
+import { Row } from '../../components/Row';
+import { Section } from '../../components/Section';
+import { Type } from '../../components/Type';
+import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { selectProfile } from '../../utils/store/selectors';
+import { signOut } from '../../utils/store/thunks/account';
+import { ClearHistoryDialog } from './ClearHistoryDialog';
+import { ConsentSetting } from './ConsentSetting';
+import { ShoppingSettings } from './ShoppingSettings';
+import { Subscription } from './Subscription';
+
+export function ProfilePage(): ReactElement | null {
+  const dispatch = useAppDispatch();
+  const profile = useAppSelector(selectProfile);
+  const [confirming, setConfirming] = useState<'clear' | 'delete'>();
+  const close = () => setConfirming(undefined);
+  if (!profile) return null;
+  return (
+    <Page inTab>
+      <PageBody>
+        <Type role="heading" variant="display">
+          Profile
+        </Type>
+        <Section title="Shopping">
+          <ShoppingSettings profile={profile} />
+        </Section>
+        <Section title="Subscription">
+          <Subscription />
+        </Section>
+        <Section title="Privacy and account">
+          <View>
+            <ConsentSetting consent={profile.consent} />
+            <Row title="Clear history" onPress={() => setConfirming('clear')} />
+            <Row title="Sign out" onPress={() => dispatch(signOut())} />
+            <Row title="Delete account" tone="error" onPress={() => setConfirming('delete')} />
+          </View>
+          <LegalLinks />
+        </Section>
+      </PageBody>
+      {confirming === 'clear' && <ClearHistoryDialog onClose={close} />}
+      {confirming === 'delete' && <DeleteAccountDialog onClose={close} />}
+    </Page>
+  );
+}

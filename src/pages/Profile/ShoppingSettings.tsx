@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import type { Profile, ProfileChange } from '../../../core/api/account';
+import { DEPARTMENTS } from '../../../core/taxonomy';
+import { Overlay } from '../../components/Overlay';
+import { CurrencySheet } from '../../components/preferences/CurrencySheet';
+import { StyleList } from '../../components/preferences/StyleList';
+import { ValueRow } from '../../components/preferences/ValueRow';
+import { RadioList } from '../../components/RadioList';
+import { Sheet } from '../../components/Sheet';
+import { CATEGORY_LABELS, DEPARTMENT_LABELS, STYLE_LABELS } from '../../utils/format/labels';
+import { formatBudget } from '../../utils/format/money';
+import { BudgetSheet } from './BudgetSheet';
+import { CategoriesSheet } from './CategoriesSheet';
+import { useSaveProfile } from './useSaveProfile';
+
+export function ShoppingSettings({ profile }: { profile: Profile }): ReactElement {
+  const { style, budgetMin: min, budgetMax: max, currency, department, preferredCategories } = profile;
+  const save = useSaveProfile();
+  const [editing, setEditing] = useState<string>();
+  const close = () => setEditing(undefined);
+  const choose = (change: ProfileChange) => {
+    close();
+    save(change);
+  };
+
+  const settings = [
+    {
+      title: 'Style',
+      value: STYLE_LABELS[style].name,
+      sheet: (
+        <Sheet title="Shopping style" onClose={close}>
+          <StyleList value={style} onChange={(next) => choose({ style: next })} />
+        </Sheet>
+      ),
+    },
+    {
+      title: 'Budget',
+      value: formatBudget({ min, max, currency }),
+      sheet: <BudgetSheet profile={profile} onClose={close} />,
+    },
+    {
+      title: 'Currency',
+      value: currency,
+      sheet: <CurrencySheet value={currency} onChange={(next) => save({ currency: next })} onClose={close} />,
+    },
+    {
+      title: 'Department',
+      value: DEPARTMENT_LABELS[department],
+      sheet: (
+        <Sheet title="Department" onClose={close}>
+          <RadioList
+            label="Department"
+            options={DEPARTMENTS}
+            describe={(option) => ({ name: DEPARTMENT_LABELS[option] })}
+            value={department}
+            onChange={(next) => choose({ department: next })}
+          />
+        </Sheet>
+      ),
+    },
+    {
+      title: 'Show first',
+      value: preferredCategories.map((category) => CATEGORY_LABELS[category]).join(', ') || 'No preference',
+      sheet: <CategoriesSheet saved={preferredCategories} onClose={close} />,
+    },
+  ];
+
+  const sheet = settings.find(({ title }) => title === editing)?.sheet;
+  return (
+    <View>
+      {settings.map(({ title, value }) => (
+        <ValueRow key={title} title={title} value={value} onPress={() => setEditing(title)} />
+      ))}
+      {sheet && <Overlay>{sheet}</Overlay>}
+    </View>
+  );
+}

@@ -1,0 +1,14 @@
+import type { ProfileChange } from '../../../core/api/account';
+import { useNotice } from '../../components/Notices';
+import { useTask } from '../../utils/store/hooks';
+import { updateProfile } from '../../utils/store/thunks/account';
+
+/** For a setting that one tap changes: there is no form to show a failure in, so it comes as a notice. */
+export function useSaveProfile(): (change: ProfileChange) => Promise<void> {
+  const { run } = useTask(updateProfile);
+  const notify = useNotice();
+  return async (change) => {
+    const result = await run(change);
+    if (!result.ok) notify({ message: `Not saved. ${result.failure.message}` });
+  };
+}

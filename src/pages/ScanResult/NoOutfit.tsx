@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Action } from '../../components/Action';
+import { Message } from '../../components/Message';
+import { Page, PageBody } from '../../components/Page';
+import { WholePhoto } from '../../components/plate/WholePhoto';
+import { TopBar } from '../../components/TopBar';
+import { useScanPicker } from '../../components/useScanPicker';
+import type { ScanRecord } from '../../utils/store/types';
+
+export function NoOutfit({ scan }: { scan: ScanRecord }): ReactElement {
+  const { pick, dialog } = useScanPicker();
+  return (
+    <Page
+      footer={
+        <Action
+          label="Try another photo"
+          onPress={() => pick(scan.sourceType === 'camera' ? 'camera' : 'upload')}
+        />
+      }
+    >
+      <TopBar />
+      <PageBody>
+        <WholePhoto scan={scan} />
+        <Message
+          title="No outfit found"
+          detail="It works best on a sharp, well-lit photo in which the clothes fill the frame."
+        />
+      </PageBody>
+      {dialog}
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Size } from '../../utils/format/plateLayout';
+
+type OnLayout = (event: LayoutChangeEvent) => void;
+
+interface OpenItem {
+  openId: string | undefined;
+  open: (id: string) => void;
+  toggle: (id: string) => void;
+  /** The size of the scrolling area. */
+  viewport: Size;
+  /** Props for the scroll view, and the `onLayout` of each item's section in it. */
+  scroller: { ref: RefObject<ScrollViewInstance | null>; onLayout: OnLayout };
+  placeOf: (id: string) => OnLayout;
+}
+
+/** An item's header and its first row of cards. */
+const REVEALED_HEIGHT = 400;
+
+/** One item is open at a time. Opening one scrolls just far enough to show its first products. */
+export function useOpenItem(firstId: string | undefined): OpenItem {
+  const [choice, setChoice] = useState<{ id?: string }>();
+  const openId = choice ? choice.id : firstId;
+  const window = useWindowDimensions();
+  const [viewport, setViewport] = useState<Size>(window);
+  const animated = !useReducedMotion();
+  const ref = useRef<ScrollViewInstance>(null);
+  const openTop = useRef(0);
+  const revealNext = useRef(false);
+
+  const reveal = useCallback(() => {
+    const above = Math.max(0, viewport.height - REVEALED_HEIGHT);
+    ref.current?.scrollTo({ y: Math.max(0, openTop.current - above), animated });
+  }, [viewport.height, animated]);
+
+  const open = useCallback(
+    (id: string) => {
+      if (id === openId) return reveal();
+      // Its place is known only once the item above it has closed.
+      revealNext.current = true;
+      setChoice({ id });
+    },
+    [openId, reveal],
+  );
+  const toggle = useCallback((id: string) => (id === openId ? setChoice({}) : open(id)), [openId, open]);
+
+  return {
+    openId,
+    open,
+    toggle,
+    viewport,
+    scroller: { ref, onLayout: ({ nativeEvent }) => setViewport(nativeEvent.layout) },
+    placeOf:
+      (id) =>
+      ({ nativeEvent }) => {
+        if (id !== openId) return;
+        openTop.current = nativeEvent.layout.y;
+        if (revealNext.current) reveal();
+        revealNext.current = false;
+      },
+  };
+}

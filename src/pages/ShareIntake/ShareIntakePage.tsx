@@ -1,0 +1,85 @@
+import { useEffect, type ReactElement } from 'react';
+import { Action } from '../../components/Action';
+import { EmptyState } from '../../components/EmptyState';
+import { FailureDialog } from '../../components/FailureDialog';
+import { Intro } from '../../components/Intro';
+import { Loading } from '../../components/Loading';
+import type { PageProps } from '../../components/navigation/routes';
+import { useShowScan } from '../../components/navigation/useShowScan';
+import { Page, PageBody } from '../../components/Page';
+import { SharePreview } from '../../components/SharePreview';
+import { TopBar } from '../../components/TopBar';
+import { useLinkPreview } from '../../components/useLinkPreview';
+import { useScanPicker } from '../../components/useScanPicker';
+import { siteOf } from '../../utils/format/labels';
+import { useAppDispatch, useTask } from '../../utils/store/hooks';
+import { analyseShare, discardShare } from '../../utils/store/thunks/shares';
+
+export function ShareIntakePage({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
+  const { id, link, text, imageUri } = route.params.share;
+  const dispatch = useAppDispatch();
+  const { preview, failure, load } = useLinkPreview(text);
+  const analysis = useTask(analyseShare);
+  const showScan = useShowScan();
+  const { pick, dialog } = useScanPicker();
+
+  useEffect(() => {
+    if (!imageUri) load(text);
+  }, [imageUri, text, load]);
+
+  // Going back discards the share. Leaving by way of the paywall keeps it for later.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (['GO_BACK', 'POP'].includes(data.action.type)) dispatch(discardShare(id));
+      }),
+    [navigation, dispatch, id],
+  );
+
+  const analyse = async () => {
+    const result = await analysis.run(id);
+    if (result.ok) showScan(result.value);
+  };
+  const pickInstead = async () => {
+    if (await pick('upload')) dispatch(discardShare(id));
+  };
+
+  const picture = imageUri ?? preview?.image;
+  const site = imageUri ? undefined : siteOf(preview?.url ?? link ?? '');
+  const unreadable = failure?.code === 'unreadable_url' || failure?.code === 'no_link';
+  return (
+    <Page
+      footer={
+        <>
+          {unreadable ? (
+            <Action icon="image-outline" label="Pick a photo" onPress={pickInstead} />
+          ) : (
+            <Action label="Analyse" busy={analysis.busy} onPress={analyse} />
+          )}
+          <Action kind="text" label="Discard" onPress={() => navigation.goBack()} />
+        </>
+      }
+    >
+      <TopBar />
+      <PageBody>
+        <Intro title={imageUri ? 'Shared photo' : 'Shared post'} detail={site && `From ${site}`} />
+        {picture && <SharePreview uri={picture} />}
+        {!picture && !failure && <Loading label="Reading the post" />}
+        {unreadable && (
+          <EmptyState
+            icon="link-variant-off"
+            title={failure.message}
+            detail="A screenshot of the post works just as well."
+          />
+        )}
+        {failure && !unreadable && (
+          <EmptyState icon="image-off-outline" title="No preview yet" detail={failure.message}>
+            <Action kind="outline" label="Try again" onPress={() => load(text)} />
+          </EmptyState>
+        )}
+      </PageBody>
+      {dialog}
+      <FailureDialog failure={analysis.failure} onClose={analysis.reset} />
+    </Page>
+  );
+}

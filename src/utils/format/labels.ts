@@ -1,0 +1,40 @@
+import type { SourceType } from '../../../core/api/scans';
+import type { Plan } from '../../../core/entitlement';
+import type { Category, Department, Style } from '../../../core/taxonomy';
+
+export const STYLE_LABELS: Record<Style, { name: string; detail: string }> = {
+  bargain: { name: 'Bargain', detail: 'The look for as little as possible' },
+  fair_quality: { name: 'Fair quality', detail: 'Well made, at a fair price' },
+  designer: { name: 'Designer', detail: 'Designer labels first' },
+};
+
+export const CATEGORY_LABELS: Record<Category, string> = {
+  top: 'Tops',
+  bottom: 'Bottoms',
+  dress: 'Dresses',
+  outerwear: 'Outerwear',
+  shoes: 'Shoes',
+  bag: 'Bags',
+  accessory: 'Accessories',
+  jewellery: 'Jewellery',
+};
+
+export const DEPARTMENT_LABELS: Record<Department, string> = { all: 'All', women: 'Women', men: 'Men' };
+
+export const PLAN_LABELS: Record<Plan, { name: string; period: string }> = {
+  weekly: { name: 'Weekly', period: 'week' },
+  yearly: { name: 'Yearly', period: 'year' },
+};
+
+export const SOURCE_LABELS: Record<SourceType, string> = {
+  camera: 'Camera',
+  upload: 'Photo library',
+  share_image: 'Shared photo',
+  share_url: 'Shared post',
+};
+
+export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
+
+/** "shop.example" of a web address. React Native's URL class cannot be relied on to parse one. */
+export const siteOf = (url: string): string | undefined =>
+  /https?:\/\/(?:[^/?#\s]*@)?(?:www\.)?([^/?#:\s]+)/i.exec(url)?.[1];
