@@ -111,8 +111,10 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   'POST /scans/:id/cancel': ({ server, account, ids }) =>
     server.changeScan(find(account.scans, ids[0]), { status: 'cancelled' }),
   'POST /scans/:id/retry': ({ server, account, ids }) => {
+    const scan = find(account.scans, ids[0]);
+    if (scan.status === 'done') return scan;
     requireScanning(account);
-    return server.changeScan(find(account.scans, ids[0]), server.analysis);
+    return server.changeScan(scan, server.analysis);
   },
 
   'POST /signals': ({ account, body }) => {

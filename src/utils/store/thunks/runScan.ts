@@ -41,19 +41,11 @@ async function poll(api: Api, id: string, after: number | undefined, signal: Abo
 }
 
 const follow =
-  (id: string, mayRestart: boolean, signal: AbortSignal): Thunk<Promise<void>> =>
+  (id: string, signal: AbortSignal): Thunk<Promise<void>> =>
   async (dispatch, _, { api }) => {
     let after: number | undefined;
     for (;;) {
       const scan = await poll(api, id, after, signal);
-      // The attempt that the phone gave up on may have finished, or may be about to fail. Only a failure is run again.
-      if (scan.status === 'failed' && mayRestart) {
-        mayRestart = false;
-        dispatch(scanChanged({ id, revision: scan.revision }));
-        await api.retryScan(id, signal);
-        after = undefined;
-        continue;
-      }
       const status = scan.status === 'pending' ? 'analysing' : scan.status;
       dispatch(receiveResult(scan));
       dispatch(scanChanged({ ...scanSummarySchema.parse(scan), status }));
@@ -84,8 +76,10 @@ export const runScan =
         await send(api, scan, getState(), run.signal);
         dispatch(scanChanged({ id, sent: true }));
       }
+      // An upload that seemed lost may have arrived and failed. The server leaves a fresh or finished scan as it is.
+      if (retry) await api.retryScan(id, run.signal);
       void dispatch(keepScanPhoto(id));
-      await dispatch(follow(id, retry, run.signal));
+      await dispatch(follow(id, run.signal));
     } catch (error) {
       const latest = selectScan(getState(), id);
       // Whoever stopped the run has also said what becomes of the scan.
