@@ -2,7 +2,7 @@ import type { Entitlement } from '../../core/api/account.ts';
 import { hasAccess, statusAt } from '../../core/entitlement.ts';
 import { ERASURE_QUEUE, type Erasure } from '../accounts/queues.ts';
 import { messageOf, Refusal } from '../errors.ts';
-import { isAccountGone } from '../http/asRefusal.ts';
+import { isAccountGone, unavailable } from '../http/asRefusal.ts';
 import { countAttempt } from '../http/countAttempt.ts';
 import type { Services } from '../services.ts';
 import type { OutsideSettings } from '../settings.ts';
@@ -17,10 +17,11 @@ export interface Billing {
   sync(userIds: readonly string[]): Promise<void>;
 }
 
+const MINUTE_MS = 60_000;
 // A count and not a pause between reads, so that a purchase made just after a 402 is seen at once.
 export const REREADS_PER_MINUTE = 10;
 // In case the webhook about a refund never arrived.
-const TRUSTED_MS = 86_400_000;
+const TRUSTED_MS = 24 * 60 * MINUTE_MS;
 
 const NEVER_READ: Standing = {
   status: 'none',
@@ -70,9 +71,13 @@ export function createBilling(
   }
 
   async function refreshed(userId: string): Promise<Entitlement> {
-    const { attempts } = await countAttempt(services, `reread ${userId}`, 60_000);
-    if (attempts <= REREADS_PER_MINUTE) await reread(userId);
-    return current(userId, await stored(userId));
+    const { attempts } = await countAttempt(services, `reread ${userId}`, MINUTE_MS);
+    const throttled = attempts > REREADS_PER_MINUTE;
+    if (!throttled) await reread(userId);
+    const standing = await stored(userId);
+    // None of this minute's reads has been answered, so what is stored says nothing about now.
+    if (throttled && +now() - +standing.readAt > 2 * MINUTE_MS) throw unavailable();
+    return current(userId, standing);
   }
 
   /** Re-reads a subscription that has run out or was last read long ago, and falls back on what is stored. */

@@ -84,7 +84,7 @@ export async function createApp(services: Services, { outside, isReady }: AppOpt
   favouriteRoutes(app, services);
   collectionRoutes(app, services);
   signalRoutes(app, services);
-  scanRoutes(app, services, billing);
+  await scanRoutes(app, services, billing);
   linkRoutes(app, services);
   await catalogueRoutes(app, services);
   return app;

@@ -1,0 +1,53 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { openTestApp } from '../http/testing/openTestApp.ts';
+
+const api = await openTestApp();
+after(() => api.close());
+
+test('a change is stored, and what it leaves out stays', async () => {
+  const user = await api.signUp();
+  const change = { style: 'designer', budgetMin: 19.99, budgetMax: 250, department: 'women' };
+  await user.call('PATCH', '/profile', { ...change, preferredCategories: ['bag', 'top', 'bag'] });
+  const { body } = await user.call('PATCH', '/profile', { consent: false });
+  assert.partialDeepStrictEqual(body, { ...change, currency: 'USD', consent: false, onboarded: true });
+  assert.deepEqual(body.preferredCategories, ['bag', 'top']);
+  assert.deepEqual((await user.call('GET', '/profile')).body, body);
+  assert.deepEqual((await user.call('PATCH', '/profile', {})).body, body);
+  assert.deepEqual(
+    (await user.call('PATCH', '/profile', { preferredCategories: [] })).body.preferredCategories,
+    [],
+  );
+});
+
+test('a new currency converts each end of the budget that is not sent with it', async () => {
+  const user = await api.signUp();
+  const { perEuro } = (await user.call('GET', '/rates')).body;
+  const inYen = (dollars) => Math.round((dollars / perEuro.USD) * perEuro.JPY);
+  await user.call('PATCH', '/profile', { budgetMin: 20, budgetMax: 80 });
+  const yen = (await user.call('PATCH', '/profile', { currency: 'JPY' })).body;
+  assert.deepEqual([yen.currency, yen.budgetMin, yen.budgetMax], ['JPY', inYen(20), inYen(80)]);
+  const dollars = (await user.call('PATCH', '/profile', { currency: 'USD', budgetMax: 45 })).body;
+  assert.deepEqual([Math.round(dollars.budgetMin), dollars.budgetMax], [20, 45]);
+});
+
+test('a change that cannot hold names its field and changes nothing', async () => {
+  const user = await api.signUp();
+  const before = (await user.call('PATCH', '/profile', { budgetMin: 50, budgetMax: 200 })).body;
+  for (const [change, field] of [
+    [{ budgetMax: 30 }, 'budgetMax'],
+    [{ budgetMin: 201 }, 'budgetMin'],
+    [{ budgetMin: -1 }, 'budgetMin'],
+    [{ budgetMax: 1e300 }, 'budgetMax'],
+    [{ budgetMax: '90' }, 'budgetMax'],
+    [{ currency: 'usd' }, 'currency'],
+    [{ currency: 'XXX' }, 'currency'],
+    [{ preferredCategories: ['hat'] }, 'preferredCategories.0'],
+    [{ appleSubject: 'mine' }, 'appleSubject'],
+  ]) {
+    const { status, body } = await user.call('PATCH', '/profile', { style: 'designer', ...change });
+    assert.equal(status, 400, field);
+    assert.ok(body.message.includes(field), body.message);
+  }
+  assert.deepEqual((await user.call('GET', '/profile')).body, before);
+});
