@@ -1,0 +1,63 @@
+import type { Box } from '../../../core/api/scans.ts';
+
+/** A weight from 0 to 1 for each cell of a grid that covers `region` of a photo, by row. */
+export interface Mask {
+  region: Box;
+  width: number;
+  height: number;
+  weights: Float32Array;
+}
+
+/** The cells of one connected piece of a mask. */
+export type Island = number[];
+
+/** The pieces formed by cells of more than half weight that touch at a side or a corner, largest first. */
+export function islandsOf({ width, height, weights }: Mask): Island[] {
+  const unvisited = Uint8Array.from(weights, (weight) => Number(weight > 0.5));
+  const islands: Island[] = [];
+  for (let start = 0; start < unvisited.length; start++) {
+    if (!unvisited[start]) continue;
+    unvisited[start] = 0;
+    const island = [start];
+    for (const cell of island) {
+      const [column, row] = [cell % width, Math.floor(cell / width)];
+      for (let y = Math.max(0, row - 1); y <= Math.min(height - 1, row + 1); y++) {
+        for (let x = Math.max(0, column - 1); x <= Math.min(width - 1, column + 1); x++) {
+          if (!unvisited[y * width + x]) continue;
+          unvisited[y * width + x] = 0;
+          island.push(y * width + x);
+        }
+      }
+    }
+    islands.push(island);
+  }
+  return islands.sort((a, b) => b.length - a.length);
+}
+
+/** The cells of the largest island and of those at least `share` of its size, such as the other shoe. */
+export function mainCells(mask: Mask, share: number): number[] {
+  const islands = islandsOf(mask);
+  return islands.filter((island) => island.length >= share * islands[0]!.length).flat();
+}
+
+/** The box around some cells, in fractions of the photo. */
+export function boxAround(cells: number[], { region, width, height }: Mask): Box {
+  let [left, top, right, bottom] = [width, height, 0, 0];
+  for (const cell of cells) {
+    const [column, row] = [cell % width, Math.floor(cell / width)];
+    left = Math.min(left, column);
+    top = Math.min(top, row);
+    right = Math.max(right, column + 1);
+    bottom = Math.max(bottom, row + 1);
+  }
+  return {
+    x: region.x + (region.w * left) / width,
+    y: region.y + (region.h * top) / height,
+    w: (region.w * (right - left)) / width,
+    h: (region.h * (bottom - top)) / height,
+  };
+}
+
+export function totalWeight({ weights }: Mask): number {
+  return weights.reduce((sum, weight) => sum + weight, 0);
+}

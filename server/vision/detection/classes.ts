@@ -1,0 +1,62 @@
+import { KINDS, type Kind } from '../../../core/kinds.ts';
+import type { Category } from '../../../core/taxonomy.ts';
+
+/** What the head tells apart, in the order of training/classes.py. */
+export const CLASSES = [
+  'background',
+  'skin',
+  'hair',
+  'underwear',
+  'top',
+  'trousers',
+  'skirt',
+  'dress',
+  'outerwear',
+  'shoes',
+  'bag',
+  'hat',
+  'scarf',
+  'belt',
+  'glasses',
+  'gloves',
+  'tie',
+  'necklace',
+  'trinket',
+] as const;
+export type CellClass = (typeof CLASSES)[number];
+
+export const SCENES = ['empty', 'worn', 'unworn'] as const;
+export type Scene = (typeof SCENES)[number];
+
+/** A place in an outfit. One person has at most one item in each. */
+export interface Slot {
+  classes: CellClass[];
+  /** What an item found there may be called. */
+  kinds: readonly Kind[];
+}
+
+export const SLOTS: Slot[] = [
+  { classes: ['outerwear'], kinds: KINDS.outerwear },
+  { classes: ['top'], kinds: KINDS.top },
+  { classes: ['dress'], kinds: KINDS.dress },
+  { classes: ['trousers', 'skirt'], kinds: KINDS.bottom },
+  { classes: ['shoes'], kinds: KINDS.shoes },
+  { classes: ['bag'], kinds: KINDS.bag },
+  { classes: ['hat'], kinds: ['hat'] },
+  { classes: ['glasses'], kinds: ['sunglasses'] },
+  { classes: ['scarf'], kinds: ['scarf'] },
+  { classes: ['tie'], kinds: ['tie'] },
+  { classes: ['belt'], kinds: ['belt'] },
+  { classes: ['gloves'], kinds: ['gloves'] },
+  { classes: ['necklace'], kinds: ['necklace'] },
+  { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'] },
+];
+
+export const ITEM_CLASSES = SLOTS.flatMap((slot) => slot.classes);
+
+export function classesOf(category: Category): CellClass[] {
+  const kinds: readonly Kind[] = KINDS[category];
+  return SLOTS.filter((slot) => slot.kinds.some((kind) => kinds.includes(kind))).flatMap(
+    (slot) => slot.classes,
+  );
+}

@@ -1,0 +1,69 @@
+import type { Graph } from '../graphs/Graph.ts';
+import { Layers } from '../graphs/Layers.ts';
+import type { Weights } from '../graphs/Weights.ts';
+
+const BACKBONE_BLOCKS = [6, 9, 12];
+const BACKBONE_WIDTH = 384;
+const WIDTH = 128;
+const HEADS = 4;
+const DILATIONS = [1, 2, 1];
+
+export const PATCH = 14;
+export const CELLS_PER_PATCH = 4;
+
+/**
+ * Writes the network of training/head.py on top of DINOv2's blocks. It adds two outputs, both of probabilities:
+ * `cells`, [1, 4 × rows, 4 × columns, classes], and `scene`, [1, 1, scenes].
+ */
+export function addHead(graph: Graph, blocks: string[], weights: Weights): void {
+  const layers = new Layers(graph, weights);
+  const pixelSize = graph.op('Shape', ['pixels'], { start: 1, end: 3 });
+  const gridSize = graph.op('Div', [pixelSize, graph.ints(PATCH)]);
+  const gridShape = graph.op('Concat', [graph.ints(1), gridSize, graph.ints(WIDTH)], { axis: 0 });
+
+  const tokenRange = (x: string, from: number, to: number): string =>
+    graph.op('Slice', [x, graph.ints(from), graph.ints(to), graph.ints(1)]);
+  const patchPlanes = (x: string): string => {
+    const grid = graph.op('Reshape', [tokenRange(x, 1, Number.MAX_SAFE_INTEGER), gridShape]);
+    return graph.op('Transpose', [grid], { perm: [0, 3, 1, 2] });
+  };
+  const channelsLast = (x: string): string => graph.op('Transpose', [x], { perm: [0, 2, 3, 1] });
+  const withKernel = (x: string, key: string): string[] => [
+    x,
+    layers.weight(`${key}.weight`),
+    layers.weight(`${key}.bias`),
+  ];
+
+  const unscaled = graph.floats(...Array<number>(BACKBONE_WIDTH).fill(1));
+  const features = BACKBONE_BLOCKS.map((depth) =>
+    graph.op('LayerNormalization', [blocks[depth - 1]!, unscaled], { epsilon: { float: 1e-6 } }),
+  );
+  let x = layers.linear(graph.op('Concat', features, { axis: 2 }), 'project');
+
+  for (const [block, dilation] of DILATIONS.entries()) {
+    const at = `blocks.${block}`;
+    const near = graph.op('Conv', withKernel(patchPlanes(x), `${at}.near`), {
+      group: WIDTH,
+      dilations: [dilation, dilation],
+      pads: [dilation, dilation, dilation, dilation],
+    });
+    const nearTokens = graph.op('Reshape', [channelsLast(near), graph.ints(1, -1, WIDTH)]);
+    x = graph.op('Add', [x, graph.op('Pad', [nearTokens, graph.ints(0, 1, 0, 0, 0, 0)])]);
+    const projections = ['query', 'key', 'value'].map((part) => `${at}.${part}`);
+    const attended = layers.selfAttention(layers.norm(x, `${at}.norm1`), projections, HEADS);
+    x = graph.op('Add', [x, layers.linear(attended, `${at}.mix`)]);
+    x = graph.op('Add', [x, layers.mlp(layers.norm(x, `${at}.norm2`), at, 'ms.Gelu')]);
+  }
+  x = layers.norm(x, 'norm');
+
+  const summary = tokenRange(x, 0, 1);
+  const presence = graph.op('Log', [graph.op('Sigmoid', [layers.linear(summary, 'presence')])]);
+  const halves = graph.op('ConvTranspose', withKernel(patchPlanes(x), 'split'), { strides: [2, 2] });
+  const logits = graph.op('Conv', withKernel(graph.op('ms.Gelu', [halves]), 'classify'), {
+    pads: [1, 1, 1, 1],
+  });
+  const stretch = CELLS_PER_PATCH / 2;
+  const fine = graph.op('Resize', [logits, '', graph.floats(1, 1, stretch, stretch)], { mode: 'linear' });
+  graph.output('cells', graph.op('Softmax', [graph.op('Add', [channelsLast(fine), presence])]));
+  graph.output('scene', graph.op('Softmax', [layers.linear(summary, 'scene')]));
+}

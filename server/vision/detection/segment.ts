@@ -1,0 +1,85 @@
+import type { Box } from '../../../core/api/scans.ts';
+import { WHOLE_PICTURE } from '../Picture.ts';
+import { CLASSES, SCENES } from './classes.ts';
+import { CELLS_PER_PATCH } from './headGraph.ts';
+import { boxAround, islandsOf } from './Mask.ts';
+import { maskOf, type Segmentation } from './Segmentation.ts';
+
+export interface Grid {
+  rows: number;
+  cols: number;
+}
+
+/** Runs DINOv2 and the head on a region of one photo, squashed to a grid of patches. */
+export type SegmentPass = (region: Box, grid: Grid) => Promise<{ cells: Float32Array; scene: Float32Array }>;
+
+interface Size {
+  width: number;
+  height: number;
+}
+
+// The head is trained at these sizes: training/views.py.
+const GLANCE_PATCHES = 160;
+const PRODUCT_PATCHES = 256;
+const CLOSE_PATCHES = 400;
+const FEWEST_PATCHES_A_SIDE = 4;
+
+/** Shares of the person's longer side. */
+const SIDE_MARGIN = 0.055;
+const END_MARGIN = 0.035;
+/** A glance places a small person roughly. If they fill less of the close look than this, it is taken again. */
+const WELL_FRAMED = 0.55;
+
+const PERSON_CLASSES = CLASSES.filter((name) => name !== 'background');
+
+export function gridFor(aspect: number, patches: number): Grid {
+  const widest = patches / FEWEST_PATCHES_A_SIDE;
+  const cols = Math.min(widest, Math.max(FEWEST_PATCHES_A_SIDE, Math.round(Math.sqrt(patches * aspect))));
+  return { rows: Math.round(patches / cols), cols };
+}
+
+export async function segmentRegion(
+  pass: SegmentPass,
+  photo: Size,
+  region: Box,
+  patches: number,
+): Promise<Segmentation> {
+  const grid = gridFor((region.w * photo.width) / (region.h * photo.height), patches);
+  const { cells, scene } = await pass(region, grid);
+  return {
+    region,
+    width: grid.cols * CELLS_PER_PATCH,
+    height: grid.rows * CELLS_PER_PATCH,
+    cells,
+    scene: SCENES[scene.indexOf(Math.max(...scene))]!,
+  };
+}
+
+/** The largest figure, with a margin. */
+function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
+  const mask = maskOf(segmentation, PERSON_CLASSES);
+  const [figure] = islandsOf(mask);
+  if (!figure) return undefined;
+  const box = boxAround(figure, mask);
+  const length = Math.max(box.w * photo.width, box.h * photo.height);
+  const across = (SIDE_MARGIN * length) / photo.width;
+  const down = (END_MARGIN * length) / photo.height;
+  const [x, y] = [Math.max(0, box.x - across), Math.max(0, box.y - down)];
+  return { x, y, w: Math.min(1, box.x + box.w + across) - x, h: Math.min(1, box.y + box.h + down) - y };
+}
+
+/** A glance at the whole photo finds the person, so that the close look spends its patches on them alone. */
+export async function segmentOutfit(pass: SegmentPass, photo: Size): Promise<Segmentation> {
+  const glance = await segmentRegion(pass, photo, WHOLE_PICTURE, GLANCE_PATCHES);
+  const frame = glance.scene === 'unworn' ? undefined : framePerson(glance, photo);
+  if (!frame) return glance;
+  const close = await segmentRegion(pass, photo, frame, CLOSE_PATCHES);
+  const better = framePerson(close, photo);
+  if (!better || (better.w * better.h) / (frame.w * frame.h) >= WELL_FRAMED) return close;
+  return segmentRegion(pass, photo, better, CLOSE_PATCHES);
+}
+
+/** A shop's photo is framed on its product already. */
+export function segmentProduct(pass: SegmentPass, photo: Size): Promise<Segmentation> {
+  return segmentRegion(pass, photo, WHOLE_PICTURE, PRODUCT_PATCHES);
+}
