@@ -1,3 +1,24 @@
 import type { Queue } from 'pg-boss';
 
-export const SCAN_QUEUES: Queue[] = [];
+export const SCAN_QUEUE = 'scan';
+export const UPKEEP_QUEUE = 'scan-upkeep';
+
+/** A job's id is its attempt's. */
+export interface ScanJob {
+  scanId: string;
+}
+
+const MINUTE = 60;
+
+export const SCAN_QUEUES: Queue[] = [
+  // A job is never run again: its deadline would have passed before pg-boss noticed a dead worker.
+  {
+    name: SCAN_QUEUE,
+    notify: true,
+    retryLimit: 0,
+    expireInSeconds: MINUTE,
+    retentionSeconds: MINUTE,
+    deleteAfterSeconds: MINUTE,
+  },
+  { name: UPKEEP_QUEUE, policy: 'short', retryLimit: 0, deleteAfterSeconds: MINUTE },
+];

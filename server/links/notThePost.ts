@@ -1,0 +1,37 @@
+// What a site shows in place of a post. Scanning it would use up a scan to say "No outfit found".
+import { ALL_KINDS } from '../../core/kinds.ts';
+
+const WALL_PATH = /\/(log[-_]?in|sign[-_]?(in|up)|challenge|checkpoint|consent)(\.\w+)?(\/|$)/i;
+const WALL_HOST = /^(accounts|login|consent)\./;
+const WALL_TITLE = /(^|[|•·:/–—-] )(log ?in|sign ?(in|up))($| [|•·:/–—-]| to | or )/i;
+
+export const isWallAddress = ({ hostname, pathname }: URL): boolean =>
+  WALL_HOST.test(hostname) || WALL_PATH.test(pathname);
+
+export const isWallTitle = (title: string): boolean => WALL_TITLE.test(title);
+
+/** Tested on host and path. */
+const LOGO_AND_AVATAR_PLACES = [
+  /^(static\.cdninstagram\.com|abs\.twimg\.com|s\.pinimg\.com|yt3\.(ggpht|googleusercontent)\.com)\//,
+  /\/rsrc\.php\//,
+  /\/(profile_images|profile_banners|avatars?|logos?)\//,
+  // How Instagram, Threads and TikTok file profile pictures.
+  /\/t51\.\d+-19\//,
+  /^[^/]*tiktokcdn[^/]*\/.*-avt-/,
+];
+const LOGO_WORDS = new Set(['logo', 'favicon', 'avatar', 'placeholder']);
+const GARMENT_WORDS = new Set([
+  ...ALL_KINDS.flatMap((kind) => kind.split(/\W/)),
+  'tee',
+  'tshirt',
+  'cap',
+  'pants',
+]);
+
+export function isLogoOrAvatar({ hostname, pathname }: URL): boolean {
+  if (LOGO_AND_AVATAR_PLACES.some((place) => place.test(hostname + pathname))) return true;
+  const fileName = pathname.slice(pathname.lastIndexOf('/') + 1);
+  const words = fileName.toLowerCase().split(/[^a-z]+/);
+  // "logo-hoodie.jpg" is something to wear.
+  return words.some((word) => LOGO_WORDS.has(word)) && !words.some((word) => GARMENT_WORDS.has(word));
+}

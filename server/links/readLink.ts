@@ -1,0 +1,66 @@
+import { findLink } from '../../core/sharedText.ts';
+import { postOf, siteOf } from '../../core/socialPost.ts';
+import { Refusal } from '../errors.ts';
+import type { GuardedFetch } from '../outbound/guardedFetch.ts';
+import type { Photo } from '../vision/types.ts';
+import { postAddress } from './postAddress.ts';
+import { postPictures } from './postPictures.ts';
+import { Visit } from './Visit.ts';
+import { withoutTracking } from './withoutTracking.ts';
+
+/** The phone gives a scan 30 s, reading the link included. */
+const LINK_MS = 10_000;
+const MAX_FORWARDS = 2;
+
+export interface LinkedPhoto {
+  /** Where the link led, without tracking parameters. */
+  url: string;
+  photo: Photo;
+}
+
+async function firstPhoto(
+  visit: Visit,
+  url: string,
+  pictures: Iterable<URL> | AsyncIterable<string | URL>,
+): Promise<LinkedPhoto | null> {
+  for await (const picture of pictures) {
+    const photo = await visit.photo(picture);
+    if (photo) return { url, photo };
+  }
+  return null;
+}
+
+async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<LinkedPhoto | null> {
+  const arrival = postOf(link.href) ? { url: link } : await visit.arrive(withoutTracking(link));
+  if (!arrival) return null;
+
+  const post = postOf(arrival.url.href);
+  if (post) {
+    const address = postAddress(post, arrival.url);
+    return firstPhoto(visit, address, postPictures(visit, post, address));
+  }
+  // A social site's other pages (profiles, boards, stories) show an avatar, a collage or a logo.
+  if (siteOf(arrival.url.href)) return null;
+
+  const { page, photo } = arrival;
+  const url = withoutTracking(arrival.url).href;
+  if (page?.forwardsTo && forwardsLeft > 0) return read(visit, page.forwardsTo, forwardsLeft - 1);
+  return photo ? { url, photo } : firstPhoto(visit, url, page?.pictures ?? []);
+}
+
+/**
+ * The picture behind a link, or behind shared text that holds one. Every dead end gives the same refusal,
+ * which so tells nothing about the network behind the server.
+ */
+export async function readLink(fetch: GuardedFetch, text: string, signal: AbortSignal): Promise<LinkedPhoto> {
+  const link = URL.parse(findLink(text) ?? '');
+  const timeout = AbortSignal.timeout(LINK_MS);
+  try {
+    const found =
+      link && (await read(new Visit(fetch, AbortSignal.any([signal, timeout])), link, MAX_FORWARDS));
+    if (found) return found;
+  } catch (error) {
+    if (!timeout.aborted) throw error;
+  }
+  throw new Refusal('unreadable_url', "Couldn't read this post, try a photo instead.");
+}

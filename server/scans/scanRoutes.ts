@@ -1,0 +1,128 @@
+import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
+import { photoQuerySchema, scanQuerySchema, scanSchema, scanSummarySchema } from '../../core/api/scans.ts';
+import type { Billing } from '../billing/createBilling.ts';
+import { NO_CONTENT, type App } from '../http/App.ts';
+import { readPage } from '../http/paging.ts';
+import type { Services } from '../services.ts';
+import { normalisePhoto } from '../vision/normalisePhoto.ts';
+import { Announcements } from './Announcements.ts';
+import { clearHistory } from './clearHistory.ts';
+import { createScanIntake } from './createScanIntake.ts';
+import { hangUpSignal } from './hangUpSignal.ts';
+import { keepDeadlines } from './keepDeadlines.ts';
+import { newScanRoute } from './newScanRoute.ts';
+import { readScan } from './readScan.ts';
+import { retryScan } from './retryScan.ts';
+import { cancelScan, isScan } from './scanState.ts';
+import { noSuchScan, scanSummary, SUMMARY_COLUMNS, toSummary } from './scanSummary.ts';
+import { waitForChange } from './waitForChange.ts';
+
+const THUMB_EDGE = 400;
+
+function resultRoute(app: App, services: Services): void {
+  const changes = new Announcements();
+  const closing = new AbortController();
+  let sweeping: Promise<void> | undefined;
+  app.addHook('onReady', async () => {
+    await changes.listen(services.listen, 'scan_changed');
+    sweeping = keepDeadlines(services, closing.signal);
+  });
+  app.addHook('preClose', async () => {
+    closing.abort();
+    await sweeping;
+  });
+
+  app.get(
+    '/scans/:id',
+    {
+      schema: {
+        summary: 'A scan with its items and matches, at once or after its next change',
+        params: idParamsSchema,
+        querystring: scanQuerySchema,
+        response: { 200: scanSchema },
+      },
+    },
+    async ({ userId, params: { id }, query }, reply) => {
+      const hungUp = hangUpSignal(reply);
+      const release = AbortSignal.any([hungUp, closing.signal]);
+      await waitForChange({ db: services.db, changes }, { userId, id }, query, release);
+      hungUp.throwIfAborted();
+      return readScan(services, { userId, id }, query);
+    },
+  );
+}
+
+function historyRoutes(app: App, services: Services): void {
+  const { db, blobs } = services;
+  app.get(
+    '/scans',
+    {
+      schema: {
+        summary: "The user's scans, newest first",
+        querystring: pageQuerySchema,
+        response: { 200: pageOf(scanSummarySchema) },
+      },
+    },
+    async ({ userId, query }) => {
+      const own = db
+        .selectFrom('scan')
+        .select(SUMMARY_COLUMNS)
+        .where('userId', '=', userId)
+        .where('listed', '=', true);
+      const { items, nextCursor } = await readPage(own, { time: 'scan.createdAt', id: 'scan.id' }, query);
+      return { items: items.map(toSummary), nextCursor };
+    },
+  );
+
+  app.get(
+    '/scans/:id/photo',
+    {
+      schema: { summary: "A scan's photo, as a JPEG", params: idParamsSchema, querystring: photoQuerySchema },
+    },
+    async ({ userId, params, query }, reply) => {
+      const { photoKey } = await db
+        .selectFrom('scan')
+        .select('photoKey')
+        .where(isScan({ userId, id: params.id }))
+        .executeTakeFirstOrThrow(noSuchScan);
+      const full = await blobs.get(photoKey);
+      if (!full) throw noSuchScan();
+      const jpeg =
+        query.size === 'thumb' ? (await normalisePhoto(full, { longEdge: THUMB_EDGE })).jpeg : full;
+      return reply.type('image/jpeg').send(jpeg);
+    },
+  );
+
+  app.delete(
+    '/scans',
+    {
+      schema: { summary: 'Clear history: scans, their photos and learned preferences', response: NO_CONTENT },
+    },
+    async ({ userId }, reply) => {
+      await clearHistory(services, userId);
+      return reply.code(204).send();
+    },
+  );
+}
+
+export async function scanRoutes(app: App, services: Services, billing: Billing): Promise<void> {
+  // In a scope of its own, so that no other route takes multipart bodies.
+  await app.register((scope: App) => newScanRoute(scope, createScanIntake(services, billing)));
+  resultRoute(app, services);
+  historyRoutes(app, services);
+
+  const action = { params: idParamsSchema, response: { 200: scanSummarySchema } };
+  app.post(
+    '/scans/:id/cancel',
+    { schema: { summary: 'Cancel a scan that has not ended', ...action } },
+    async ({ userId, params: { id } }) => {
+      await cancelScan(services.db, { userId, id });
+      return scanSummary(services.db, userId, id);
+    },
+  );
+  app.post(
+    '/scans/:id/retry',
+    { schema: { summary: 'Run a failed scan again with the same photo', ...action } },
+    ({ userId, params: { id } }) => retryScan(services, billing, userId, id),
+  );
+}
