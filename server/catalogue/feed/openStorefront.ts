@@ -1,6 +1,6 @@
 import { text } from 'node:stream/consumers';
 import { setTimeout as sleep } from 'node:timers/promises';
-import robotsParser from 'robots-parser';
+import robotsModule from 'robots-parser';
 import * as z from 'zod';
 import { isCurrency } from '../../../core/money.ts';
 import { FeedError } from './FeedError.ts';
@@ -9,6 +9,9 @@ import type { FeedAccess, OpenFeed } from './FeedSource.ts';
 import { parseJson } from './jsonRows.ts';
 import { politeFetch } from './politeFetch.ts';
 import { recordRows } from './recordRows.ts';
+
+// Its types declare a default export, but the module is the function itself.
+const robotsParser = robotsModule as unknown as typeof robotsModule.default;
 
 /** The name in our user agent, which a robots.txt can address. */
 const ROBOT = 'OutfitFinder';

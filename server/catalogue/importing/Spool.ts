@@ -29,6 +29,10 @@ const SCHEMA = /* sql */ `
   create table listing (id text not null unique, row integer, in_stock integer, price integer, offer text);
   create table sku (sku text primary key, listing_id text not null) without rowid;
   create table skipped (row integer, reason text, value text);
+  -- The shop's stored products, each with the listing that it has become, and the listings that need a picture.
+  create table stored (id text, sku text, available integer, listing_id text unique, product text);
+  create table pending (turn integer, change text);
+  create index pending_order on pending (turn);
   create index skipped_order on skipped (row);
 `;
 const ROWS_BETWEEN_BREATHS = 500;
@@ -88,6 +92,11 @@ export class Spool implements Disposable {
     const tally = this.#skips.get(reason) ?? { reason, count: 0, examples: [] };
     this.#skips.set(reason, tally);
     if (++tally.count <= EXAMPLES) tally.examples.push({ row, reason, value });
+  }
+
+  /** No row could be understood. */
+  get isEmpty(): boolean {
+    return !this.get('select 1 from listing');
   }
 
   /** What can be bought, in the feed's order. */

@@ -53,7 +53,7 @@ function withoutSize(title: string, size: string): string {
 
 function variantKeys(
   fields: Fields,
-  offer: Pick<Offer, 'title' | 'image'>,
+  offer: Pick<Offer, 'sku' | 'title' | 'image'>,
 ): Pick<Offer, 'colourway' | 'style'> {
   const look = cleanText(`${fields.colour ?? ''} ${fields.pattern ?? ''}`).toLowerCase();
   if (fields.group) {
@@ -61,9 +61,10 @@ function variantKeys(
     return { style, colourway: `${style}\n${fields.colour ? look : offer.image}` };
   }
   // With no group, a title alone proves nothing: a second-hand shop has hundreds of "Blue shirt".
-  const colourway = `${offer.title}\n${look}\n${offer.image}`;
+  const { sku, title, image } = offer;
+  const colourway = fields.size ? `sized ${title}\n${look}\n${image}` : `sku ${sku}`;
   const page = fields.page?.split(/[?#]/)[0];
-  return { colourway, style: fields.colour && page ? `${offer.title}\n${page}` : colourway };
+  return { colourway, style: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
 }
 
 export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
@@ -100,7 +101,7 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
 
   return {
     sku,
-    ...variantKeys(fields, { title, image }),
+    ...variantKeys(fields, { sku, title, image }),
     title,
     ...garment,
     // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".

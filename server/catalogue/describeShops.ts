@@ -1,0 +1,38 @@
+import type { Selectable } from 'kysely';
+import type { Db } from '../db/tables.ts';
+import { describeSource } from './feed/FeedSource.ts';
+import { counted } from './importing/describeReport.ts';
+import type { ShopTable } from './tables.ts';
+
+const minuteOf = (time: Date): string => `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC`;
+
+function describeState({ importing, refreshedAt, picturesToRetry, error }: Selectable<ShopTable>): string[] {
+  const lines = [];
+  if (refreshedAt) lines.push(`Refreshed ${minuteOf(refreshedAt)}`);
+  if (importing) lines.push('An import is under way, or was interrupted and will resume');
+  if (picturesToRetry > 0) lines.push(`${counted(picturesToRetry, 'picture')} will be tried again`);
+  if (error) lines.push(`The last refresh failed: ${error.split('\n')[0]}`);
+  return lines;
+}
+
+export async function describeShops(db: Db): Promise<string[]> {
+  const shops = await db
+    .selectFrom('shop')
+    .selectAll()
+    .select(({ selectFrom, fn }) =>
+      selectFrom('product')
+        .select(fn.countAll<number>().as('count'))
+        .whereRef('shopId', '=', 'shop.id')
+        .where('available', '=', true)
+        .as('products'),
+    )
+    .orderBy('name')
+    .execute();
+  return shops.map((shop) =>
+    [
+      `${shop.name}${shop.sample ? ' (sample)' : ''}: ${counted(shop.products ?? 0, 'product')}`,
+      `Feed: ${describeSource(shop.source)}`,
+      ...describeState(shop),
+    ].join('\n  '),
+  );
+}

@@ -1,0 +1,64 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import type { Selectable } from 'kysely';
+import { NIL } from 'uuid';
+import type { Db } from '../../db/tables.ts';
+import type { ProductTable } from '../tables.ts';
+import type { Spool } from './Spool.ts';
+
+const STORED = ['id', 'sku', 'available', 'category', 'kind', 'imageKey', 'imageVersion', 'digest'] as const;
+export type StoredProduct = Pick<Selectable<ProductTable>, (typeof STORED)[number]>;
+
+const PAGE = 500;
+
+/**
+ * Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku.
+ * Returns how many were on offer, and how many of those the feed no longer lists.
+ */
+export async function matchStored(
+  db: Db,
+  shopId: string,
+  spool: Spool,
+): Promise<{ live: number; dropped: number }> {
+  let live = 0;
+  for (let after: string | undefined = NIL; after; await breathe()) {
+    const page: StoredProduct[] = await db
+      .selectFrom('product')
+      .select(STORED)
+      .where('shopId', '=', shopId)
+      .where('id', '>', after)
+      .orderBy('id')
+      .limit(PAGE)
+      .execute();
+    for (const product of page) {
+      const { id, sku, available } = product;
+      spool.run(
+        'insert into stored values (?, ?, ?, (select id from listing where id = ?), ?)',
+        ...[id, sku, Number(available), id, JSON.stringify(product)],
+      );
+      live += Number(available);
+    }
+    after = page[PAGE - 1]?.id;
+  }
+
+  let dropped = 0;
+  const unmatched = 'select rowid, sku, available from stored not indexed where listing_id is null';
+  for await (const { rowid, sku, available } of spool.each<{ rowid: number; sku: string; available: number }>(
+    unmatched,
+  )) {
+    const claim =
+      'update or ignore stored set listing_id = sku.listing_id from sku where sku.sku = ? and stored.rowid = ?';
+    if (spool.run(claim, sku, rowid) === 0) dropped += available;
+  }
+  return { live, dropped };
+}
+
+export function storedFor(spool: Spool, listingId: string): StoredProduct | null {
+  const row = spool.get<{ product: string }>('select product from stored where listing_id = ?', listingId);
+  return row ? JSON.parse(row.product) : null;
+}
+
+/** The products on offer that have left the feed or sold out. */
+export const goneProducts = (spool: Spool): AsyncGenerator<{ id: string }> =>
+  spool.each(
+    'select stored.id from stored left join listing on listing.id = listing_id where available and in_stock is not 1',
+  );

@@ -1,0 +1,72 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import type { Db } from '../../db/tables.ts';
+import type { Services } from '../../services.ts';
+import { productPictureBlob } from '../productPicture.ts';
+import type { BlobStore } from '../../storage/types.ts';
+
+const DAY_MS = 86_400_000;
+/** Long enough for a phone that was offline to send its hearts, and for a size to come back into stock. */
+const GONE_PRODUCT_DAYS = 60;
+/** A picture is stored before its product is. */
+const UNUSED_PICTURE_DAYS = 1;
+const BATCH = 200;
+
+async function pruneProducts(db: Db, before: Date, signal: AbortSignal): Promise<void> {
+  const due = db
+    .selectFrom('product')
+    .select('id')
+    .where('goneAt', '<', before)
+    .limit(BATCH)
+    .forUpdate()
+    .skipLocked();
+  for (;;) {
+    const { numDeletedRows } = await db
+      .deleteFrom('product')
+      .where('id', 'in', due)
+      .executeTakeFirstOrThrow();
+    if (numDeletedRows < BATCH) return;
+    await breathe(undefined, { signal });
+  }
+}
+
+async function prunePictures(db: Db, blobs: BlobStore, before: Date, signal: AbortSignal): Promise<void> {
+  for (let after: string | undefined = ''; after !== undefined; await breathe(undefined, { signal })) {
+    const page: { key: string }[] = await db
+      .selectFrom('picture')
+      .select('key')
+      .where('key', '>', after)
+      .orderBy('key')
+      .limit(BATCH)
+      .execute();
+    if (page.length === 0) return;
+    after = page[BATCH - 1]?.key;
+    // The files go while their rows are locked, so an import that stores one again waits and then rewrites it.
+    await db.transaction().execute(async (transaction) => {
+      let unused = transaction
+        .deleteFrom('picture')
+        .where(
+          'key',
+          'in',
+          page.map(({ key }) => key),
+        )
+        .where('storedAt', '<', before);
+      for (const table of ['product', 'favourite', 'collectionEntry'] as const) {
+        unused = unused.where(({ not, exists, selectFrom }) =>
+          not(exists(selectFrom(table).select('imageKey').whereRef('imageKey', '=', 'picture.key'))),
+        );
+      }
+      const removed = await unused.returning('key').execute();
+      await Promise.all(removed.map(({ key }) => blobs.remove(productPictureBlob(key))));
+    });
+  }
+}
+
+/** Forgets products that have long been gone, and the pictures that nothing shows any more. */
+export async function pruneCatalogue(
+  { db, blobs, now }: Pick<Services, 'db' | 'blobs' | 'now'>,
+  signal: AbortSignal,
+): Promise<void> {
+  const daysAgo = (days: number): Date => new Date(now().getTime() - days * DAY_MS);
+  await pruneProducts(db, daysAgo(GONE_PRODUCT_DAYS), signal);
+  await prunePictures(db, blobs, daysAgo(UNUSED_PICTURE_DAYS), signal);
+}

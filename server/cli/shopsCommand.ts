@@ -1,0 +1,153 @@
+import { resolve } from 'node:path';
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { isCurrency } from '../../core/money.ts';
+import { TIERS, type Tier } from '../../core/taxonomy.ts';
+import { describeShops } from '../catalogue/describeShops.ts';
+import { isAddress } from '../catalogue/feed/FeedSource.ts';
+import { UnknownSite } from '../catalogue/feed/shopifyRows.ts';
+import type { ImportRun } from '../catalogue/importing/applyFeed.ts';
+import { describeReport, describeSkips } from '../catalogue/importing/describeReport.ts';
+import { addShop, refreshShop } from '../catalogue/importing/importShop.ts';
+import { spoolFeed } from '../catalogue/importing/spoolFeed.ts';
+import { printCheckJson, printCheckSummary } from '../catalogue/printCheck.ts';
+import { findShop, removeShop, shopIdOf, type Shop } from '../catalogue/shops.ts';
+import type { Db } from '../db/tables.ts';
+import { messageOf, Refusal } from '../errors.ts';
+import type { CommandContext } from './CommandContext.ts';
+
+interface FeedOptions {
+  currency?: string;
+  site?: string;
+}
+
+const NAME_LENGTH = 60;
+const NO_SHOPS = 'There are no shops. Add one with: outfit shops add <file or URL> --name NAME';
+
+function parseName(value: string): string {
+  const name = value.trim();
+  if (name && name.length <= NAME_LENGTH && !/\p{Cc}/u.test(name)) return name;
+  throw new InvalidArgumentError(`Use 1 to ${NAME_LENGTH} characters, on one line.`);
+}
+
+function parseCurrency(value: string): string {
+  if (isCurrency(value.toUpperCase())) return value.toUpperCase();
+  throw new InvalidArgumentError('Use an ISO 4217 code, such as USD.');
+}
+
+function parseSite(value: string): string {
+  const url = URL.parse(value);
+  if (url?.protocol.startsWith('http')) return url.origin;
+  throw new InvalidArgumentError('Use an address such as https://shop.example.');
+}
+
+const locate = (feed: string, cwd: string): string => (isAddress(feed) ? feed : resolve(cwd, feed));
+
+async function importRun(context: CommandContext): Promise<ImportRun> {
+  const { signal, note } = context;
+  return { services: await context.services(), vision: () => context.vision(), signal, onProgress: note };
+}
+
+async function shopNamed(db: Db, name: string): Promise<Shop> {
+  const shop = await findShop(db, shopIdOf(name));
+  if (!shop) throw new Refusal('not_found', `There is no shop called "${name}". See: outfit shops list`);
+  return shop;
+}
+
+async function add(
+  context: CommandContext,
+  feed: string,
+  { force, ...options }: FeedOptions & { name: string; tier?: Tier; force?: boolean },
+): Promise<void> {
+  const shop = { ...options, id: shopIdOf(options.name), source: locate(feed, context.cwd), sample: false };
+  context.print(describeReport(shop.name, await addShop(await importRun(context), shop, force)));
+}
+
+async function check(
+  { cwd, fetch, signal, note, print }: CommandContext,
+  feed: string,
+  { json, ...options }: FeedOptions & { json?: boolean },
+): Promise<void> {
+  const source = { ...options, source: locate(feed, cwd) };
+  const access = { fetch, signal, onProgress: note };
+  using spool = await spoolFeed(source, access).catch((error) => {
+    if (!(error instanceof UnknownSite)) throw error;
+    // A check shows no links, so any address will do.
+    note(error.message);
+    return spoolFeed({ ...source, site: 'https://shop.invalid' }, access);
+  });
+  await (json ? printCheckJson : printCheckSummary)(spool, print);
+  if (json && spool.skipCounts().length > 0) note(describeSkips(spool.skipCounts()).join('\n'));
+}
+
+async function list(context: CommandContext): Promise<void> {
+  const shops = await describeShops((await context.services()).db);
+  if (shops.length === 0) context.note(NO_SHOPS);
+  for (const shop of shops) context.print(shop);
+}
+
+async function refresh(context: CommandContext, name: string | undefined, force: boolean): Promise<void> {
+  const run = await importRun(context);
+  const { db } = run.services;
+  const shops =
+    name === undefined
+      ? await db.selectFrom('shop').selectAll().orderBy('name').execute()
+      : [await shopNamed(db, name)];
+  if (shops.length === 0) context.note(NO_SHOPS);
+  for (const shop of shops) {
+    try {
+      context.print(describeReport(shop.name, await refreshShop(run, shop.id, force)));
+    } catch (error) {
+      if (context.signal.aborted) throw error;
+      context.note(`${shop.name} was not refreshed, and keeps its products: ${messageOf(error)}`);
+      context.fail();
+    }
+  }
+}
+
+async function remove(context: CommandContext, name: string): Promise<void> {
+  const { db, now } = await context.services();
+  const shop = await shopNamed(db, name);
+  await removeShop(db, shop.id, now());
+  context.print(`Removed ${shop.name}. Saved finds keep their snapshot.`);
+}
+
+export function shopsCommand(program: Command, context: CommandContext): void {
+  const shops = program.command('shops').description('manage the shops whose products are searched');
+  const force = new Option(
+    '--force',
+    "go ahead even if over half of a shop's products would be dropped",
+  ).default(false);
+  const feedCommand = (name: string, description: string): Command =>
+    shops
+      .command(name)
+      .description(description)
+      .argument('<feed>', "a Google or Awin feed's file or URL, or a Shopify shop's /products.json")
+      .option('--currency <code>', 'the currency of prices that name none', parseCurrency)
+      .option('--site <url>', "the shop's address, for a saved Shopify file", parseSite);
+
+  feedCommand('add', 'import a feed, and return when it is searchable')
+    .requiredOption('--name <name>', 'the name that shoppers see', parseName)
+    .addOption(
+      new Option('--tier <tier>', 'one tier for all its products, whatever they cost').choices(TIERS),
+    )
+    .addOption(force)
+    .action((feed, options) => add(context, feed, options));
+  feedCommand('check', 'read a feed without storing it or fetching pictures')
+    .option('--json', 'print every product and skipped row')
+    .action((feed, options) => check(context, feed, options));
+  shops
+    .command('list')
+    .description('show each shop and its last refresh')
+    .action(() => list(context));
+  shops
+    .command('refresh')
+    .description('read the feed of one shop, or of all, again')
+    .argument('[name]')
+    .addOption(force)
+    .action((name, options) => refresh(context, name, options.force));
+  shops
+    .command('remove')
+    .description("stop matching a shop's products")
+    .argument('<name>')
+    .action((name) => remove(context, name));
+}
