@@ -22,7 +22,13 @@ export function Action({ label, onPress, kind = 'main', icon, busy = false }: Ac
   const styles = useStyles();
   const colour = usePalette()[TONES[kind]];
   return (
-    <Tappable aria-busy={busy} disabled={busy} onPress={onPress} style={[styles.action, styles[kind]]}>
+    <Tappable
+      aria-label={label}
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={[styles.action, styles[kind]]}
+    >
       {busy ? (
         <ActivityIndicator aria-hidden color={colour} />
       ) : (

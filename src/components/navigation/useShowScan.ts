@@ -1,11 +1,23 @@
-import { StackActions, useNavigation, useRoute } from '@react-navigation/native';
+import {
+  CommonActions,
+  StackActions,
+  useNavigation,
+  useRoute,
+  type NavigationState,
+} from '@react-navigation/native';
+
+/** Back to the tabs, but under the paywall if that is why the scan waits. */
+function leaveForTabs(state: NavigationState): CommonActions.Action {
+  const routes = state.routes.filter(({ name }) => name === 'Tabs' || name === 'Paywall');
+  return CommonActions.reset({ ...state, routes, index: routes.length - 1 });
+}
 
 /** Opens Analysing. It takes the place of a pushed page, so that Back never returns to a finished step. */
 export function useShowScan(): (started: { scanId: string; queued?: boolean }) => void {
   const navigation = useNavigation();
   const fromHome = useRoute().name === 'Home';
-  return ({ scanId, queued }) => {
-    if (queued) navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
-    else navigation.dispatch(StackActions[fromHome ? 'push' : 'replace']('Analysing', { scanId }));
-  };
+  return ({ scanId, queued }) =>
+    navigation.dispatch(
+      queued ? leaveForTabs : StackActions[fromHome ? 'push' : 'replace']('Analysing', { scanId }),
+    );
 }

@@ -44,7 +44,7 @@ function Tile({ main, icon, label, onPress }: TileProps): ReactElement {
   const tone = main ? 'onAccent' : 'ink';
   const colour = usePalette()[tone];
   return (
-    <Tappable onPress={onPress} style={[styles.tile, main && styles.main]}>
+    <Tappable aria-label={label} onPress={onPress} style={[styles.tile, main && styles.main]}>
       <Icon name={icon} size={main ? 36 : 24} colour={colour} />
       <Type variant={main ? 'heading' : 'strong'} tone={tone}>
         {label}

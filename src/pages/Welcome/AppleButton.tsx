@@ -11,7 +11,13 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => v
   const [backgroundColor, color] =
     usePalette() === dark ? [apple.white, apple.black] : [apple.black, apple.white];
   return (
-    <Tappable aria-busy={busy} disabled={busy} onPress={onPress} style={[styles.button, { backgroundColor }]}>
+    <Tappable
+      aria-label="Continue with Apple"
+      aria-busy={busy}
+      disabled={busy}
+      onPress={onPress}
+      style={[styles.button, { backgroundColor }]}
+    >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name="apple" colour={color} />}
       <Type variant="strong" style={[styles.label, { color }]}>
         Continue with Apple

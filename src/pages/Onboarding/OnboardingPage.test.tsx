@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, tap, type } from '../testing/openApp';
+
+const newcomer = { status: 'none', onboarded: false, consent: false } as const;
+
+test('saves every choice and leads to the paywall', async () => {
+  const server = await openApp(newcomer);
+  expect(screen.getByRole('switch')).not.toBeChecked();
+  await tap(/^Designer/, 'radio');
+  await type('Minimum', '20');
+  await type('Maximum', '149,50');
+  await tap('Shoes');
+  await tap('Women');
+  await tap(/Allow photo analysis/, 'switch');
+  await tap('Save and continue');
+
+  expect(server.account.profile).toMatchObject({
+    style: 'designer',
+    budgetMin: 20,
+    budgetMax: 149.5,
+    preferredCategories: ['shoes'],
+    department: 'women',
+    consent: true,
+    onboarded: true,
+  });
+  expect(screen.getByRole('button', { name: 'Start trial' })).toBeVisible();
+});
+
+test.each([
+  ['50', '20', 'The maximum must not be below the minimum'],
+  ['0', '', 'Enter an amount'],
+  ['ten', '20', 'Enter an amount'],
+])('a budget of "%s" to "%s" is refused beside the field', async (min, max, message) => {
+  const server = await openApp(newcomer);
+  await type('Minimum', min);
+  await type('Maximum', max);
+  await tap('Save and continue');
+  expect(screen.getByText(message)).toBeVisible();
+  expect(server.count('PATCH /profile')).toBe(0);
+});
+
+test('a failed save keeps what was typed', async () => {
+  const server = await openApp(newcomer);
+  server.fail('PATCH /profile', 'request lost');
+  await type('Maximum', '75');
+  await tap('Save and continue');
+  expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't reach the server/);
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('75');
+});
+
+test('another currency converts the suggested budget, but not a typed amount', async () => {
+  await openApp({ ...newcomer, budgetMax: 110 });
+  await type('Minimum', '500');
+  await tap(/^Currency/);
+  await type('Search currencies', 'yen');
+  await tap(/^JPY/, 'radio');
+  expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('500');
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('17000');
+});

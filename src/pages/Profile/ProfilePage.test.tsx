@@ -1,0 +1,62 @@
+import { screen } from '@testing-library/react-native';
+import moment from 'moment';
+import { phone } from '../../utils/testing/phone';
+import { happen, openApp, openTab, tap, type } from '../testing/openApp';
+
+async function openProfile() {
+  const server = await openApp({ status: 'trial' });
+  await openTab('Profile');
+  return server;
+}
+
+test("shows the trial's last day", async () => {
+  await openProfile();
+  const end = moment()
+    .add(7 * 24, 'hours')
+    .format('D MMM YYYY');
+  expect(screen.getByTestId('subscription')).toHaveTextContent(new RegExp(`Free trial.*Ends ${end}`));
+});
+
+test('edits the style, the budget and the currency, and withdraws consent', async () => {
+  const server = await openProfile();
+  await tap(/^Style/);
+  await tap(/^Bargain/, 'radio');
+  await tap(/^Budget/);
+  await type('Maximum', '110');
+  await tap('Save');
+  await tap(/^Currency/);
+  await tap(/^EUR/, 'radio');
+  await tap(/Allow photo analysis/, 'switch');
+  expect(screen.getByText('Up to €100')).toBeVisible();
+  expect(server.account.profile).toMatchObject({ style: 'bargain', currency: 'EUR', consent: false });
+});
+
+test('a change that fails is reported, and a typed budget is kept', async () => {
+  await openProfile();
+  await happen(() => phone.setOnline(false));
+  await tap(/^Style/);
+  await tap(/^Bargain/, 'radio');
+  expect(screen.getByText("Not saved. You're offline")).toBeOnTheScreen();
+  await tap(/^Budget/);
+  await type('Maximum', '60');
+  await tap('Save');
+  expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('60');
+});
+
+test('Clear history says what stays before it clears', async () => {
+  const server = await openProfile();
+  await tap('Clear history');
+  expect(screen.getByText(/Favourites, collections and the scans in them stay/)).toBeVisible();
+  await tap('Clear');
+  expect(server.count('DELETE /scans')).toBe(1);
+});
+
+test('Delete account warns that billing goes on, then returns to Welcome', async () => {
+  const server = await openProfile();
+  await tap('Delete account');
+  expect(screen.getByText(/does not cancel a subscription/)).toBeVisible();
+  await tap('Delete');
+  expect(server.count('DELETE /account')).toBe(1);
+  expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
+});

@@ -1,0 +1,48 @@
+import { screen } from '@testing-library/react-native';
+import { openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
+
+async function openNewCollection() {
+  await openApp({ status: 'trial' });
+  await openTab('Saved');
+  await tap('Collections');
+  expect(screen.getByText('Create your first collection')).toBeVisible();
+  await tap('New collection');
+}
+
+test('a heart puts the product in Favourites, and a second tap takes it out', async () => {
+  await openResult();
+  await tap('Save shirt at 24');
+  await tap('Back');
+  await openTab('Saved');
+  expect(shownPrices()).toEqual(['$24.00']);
+  await tap('Unsave shirt at 24');
+  expect(screen.getByText('Tap the heart to save a find')).toBeVisible();
+});
+
+test('an empty, long or duplicate name is refused and stays in the field', async () => {
+  await openNewCollection();
+  await type('Name', 'Summer');
+  await tap('Create');
+  await tap('New collection');
+  for (const [name, message] of [
+    [' ', 'Enter a name'],
+    ['x'.repeat(41), 'Use 40 characters or fewer'],
+    ['summer ', 'You already have a collection with this name'],
+  ]) {
+    await type('Name', name);
+    await tap('Create');
+    expect(screen.getByRole('alert')).toHaveTextContent(message);
+  }
+  expect(screen.getByLabelText('Name')).toHaveProp('value', 'summer ');
+});
+
+test('closing the sheet asks before typed text is lost', async () => {
+  await openNewCollection();
+  await type('Name', 'Wedding');
+  await tap('Close');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Wedding');
+  await tap('Close');
+  await tap('Discard');
+  expect(screen.getByText('Create your first collection')).toBeVisible();
+});

@@ -1,0 +1,87 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import range from 'lodash/range';
+import { budgetStops } from '../../utils/format/budgetStops';
+import { phone } from '../../utils/testing/phone';
+import { garmentOf, productOf } from '../../utils/testing/samples';
+import { happen, openResult, shownPrices, tap } from '../testing/openApp';
+
+async function slideTo(amount: number) {
+  const value = budgetStops({ max: 400, step: 1 }).indexOf(amount) + 1;
+  await fireEvent(screen.getByLabelText('Maximum price'), 'rNCSliderValueChange', { nativeEvent: { value } });
+}
+
+test('a box opens its item, and an item marks its box', async () => {
+  await openResult();
+  await tap(/^Item 2 on the photo/);
+  expect(shownPrices()).toEqual(['$60.00', '$45.00', '$80.00']);
+
+  await tap(/Navy shirt/);
+  expect(screen.getByRole('button', { name: /^Item 1 on/ })).toBeExpanded();
+  expect(screen.getByRole('button', { name: /^Item 2 on/ })).toBeCollapsed();
+});
+
+test('the slider filters before the server answers, and the total follows', async () => {
+  const server = await openResult();
+  expect(screen.getByTestId('look-total')).toHaveTextContent('$108.00');
+  server.hold('GET /scans/:id');
+  await slideTo(30);
+  expect(shownPrices()).toEqual(['$24.00', '$19.00']);
+  expect(screen.getByTestId('look-total')).toHaveTextContent('$24.00');
+  expect(screen.getByText('with top matches for 1 of 2 items')).toBeVisible();
+});
+
+test('an item with nothing in budget offers the nearest price', async () => {
+  await openResult();
+  await slideTo(30);
+  await tap(/Navy jeans/);
+  expect(screen.getByText('No matches in budget')).toBeVisible();
+  await tap('Widen budget to $45.00');
+  expect(shownPrices()).toEqual(['$45.00']);
+});
+
+test('the style chip re-ranks and hides nothing', async () => {
+  await openResult();
+  await tap('Style: Fair quality');
+  await tap(/^Designer/, 'radio');
+  expect(shownPrices()).toEqual(['$150.00', '$48.00', '$95.00', '$24.00', '$19.00']);
+});
+
+test('Not for me hides a product until Undo', async () => {
+  await openResult();
+  await tap('Not for me: shirt at 48');
+  expect(shownPrices()).not.toContain('$48.00');
+  await tap('Undo');
+  expect(shownPrices()).toContain('$48.00');
+});
+
+test('a long list shows six, then all twenty', async () => {
+  phone.server.outfit = [garmentOf('top', 'shirt', range(40, 65))];
+  await openResult();
+  expect(shownPrices()).toHaveLength(6);
+  await tap('Show 14 more');
+  expect(shownPrices()).toHaveLength(20);
+});
+
+test('a converted price is marked, and links are said to earn commission', async () => {
+  phone.server.outfit = [
+    { ...garmentOf('top', 'shirt', []), products: [productOf({ price: 20, currency: 'EUR' })] },
+  ];
+  await openResult();
+  expect(shownPrices()).toEqual(['≈\u00A0$22.00']);
+  expect(screen.getByText(/may earn a commission/)).toBeVisible();
+});
+
+test('nothing alike at any price offers no wider budget', async () => {
+  phone.server.outfit = [garmentOf('bag', 'clutch', [])];
+  await openResult();
+  await happen();
+  expect(screen.getByText('Nothing close yet')).toBeVisible();
+  expect(screen.queryByRole('button', { name: /Widen/ })).toBeNull();
+});
+
+test('a photo without clothes says so', async () => {
+  phone.server.outfit = [];
+  await openResult();
+  expect(screen.getByText('No outfit found')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Try another photo' })).toBeVisible();
+});
