@@ -18,6 +18,9 @@ export const settingsSchema = z.object({
   OUTFIT_HOME: folder.prefault(join(homedir(), '.local', 'share', 'outfit')),
   OUTFIT_MODELS: folder.prefault(join(homedir(), '.cache', 'outfit', 'models')),
   OUTFIT_SAMPLES: folder.prefault('../shared/data/shops'),
+  OUTFIT_SAMPLES_URL: address.default(
+    'https://raw.githubusercontent.com/alexeygrigorev/clothing-dataset/7ed86a9cc567',
+  ),
   OUTFIT_THREADS: count.min(1, 'must be 1 or more').default(Math.min(availableParallelism(), 8)),
   OUTFIT_DETECTOR: z.enum(['claude', 'local'], 'must be claude or local').optional(),
   OUTFIT_FETCH_ALLOW: list.pipe(z.array(text.regex(/^.+:\d+$/, 'must list host:port pairs'))).default([]),

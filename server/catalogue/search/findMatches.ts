@@ -3,6 +3,7 @@ import { withinBudget, type Budget } from '../../../core/budget.ts';
 import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
 import { learnedPreference, rank } from '../../../core/ranking.ts';
 import type { Services } from '../../services.ts';
+import { productLink } from '../productLink.ts';
 import { productPictureUrl } from '../productPicture.ts';
 import { similarityOf } from './similarity.ts';
 import { vectorLiteral } from './storeVectors.ts';
@@ -59,7 +60,7 @@ export async function findMatches(
         currency: row.currency,
         displayPrice: shown,
         imageUrl: productPictureUrl(publicUrl, row.imageKey),
-        productUrl: row.productUrl,
+        productUrl: productLink(publicUrl, row.productUrl),
         tier: row.tier,
         similarity: Math.round(similarityOf(calibration, row.innerProduct) * 1e4) / 1e4,
         preference: learnedPreference(shopper.signals, row.tier, category),

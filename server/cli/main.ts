@@ -1,0 +1,81 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import type { Command } from 'commander';
+import { FolderInUse } from '../db/lockFolder.ts';
+import { messageOf } from '../errors.ts';
+import { createGuardedFetch } from '../outbound/guardedFetch.ts';
+import type { Services } from '../services.ts';
+import { readSettings, settingsSchema } from '../settings.ts';
+import type { Vision } from '../vision/types.ts';
+import type { CommandContext } from './CommandContext.ts';
+import { handOver } from './handOver.ts';
+import { terminalLog } from './logs.ts';
+import { openVision } from './openVision.ts';
+import { productionSettings } from './productionSettings.ts';
+import { runCommand } from './runCommand.ts';
+import { stopSignal } from './stopSignal.ts';
+
+const LOCK_POLL_MS = 250;
+const args = process.argv.slice(2);
+const signal = stopSignal();
+const print = (line: string): void => void process.stdout.write(`${line}\n`);
+const note = (line: string): void => void process.stderr.write(`${line}\n`);
+
+// Each loads its code when called, so that a short command does not wait for the HTTP server's.
+function addServers(program: Command): void {
+  program
+    .command('demo')
+    .description('run everything in one process, with sample shops and the app in a browser')
+    .action(async () => (await import('./demo.ts')).demo(process.env, { signal, print, note }));
+  program
+    .command('serve')
+    .description('run the API for the phone app')
+    .action(async () => (await import('./serve.ts')).serve(process.env, signal));
+  program
+    .command('worker')
+    .description('run scans, imports and upkeep for serve')
+    .action(async () => (await import('./worker.ts')).worker(process.env, signal));
+}
+
+async function runOrHandOver(context: Omit<CommandContext, 'fail'>): Promise<number> {
+  for (let attempt = 0; ; attempt++) {
+    try {
+      return await runCommand(args, context, addServers);
+    } catch (error) {
+      if (!(error instanceof FolderInUse) || args[0] === 'demo') throw error;
+    }
+    const exitCode = await handOver(args, context);
+    if (exitCode !== null) return exitCode;
+    if (attempt === 0) note('Waiting for another outfit command to finish…');
+    await sleep(LOCK_POLL_MS, undefined, { signal });
+  }
+}
+
+let services: Services | undefined;
+let vision: Promise<Vision> | undefined;
+try {
+  const isProduction = args.length === 1 && ['serve', 'worker'].includes(args[0]!);
+  const settings = isProduction ? productionSettings(process.env) : readSettings(settingsSchema, process.env);
+  process.exitCode = await runOrHandOver({
+    // `npm run` moves to the checkout, and file arguments are meant from where it was typed.
+    cwd: (process.env.npm_lifecycle_event === 'outfit' && process.env.INIT_CWD) || process.cwd(),
+    settings,
+    fetch: createGuardedFetch(settings.OUTFIT_FETCH_ALLOW),
+    signal,
+    print,
+    note,
+    services: async () =>
+      (services ??= await (await import('../services.ts')).openServices(settings, terminalLog(settings))),
+    vision: () => (vision ??= openVision(settings, note, signal)),
+  });
+} catch (error) {
+  note(messageOf(signal.aborted ? signal.reason : error));
+  process.exitCode = 1;
+} finally {
+  await services?.close();
+  await vision?.then(
+    (opened) => opened.close(),
+    () => {},
+  );
+}
+// A model download that was given up on would keep the process alive.
+if (signal.aborted) process.exit();

@@ -1,0 +1,19 @@
+import type { Settings } from '../settings.ts';
+import type { Vision } from '../vision/types.ts';
+import { untilAborted } from './stopSignal.ts';
+
+/** Gives up when `stop` aborts, since a first start downloads for minutes. */
+export async function openVision(
+  settings: Settings,
+  onProgress: (message: string) => void,
+  stop: AbortSignal,
+): Promise<Vision> {
+  const { createVision } = await import('../vision/createVision.ts');
+  const opening = createVision({
+    modelsDir: settings.OUTFIT_MODELS,
+    hubUrl: settings.HF_ENDPOINT,
+    threads: settings.OUTFIT_THREADS,
+    onProgress,
+  });
+  return Promise.race([opening, untilAborted(stop).then(() => Promise.reject(stop.reason))]);
+}

@@ -1,0 +1,23 @@
+import * as z from 'zod';
+import {
+  outsideSettingsSchema,
+  readSettings,
+  settingsSchema,
+  type Environment,
+  type OutsideSettings,
+  type Settings,
+} from '../settings.ts';
+
+/** `serve` and `worker` take the same settings, so that a deployment has one list of them. */
+export function productionSettings(environment: Environment): Settings & OutsideSettings {
+  const { DATABASE_URL, PUBLIC_URL, ANTHROPIC_API_KEY } = settingsSchema.shape;
+  const schema = z.object({
+    ...settingsSchema.shape,
+    ...outsideSettingsSchema.shape,
+    DATABASE_URL: DATABASE_URL.unwrap(),
+    PUBLIC_URL: PUBLIC_URL.unwrap(),
+    ANTHROPIC_API_KEY:
+      environment.OUTFIT_DETECTOR === 'local' ? ANTHROPIC_API_KEY : ANTHROPIC_API_KEY.unwrap(),
+  });
+  return readSettings(schema, environment);
+}
