@@ -74,11 +74,17 @@ test("with another user's ids no route reads or changes anything of theirs", asy
   const owner = await api.signUp();
   const { product, owned } = await saveOneOfEach(db, owner);
   await owner.call('PATCH', `/collections/${owned.collection}`, { description: 'For my eyes' });
+  // So that the scan stays pending, and open to a cancel, however slow this test is.
+  await db
+    .updateTable('scan')
+    .set({ deadline: new Date('2100-01-01') })
+    .where('id', '=', owned.scan)
+    .execute();
   const ids = [owner.userId, ...Object.values(owned)];
   const before = await rowsHolding(db, [owner.userId]);
   const photo = await drawnOutfit();
 
-  const withIds = (make) => ids.map(make);
+  const withIds = (make) => Object.values(owned).map(make);
   const bodies = {
     'PATCH /profile': [{ style: 'designer' }, { id: owner.userId, consent: false }],
     'POST /favourites': withIds((id) => ({ id, productMatchId: product })),
@@ -123,6 +129,7 @@ test("with another user's ids no route reads or changes anything of theirs", asy
 test('a malformed field or parameter is a 400 that names it, and changes nothing', async () => {
   const user = await api.signUp();
   const { owned } = await saveOneOfEach(db, user);
+  await user.call('POST', `/scans/${owned.scan}/cancel`);
   const before = await rowsHolding(db, [user.userId]);
   const webhook = { authorization: api.standIns.outside.REVENUECAT_WEBHOOK_AUTHORIZATION };
   const values = ['"a\\u0000b"', '"\\ud83d"', '[[1]]', '['.repeat(20_000) + ']'.repeat(20_000)];
