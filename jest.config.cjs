@@ -11,6 +11,8 @@ const ES_MODULES = [
   'p-limit',
   'yocto-queue',
   'uuid',
+  'fast-check',
+  'pure-rand',
 ];
 
 const project = (platform) => ({

@@ -1,5 +1,6 @@
+import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
-import { denormalize, normalize, schema } from 'normalizr';
+import { normalize, schema } from 'normalizr';
 import type { Match } from '../../../core/api/products';
 import type { Item, Scan } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
@@ -17,12 +18,12 @@ const matchEntity = new schema.Entity<Match>(
 );
 const itemList = [new schema.Entity<Item>('items', { matches: [matchEntity] })];
 
+/** Not normalizr's `denormalize`, which copies each match. */
 export const itemsOf = ({ itemIds, items, matches }: HeldResult): Item[] =>
-  denormalize(itemIds, itemList, { items, matches });
+  itemIds.map((id) => ({ ...items[id]!, matches: items[id]!.matches.map((key) => matches[key]!) }));
 
 /** A reply is the whole truth about its budget, down to its last match. It says nothing of the rest. */
 function outlives(held: Match, reply: readonly Match[], { budget, style }: Scan): boolean {
-  if (reply.some(({ id }) => id === held.id)) return false;
   if (!withinBudget(held.displayPrice, budget)) return true;
   if (reply.some(({ styleId }) => styleId === held.styleId)) return false;
   const last = reply[MATCHES_PER_ITEM - 1];
@@ -33,22 +34,22 @@ interface Context {
   earlier: HeldResult | undefined;
   ratesDate: string | null;
   /** The server leaves these out, but Undo needs them back at once. */
-  dismissed: Record<string, string>;
+  dismissedStyles: ReadonlySet<string>;
 }
 
 /** Adds a reply to what the phone already holds of the scan. */
-export function holdResult(scan: Scan, { earlier, ratesDate, dismissed }: Context): HeldResult {
+export function holdResult(scan: Scan, { earlier, ratesDate, dismissedStyles }: Context): HeldResult {
   const samePrices =
     earlier?.answered.budget.currency === scan.budget.currency && earlier.answered.ratesDate === ratesDate;
   const earlierItems = samePrices ? itemsOf(earlier) : [];
 
   const merged = scan.items.map((item) => {
     const held = earlierItems.find(({ id }) => id === item.id)?.matches ?? [];
-    const undoable = held.filter(
-      ({ id }) => id in dismissed && !item.matches.some((match) => match.id === id),
+    const unlisted = differenceBy(held, item.matches, 'id');
+    const kept = unlisted.filter(
+      (match) => dismissedStyles.has(match.styleId) || outlives(match, item.matches, scan),
     );
-    const kept = held.filter((match) => !(match.id in dismissed) && outlives(match, item.matches, scan));
-    return { ...item, matches: [...item.matches, ...undoable, ...kept].slice(0, HELD_PER_ITEM) };
+    return { ...item, matches: [...item.matches, ...kept].slice(0, HELD_PER_ITEM) };
   });
 
   const { result: itemIds, entities } = normalize<

@@ -79,7 +79,7 @@ function bestMatches(matches: readonly Match[], budget: Budget, style: Style): M
 interface Filter {
   budget: Budget;
   style: Style;
-  dismissed: Record<string, string>;
+  dismissedStyles: ReadonlySet<string>;
   /** The scan has its matches. */
   done: boolean;
   /** A reply for this budget is on its way. */
@@ -87,8 +87,8 @@ interface Filter {
 }
 
 export function filterItem(item: Item, position: number, filter: Filter): ResultItem {
-  const { budget, style, dismissed, done, awaitingReply } = filter;
-  const wanted = item.matches.filter(({ id }) => !(id in dismissed));
+  const { budget, style, dismissedStyles, done, awaitingReply } = filter;
+  const wanted = item.matches.filter(({ styleId }) => !dismissedStyles.has(styleId));
   const view = {
     ...item,
     number: position + 1,

@@ -60,6 +60,12 @@ export function selectStage(state: RootState): Stage {
 export const selectNextShare = (state: RootState): Share | null =>
   selectStage(state) === 'main' ? (state.app.shares[0] ?? null) : null;
 
+/** "Not for me" hides every colourway of a product, as it does on the server. */
+export const selectDismissedStyles = createSelector(
+  [(state: RootState) => state.saved.dismissed],
+  (dismissed): ReadonlySet<string> => new Set(dismissed.map(({ styleId }) => styleId)),
+);
+
 export const selectScan = (state: RootState, id: string): ScanRecord | undefined => state.scans.byId[id];
 export const selectScansStatus = (state: RootState): LoadStatus => state.scans.status;
 export const selectHasMoreScans = (state: RootState): boolean => state.scans.nextCursor !== null;

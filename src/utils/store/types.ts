@@ -62,6 +62,13 @@ export type Edit =
   | { type: 'removeEntry'; collectionId: string; refId: string }
   | { type: 'cancelScan'; scanId: string };
 
+export interface Dismissal {
+  productId: string;
+  styleId: string;
+  /** Undo takes this signal back. */
+  signalId: string;
+}
+
 export interface Share {
   id: string;
   text: string;

@@ -4,7 +4,7 @@ import { totalPrice, type DisplayPrice } from '../../../core/money';
 import { failureOf, type Failure } from '../api/failure';
 import { useAppSelector } from './hooks';
 import { filterItem, prepareItems, type ResultItem } from './resultView';
-import { selectOnline, selectProfile, selectRates, selectScan } from './selectors';
+import { selectDismissedStyles, selectOnline, selectProfile, selectRates, selectScan } from './selectors';
 import type { ScanRecord } from './types';
 import { useResultRequest } from './useResultRequest';
 import { useScanFilter, type ScanFilter } from './useScanFilter';
@@ -27,7 +27,7 @@ export interface ScanResult extends ScanFilter {
 export function useScanResult(scanId: string): ScanResult {
   const scan = useAppSelector((state) => selectScan(state, scanId));
   const held = useAppSelector((state) => state.results[scanId]);
-  const dismissed = useAppSelector((state) => state.saved.dismissed);
+  const dismissedStyles = useAppSelector(selectDismissedStyles);
   const preferredCategories = useAppSelector(selectProfile)?.preferredCategories;
   const rates = useAppSelector(selectRates);
   const online = useAppSelector(selectOnline);
@@ -51,9 +51,9 @@ export function useScanResult(scanId: string): ScanResult {
   const items = useMemo(
     () =>
       prepared.map((item, position) =>
-        filterItem(item, position, { budget, style, dismissed, done, awaitingReply }),
+        filterItem(item, position, { budget, style, dismissedStyles, done, awaitingReply }),
       ),
-    [prepared, budget, style, dismissed, done, awaitingReply],
+    [prepared, budget, style, dismissedStyles, done, awaitingReply],
   );
   const total = useMemo(
     () => totalPrice(items.flatMap(({ matches }) => matches[0]?.displayPrice ?? [])),

@@ -5,7 +5,7 @@ import type { RootState } from '../reducer';
 import { selectSaved } from '../savedSelectors';
 import { selectRecentScans } from '../selectors';
 import type { AccountState } from '../slices/account';
-import type { Edit, Saved, ScanRecord } from '../types';
+import type { Dismissal, Edit, Saved, ScanRecord } from '../types';
 import { readValue } from './storage';
 
 const RECENT_SCANS = 100;
@@ -17,7 +17,7 @@ export interface Sections {
   saved: Saved;
   scans: ScanRecord[];
   /** The only copy of this work, so it is never evicted. */
-  unsynced: { outbox: Edit[]; dismissed: Record<string, string>; scans: ScanRecord[] };
+  unsynced: { outbox: Edit[]; dismissed: Dismissal[]; scans: ScanRecord[] };
 }
 
 export const RESULT_PREFIX = 'result/';

@@ -1,6 +1,6 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
 import { applyEdit, queueEdit } from '../edits';
-import type { Edit, LoadStatus, Saved } from '../types';
+import type { Dismissal, Edit, LoadStatus, Saved } from '../types';
 import { sessionClosed, sessionOpened } from './session';
 
 /** Screens show `confirmed` with the outbox laid over it, so a refresh never undoes a waiting edit. */
@@ -8,15 +8,14 @@ interface SavedState {
   confirmed: Saved;
   /** Oldest first. Only the first can be in flight. */
   outbox: Edit[];
-  /** The id of the signal behind each "Not for me", by product id. */
-  dismissed: Record<string, string>;
+  dismissed: Dismissal[];
   status: LoadStatus;
 }
 
 const initialState: SavedState = {
   confirmed: { favourites: [], collections: [], entries: [] },
   outbox: [],
-  dismissed: {},
+  dismissed: [],
   status: 'loading',
 };
 
@@ -44,7 +43,7 @@ export const savedSlice = createSlice({
         waiting === edit ? (instead ?? []) : waiting,
       );
     },
-    dismissedChanged(state, { payload }: PayloadAction<Record<string, string>>) {
+    dismissedChanged(state, { payload }: PayloadAction<Dismissal[]>) {
       state.dismissed = payload;
     },
   },
@@ -53,7 +52,7 @@ export const savedSlice = createSlice({
       .addCase(sessionOpened, (_, { payload: { saved, unsynced } }) => ({
         confirmed: saved ?? initialState.confirmed,
         outbox: unsynced?.outbox ?? [],
-        dismissed: unsynced?.dismissed ?? {},
+        dismissed: unsynced?.dismissed ?? [],
         status: saved ? 'ready' : 'loading',
       }))
       .addCase(sessionClosed, () => initialState),

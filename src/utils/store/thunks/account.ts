@@ -44,9 +44,16 @@ export const signOut = createTask('account/signOut', async (_, { dispatch, getSt
 
 export const deleteAccount = createTask('account/delete', async (_, { dispatch, getState, extra }) => {
   const { userId } = getState().app;
-  await extra.api.deleteAccount();
+  if (!userId) return;
+  try {
+    await extra.api.deleteAccount();
+  } catch (error) {
+    // A 401 may mean that an earlier try did arrive.
+    if (toFailure(error).code === 'unauthorized') await extra.persist().then(() => wipeUser(userId));
+    throw error;
+  }
   await dispatch(closeSession());
-  if (userId) await wipeUser(userId);
+  await wipeUser(userId);
 });
 
 export const updateProfile = createTask(
@@ -65,6 +72,6 @@ export const clearHistory = createTask('account/clearHistory', async (_, { dispa
   dispatch(stopRuns());
   dispatch(leftHistory(Object.keys(getState().scans.byId)));
   dispatch(pageReceived({ items: [], nextCursor: null }));
-  dispatch(dismissedChanged({}));
+  dispatch(dismissedChanged([]));
   await dispatch(trimCache());
 });

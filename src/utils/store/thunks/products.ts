@@ -1,4 +1,3 @@
-import omit from 'lodash/omit';
 import { snapshotSchema } from '../../../../core/api/products';
 import type { SignalEvent } from '../../../../core/ranking';
 import { newId } from '../../api/newId';
@@ -37,11 +36,14 @@ export const logClick = (productId: string): Thunk => sendSignal(newId(), produc
 export const dismissProduct =
   (productId: string): Thunk =>
   (dispatch, getState) => {
-    const { dismissed } = getState().saved;
-    if (productId in dismissed) return;
+    const { results, saved } = getState();
+    const matches = Object.values(results).flatMap((result) => Object.values(result.matches));
+    const styleId = matches.find(({ id }) => id === productId)?.styleId ?? productId;
+    if (saved.dismissed.some((dismissal) => dismissal.styleId === styleId)) return;
     const signalId = newId();
-    const latest = [...Object.entries(dismissed), [productId, signalId]].slice(-DISMISSALS_KEPT);
-    dispatch(dismissedChanged(Object.fromEntries(latest)));
+    dispatch(
+      dismissedChanged([...saved.dismissed, { productId, styleId, signalId }].slice(-DISMISSALS_KEPT)),
+    );
     dispatch(sendSignal(signalId, productId, 'dismiss'));
   };
 
@@ -49,8 +51,8 @@ export const undoDismiss =
   (productId: string): Thunk =>
   (dispatch, getState) => {
     const { dismissed } = getState().saved;
-    const signalId = dismissed[productId];
-    if (!signalId) return;
-    dispatch(dismissedChanged(omit(dismissed, productId)));
-    dispatch(makeEdit({ type: 'removeSignal', signalId }));
+    const undone = dismissed.find((dismissal) => dismissal.productId === productId);
+    if (!undone) return;
+    dispatch(dismissedChanged(dismissed.filter((dismissal) => dismissal !== undone)));
+    dispatch(makeEdit({ type: 'removeSignal', signalId: undone.signalId }));
   };

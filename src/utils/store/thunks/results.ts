@@ -5,6 +5,7 @@ import type { Style } from '../../../../core/taxonomy';
 import { RESULT_PREFIX } from '../cache/sections';
 import { readValue } from '../cache/storage';
 import { holdResult } from '../heldResult';
+import { selectDismissedStyles } from '../selectors';
 import { resultReceived, resultRestored } from '../slices/results';
 import type { Thunk } from '../thunk';
 import type { HeldResult } from '../types';
@@ -15,11 +16,11 @@ const FRESH_FOR_MS = 2000;
 export const receiveResult =
   (scan: Scan): Thunk =>
   (dispatch, getState) => {
-    const { results, account, saved } = getState();
+    const { results, account } = getState();
     const context = {
       earlier: results[scan.id],
       ratesDate: account.rates?.date ?? null,
-      dismissed: saved.dismissed,
+      dismissedStyles: selectDismissedStyles(getState()),
     };
     dispatch(resultReceived({ scanId: scan.id, result: holdResult(scan, context) }));
   };

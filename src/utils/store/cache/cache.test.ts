@@ -1,0 +1,112 @@
+import { CATEGORIES } from '../../../../core/taxonomy';
+import { newId } from '../../api/newId';
+import { launchApp, settle } from '../../testing/launchApp';
+import { phone } from '../../testing/phone';
+import { garmentOf, productOf } from '../../testing/samples';
+import { openResult, scan } from '../../testing/scanning';
+import { selectFavourites } from '../savedSelectors';
+import { selectNotice, selectRecentScans, selectStage } from '../selectors';
+import { toggleFavourite } from '../thunks/products';
+import { refreshEverything } from '../thunks/sync';
+import { readValue, writeValue } from './storage';
+
+const bytesStored = () => Buffer.byteLength([...phone.storage.values()].join(''));
+
+function addFavourites(count: number) {
+  phone.server.account.favourites = Array.from({ length: count }, () => {
+    const snapshot = productOf({ title: 'リネンのシャツ 👗'.repeat(10) });
+    return {
+      id: newId(),
+      productMatchId: snapshot.id,
+      snapshot,
+      available: true,
+      savedAt: new Date().toISOString(),
+    };
+  });
+}
+
+test('60 scans of 6 items and 20 matches all open offline after a restart, within the caps of Android', async () => {
+  const prices = Array.from({ length: 20 }, (_, index) => 10 + index);
+  phone.server.outfit = CATEGORIES.slice(0, 6).map((category) =>
+    garmentOf(category, 'a long title '.repeat(8), prices),
+  );
+  let { store } = await launchApp({ status: 'trial' });
+  for (let count = 0; count < 60; count++) await scan(store);
+  expect(bytesStored()).toBeGreaterThan(2 * phone.storageLimits.value);
+
+  phone.setOnline(false);
+  ({ store } = await launchApp());
+  const scans = selectRecentScans(store.getState());
+  expect([scans.length, phone.files.size]).toEqual([60, 60]);
+  for (const { id } of scans) {
+    const { result, close } = await openResult(store, id);
+    expect(result.current.items.map(({ matches }) => matches.length)).toEqual(Array(6).fill(20));
+    await close();
+  }
+});
+
+test('5,000 favourites open offline, though they are too large for one value, with the newest 1,000 pictures', async () => {
+  await launchApp({ status: 'trial' });
+  addFavourites(5000);
+  await launchApp();
+  expect(bytesStored()).toBeGreaterThan(phone.storageLimits.value);
+
+  phone.setOnline(false);
+  const { store } = await launchApp();
+  expect([selectFavourites(store.getState()).length, phone.files.size]).toEqual([5000, 1000]);
+});
+
+test('only the newest 100 scans are kept', async () => {
+  const { store } = await launchApp({ status: 'trial' });
+  for (let count = 0; count < 105; count++) await scan(store);
+  await store.dispatch(refreshEverything());
+  const results = [...phone.storage.keys()].filter((key) => key.includes('result/'));
+  expect([results.length, phone.files.size]).toEqual([100, 100]);
+});
+
+test('a full store gives up what the server has, and keeps the unsynced edit', async () => {
+  const { store, server } = await launchApp({ status: 'trial' });
+  addFavourites(20);
+  await store.dispatch(refreshEverything());
+  phone.setOnline(false);
+  phone.storageLimits.total = bytesStored();
+  store.dispatch(toggleFavourite(server.outfit[0].products[0]));
+  await settle();
+
+  phone.online = true;
+  await launchApp();
+  expect(server.account.favourites).toHaveLength(21);
+});
+
+test('an edit that cannot be stored at all is reported, and is still sent', async () => {
+  const { store, server } = await launchApp({ status: 'trial' });
+  phone.setOnline(false);
+  phone.storageLimits.total = 0;
+  store.dispatch(toggleFavourite(server.outfit[0].products[0]));
+  await settle();
+  expect(selectNotice(store.getState()).message).toMatch(/Free up some space/);
+  phone.setOnline(true);
+  await settle();
+  expect(server.account.favourites).toHaveLength(1);
+});
+
+test.each([
+  ['cut short', (value: string) => value.slice(0, -5)],
+  ['of another version', (value: string) => value.replace(/^1,1,.*/, '2,1,{"shape":"unknown"}')],
+])('a cache that is %s is read again from the server', async (_, damage) => {
+  await scan((await launchApp({ status: 'trial' })).store);
+  phone.storage.forEach((value, key) => phone.storage.set(key, damage(value)));
+  const { store } = await launchApp();
+  expect([selectStage(store.getState()), selectRecentScans(store.getState()).length]).toEqual(['main', 1]);
+});
+
+test.each(['', 'x'])(
+  'a long value comes back whole wherever its emoji fall (offset "%s"), and can shrink',
+  async (offset) => {
+    const long = offset + '👗'.repeat(700_000);
+    await writeValue('user', 'name', long);
+    expect((await readValue('user', 'name')) === long).toBe(true);
+    await writeValue('user', 'name', 'short');
+    expect(await readValue('user', 'name')).toBe('short');
+  },
+);
