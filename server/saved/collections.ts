@@ -112,7 +112,7 @@ export async function changeCollection(
 }
 
 export async function deleteCollection(
-  services: Pick<Services, 'db'> & Parameters<typeof removeUnheldScans>[0],
+  services: Pick<Services, 'db' | 'blobs' | 'now'>,
   userId: string,
   id: string,
 ): Promise<void> {
