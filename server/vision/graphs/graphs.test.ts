@@ -1,0 +1,47 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import { dot, unit } from '../likeness/vectors.ts';
+import { prepareModels } from '../models.ts';
+import { LanePool } from '../runtime/LanePool.ts';
+import { testModelStore } from '../testing/testModelStore.ts';
+// From transformers 5.27 in fp32, on `pattern`: every 8th value of SigLIP's pooled output at 224 × 224, and
+// every 1601st of DINOv2's blocks at 224 × 350.
+import pytorch from '../testing/pytorchOutputs.json' with { type: 'json' };
+
+const models = await prepareModels(testModelStore);
+const pool = new LanePool(1);
+after(() => pool.close());
+const run = (model, inputs) => pool.run(model, inputs, { urgent: true });
+
+function pattern(width, height) {
+  const data = Uint8Array.from({ length: width * height * 3 }, (_, i) => {
+    const [channel, x, y] = [i % 3, Math.floor(i / 3) % width, Math.floor(i / 3 / width)];
+    return x * (channel + 1) + y * (3 - channel) + (((x >> 5) + (y >> 5)) % 2) * 90;
+  });
+  return { data, dims: [1, height, width, 3] };
+}
+
+const everyNth = (values, n) => values.filter((_, i) => i % n === 0);
+const cosine = (a, b) => dot(unit(Float32Array.from(a)), unit(Float32Array.from(b)));
+const pooled = async (tokens, focus) =>
+  (await run(models.pooling, { tokens, focus: { data: focus, dims: [1, 1, focus.length] } })).vectors.data;
+
+test("DINOv2's blocks match PyTorch on a grid that is not square", async () => {
+  const blocks = await run(models.backbone, { pixels: pattern(224, 350) });
+  for (const name of ['block6', 'block9', 'block12']) {
+    assert.ok(cosine(everyNth(blocks[name].data, 1601), pytorch[name]) > 0.9999, name);
+  }
+});
+
+test('SigLIP in int8 stays close to PyTorch', async () => {
+  const { tokens } = await run(models.tower, { pixels: pattern(224, 224) });
+  const vector = await pooled(tokens, new Float32Array(196).fill(1));
+  assert.ok(cosine(everyNth(vector, 8), pytorch.siglip) > 0.98);
+});
+
+test('pooling with a focus on some patches equals pooling those patches alone', async () => {
+  const { tokens } = await run(models.tower, { pixels: pattern(224, 224) });
+  const focused = await pooled(tokens, new Float32Array(196).fill(1e-12).fill(1, 0, 28));
+  const topRows = { data: tokens.data.slice(0, 28 * 768), dims: [1, 28, 768] };
+  assert.ok(cosine(focused, await pooled(topRows, new Float32Array(28).fill(1))) > 0.9999);
+});

@@ -1,0 +1,88 @@
+import assert from 'node:assert/strict';
+import { subscribe } from 'node:diagnostics_channel';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { Graph } from '../graphs/Graph.ts';
+import { LanePool } from './LanePool.ts';
+
+const folder = mkdtempSync(join(tmpdir(), 'outfit-lanes-'));
+after(() => rmSync(folder, { recursive: true }));
+
+const graph = new Graph();
+graph.output('y', graph.op('Mul', [graph.input('x', 'float32', [1]), graph.floats(2)]));
+const doubling = { path: join(folder, 'doubling.onnx'), usesAllCores: false };
+writeFileSync(doubling.path, graph.toOnnx('doubling'));
+
+const children = [];
+subscribe('child_process', ({ process: child }) => children.push(child));
+
+async function startPool(t, threads = 1) {
+  const pool = new LanePool(threads);
+  t.after(() => pool.close());
+  await pool.load([doubling]);
+  const double = async (x, options = { urgent: false }) =>
+    (await pool.run(doubling, { x: { data: Float32Array.of(x), dims: [1] } }, options)).y.data[0];
+  return { pool, double };
+}
+
+test('passes on several lanes each get their own result', async (t) => {
+  const { double } = await startPool(t, 2);
+  assert.deepEqual(await Promise.all([1, 2, 3, 4, 5].map((x) => double(x))), [2, 4, 6, 8, 10]);
+});
+
+test("a shopper's passes, and those that follow from them, overtake waiting products", async (t) => {
+  const { double } = await startPool(t);
+  const order = [];
+  const note = async (x, urgent) => order.push((await double(x, { urgent })) / 2);
+  await Promise.all([note(1, false), note(2, false), note(3, true).then(() => note(4, true))]);
+  assert.deepEqual(order, [1, 3, 4, 2]);
+});
+
+test('cancelling rejects running and waiting passes, and the lane carries on', async (t) => {
+  const { double } = await startPool(t);
+  const scan = new AbortController();
+  const options = { urgent: true, signal: scan.signal };
+  const cancelled = [double(1, options), double(2, options)];
+  scan.abort();
+  cancelled.push(double(3, options));
+  await Promise.all(cancelled.map((pass) => assert.rejects(pass, { name: 'AbortError' })));
+  assert.equal(await double(4), 8);
+});
+
+test('a pass whose process dies is made again in a new one', async (t) => {
+  const { double } = await startPool(t);
+  const lane = children.at(-1);
+  lane.kill('SIGSTOP');
+  const pass = double(5);
+  lane.kill('SIGKILL');
+  assert.equal(await pass, 10);
+  assert.notEqual(children.at(-1), lane);
+});
+
+test('a pass that the model refuses fails alone', async (t) => {
+  const { pool, double } = await startPool(t);
+  await assert.rejects(pool.run(doubling, {}, { urgent: true }), /doubling\.onnx failed/);
+  assert.equal(await double(1), 2);
+});
+
+test('a damaged graph fails the start with its path', async (t) => {
+  const pool = new LanePool(1);
+  t.after(() => pool.close());
+  const path = join(folder, 'damaged.onnx');
+  writeFileSync(path, 'not a graph');
+  await assert.rejects(pool.load([{ path, usesAllCores: false }]), /damaged\.onnx/);
+});
+
+test('closing rejects what is left and ends the processes', async (t) => {
+  const { pool, double } = await startPool(t);
+  const lane = children.at(-1);
+  lane.kill('SIGSTOP');
+  const left = [double(1), double(2)].map((pass) => assert.rejects(pass, /shut down/));
+  await pool.close();
+  await Promise.all(left);
+  await assert.rejects(double(3), /shut down/);
+  assert.equal(lane.signalCode, 'SIGKILL');
+  assert.equal(children.at(-1), lane);
+});
