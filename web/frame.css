@@ -9,6 +9,10 @@
   src: url('@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf');
 }
 
+html {
+  color-scheme: light dark;
+}
+
 html,
 body {
   height: 100%;

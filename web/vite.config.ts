@@ -34,7 +34,11 @@ export default defineConfig(({ mode }) => ({
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],
-    alias: [{ find: /^react-native$/, replacement: 'react-native-web' }],
+    alias: [
+      { find: /^react-native$/, replacement: 'react-native-web' },
+      // Its build is CommonJS, whose default export an ES module would receive as an object.
+      { find: /^@react-native-community\/slider$/, replacement: '@react-native-community/slider/src/Slider' },
+    ],
   },
   // One bundle, as on the phone; it is served from loopback.
   build: { outDir: here('../dist/web'), emptyOutDir: true, chunkSizeWarningLimit: 4000 },

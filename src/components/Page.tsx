@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -17,8 +18,11 @@ interface Props {
 export function Page({ children, footer, inTab = false }: Props): ReactElement {
   const styles = useStyles();
   const { top, bottom, left, right } = useSafeAreaInsets();
+  // In a browser, the Tab key would otherwise reach the pages behind this one.
+  const inert = !useIsFocused();
   return (
     <View
+      {...{ inert }}
       style={[
         styles.page,
         { paddingTop: top, paddingBottom: inTab ? 0 : bottom, paddingLeft: left, paddingRight: right },

@@ -1,7 +1,7 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
-import { selectHasAccess, selectNextShare, selectPrompt } from '../../utils/store/selectors';
+import { selectNextShare, selectPrompt } from '../../utils/store/selectors';
 import { promptShown } from '../../utils/store/slices/app';
 import { ConsentDialog } from '../ConsentDialog';
 
@@ -21,16 +21,10 @@ export function Interruptions(): ReactElement | null {
   }, [prompt, navigation, dispatch]);
 
   const share = useAppSelector(selectNextShare);
-  const hasAccess = useAppSelector(selectHasAccess);
   const busy = useNavigationState(({ routes, index }) => UNDISTURBED.includes(routes[index]?.name ?? ''));
-  const offered = useRef<string>(undefined);
   useEffect(() => {
-    // A share that was left at the paywall is offered once more when there is access.
-    const offer = `${share?.id} ${hasAccess}`;
-    if (!share || busy || offered.current === offer) return;
-    offered.current = offer;
-    navigation.navigate('ShareIntake', { share });
-  }, [share, hasAccess, busy, navigation]);
+    if (share && !busy) navigation.navigate('ShareIntake', { share });
+  }, [share, busy, navigation]);
 
   return prompt === 'consent' ? <ConsentDialog onClose={() => dispatch(promptShown())} /> : null;
 }

@@ -27,11 +27,11 @@ export function ShareIntakePage({ navigation, route }: PageProps<'ShareIntake'>)
     if (!imageUri) load(text);
   }, [imageUri, text, load]);
 
-  // Going back discards the share. Leaving by way of the paywall keeps it for later.
+  // Going back, by button, gesture or Android's key, discards the share.
   useEffect(
     () =>
       navigation.addListener('beforeRemove', ({ data }) => {
-        if (['GO_BACK', 'POP'].includes(data.action.type)) dispatch(discardShare(id));
+        if (['GO_BACK', 'POP', 'POP_TO'].includes(data.action.type)) dispatch(discardShare(id));
       }),
     [navigation, dispatch, id],
   );
