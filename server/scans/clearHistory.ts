@@ -3,7 +3,7 @@ import type { Db } from '../db/tables.ts';
 import type { Services } from '../services.ts';
 import { removeStrayPhotos } from './strayPhotos.ts';
 
-type Needs = Pick<Services, 'db' | 'blobs' | 'now'>;
+type Needs = Pick<Services, 'db' | 'blobs' | 'log' | 'now'>;
 
 /** Returns the photos that are now stray. */
 async function deleteUnheld(

@@ -2,9 +2,11 @@ import { randomUUID } from 'node:crypto';
 import type { SourceType } from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
 import type { Db } from '../db/tables.ts';
-import { messageOf, Refusal } from '../errors.ts';
+import { Refusal } from '../errors.ts';
+import { signedOut } from '../http/asRefusal.ts';
 import { readLink } from '../links/readLink.ts';
 import type { Services } from '../services.ts';
+import { userFolder } from '../storage/types.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import type { Photo } from '../vision/types.ts';
 import {
@@ -15,7 +17,7 @@ import {
   requireRoom,
 } from './admitAttempt.ts';
 import { requireAllowance } from './allowance.ts';
-import { adoptPhoto, removeIfStray, storeStrayPhoto } from './strayPhotos.ts';
+import { adoptPhoto, newPhotoKey, removeIfStray, storeStrayPhoto } from './strayPhotos.ts';
 
 export type ScanRequest = { id?: string | undefined } & (
   { url: string } | { image: Buffer; sourceType: SourceType }
@@ -69,6 +71,14 @@ function insertScan(services: Services, scan: NewScan, photo: Photo, photoKey: s
   });
 }
 
+/** An upload that races the deletion of its account either loses its folder mid-write or makes it anew. */
+async function leaveIfDeleted({ db, blobs }: Pick<Services, 'db' | 'blobs'>, userId: string): Promise<void> {
+  if (await db.selectFrom('account').select('id').where('id', '=', userId).executeTakeFirst()) return;
+  // This can meet another such upload, which then removes the folder itself.
+  await blobs.removeFolder(userFolder(userId)).catch(() => {});
+  throw signedOut();
+}
+
 /** The photo is stored before the scan is, so that an accepted scan always has its photo. */
 async function acceptScan(
   services: Services,
@@ -76,18 +86,18 @@ async function acceptScan(
   photo: Photo,
   hungUp: AbortSignal,
 ): Promise<void> {
-  const photoKey = await storeStrayPhoto(services, scan.userId, photo.jpeg);
+  const photoKey = newPhotoKey(scan.userId);
   let adopted = false;
   try {
+    await storeStrayPhoto(services, photoKey, photo.jpeg);
     // A shopper who cancelled during the upload could not yet cancel the scan.
     hungUp.throwIfAborted();
     adopted = await insertScan(services, scan, photo, photoKey);
+  } catch (error) {
+    await leaveIfDeleted(services, scan.userId);
+    throw error;
   } finally {
-    if (!adopted) {
-      await removeIfStray(services, photoKey).catch((error) =>
-        services.log.warn(`A stray photo is left for upkeep: ${messageOf(error)}`),
-      );
-    }
+    if (!adopted) await removeIfStray(services, photoKey);
   }
 }
 

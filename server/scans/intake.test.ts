@@ -10,7 +10,7 @@ import { openTestApp } from '../http/testing/openTestApp.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { FREE_ATTEMPTS_PER_DAY, pruneLedger } from './allowance.ts';
 import { failOverdueScans } from './scanState.ts';
-import { removeDuePhotos, storeStrayPhoto } from './strayPhotos.ts';
+import { newPhotoKey, removeDuePhotos, storeStrayPhoto } from './strayPhotos.ts';
 import {
   countedScans,
   drawnOutfit,
@@ -253,7 +253,7 @@ test('an upload that outlives its account leaves no photo and no row', async (t)
 test('a photo whose server died before it made the scan is removed later, and no other', async () => {
   const user = await api.signUp();
   const id = await startScan(user);
-  await storeStrayPhoto(services, user.userId, outfit);
+  await storeStrayPhoto(services, newPhotoKey(user.userId), outfit);
   await removeDuePhotos(services);
   assert.equal(await storedPhotos(services, user.userId), 2, 'its request may still be running');
   services.advanceClock(HOUR_MS);

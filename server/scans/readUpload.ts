@@ -14,6 +14,8 @@ export async function readUpload(request: FastifyRequest): Promise<Record<string
       parts.set(part.fieldname, part.type === 'file' ? await readFile(part.file) : part.value);
     }
   } catch (error) {
+    // The rest is read and dropped, since many clients look for a reply only once they have sent it all.
+    request.raw.unpipe().resume();
     if (error instanceof Refusal) throw error;
     throw new Refusal(
       'bad_request',
@@ -23,7 +25,7 @@ export async function readUpload(request: FastifyRequest): Promise<Record<string
   return Object.fromEntries(parts);
 }
 
-/** The plugin's `toBuffer` reads an oversize file to its end, and can return it cut to the limit. */
+/** The plugin's `toBuffer` can return an oversize file cut to the limit. */
 async function readFile(file: AsyncIterable<Buffer> & { truncated: boolean }): Promise<Buffer> {
   const chunks: Buffer[] = [];
   for await (const chunk of file) {

@@ -3,6 +3,7 @@ import { MAX_BUDGET } from '../../core/budget.ts';
 import type { Category, Style } from '../../core/taxonomy.ts';
 import { currentRates } from '../catalogue/rates/currentRates.ts';
 import type { Shopper } from '../catalogue/search/types.ts';
+import { applySales } from '../catalogue/upkeep/applySales.ts';
 import { Refusal } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { Detector, Vision } from '../vision/types.ts';
@@ -24,6 +25,8 @@ export async function* scanInputs(
   { min, max = MAX_BUDGET, currency, style, as: category }: ScanOptions,
   { services, vision, cwd, signal }: { services: Services; vision: Vision; cwd: string; signal: AbortSignal },
 ): AsyncGenerator<InputResult & { input: string }> {
+  // No worker may be running to start and end sales.
+  await applySales(services.db, services.now());
   const rates = await currentRates(services.db);
   if (!rates.perEuro[currency])
     throw new Refusal('bad_request', `There is no exchange rate for ${currency}.`);

@@ -3,6 +3,7 @@
 import { randomUUID } from 'node:crypto';
 import pLimit from 'p-limit';
 import type { Db } from '../db/tables.ts';
+import { messageOf } from '../errors.ts';
 import type { Services } from '../services.ts';
 import { userFolder } from '../storage/types.ts';
 
@@ -11,35 +12,36 @@ const BATCH = 1000;
 /** Far longer than any request that could still adopt the photo. */
 const ADOPTION_MS = 10 * 60 * 1000;
 
-type Needs = Pick<Services, 'db' | 'blobs' | 'now'>;
+type Needs = Pick<Services, 'db' | 'blobs' | 'log' | 'now'>;
 
-/** Returns the photo's key. It is new each time, so that two copies of one request never share a file. */
-export async function storeStrayPhoto(
-  { db, blobs, now }: Needs,
-  userId: string,
-  jpeg: Buffer,
-): Promise<string> {
-  const key = `${userFolder(userId)}/${randomUUID()}.jpg`;
+/** New each time, so that two copies of one request never share a file. */
+export const newPhotoKey = (userId: string): string => `${userFolder(userId)}/${randomUUID()}.jpg`;
+
+export async function storeStrayPhoto({ db, blobs, now }: Needs, key: string, jpeg: Buffer): Promise<void> {
   await db
     .insertInto('strayPhoto')
     .values({ key, removeAt: new Date(now().getTime() + ADOPTION_MS) })
     .execute();
   await blobs.put(key, jpeg);
-  return key;
 }
 
 export async function adoptPhoto(transaction: Db, key: string): Promise<void> {
   await transaction.deleteFrom('strayPhoto').where('key', '=', key).execute();
 }
 
+/** A failure is only logged, since the photos stay on the list. */
 export async function removeStrayPhotos(
-  { db, blobs }: Needs,
+  { db, blobs, log }: Needs,
   strays: readonly { key: string }[],
 ): Promise<void> {
-  for (let start = 0; start < strays.length; start += BATCH) {
-    const keys = strays.slice(start, start + BATCH).map(({ key }) => key);
-    await pLimit(REMOVALS_AT_ONCE).map(keys, (key) => blobs.remove(key));
-    await db.deleteFrom('strayPhoto').where('key', 'in', keys).execute();
+  try {
+    for (let start = 0; start < strays.length; start += BATCH) {
+      const keys = strays.slice(start, start + BATCH).map(({ key }) => key);
+      await pLimit(REMOVALS_AT_ONCE).map(keys, (key) => blobs.remove(key));
+      await db.deleteFrom('strayPhoto').where('key', 'in', keys).execute();
+    }
+  } catch (error) {
+    log.warn(`Stray photos are left for upkeep: ${messageOf(error)}`);
   }
 }
 
