@@ -16,6 +16,8 @@ export interface StreetItem {
 export interface StreetPhoto {
   path: string;
   items: StreetItem[];
+  /** Suits, socks and the like, which have no category. */
+  unscored: Box[];
 }
 
 type PixelBox = [left: number, top: number, width: number, height: number];
@@ -45,16 +47,24 @@ async function readMask(
 /** The street photos of one split, with their items that have a category. */
 export function streetPhotos(split: 'train' | 'dev'): StreetPhoto[] {
   const labels = readJson<string[]>('labels.json');
-  return readJson<Annotation[]>(`${split}.json`).map(({ image, width, height, items }) => ({
-    path: dataPath('street', image),
-    items: items.flatMap(({ label, category, box: pixels }) => {
-      const [x, y, w, h] = pixels;
-      const box = { x: x / width, y: y / height, w: w / width, h: h / height };
-      const trueMask = async (): Promise<Mask> => ({
-        region: box,
-        ...(await readMask(image, labels.indexOf(label), pixels)),
-      });
-      return category ? [{ label, category, box, trueMask }] : [];
-    }),
-  }));
+  return readJson<Annotation[]>(`${split}.json`).map(({ image, width, height, items }) => {
+    const fractions = ([x, y, w, h]: PixelBox): Box => ({
+      x: x / width,
+      y: y / height,
+      w: w / width,
+      h: h / height,
+    });
+    return {
+      path: dataPath('street', image),
+      items: items.flatMap(({ label, category, box: pixels }) => {
+        const box = fractions(pixels);
+        const trueMask = async (): Promise<Mask> => ({
+          region: box,
+          ...(await readMask(image, labels.indexOf(label), pixels)),
+        });
+        return category ? [{ label, category, box, trueMask }] : [];
+      }),
+      unscored: items.filter(({ category }) => !category).map(({ box }) => fractions(box)),
+    };
+  });
 }
