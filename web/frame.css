@@ -28,7 +28,9 @@ body {
   background: light-dark(#faf6ef, #141210);
   color: light-dark(#1a1714, #f4eee4);
   font:
-    16px/1.5 system-ui,
+    16px/1.5 -apple-system,
+    'Segoe UI',
+    Roboto,
     Helvetica,
     sans-serif;
 }

@@ -41,5 +41,13 @@ export default defineConfig(({ mode }) => ({
     ],
   },
   // One bundle, as on the phone; it is served from loopback.
-  build: { outDir: here('../dist/web'), emptyOutDir: true, chunkSizeWarningLimit: 4000 },
+  build: {
+    outDir: here('../dist/web'),
+    emptyOutDir: true,
+    chunkSizeWarningLimit: 4000,
+    // Fixed names, so that a running demo serves a new build.
+    rolldownOptions: {
+      output: { entryFileNames: 'assets/app.js', assetFileNames: 'assets/[name][extname]' },
+    },
+  },
 }));

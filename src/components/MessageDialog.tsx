@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space } from '../utils/theme/scales';
 import { Action, type ActionProps } from './Action';
@@ -17,9 +17,10 @@ interface Props {
 }
 
 export function MessageDialog({ title, message, action, error, closeLabel, onClose }: Props): ReactElement {
+  const maxHeight = useWindowDimensions().height * 0.8;
   return (
     <Overlay>
-      <Dialog visible dismissable={!action?.busy} onDismiss={onClose} style={styles.dialog}>
+      <Dialog visible dismissable={!action?.busy} onDismiss={onClose} style={[styles.dialog, { maxHeight }]}>
         <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
           <Type role="heading" variant="heading">
             {title}
@@ -41,7 +42,7 @@ export function MessageDialog({ title, message, action, error, closeLabel, onClo
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: radius.sheet },
+  dialog: { borderRadius: radius.sheet },
   content: { gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
   actions: { gap: space.xs, marginTop: space.s },
 });

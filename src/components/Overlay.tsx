@@ -10,7 +10,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [count] = useState(() => (change: number) => setOpen((before) => before + change));
   return (
     <CountOverlay value={count}>
-      <View aria-hidden={open > 0} {...{ inert: open > 0 }} style={styles.host}>
+      <View collapsable={false} aria-hidden={open > 0} {...{ inert: open > 0 }} style={styles.host}>
         {children}
       </View>
     </CountOverlay>

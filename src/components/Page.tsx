@@ -38,11 +38,20 @@ export function Page({ children, footer, inTab = false }: Props): ReactElement {
   );
 }
 
+interface BodyProps {
+  children: ReactNode;
+  /** Where spare height goes, if not to the bottom. */
+  justify?: 'center' | 'space-between';
+}
+
 /** A page's scrolling column, inside the gutters. */
-export function PageBody({ children }: { children: ReactNode }): ReactElement {
+export function PageBody({ children, justify }: BodyProps): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.body, { justifyContent: justify }]}
+    >
       {children}
     </ScrollView>
   );

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,7 +31,15 @@ export function Sheet({ title, onClose, unsaved = false, children, footer }: Pro
 
   return (
     <Modal visible onDismiss={close} style={styles.screen} contentContainerStyle={styles.surface}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.dock, { paddingTop: top + space.xl }]}>
+      <KeyboardAvoidingView behavior="padding" style={styles.dock}>
+        {/* The surface covers Paper's backdrop, so this takes the taps beside the sheet. */}
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={close}
+          style={{ flexGrow: 1, minHeight: top + space.xl }}
+        />
         <Animated.View
           role="dialog"
           aria-label={title}
@@ -67,8 +75,9 @@ const useStyles = themedStyles((colours) =>
   StyleSheet.create({
     // Paper keeps its modal inside the safe area, but a sheet reaches the bottom edge.
     screen: { marginTop: 0, marginBottom: 0 },
-    surface: { flex: 1, pointerEvents: 'box-none' },
-    dock: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+    // On iOS Paper splits its surface in two, and only a height makes the inner half fill the outer.
+    surface: { height: '100%' },
+    dock: { flex: 1 },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radius.sheet,

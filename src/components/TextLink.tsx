@@ -23,6 +23,12 @@ export function TextLink({ label, name, onPress }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center', alignSelf: 'flex-start' },
+  target: {
+    minHeight: TOUCH,
+    minWidth: TOUCH,
+    alignItems: 'center',
+    justifyContent: 'center',
+    alignSelf: 'flex-start',
+  },
   words: { textDecorationLine: 'underline' },
 });

@@ -36,4 +36,6 @@ export function TabNavigator({ pages }: { pages: Pages }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ label: { fontSize: 12, lineHeight: 16, fontWeight: '600' } });
+const styles = StyleSheet.create({
+  label: { fontFamily: 'System', fontSize: 12, lineHeight: 16, fontWeight: '600' },
+});

@@ -12,7 +12,10 @@ export function FittedFrame({ shape, children }: Props): ReactElement {
   const [room, setRoom] = useState<Size>();
   const scale = room ? Math.min(room.width / shape.width, room.height / shape.height) : 0;
   return (
-    <View style={styles.room} onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}>
+    <View
+      style={[styles.room, room && { maxHeight: (room.width * shape.height) / shape.width }]}
+      onLayout={({ nativeEvent }) => setRoom(nativeEvent.layout)}
+    >
       <View style={styles.centre}>
         {scale > 0 && children({ width: shape.width * scale, height: shape.height * scale })}
       </View>

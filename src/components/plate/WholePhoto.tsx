@@ -1,7 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { siteOf } from '../../utils/format/labels';
 import { WHOLE_PHOTO, type Size } from '../../utils/format/plateLayout';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
 import type { ScanRecord } from '../../utils/store/types';
+import { space } from '../../utils/theme/scales';
+import { Icon } from '../Icon';
+import { Type } from '../Type';
 import { FittedFrame } from './FittedFrame';
 import { Plate } from './Plate';
 
@@ -16,14 +21,31 @@ const UNKNOWN_SHAPE = { width: 4, height: 5 };
 /** A scan's photo, uncropped and as large as the page allows. */
 export function WholePhoto({ scan, children }: Props): ReactElement {
   const uri = useScanPhoto(scan.id);
+  const site = siteOf(scan.sourceUrl ?? '');
   const shape = scan.photo ?? UNKNOWN_SHAPE;
   return (
     <FittedFrame shape={shape}>
       {(frame) => (
         <Plate uri={uri} label="Your photo" photo={shape} frame={frame} focus={WHOLE_PHOTO}>
-          {() => children?.(frame)}
+          {() => (
+            <>
+              {!uri && site && (
+                <View style={styles.source}>
+                  <Icon name="link-variant" size={32} />
+                  <Type variant="small" tone="quiet">
+                    {site}
+                  </Type>
+                </View>
+              )}
+              {children?.(frame)}
+            </>
+          )}
         </Plate>
       )}
     </FittedFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  source: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: space.s },
+});

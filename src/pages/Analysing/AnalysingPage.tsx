@@ -40,22 +40,21 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
       footer={
         <>
           {retryable && <Action label="Retry" busy={retry.busy} onPress={() => retry.run(scanId)} />}
-          {stopped ? (
+          {stopped && !scan.resetAt && (
             <Action kind={retryable ? 'text' : 'main'} label="Pick a photo" onPress={() => pick('upload')} />
-          ) : (
-            <Action kind={retryable ? 'text' : 'outline'} label="Cancel" onPress={cancel} />
           )}
+          {!stopped && <Action kind={retryable ? 'text' : 'outline'} label="Cancel" onPress={cancel} />}
         </>
       }
     >
       <TopBar />
       {scan && (
-        <PageBody>
+        <PageBody justify="center">
           <WholePhoto scan={scan}>
             {(frame) => (
               <>
                 {scan.status === 'analysing' && <Sweep height={frame.height} />}
-                <BoxOverlay items={items} frame={frame} />
+                {!stopped && <BoxOverlay items={items} frame={frame} />}
               </>
             )}
           </WholePhoto>

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Message } from '../../components/Message';
 import { adviceFor } from '../../utils/format/failures';
-import { countOf } from '../../utils/format/labels';
+import { itemsHeading } from '../../utils/format/labels';
 import { scanFailure } from '../../utils/store/scanFailure';
 import type { ScanRecord } from '../../utils/store/types';
 
@@ -25,7 +25,7 @@ function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: st
   }
   return found === 0
     ? { title: 'Analysing the outfit', detail: 'Looking for each piece…' }
-    : { title: `${countOf(found, 'item')} found`, detail: 'Matching lookalikes to your budget…' };
+    : { title: `${itemsHeading(found)} found`, detail: 'Matching lookalikes to your budget…' };
 }
 
 export function ScanProgress({ scan, found }: { scan: ScanRecord; found: number }): ReactElement {

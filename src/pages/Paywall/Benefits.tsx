@@ -6,18 +6,23 @@ import { Type } from '../../components/Type';
 import { space } from '../../utils/theme/scales';
 
 const BENEFITS = [
-  `Scan up to ${SCANS_PER_DAY} posts or photos a day`,
-  'Shop lookalikes for every piece',
-  'Get matches that learn your taste',
+  { title: 'Scan any outfit', detail: `Up to ${SCANS_PER_DAY} posts or photos a day` },
+  { title: 'Shop every piece', detail: 'Lookalikes at the price you set' },
+  { title: 'Get better matches', detail: 'Results learn what you open and save' },
 ];
 
 export function Benefits(): ReactElement {
   return (
     <View style={styles.list}>
-      {BENEFITS.map((benefit, index) => (
-        <View key={benefit} style={styles.benefit}>
+      {BENEFITS.map(({ title, detail }, index) => (
+        <View key={title} style={styles.benefit}>
           <NumberBadge number={index + 1} chosen={false} />
-          <Type style={styles.words}>{benefit}</Type>
+          <View style={styles.words}>
+            <Type variant="strong">{title}</Type>
+            <Type variant="small" tone="quiet">
+              {detail}
+            </Type>
+          </View>
         </View>
       ))}
     </View>

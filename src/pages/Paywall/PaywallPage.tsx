@@ -54,6 +54,13 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
           <ErrorText message={(failure ?? buying.failure)?.message} />
           {failure && <Action label="Retry" onPress={reload} />}
           {offer && (
+            <Type
+              variant="small"
+              centred
+              style={styles.price}
+            >{`${offer.trialEligible ? `Free for ${TRIAL_DAYS} days, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}`}</Type>
+          )}
+          {offer && (
             <Action
               label={offer.trialEligible ? 'Start trial' : 'Subscribe'}
               busy={buying.busy}
@@ -78,8 +85,8 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
           <IconAction icon="close" label="Close" onPress={() => navigation.goBack()} />
         </View>
       )}
-      <PageBody>
-        <Type role="heading" variant="display" style={styles.headline}>
+      <PageBody justify="space-between">
+        <Type role="heading" variant="display">
           {overTabs && !hadAccess ? 'Pick up where\nyou left off.' : 'Every look,\nin your budget.'}
         </Type>
         <Benefits />
@@ -96,8 +103,6 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
         </View>
         <View style={styles.terms}>
           <Type variant="fine" tone="quiet" centred>
-            {offer &&
-              `${offer.trialEligible ? `Free for ${TRIAL_DAYS} days, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}. `}
             Renews automatically until you cancel in your store account, at least 24 hours before a period
             ends.
           </Type>
@@ -116,8 +121,9 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
 
 const styles = StyleSheet.create({
   close: { alignItems: 'flex-end', paddingHorizontal: space.s },
-  headline: { marginTop: space.l },
+
   plans: { gap: space.m },
-  terms: { marginTop: 'auto', marginBottom: -space.l },
+  terms: { marginVertical: -space.m },
+  price: { marginBottom: space.xs },
   links: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center' },
 });

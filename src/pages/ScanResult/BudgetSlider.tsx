@@ -29,11 +29,11 @@ export function BudgetSlider({ budget, scale, onChange }: Props): ReactElement {
 
   return (
     <Slider
-      aria-label="Maximum price"
+      accessibilityLabel="Maximum price"
       aria-valuemin={stops[0]}
       aria-valuemax={scale.max}
       aria-valuenow={Math.round(budget.max)}
-      aria-valuetext={formatAmount(budget.max, budget.currency)}
+      accessibilityValue={{ text: formatAmount(budget.max, budget.currency) }}
       minimumValue={1}
       maximumValue={stops.length}
       step={1}

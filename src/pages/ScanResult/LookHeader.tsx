@@ -4,7 +4,7 @@ import type { DisplayPrice } from '../../../core/money';
 import { BoxOverlay } from '../../components/plate/BoxOverlay';
 import { Plate } from '../../components/plate/Plate';
 import { Type } from '../../components/Type';
-import { countOf } from '../../utils/format/labels';
+import { itemsHeading } from '../../utils/format/labels';
 import { formatPrice } from '../../utils/format/money';
 import { outfitBox, type Size } from '../../utils/format/plateLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
@@ -53,7 +53,7 @@ export function LookHeader({ uri, photo, items, total, viewport, openId, onOpen 
       </Plate>
       <View style={styles.summary}>
         <View>
-          <Type variant="heading">{countOf(items.length, 'item')}</Type>
+          <Type variant="heading">{itemsHeading(items.length)}</Type>
           <Type variant="small" tone="quiet">
             Tap a number to shop it
           </Type>

@@ -19,7 +19,7 @@ export function NoOutfit({ scan }: { scan: ScanRecord }): ReactElement {
       }
     >
       <TopBar />
-      <PageBody>
+      <PageBody justify="center">
         <WholePhoto scan={scan} />
         <Message
           title="No outfit found"

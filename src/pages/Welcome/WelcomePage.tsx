@@ -15,7 +15,7 @@ export function WelcomePage(): ReactElement {
   const { run, busy, failure } = useTask(signIn);
   return (
     <Page>
-      <PageBody>
+      <PageBody justify="space-between">
         <Type variant="label" centred>
           Outfit Finder
         </Type>

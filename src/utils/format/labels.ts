@@ -35,6 +35,9 @@ export const SOURCE_LABELS: Record<SourceType, string> = {
 
 export const countOf = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 
+/** For a heading: in the display face a lone 1 reads as an I. */
+export const itemsHeading = (count: number): string => (count === 1 ? 'One item' : countOf(count, 'item'));
+
 /** "shop.example" of a web address. React Native's URL class cannot be relied on to parse one. */
 export const siteOf = (url: string): string | undefined =>
   /https?:\/\/(?:[^/?#\s]*@)?(?:www\.)?([^/?#:\s]+)/i.exec(url)?.[1];

@@ -1,0 +1,43 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import type { Page } from '@playwright/test';
+
+async function axeFaults(page: Page): Promise<string[]> {
+  const { violations } = await new AxeBuilder({ page })
+    .options({ resultTypes: ['violations'] })
+    .setLegacyMode()
+    .analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .flatMap(({ id, nodes }) =>
+      nodes.map(({ html, failureSummary }) => `${id}: ${html.slice(0, 200)} ${failureSummary}`),
+    );
+}
+
+/** What axe does not ask for: targets of 44 points, and nothing past the screen's edge. */
+const layoutFaults = (page: Page): Promise<string[]> =>
+  page.evaluate(() => {
+    const controls =
+      'button, input, textarea, [role=link], [role=tab], [role=radio], [role=checkbox], [role=switch], [role=slider]';
+    const shown = [...document.querySelectorAll(`#root :is(${controls}, [dir=auto])`)].filter(
+      (element) =>
+        element.checkVisibility({ visibilityProperty: true }) && !element.closest('[aria-hidden=true]'),
+    );
+    return shown.flatMap((element) => {
+      const { width, height, left, right } = element.getBoundingClientRect();
+      const name = element.getAttribute('aria-label') ?? element.textContent;
+      // On a photo crowded with items the numbers are smaller; each item's row is its full-size target.
+      const small =
+        element.matches(controls) &&
+        !element.matches('[data-testid=item-box]') &&
+        Math.min(width, height) < 43.5;
+      return [
+        ...(small ? [`target of ${width}×${height}: ${name}`] : []),
+        ...(left < -0.5 || right > innerWidth + 0.5 ? [`cut off: ${name}`] : []),
+      ];
+    });
+  });
+
+export const accessibilityFaults = async (page: Page): Promise<string[]> => [
+  ...(await axeFaults(page)),
+  ...(await layoutFaults(page)),
+];

@@ -1,0 +1,184 @@
+import { expect, type Route } from '@playwright/test';
+import type { Shopper } from './testing/Shopper.ts';
+
+/** Called on each screen or state, once it has appeared. */
+export type See = (name: string) => Promise<void>;
+type Tour = (shopper: Shopper, see: See, postSite: string) => Promise<void>;
+
+const refuse =
+  (status: number, code: string, more = {}) =>
+  (route: Route) =>
+    route.fulfill({ status, json: { code, message: code, ...more } });
+const isScan = ({ pathname }: URL) => /^\/scans\/[\w-]+$/.test(pathname);
+
+/** Clicks a button, waits for `text`, and looks. */
+const stepper =
+  (shopper: Shopper, see: See) => async (button: string | RegExp, text: string | RegExp, name: string) => {
+    await shopper.button(button).first().click();
+    await expect(shopper.text(text).first()).toBeVisible({ timeout: 30_000 });
+    await see(name);
+  };
+
+/** Between them, these reach every screen, sheet and dialog of the app. */
+export const TOURS: Record<string, Tour> = {
+  async 'first run'(shopper, see) {
+    const { page } = shopper;
+    const step = stepper(shopper, see);
+    await page.goto(shopper.url);
+    await expect(shopper.button('Continue with Apple')).toBeVisible();
+    await see('welcome');
+    await page.route('**/auth/apple', refuse(503, 'unavailable'), { times: 1 });
+    await step('Continue with Apple', 'Try again', 'welcome, failed');
+    await step('Try again', 'How do you shop?', 'onboarding');
+    await step(/^Currency/, 'Search currencies', 'currency sheet');
+    await shopper.button('Close').click();
+    await page.getByLabel('Minimum').fill('900');
+    await step('Save and continue', 'Check your budget above', 'onboarding, wrong budget');
+    await page.getByLabel('Minimum').fill('0');
+    await step('Shoes', 'Shoes', 'onboarding, lower half');
+    await step('Save and continue', 'Start trial', 'paywall');
+    await step('Start trial', 'Share a post or snap an outfit to start', 'home, empty');
+    await step('Upload photo', 'Allow photo analysis?', 'consent');
+    await shopper.button('Allow').click();
+    await shopper.restart('/?deny=photos');
+    await step('Upload photo', 'Open Settings', 'permission denied');
+    await shopper.button('Not now').click();
+    await shopper.tab('Saved').click();
+    await see('favourites, empty');
+    await step('Collections', 'Create your first collection', 'collections, empty');
+  },
+
+  async scanning(shopper, see) {
+    const { page } = shopper;
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    // A real scan is over too soon to look at, so its replies are made to say that it goes on.
+    let status = 'analysing';
+    await page.route(isScan, async (route) => {
+      const json = await (await route.fetch()).json();
+      if (json.status === 'done') await page.waitForTimeout(300);
+      await route.fulfill({ json: { ...json, status, errorCode: status === 'failed' ? 'timeout' : null } });
+    });
+    await shopper.pick('looks/vd06_look.jpg');
+    await expect(shopper.text(/items? found/)).toBeVisible({ timeout: 30_000 });
+    await see('analysing');
+    status = 'failed';
+    await expect(shopper.button('Retry')).toBeVisible();
+    await see('scan failed');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
+    await shopper.back();
+
+    await shopper.pick('no-outfit/fox.jpg');
+    await expect(shopper.button('Try another photo')).toBeVisible({ timeout: 30_000 });
+    await see('no outfit');
+    await shopper.back();
+    await page.route('**/scans', refuse(429, 'daily_limit', { resetAt: new Date().toISOString() }), {
+      times: 1,
+    });
+    await shopper.pick('looks/beach.jpg');
+    await expect(shopper.text('Daily limit reached')).toBeVisible();
+    await see('daily limit');
+    await step('Back', 'Recent scans', 'home');
+    await page.context().setOffline(true);
+    await step('Take photo', "You're offline", 'offline');
+  },
+
+  async shopping(shopper, see) {
+    const { page } = shopper;
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.scan('looks/lighthouse.jpg');
+    await see('result');
+    await step(/^Style/, 'Style for this scan', 'style sheet');
+    await shopper.button('Close').click();
+    for (let hearts = 0; hearts < 3; hearts++)
+      await shopper
+        .button(/^Save /)
+        .first()
+        .click();
+    await step(/^Add (?!scan).* to a collection/, 'New collection', 'collect sheet, empty');
+    await shopper.button('New collection').click();
+    await step('Create', 'Enter a name', 'collection form, error');
+    await page.getByLabel('Name').fill('Long weekend by the sea, late September');
+    await page.getByLabel('Description').fill('Soft layers and flat shoes');
+    await step('Close', 'Discard your changes?', 'unsaved text');
+    await shopper.button('Keep editing').click();
+    await step('Create', 'Done', 'collect sheet');
+    await shopper.button('Done').click();
+    await shopper.button('Add scan to a collection').click();
+    await page.getByRole('checkbox').click();
+    await shopper.button('Done').click();
+
+    await page.getByRole('link').first().click();
+    await expect(
+      page
+        .frameLocator('iframe')
+        .getByText(/sample/i)
+        .first(),
+    ).toBeVisible();
+    await see('browser');
+    await page.route((await page.locator('iframe').getAttribute('src'))!, refuse(404, 'not_found'));
+    await shopper.back();
+    await page.getByRole('link').first().click();
+    await expect(shopper.text('This product may no longer be available')).toBeVisible();
+    await see('dead link');
+    await shopper.back();
+
+    await step(/^Item 2 on the photo/, 'Not for me', 'result, second item');
+    await step(/^Not for me/, 'Undo', 'result, dismissed');
+    await shopper.button('Undo').click();
+    await page.getByRole('slider').click({ position: { x: 2, y: 22 } });
+    await expect(shopper.text('No matches in budget').first()).toBeVisible();
+    await see('result, nothing in budget');
+
+    await shopper.back();
+    await shopper.tab('Saved').click();
+    await see('favourites');
+    await step('Collections', '2 items', 'collections');
+    await step(/^Long weekend/, 'Looks', 'collection');
+    await step('Delete collection', 'Your favourites stay saved', 'delete collection');
+  },
+
+  async sharing(shopper, see, postSite) {
+    const { page } = shopper;
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await step('Paste link', 'Preview', 'paste link');
+    await page.getByRole('textbox').fill(`${postSite}/p/private`);
+    await step('Preview', 'Pick a photo', 'paste link, unreadable');
+    await page.getByRole('textbox').fill(`${postSite}/p/beach`);
+    await step('Preview', 'Analyse', 'paste link, preview');
+
+    await shopper.restart(`/?share=${postSite}/p/private`);
+    await expect(shopper.button('Pick a photo')).toBeVisible();
+    await see('share, unreadable');
+    await shopper.button('Discard').click();
+    await expect(shopper.button('Take photo')).toBeVisible();
+    await shopper.restart(`/?share=${postSite}/p/beach`);
+    await expect(page.getByRole('img', { name: 'Preview of the shared post' })).toBeVisible();
+    await see('share');
+    await page.context().setOffline(true);
+    await step('Analyse', 'Pending', 'home, pending share');
+    await step(/^Pending/, 'Cancel', 'pending share');
+  },
+
+  async profile(shopper, see) {
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.tab('Profile').click();
+    await see('profile');
+    await step(/^Budget/, 'Budget per item', 'budget sheet');
+    await shopper.button('Close').click();
+    await step(/^Show first/, 'Nothing is hidden', 'categories sheet');
+    await shopper.button('Close').click();
+    await step('Clear history', 'Clear your history?', 'clear history');
+    await step('Cancel', 'Sign out', 'profile, lower half');
+    await step('Delete account', 'Delete your account?', 'delete account');
+    await shopper.setStatus('expired');
+    await shopper.restart();
+    await shopper.tab('Profile').click();
+    await expect(shopper.text('Expired')).toBeVisible();
+    await see('profile, expired');
+    await step('See plans', 'Subscribe', 'paywall, expired');
+  },
+};
