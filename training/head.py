@@ -1,0 +1,72 @@
+"""The head. server/vision/detection/headGraph.ts writes the same network as ONNX."""
+
+import torch
+from torch import Tensor, nn
+from torch.nn import functional
+
+from classes import CLASSES, SCENES
+
+FEATURES = 3 * 384
+WIDTH = 128
+HEADS = 4
+FINE_WIDTH = 32
+DILATIONS = (1, 2, 1)
+
+
+def to_grid(patches: Tensor, rows: int) -> Tensor:
+    return patches.unflatten(1, (rows, -1)).permute(0, 3, 1, 2)
+
+
+class Block(nn.Module):
+    """Mixes each patch with its neighbours, then with the whole picture."""
+
+    def __init__(self, dilation: int) -> None:
+        super().__init__()
+        self.near = nn.Conv2d(WIDTH, WIDTH, 3, padding=dilation, dilation=dilation, groups=WIDTH)
+        self.norm1 = nn.LayerNorm(WIDTH, eps=1e-6)
+        self.query = nn.Linear(WIDTH, WIDTH)
+        self.key = nn.Linear(WIDTH, WIDTH)
+        self.value = nn.Linear(WIDTH, WIDTH)
+        self.mix = nn.Linear(WIDTH, WIDTH)
+        self.norm2 = nn.LayerNorm(WIDTH, eps=1e-6)
+        self.fc1 = nn.Linear(WIDTH, 2 * WIDTH)
+        self.fc2 = nn.Linear(2 * WIDTH, WIDTH)
+
+    def forward(self, tokens: Tensor, rows: int) -> Tensor:
+        near = self.near(to_grid(tokens[:, 1:], rows)).permute(0, 2, 3, 1).flatten(1, 2)
+        tokens = tokens + functional.pad(near, (0, 0, 1, 0))
+        normed = self.norm1(tokens)
+        query, key, value = (
+            project(normed).unflatten(2, (HEADS, -1)).transpose(1, 2)
+            for project in (self.query, self.key, self.value)
+        )
+        attended = functional.scaled_dot_product_attention(query, key, value)
+        tokens = tokens + self.sometimes(self.mix(attended.transpose(1, 2).flatten(2)))
+        return tokens + self.sometimes(self.fc2(functional.gelu(self.fc1(self.norm2(tokens)))))
+
+    def sometimes(self, update: Tensor) -> Tensor:
+        return update * functional.dropout(torch.ones(len(update), 1, 1), 0.1, self.training)
+
+
+class Head(nn.Module):
+    def __init__(self) -> None:
+        super().__init__()
+        self.project = nn.Linear(FEATURES, WIDTH)
+        self.blocks = nn.ModuleList(Block(dilation) for dilation in DILATIONS)
+        self.norm = nn.LayerNorm(WIDTH, eps=1e-6)
+        self.scene = nn.Linear(WIDTH, len(SCENES))
+        self.presence = nn.Linear(WIDTH, len(CLASSES))
+        self.split = nn.ConvTranspose2d(WIDTH, FINE_WIDTH, 2, stride=2)
+        self.classify = nn.Conv2d(FINE_WIDTH, len(CLASSES), 3, padding=1)
+
+    def forward(self, features: Tensor, rows: int) -> tuple[Tensor, Tensor, Tensor]:
+        """Logits of each half patch's class, of each class's presence, and of the scene."""
+        tokens = self.project(features)
+        for block in self.blocks:
+            tokens = block(tokens, rows)
+        tokens = self.norm(tokens)
+        cells = self.classify(functional.gelu(self.split(to_grid(tokens[:, 1:], rows))))
+        presence = self.presence(tokens[:, 0])
+        # One verdict for the whole picture keeps a garment from being half dress and half skirt.
+        cells = cells + functional.logsigmoid(presence)[:, :, None, None]
+        return cells, presence, self.scene(tokens[:, 0])
