@@ -1,13 +1,5 @@
-import { hash } from 'node:crypto';
-import {
-  createRemoteJWKSet,
-  decodeJwt,
-  errors,
-  importPKCS8,
-  jwtVerify,
-  SignJWT,
-  type JWTVerifyGetKey,
-} from 'jose';
+import { createPrivateKey, hash, type KeyObject } from 'node:crypto';
+import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT, type JWTVerifyGetKey } from 'jose';
 import * as z from 'zod';
 import type { AppleSignIn } from '../../core/api/account.ts';
 import { messageOf, Refusal } from '../errors.ts';
@@ -37,7 +29,20 @@ const failureSchema = z.object({ error: z.string() });
 const notConfirmed = (): Refusal =>
   new Refusal('unauthorized', 'Apple did not confirm this sign-in. Try again.');
 
+/** Read at start-up, so that a damaged key stops the server and not each sign-in. */
+function readTeamKey(pem: string): KeyObject {
+  try {
+    return createPrivateKey(pem);
+  } catch {
+    throw new Refusal(
+      'bad_request',
+      'APPLE_PRIVATE_KEY is damaged. It must be the whole text of the .p8 file.',
+    );
+  }
+}
+
 export function createApple(outside: OutsideSettings, now: () => Date): Apple {
+  const teamKey = readTeamKey(outside.APPLE_PRIVATE_KEY);
   const keys = createRemoteJWKSet(new URL(`${outside.APPLE_URL}/auth/keys`));
 
   // An unknown key is the token's fault. Any other failure here is Apple's or the network's.
@@ -69,7 +74,7 @@ export function createApple(outside: OutsideSettings, now: () => Date): Apple {
       .setProtectedHeader({ alg: 'ES256', kid: outside.APPLE_KEY_ID })
       .setIssuedAt(issuedAt)
       .setExpirationTime(issuedAt + SECRET_LIFE_SECONDS)
-      .sign(await importPKCS8(outside.APPLE_PRIVATE_KEY, 'ES256'));
+      .sign(teamKey);
     return {
       method: 'POST',
       body: new URLSearchParams({ client_id: clientId, client_secret: secret, ...fields }),

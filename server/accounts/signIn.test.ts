@@ -91,6 +91,11 @@ test("Apple's outage is a 503, and the same credential works afterwards", async 
   assert.equal((await signIn(body)).status, 200);
 });
 
+test('a damaged private key is named at start-up', async () => {
+  const damaged = { ...outside, APPLE_PRIVATE_KEY: outside.APPLE_PRIVATE_KEY.slice(0, 80) };
+  await assert.rejects(startServer(services, { outside: damaged }), /APPLE_PRIVATE_KEY is damaged/);
+});
+
 test('only the hash of a token is stored, and signing out ends that session alone', async () => {
   const account = randomUUID();
   const [phone, tablet] = [

@@ -1,6 +1,7 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Snapshot } from '../../core/api/products.ts';
 import { toMajor } from '../../core/money.ts';
+import { productLink } from '../catalogue/productLink.ts';
 import { productPictureUrl } from '../catalogue/productPicture.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
@@ -47,4 +48,5 @@ export const toSnapshot = ({ snapshot, imageKey }: Kept, publicUrl: string): Sna
   ...snapshot,
   price: toMajor({ minor: snapshot.price, currency: snapshot.currency }),
   imageUrl: productPictureUrl(publicUrl, imageKey),
+  productUrl: productLink(publicUrl, snapshot.productUrl),
 });
