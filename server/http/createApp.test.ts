@@ -69,7 +69,7 @@ test('a database that drops connections, or is down, is a 503 with Retry-After a
     services.log,
   );
   const db = new Kysely({ dialect });
-  const { app, url } = await startServer({ ...services, db, log: pino({ level: 'silent' }) }, standIns);
+  const { app, url } = await startServer({ ...services, db }, standIns);
   t.after(() => app.close().then(() => db.destroy()));
   const call = caller(url, (await api.signUp()).sessionToken);
 

@@ -56,6 +56,7 @@ function createServer({ log, settings, now }: Pick<Services, 'log' | 'settings' 
   app.setNotFoundHandler((_request, reply) => sendError(reply, { statusCode: 404 }, now()));
   // The route's pattern and not its address, so that the log holds nothing that a user sent.
   app.addHook('onResponse', async ({ log, method, routeOptions }, { statusCode, elapsedTime }) => {
+    if (routeOptions.url === '/health') return;
     log.info({ method, route: routeOptions.url, status: statusCode, ms: Math.round(elapsedTime) }, 'request');
   });
   readJsonBodies(app);

@@ -11,7 +11,6 @@ export function statusRoutes(app: App, db: Db, isReady: () => boolean | Promise<
     '/health',
     {
       config: { public: true },
-      logLevel: 'warn',
       schema: { summary: 'Whether scans can run', response: { 200: z.object({ status: z.literal('ok') }) } },
     },
     async () => {

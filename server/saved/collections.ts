@@ -112,7 +112,7 @@ export async function changeCollection(
 }
 
 export async function deleteCollection(
-  services: Pick<Services, 'db' | 'blobs' | 'now'>,
+  services: Pick<Services, 'db' | 'blobs' | 'log' | 'now'>,
   userId: string,
   id: string,
 ): Promise<void> {

@@ -103,7 +103,7 @@ export function addEntry(
 
 /** `id` is the entry's or its `refId`. */
 export async function removeEntry(
-  services: Pick<Services, 'db' | 'blobs' | 'now'>,
+  services: Pick<Services, 'db' | 'blobs' | 'log' | 'now'>,
   key: CollectionKey,
   id: string,
 ): Promise<void> {
