@@ -1,5 +1,5 @@
 import { Refusal } from '../../errors.ts';
-import { ROW_MAX_CHARACTERS } from './limits.ts';
+import { FEED_MAX_BYTES, FEED_MAX_ROWS, ROW_MAX_CHARACTERS } from './limits.ts';
 
 /** The feed as a whole cannot be used. The message never holds the feed's address. */
 export class FeedError extends Refusal {
@@ -13,3 +13,9 @@ export const cutOff = (where: string): FeedError =>
 
 export const rowTooLong = (row: number): FeedError =>
   new FeedError(`Row ${row} is longer than the limit of ${ROW_MAX_CHARACTERS / 1e6} million characters.`);
+
+export const tooManyRows = (): FeedError =>
+  new FeedError(`The feed has more rows than the limit of ${FEED_MAX_ROWS / 1e6} million.`);
+
+export const feedTooLarge = (): FeedError =>
+  new FeedError(`The feed is larger than the limit of ${FEED_MAX_BYTES / 1e9} GB.`);

@@ -1,15 +1,14 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
-import { cutOff, FeedError, rowTooLong } from './FeedError.ts';
+import { cutOff, FeedError, rowTooLong, tooManyRows } from './FeedError.ts';
 import { toFields, type FeedRow } from './FeedRow.ts';
 import { findHeader, readHeader } from './findHeader.ts';
-import { ROW_MAX_CHARACTERS } from './limits.ts';
+import { FEED_MAX_ROWS, ROW_MAX_CHARACTERS } from './limits.ts';
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
 function explain(error: unknown, row: number): unknown {
   if (!(error instanceof CsvError)) return error;
-  if (error.code === 'CSV_MAX_RECORD_SIZE') return rowTooLong(row);
   if (error.code === 'CSV_QUOTE_NOT_CLOSED') return cutOff(`inside a quotation that opens in row ${row}`);
   return new FeedError(`Row ${row} cannot be read as CSV (${error.code}).`);
 }
@@ -18,9 +17,13 @@ function explain(error: unknown, row: number): unknown {
 export async function* delimitedRows(text: AsyncIterable<string>, head: string): AsyncGenerator<FeedRow> {
   const { line, offset, delimiter } = findHeader(head);
   let endsWithBreak = false;
+  // Counted here, since the parser's own limit leaves out the separators.
+  let sinceLastRow = 0;
   async function* fromHeader(): AsyncGenerator<string> {
     let toDrop = offset;
     for await (const chunk of text) {
+      sinceLastRow += chunk.length;
+      if (sinceLastRow > ROW_MAX_CHARACTERS) throw rowTooLong(line + parser.info.records);
       if (chunk.length > toDrop) yield chunk.slice(toDrop);
       toDrop = Math.max(0, toDrop - chunk.length);
       if (chunk) endsWithBreak = chunk.endsWith('\n') || chunk.endsWith('\r');
@@ -32,7 +35,6 @@ export async function* delimitedRows(text: AsyncIterable<string>, head: string):
     ltrim: true,
     relax_quotes: true,
     relax_column_count: true,
-    max_record_size: ROW_MAX_CHARACTERS,
   });
 
   let positions: Map<string, number> | undefined;
@@ -41,7 +43,8 @@ export async function* delimitedRows(text: AsyncIterable<string>, head: string):
   let lastIsShort = false;
   try {
     for await (const cells of pipeline(fromHeader(), parser, () => {}) as AsyncIterable<string[]>) {
-      row++;
+      sinceLastRow = 0;
+      if (++row - line > FEED_MAX_ROWS) throw tooManyRows();
       if (!positions) {
         positions = readHeader(cells);
         width = cells.findLastIndex((cell) => !isBlank(cell)) + 1;

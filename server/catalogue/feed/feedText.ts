@@ -1,15 +1,12 @@
 import { pipeline, type Readable } from 'node:stream';
 import { createGunzip } from 'node:zlib';
 import { DecodeStream } from 'encoding-sniffer';
-import { cutOff, FeedError } from './FeedError.ts';
+import { cutOff, FeedError, feedTooLarge } from './FeedError.ts';
 import { FEED_MAX_BYTES } from './limits.ts';
 import { peek } from './peek.ts';
 
 const GZIP = '1f8b';
 const ZIP = '504b0304';
-
-export const feedTooLarge = (): FeedError =>
-  new FeedError(`The feed is larger than the limit of ${FEED_MAX_BYTES / 1e9} GB.`);
 
 /** A pipeline's errors reach whoever reads its last stream. */
 const leaveToReader = (): void => {};

@@ -44,7 +44,7 @@ export async function* jsonLinesRows(
   let row = 0;
   let rest = '';
   for await (const chunk of text) {
-    const lines = (rest + chunk).split('\n');
+    const lines = (rest + chunk).split(/\r\n|\n|\r(?!$)/);
     rest = lines.pop()!;
     for (const line of lines) {
       row++;

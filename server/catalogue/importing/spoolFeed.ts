@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { NIL, v5 as uuid } from 'uuid';
-import { FeedError } from '../feed/FeedError.ts';
+import { FeedError, tooManyRows } from '../feed/FeedError.ts';
 import type { FeedAccess, FeedSource } from '../feed/FeedSource.ts';
 import { FEED_MAX_ROWS } from '../feed/limits.ts';
 import { openFeed } from '../feed/openFeed.ts';
@@ -32,8 +32,7 @@ async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Pr
       spool.skip(row, new Skip('an earlier row gives this id to another product', offer.sku));
     }
 
-    if (++spool.rows > FEED_MAX_ROWS)
-      throw new FeedError(`The feed has over ${FEED_MAX_ROWS / 1e6} million rows.`);
+    if (++spool.rows > FEED_MAX_ROWS) throw tooManyRows();
     if (spool.rows % ROWS_BETWEEN_NOTES === 0) onProgress?.(`Read ${spool.rows} rows`);
     if (spool.rows % ROWS_BETWEEN_BREATHS === 0) await breathe(undefined, { signal });
   }

@@ -10,14 +10,22 @@ const CHILDREN =
 const CHILDREN_IN_TITLE =
   /\b(kids|kid['’]s|childrens?|(boy|girl)['’]?s|baby (boy|girl)|toddlers?|infants?|newborn)\b/i;
 
+const CHILDREN_TAG = /(^|, )(kids|boys|girls|baby|toddler|children['’]?s?)( cloth\w+)?(,|$)/i;
+
 export function isForChildren(
-  { title, productType, taxonomy }: Wording,
+  { title, productType, taxonomy, tags }: Wording,
   ageGroup: string,
   gender: string,
 ): boolean {
   if (/^adult/i.test(ageGroup)) return false;
-  if (CHILDREN.test(`${ageGroup} ${gender} ${productType} ${taxonomy}`)) return true;
-  return CHILDREN_IN_TITLE.test(title) && departmentOf([productType]) === 'all';
+  if (CHILDREN.test(`${ageGroup} ${gender} ${taxonomy}`)) return true;
+  // "Women > Baby Tees" is for women.
+  if (departmentOf([productType]) !== 'all') return false;
+  return (
+    CHILDREN.test(productType) ||
+    CHILDREN_IN_TITLE.test(title) ||
+    (CHILDREN_TAG.test(tags) && departmentOf([tags]) === 'all')
+  );
 }
 
 /** The first statement that names a department decides, so give them from the most to the least reliable. */

@@ -14,7 +14,9 @@ export interface Wording {
 
 /** These make any garment of a title underwear: "Bikini Top", "Pyjama Shorts". */
 const UNDERWEAR = /\b(bikinis?|tankinis?|swim|p[ya]jamas?|pjs?)\b/i;
-const NOT_FOR_PEOPLE = /\b(pets?|dogs?|dolls?|toys?|kitchen|garden|beauty|costumes?)\b/i;
+/** Whole names of shelves, so that "Garden Party" is not one. */
+const NOT_FOR_PEOPLE =
+  /^((pet|dog|doll|toy|costume)s?( (supplies|clothing|accessories|coats))?|kitchen|garden|beauty)$/i;
 /** What follows one of these describes the garment: "Dress with Belt". */
 const CLAUSE_BREAK = /\s[-–—/]\s|[,|(:]|\s(?:with|in|for|by)\s/i;
 /** Kinds whose name also closes the name of a finer one: "Jogger Pants", "Blazer Jacket". */
@@ -22,35 +24,43 @@ const GENERAL: ReadonlySet<Sense> = new Set(['shirt', 'trousers', 'jacket']);
 
 const isKind = (sense: Sense): sense is Kind => sense in CATEGORY_OF_KIND;
 const isLeftOut = (sense: Sense): sense is LeftOut => sense in LEFT_OUT;
+const isAllLeftOut = (shelf: Sense[]): shelf is LeftOut[] => shelf.length > 0 && shelf.every(isLeftOut);
+
+const senseAmong = ({ senses }: Term, shelf: Sense[]): Sense | undefined =>
+  senses.find((sense) => shelf.some((shelved) => groupOf(shelved) === groupOf(sense)));
+
+function senseOfName(name: string, parent: Sense[]): Sense | undefined {
+  if (UNDERWEAR.test(name)) return 'underwear';
+  if (NOT_FOR_PEOPLE.test(name.trim())) return 'other';
+  const term = termsIn(name).at(-1);
+  return term && (senseAmong(term, parent) ?? term.senses[0]);
+}
 
 /** What a path such as "Women > Tops > Bras & Tanks" may hold: the senses of its last telling level. */
 function shelfOf(path: string): Sense[] {
-  const levels = path.split(/>|\s\/\s/).map((level): Sense[] => {
-    const terms = level.split(/&|,|\/|\band\b/).flatMap((name) => termsIn(name).slice(-1));
-    if (terms.length === 0 && NOT_FOR_PEOPLE.test(level)) return ['other'];
-    return UNDERWEAR.test(level) ? ['underwear'] : terms.map(({ senses }) => senses[0]!);
-  });
-  const telling = levels.filter((senses) => senses.length > 0);
-  // "Swimwear > Tops" is swimwear, but "Leggings > Tights" is not hosiery.
-  const [outermost, innermost = []] = [telling[0], telling.at(-1)];
-  return outermost?.every(isLeftOut) ? outermost : innermost;
+  let shelf: Sense[] = [];
+  for (const level of path.split(/>|\s\/\s/)) {
+    const senses = level.split(/&|,|\/|\band\b/).flatMap((name) => senseOfName(name, shelf) ?? []);
+    if (senses.length > 0) shelf = senses;
+    // "Swimwear > Tops" is still swimwear.
+    if (isAllLeftOut(shelf)) break;
+  }
+  return shelf;
 }
 
 function findShelf({ productType, taxonomy, tags }: Wording): Sense[] {
   const typed = shelfOf(productType);
   const official = taxonomySense(taxonomy);
   const filed = official ? [official] : shelfOf(taxonomy);
-  if (typed.length === 0) return filed.length > 0 ? filed : shelfOf(tags);
-  return filed.length > 0 && filed.every((sense) => sense === 'underwear' || sense === 'children')
-    ? filed
-    : typed;
+  // "Shorts" does not say that they are for sleeping, or for babies; Google's category does.
+  if (typed.length > 0) return isAllLeftOut(filed) && !filed.includes('other') ? filed : typed;
+  // Tags are too loose to rule a product out: a sundress may be tagged "swim".
+  return filed.length > 0 ? filed : shelfOf(tags).filter((sense) => !isLeftOut(sense));
 }
 
 /** English names a thing last ("Shirt Dress", "Dress Shirt"), so each clause is read from its end. */
 function senseOfTitle(clauses: Term[][], shelf: Sense[]): Sense | undefined {
-  const groups = shelf.map(groupOf);
-  const shelved = ({ senses }: Term): Sense | undefined =>
-    senses.find((sense) => groups.includes(groupOf(sense)));
+  const shelved = (term: Term): Sense | undefined => senseAmong(term, shelf);
   const heads = clauses.flatMap((terms) => terms.findLast((term) => term.firm || shelved(term)) ?? []);
   const head = heads.find(shelved) ?? heads[0];
   if (head) return shelved(head) ?? head.senses[0];
@@ -81,7 +91,7 @@ export function classify(wording: Wording): { category: Category; kind: Kind | n
   const shelf = findShelf(wording);
   const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], title);
   if (UNDERWEAR.test(title)) return leftOut('underwear');
-  if (shelf.length > 0 && shelf.every(isLeftOut)) return leftOut(shelf[0]!);
+  if (isAllLeftOut(shelf)) return leftOut(shelf[0]!);
 
   // A brand may be named after a garment: "Pepe Jeans".
   const clauses = (brand ? title.replace(brand, ' ') : title).split(CLAUSE_BREAK).map(termsIn);

@@ -1,3 +1,4 @@
+import { stripVTControlCharacters } from 'node:util';
 import { decodeHTMLStrict } from 'entities';
 
 const MAX_LENGTH = 300;
@@ -5,7 +6,7 @@ const MAX_LENGTH = 300;
 /** Plain text on one line, from a value that may hold HTML entities, tags or control characters. */
 export function cleanText(value: string): string {
   // Twice, since exports often escape what was already escaped.
-  return decodeHTMLStrict(decodeHTMLStrict(value.slice(0, 4 * MAX_LENGTH)))
+  return decodeHTMLStrict(decodeHTMLStrict(stripVTControlCharacters(value.slice(0, 4 * MAX_LENGTH))))
     .replace(/<\/?[a-z][^<>]*>/gi, ' ')
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim()

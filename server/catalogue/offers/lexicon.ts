@@ -156,7 +156,11 @@ const LONGEST_PHRASE = 3;
 
 /** The garments that a text names, in order. The longest phrase wins, so "tank top" is one term. */
 export function termsIn(text: string): Term[] {
-  const words = text.toLowerCase().match(/[\p{L}\d]+/gu) ?? [];
+  const words =
+    text
+      .normalize('NFKC')
+      .toLowerCase()
+      .match(/[\p{L}\d]+/gu) ?? [];
   const terms: Term[] = [];
   for (let at = 0; at < words.length; at++) {
     if (!PHRASE_STARTS.has(words[at])) continue;

@@ -1,0 +1,126 @@
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import { parse } from 'csv-parse/sync';
+import { dataPath, needsData } from '../../testing/sharedData.ts';
+import { readSource } from '../testing/feeds.ts';
+import { readOffer } from './readOffer.ts';
+
+const GOOD = { id: '1', title: 'Shirt', price: '30.00 USD', link: 'https://shop.example/1', image: 'a.jpg' };
+const offer = (fields, base = 'file:///shops/acme/feed.csv') =>
+  readOffer({ ...GOOD, ...fields }, { base: new URL(base) });
+
+for (const [title, productType, category, kind, more] of [
+  ['Helena Cardigan', 'Tops > Sweaters', 'outerwear', 'cardigan'],
+  ['Bella Tank', 'Women > Tops > Bras & Tanks', 'top', 'tank top'],
+  ['Yoga Top', 'Bras & Tanks', 'top', 'tank top'],
+  ['Zip Hoodie', 'Coats & Jackets', 'top', 'hoodie', { taxonomy: '5598' }],
+  ['Storm Pullover', 'Men > Tops > Jackets', 'outerwear', 'jacket'],
+  ['Merino Pullover', '', 'top', 'sweater'],
+  ['All-Weather Trainer', 'Jackets', 'outerwear', 'jacket'],
+  ['Suede Trainer', '', 'shoes', 'sneakers'],
+  ['Shirt Dress with Belt', '', 'dress', 'dress'],
+  ['Dress Shirt, Short Sleeve', '', 'top', 'shirt'],
+  ['Boot Cut Jeans', '', 'bottom', 'jeans'],
+  ['Pepe Jeans - Logo T-Shirt', '', 'top', 't-shirt', { brand: 'Pepe Jeans' }],
+  ['Long-Sleeve Tee', 'Tees', 'top', 'long-sleeve top'],
+  ['Jogger Pants', '', 'bottom', 'joggers'],
+  ['Align Pant', 'Pants > Leggings', 'bottom', 'leggings'],
+  ['Run Tights', 'Bottoms > Pants', 'bottom', 'leggings'],
+  ['Run Tights', 'Leggings > Tights', 'bottom', 'leggings'],
+  ['Ribbed Vest', 'Tops', 'top', 'tank top'],
+  ['Quilted Vest', 'Jackets', 'outerwear', 'vest'],
+  ['Canvas High Tops', '', 'shoes', 'sneakers'],
+  ['Sock Boots', '', 'shoes', 'boots'],
+  ['Leather Tote Bag', '', 'bag', 'tote bag'],
+  ['Baby Blue Blouse', '', 'top', 'blouse'],
+  ['Rib Baby Tee', 'Women > Baby Tees', 'top', 't-shirt'],
+  ['Field Watch', 'Jewelry', 'accessory', 'watch'],
+  ['Gold Hoops', '', 'jewellery', 'earrings'],
+  ['Jillian', 'Tops > Blouses & Shirts', 'top', null],
+  ['Robe longue', '', 'dress', 'dress', { taxonomy: '2271' }],
+  [
+    'Aviator',
+    '',
+    'accessory',
+    'sunglasses',
+    { taxonomy: 'Apparel & Accessories > Clothing Accessories > Sunglasses' },
+  ],
+  ['Dog Print Tee', 'Home > Women > Tops', 'top', 't-shirt'],
+  ['Garden Party Dress', 'Collections > Garden Party', 'dress', 'dress'],
+  ['Wool Coat', 'Dresses', 'outerwear', 'coat', { tags: 'gift card, swim' }],
+  ['Linen Dress', '', 'dress', 'dress', { tags: 'beach, swim, summer' }],
+  ['Floral Playsuit', 'Swimwear & Beachwear, Playsuits', 'dress', 'jumpsuit'],
+]) {
+  test(`"${title}" under "${productType}" is ${category}, ${kind}`, () => {
+    const read = offer({ title, productType, ...more });
+    assert.deepEqual([read.category ?? read.reason, read.kind], [category, kind]);
+  });
+}
+
+for (const [fields, reason] of [
+  [{ title: 'Sports Bra', productType: 'Bras & Tanks' }, /underwear/],
+  [{ title: 'Bikini Top' }, /underwear/],
+  [{ title: 'Halter Top', productType: 'Swimwear > Tops' }, /underwear/],
+  [{ title: 'Satin Shorts', productType: 'Shorts', taxonomy: '2580' }, /underwear/],
+  [{ title: 'Sheer Tights' }, /underwear/],
+  [{ title: 'Boxer Shorts' }, /underwear/],
+  [{ ageGroup: 'kids' }, /children/],
+  [{ title: "Girls' Party Dress" }, /children/],
+  [{ productType: 'Boys > Shirts' }, /children/],
+  [{ tags: 'New, Kids, Sale' }, /children/],
+  [{ taxonomy: '5410' }, /children/],
+  [{ title: 'Gel Top Coat', taxonomy: 'Health & Beauty > Nail Care' }, /not clothing/],
+  [{ title: 'Gel Top Coat', taxonomy: '2683' }, /not clothing/],
+  [{ title: 'Quilted Coat', productType: 'Pets > Coats' }, /not clothing/],
+  [{ title: 'Leather Watch Strap', productType: 'Watches' }, /not clothing/],
+  [{ title: 'Camp Stool', productType: 'Accessories' }, /names a garment/],
+  [{ price: undefined }, /no price/],
+  [{ id: '8.71235E+12' }, /spreadsheet/],
+  [{ stock: 'ask us' }, /availability/],
+  [{ link: 'javascript:alert(1)' }, /link is not/],
+  [{ image: '../other/a.jpg' }, /leaves the feed's folder/],
+  [{ image: '..\\other\\a.jpg' }, /leaves the feed's folder/],
+  [{ image: '%2e%2e/acme2/a.jpg' }, /leaves the feed's folder/],
+  [{ image: '/shops/a.jpg' }, /leaves the feed's folder/],
+  [{ image: 'file:///shops/acme/a.jpg' }, /not an http/],
+]) {
+  test(`${JSON.stringify(fields)} is skipped`, () => assert.match(offer(fields).reason ?? 'kept', reason));
+}
+
+test('a title becomes one line of plain text', () => {
+  assert.equal(offer({ title: 'HeatTech&trade;  <b>Tee</b>\n\0Q&amp;amp;A' }).title, 'HeatTech™ Tee Q&A');
+});
+
+test("an affiliate's link is kept to the letter", () => {
+  const link = 'https://Track.example/c?u=https%3A%2F%2Fshop.example%2Fa&copy=1&ref={a|b}';
+  assert.equal(offer({ link }).link, link);
+});
+
+test('a relative picture lies beside its feed, on disk or on the web', () => {
+  assert.equal(offer({ image: 'images/a b.jpg' }).image, 'file:///shops/acme/images/a%20b.jpg');
+  assert.equal(offer({}, 'https://shop.example/feeds/x?key=1').image, 'https://shop.example/feeds/a.jpg');
+});
+
+test("the stated gender beats the filing, and a network's category counts for nothing", () => {
+  const department = (fields) => offer(fields).department;
+  assert.equal(department({ gender: 'Female', productType: 'Men > Shirts' }), 'women');
+  assert.equal(department({ gender: 'unisex', productType: 'Men > Shirts' }), 'all');
+  assert.equal(department({ productType: "Women's Clothing" }), 'women');
+  assert.equal(department({ title: "Men's Shirt" }), 'men');
+  assert.equal(department({ networkCategory: "Men's Clothing" }), 'all');
+});
+
+test('categories agree with the labels of the sample shops', { skip: needsData }, async () => {
+  const labels = parse(readFileSync(dataPath('shops/labels.csv')), { columns: true });
+  const feeds = ['venia/feed.xml', 'luma/feed.tsv', 'thrift/feed.csv'];
+  const shops = await Promise.all(feeds.map((feed) => readSource({ source: dataPath('shops', feed) })));
+  const categories = new Map(
+    shops.flatMap(({ offers }) => offers.map(({ sku, category }) => [sku, category])),
+  );
+  const wrong = labels.filter(({ id, category }) => categories.get(id) !== category);
+  assert.ok(
+    labels.length > 0 && wrong.length <= 0.02 * labels.length,
+    `${wrong.length} of ${labels.length} differ`,
+  );
+});

@@ -1,0 +1,90 @@
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { test } from 'node:test';
+import { row, scratchFolder, table } from '../catalogue/testing/feeds.ts';
+import { openTestCatalogue } from '../catalogue/testing/openTestCatalogue.ts';
+import { runCommand } from './runCommand.ts';
+
+const { services, server, run, publish, searchable } = await openTestCatalogue();
+const cwd = await scratchFolder();
+
+async function shops(args, overrides = {}) {
+  const [out, notes] = [[], []];
+  const code = await runCommand(['shops', ...args], {
+    cwd,
+    settings: services.settings,
+    fetch: services.fetch,
+    signal: run.signal,
+    print: (line) => out.push(line),
+    note: (line) => notes.push(line),
+    services: async () => services,
+    vision: run.vision,
+    ...overrides,
+  });
+  return { code, out: out.join('\n'), notes: notes.join('\n') };
+}
+
+test('check prints one JSON object, and touches neither the database nor a picture', async () => {
+  const { source } = publish([row('a', { price: '89,99' }), row('b', { price: '0.00' })]);
+  const { code, out } = await shops(['check', source, '--currency', 'eur', '--json'], {
+    services: () => assert.fail('opened'),
+  });
+  assert.deepEqual([code, server.takePictureRequests()], [0, []]);
+  assert.deepEqual(JSON.parse(out), {
+    products: [{ sku: 'a', title: 'Linen Shirt a', category: 'top', price: 89.99, currency: 'EUR' }],
+    skipped: [{ row: 3, reason: 'the price is zero (0.00)' }],
+  });
+});
+
+test('check of a long feed is still one JSON object, or a short summary', async () => {
+  await writeFile(join(cwd, 'long.tsv'), table(Array.from({ length: 4000 }, (_, index) => row(`n${index}`))));
+  assert.equal(JSON.parse((await shops(['check', 'long.tsv', '--json'])).out).products.length, 4000);
+  assert.match(
+    (await shops(['check', 'long.tsv'])).out,
+    /^4000 products in 4000 rows: 4000 top\n(.*\n){10}.*3990 more/,
+  );
+});
+
+test('add, list, refresh and remove, with no word of the key in the address', async () => {
+  const { source } = publish([row('a', { price: '30' }), row('x', { price: '' })]);
+  const added = await shops(['add', source, '--name', 'Acme', '--currency', 'GBP', '--tier', 'designer']);
+  assert.match(
+    added.out,
+    /^Acme: 1 added, 0 changed, 0 gone, 0 unchanged, 1 skipped.*\n.*no price\n +row 3$/,
+  );
+  const listed = await shops(['list']);
+  assert.match(listed.out, /^Acme: 1 product\n/);
+
+  publish([row('a', { price: '20' })]);
+  assert.match((await shops(['refresh', 'acme'])).out, /1 changed/);
+  assert.deepEqual(
+    (await searchable()).map(({ price, currency, tier }) => [price, currency, tier]),
+    [[2000, 'GBP', 'designer']],
+  );
+
+  server.replies.set('/Acme/feed', 403);
+  const failed = await shops(['refresh']);
+  assert.deepEqual([failed.code, failed.out], [1, '']);
+  assert.match(failed.notes, /keeps its products.*answered 403/);
+  assert.doesNotMatch(JSON.stringify([added, listed, failed]), /s3cret/);
+
+  assert.equal((await shops(['remove', 'ACME'])).code, 0);
+  assert.deepEqual(await searchable(), []);
+});
+
+for (const [args, message] of [
+  [['add', 'absent.csv', '--name', 'A'], /no file/],
+  [['add', '.', '--name', 'A'], /is a folder/],
+  [['add', 'x.csv', '--name', ' '], /1 to 60/],
+  [['check', 'x.csv', '--currency', 'dollars'], /ISO 4217/],
+  [['check', 'ftp://shop.example/feed'], /http\(s\)/],
+  [['refresh', 'Nobody'], /no shop called/],
+  [['remove', 'Nobody'], /no shop called/],
+]) {
+  test(`shops ${args.join(' ')} says what is wrong`, async () => {
+    const { code, out, notes } = await shops(args);
+    assert.deepEqual([code, out], [1, '']);
+    assert.match(notes, message);
+  });
+}
