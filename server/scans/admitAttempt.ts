@@ -1,7 +1,6 @@
 import { fromKysely } from 'pg-boss';
 import { SCAN_DEADLINE_MS } from '../../core/limits.ts';
 import type { Db } from '../db/tables.ts';
-import { Refusal } from '../errors.ts';
 import { signedOut } from '../http/asRefusal.ts';
 import type { Services } from '../services.ts';
 import { requireAllowance } from './allowance.ts';
@@ -19,26 +18,6 @@ export async function requireConsentingAccount(db: Db, userId: string): Promise<
   );
 }
 
-/** How many more scans may wait for a worker. */
-export async function queueRoom({
-  db,
-  settings,
-  now,
-}: Pick<Services, 'db' | 'settings' | 'now'>): Promise<number> {
-  const { waiting } = await db
-    .selectFrom('scan')
-    .select(({ fn }) => fn.countAll<number>().as('waiting'))
-    .where(UNFINISHED)
-    .where('status', '=', 'pending')
-    .where('deadline', '>', now())
-    .executeTakeFirstOrThrow();
-  return settings.OUTFIT_QUEUE_LIMIT - waiting;
-}
-
-export function requireRoom(room: number): void {
-  if (room <= 0) throw new Refusal('overloaded', 'Too many scans are waiting. Try again shortly.');
-}
-
 /** Enters an attempt in the ledger and the queue. The transaction must hold the account's row. */
 export async function admitAttempt(
   { boss }: Pick<Services, 'boss'>,
@@ -51,5 +30,13 @@ export async function admitAttempt(
     .insertInto('scanAttempt')
     .values({ id: attemptId, ...entry })
     .execute();
-  await boss.send(SCAN_QUEUE, { scanId } satisfies ScanJob, { id: attemptId, db: fromKysely(transaction) });
+  const { own } = await transaction
+    .selectFrom('scan')
+    .select(({ fn }) => fn.countAll<number>().as('own'))
+    .where(UNFINISHED)
+    .where('userId', '=', entry.userId)
+    .executeTakeFirstOrThrow();
+  // One shopper's many scans do not hold up everyone else's first.
+  const options = { id: attemptId, priority: -own, db: fromKysely(transaction) };
+  await boss.send(SCAN_QUEUE, { scanId } satisfies ScanJob, options);
 }

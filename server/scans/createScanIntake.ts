@@ -9,14 +9,9 @@ import type { Services } from '../services.ts';
 import { userFolder } from '../storage/types.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import type { Photo } from '../vision/types.ts';
-import {
-  admitAttempt,
-  deadlineFrom,
-  queueRoom,
-  requireConsentingAccount,
-  requireRoom,
-} from './admitAttempt.ts';
+import { admitAttempt, deadlineFrom, requireConsentingAccount } from './admitAttempt.ts';
 import { requireAllowance } from './allowance.ts';
+import { queueRoom, requireRoom } from './queueRoom.ts';
 import { adoptPhoto, newPhotoKey, removeIfStray, storeStrayPhoto } from './strayPhotos.ts';
 
 export type ScanRequest = { id?: string | undefined } & (
@@ -103,14 +98,13 @@ async function acceptScan(
 
 export function createScanIntake(services: Services, billing: Pick<Billing, 'requireAccess'>): ScanIntake {
   const { db, fetch, now } = services;
-  let arriving = 0;
+  const arriving: string[] = [];
 
   /** Scans on their way into the queue count as in it, so that a burst is refused before it is decoded. */
-  async function withPlaceInQueue(accept: () => Promise<void>): Promise<void> {
-    const room = await queueRoom(services);
-    requireRoom(room - arriving);
-    arriving++;
-    await accept().finally(() => arriving--);
+  async function withPlaceInQueue(userId: string, accept: () => Promise<void>): Promise<void> {
+    requireRoom(await queueRoom(services), arriving);
+    arriving.push(userId);
+    await accept().finally(() => arriving.splice(arriving.indexOf(userId), 1));
   }
 
   return async (userId, request, hungUp) => {
@@ -123,7 +117,7 @@ export function createScanIntake(services: Services, billing: Pick<Billing, 'req
 
     if ('image' in request) {
       const scan = { id, userId, sourceType: request.sourceType, sourceUrl: null };
-      await withPlaceInQueue(async () =>
+      await withPlaceInQueue(userId, async () =>
         acceptScan(services, scan, await normalisePhoto(request.image), hungUp),
       );
     } else {
@@ -131,7 +125,7 @@ export function createScanIntake(services: Services, billing: Pick<Billing, 'req
       requireRoom(await queueRoom(services));
       const { url, photo } = await readLink(fetch, request.url, hungUp);
       const scan = { id, userId, sourceType: 'share_url', sourceUrl: url } as const;
-      await withPlaceInQueue(() => acceptScan(services, scan, photo, hungUp));
+      await withPlaceInQueue(userId, () => acceptScan(services, scan, photo, hungUp));
     }
     return id;
   };

@@ -57,7 +57,7 @@ test('a reply is held until the next change, or until its wait is over', async (
   assert.equal((await user.call('GET', `/scans/${id}?after=${revision}&wait=0.1`)).body.revision, revision);
 
   const { reply } = await held(t, () => user.call('GET', `/scans/${id}?after=${revision}&wait=25`));
-  await claimScan(db, await attemptOf(id));
+  await claimScan(db, await attemptOf(id), services.now());
   assert.partialDeepStrictEqual((await reply).body, { status: 'analysing', revision: revision + 1 });
 });
 
@@ -85,13 +85,13 @@ test('a scan whose worker died fails at its deadline, and that worker cannot ove
   const user = await api.signUp();
   const id = await startScan(user);
   const stale = await attemptOf(id);
-  await claimScan(db, stale);
+  await claimScan(db, stale, services.now());
   services.advanceClock(SCAN_DEADLINE_MS);
   assert.partialDeepStrictEqual(await endedScan(user, id), { status: 'failed', errorCode: 'timeout' });
 
   const lateWrites = async () => {
     const before = (await user.call('GET', `/scans/${id}`)).body;
-    await claimScan(db, stale);
+    await claimScan(db, stale, services.now());
     await showItems(db, stale, [{}]);
     await finishScan(db, stale, NOTHING_FOUND);
     await failScan(db, stale, 'analysis_failed');

@@ -9,7 +9,7 @@ import { PHOTO_MAX_BYTES, SCAN_DEADLINE_MS } from '../../core/limits.ts';
 import { openTestApp } from '../http/testing/openTestApp.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { FREE_ATTEMPTS_PER_DAY, pruneLedger } from './allowance.ts';
-import { failOverdueScans } from './scanState.ts';
+import { claimScan, failOverdueScans } from './scanState.ts';
 import { newPhotoKey, removeDuePhotos, storeStrayPhoto } from './strayPhotos.ts';
 import {
   countedScans,
@@ -236,6 +236,30 @@ test('a full queue answers 503 before it looks at the photo, and only to the exc
   await timeOutAll();
   const accepted = (await times(30, () => postPhoto(user))).filter(({ status }) => status === 200);
   assert.equal(accepted.length, 3);
+});
+
+test('of a crowd that arrives at once, only those whom a small worker could serve in time are accepted', async () => {
+  const users = await times(30, () => api.signUp());
+  const statuses = (await Promise.all(users.map((user) => postPhoto(user)))).map(({ status }) => status);
+  assert.deepEqual(new Set(statuses), new Set([200, 503]));
+  // A scan that commits while another is being checked may be missed or counted twice.
+  assert.ok(Math.abs(statuses.filter((status) => status === 200).length - 16) <= 4);
+});
+
+test('once scans wait long for a worker, only as many shoppers may wait as the workers have kept up with', async () => {
+  const users = await times(12, () => api.signUp());
+  const ids = await Promise.all(users.slice(0, 5).map((user) => startScan(user)));
+  services.advanceClock(9000);
+  const attempts = await services.db
+    .selectFrom('scan')
+    .select(['id as scanId', 'attemptId'])
+    .where('id', 'in', ids)
+    .execute();
+  for (const attempt of attempts) await claimScan(services.db, attempt, services.now());
+
+  const statuses = [];
+  for (const user of users.slice(5)) statuses.push((await postPhoto(user)).status);
+  assert.deepEqual(statuses, [200, 200, 200, 200, 200, 503, 503]);
 });
 
 test('an upload that outlives its account leaves no photo and no row', async (t) => {

@@ -3,13 +3,8 @@ import type { ScanSummary } from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
 import { Refusal } from '../errors.ts';
 import type { Services } from '../services.ts';
-import {
-  admitAttempt,
-  deadlineFrom,
-  queueRoom,
-  requireConsentingAccount,
-  requireRoom,
-} from './admitAttempt.ts';
+import { admitAttempt, deadlineFrom, requireConsentingAccount } from './admitAttempt.ts';
+import { queueRoom, requireRoom } from './queueRoom.ts';
 import { isScan, NEXT_REVISION, timeOutScan } from './scanState.ts';
 import { scanSummary } from './scanSummary.ts';
 

@@ -3,11 +3,9 @@ import type { Services } from '../services.ts';
 import type { Vision } from '../vision/types.ts';
 import { analysePhoto, failureOf } from './analysePhoto.ts';
 import type { ChosenDetector } from './chooseDetector.ts';
+import { LEAST_TIME_TO_START_MS } from './queueRoom.ts';
 import { requireConsent } from './requireConsent.ts';
 import { claimScan, failScan, finishScan, showItems, type Attempt } from './scanState.ts';
-
-/** Under a backlog, scans started this late would each use the cores and then time out, and none would finish. */
-const LEAST_TIME_TO_START_MS = 5000;
 
 export interface Analyst extends Pick<ChosenDetector, 'detector'> {
   vision: Vision;
@@ -20,7 +18,7 @@ export async function runAttempt(
   attempt: Attempt,
   stopped: AbortSignal,
 ): Promise<void> {
-  const scan = await claimScan(db, attempt);
+  const scan = await claimScan(db, attempt, now());
   if (!scan) return;
   const timeLeft = scan.deadline.getTime() - now().getTime();
   if (timeLeft <= 0) return failScan(db, attempt, 'timeout');

@@ -36,9 +36,9 @@ const heldBy = ({ scanId, attemptId }: Attempt): Expression<SqlBool> =>
 export type ClaimedScan = Pick<ScanTable, 'userId' | 'photoKey' | 'photoWidth' | 'photoHeight' | 'deadline'>;
 
 /** Returns nothing when the scan has ended, gone or been retried since this attempt was queued. */
-export const claimScan = (db: Db, attempt: Attempt): Promise<ClaimedScan | undefined> =>
+export const claimScan = (db: Db, attempt: Attempt, startedAt: Date): Promise<ClaimedScan | undefined> =>
   change(db, heldBy(attempt))
-    .set({ status: 'analysing' })
+    .set({ status: 'analysing', startedAt })
     .returning(['userId', 'photoKey', 'photoWidth', 'photoHeight', 'deadline'])
     .executeTakeFirst();
 

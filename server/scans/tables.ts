@@ -30,6 +30,8 @@ export interface ScanTable {
   /** The only attempt that may write to this scan. */
   attemptId: string;
   deadline: Date;
+  /** When a worker last took it. */
+  startedAt: Date | null;
   status: Generated<ScanStatus>;
   errorCode: ScanFailure | null;
   revision: Generated<number>;

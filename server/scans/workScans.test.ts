@@ -9,6 +9,7 @@ import { openTestVision } from '../testing/openTestVision.ts';
 import { unpackProbe } from './storedProbes.ts';
 import {
   countedScans,
+  drawnOutfit,
   endedScan,
   eventually,
   postPhoto,
@@ -204,6 +205,22 @@ describe('a backlog', () => {
   test('is drained without a poll', async () => {
     const release = await backlog(await api.signUp());
     assert.deepEqual(await release(), Array(12).fill('done'));
+  });
+
+  test("of one shopper does not hold up another's first scan", async () => {
+    const [busy, other] = await Promise.all([api.signUp(), api.signUp()]);
+    const replies = [];
+    claude.reply = () => new Promise((resolve) => replies.push(resolve));
+    const ids = await Promise.all(Array.from({ length: 8 }, () => startScan(busy)));
+    await eventually(() => replies.length === 4);
+    await startScan(other, await drawnOutfit(444));
+    replies[0]([]);
+    await eventually(() => replies.length === 5);
+    assert.equal(claude.requests[4].width, 444);
+
+    claude.reply = () => [];
+    for (const resolve of replies) resolve([]);
+    await Promise.all(ids.map((id) => endedScan(busy, id)));
   });
 
   test('sheds the scans that could no longer finish, without calling Claude', async () => {

@@ -11,6 +11,7 @@ create table scan (
   listed boolean not null default true,
   attempt_id uuid not null,
   deadline timestamptz not null,
+  started_at timestamptz,
   status text not null default 'pending',
   error_code text,
   revision integer not null default 1,
@@ -20,6 +21,7 @@ create table scan (
 );
 create index on scan (user_id, listed, created_at, id);
 create index on scan (deadline) where status in ('pending', 'analysing');
+create index on scan (started_at);
 create index on scan (user_id) where not listed;
 
 create table scan_attempt (
