@@ -1,16 +1,6 @@
 import type { Db } from '../../db/tables.ts';
 import type { Recipe } from '../../vision/types.ts';
-
-export const vectorLiteral = (vector: Float32Array): string =>
-  `[${Array.from(vector, (value) => value.toPrecision(5)).join(',')}]`;
-
-export async function storeRecipe(db: Db, recipe: Recipe): Promise<void> {
-  await db
-    .insertInto('recipe')
-    .values({ version: recipe.version, definition: recipe })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
-}
+import { vectorText } from './vectorText.ts';
 
 /** Makes stored products searchable under this recipe, replacing the vectors that they had under it. */
 export async function storeVectors(
@@ -19,19 +9,23 @@ export async function storeVectors(
   rows: readonly { productId: string; vector: Float32Array }[],
 ): Promise<void> {
   if (rows.length === 0) return;
-  await storeRecipe(db, recipe);
+  await db
+    .insertInto('recipe')
+    .values({ version: recipe.version, definition: recipe, usedAt: new Date() })
+    .onConflict((conflict) => conflict.doNothing())
+    .execute();
   await db
     .insertInto('productVector')
     .values(
       rows.map(({ productId, vector }) => ({
         productId,
         version: recipe.version,
-        embedding: vectorLiteral(vector),
+        embedding: vectorText(vector),
       })),
     )
     .onConflict((conflict) =>
       conflict
-        .columns(['version', 'productId'])
+        .columns(['productId', 'version'])
         .doUpdateSet((row) => ({ embedding: row.ref('excluded.embedding') })),
     )
     .execute();

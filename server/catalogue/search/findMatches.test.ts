@@ -1,0 +1,137 @@
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, beforeEach, test } from 'node:test';
+import { sql } from 'kysely';
+import { openTestServices } from '../../testing/openTestServices.ts';
+import { findMatches } from './findMatches.ts';
+import { storeVectors } from './storeVectors.ts';
+import { productWith, stockProducts } from './testing/stockProducts.ts';
+import { RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
+import { tidySearch } from './tidySearch.ts';
+
+const services = await openTestServices();
+const { db } = services;
+after(() => services.close());
+beforeEach(() => sql`truncate product, recipe cascade`.execute(db));
+
+const recipe = recipeWithFloor(0.3);
+const PROBE = Float32Array.of(1, 0, 0);
+/** A vector whose inner product with the probe is `likeness`. */
+const at = (likeness, turn = 0) =>
+  Float32Array.of(likeness, ...[Math.cos(turn), Math.sin(turn)].map((x) => x * Math.sqrt(1 - likeness ** 2)));
+const times = (length, make) => Array.from({ length }, (_, n) => make(n));
+const stock = (products) => stockProducts(db, recipe, products);
+const ids = (products) => products.map(({ id }) => id);
+const upTo = (max, min = 0) => ({ budget: { min, max, currency: 'USD' } });
+const search = (shopper = {}, rates = RATES, version = recipe.version) =>
+  findMatches(
+    services,
+    { version, probes: [{ category: 'top', vector: PROBE }] },
+    shopperWith(shopper),
+    rates,
+  );
+const found = async (...terms) => ids((await search(...terms)).matches);
+const change = ({ id }, values) => db.updateTable('product').set(values).where('id', '=', id).execute();
+
+test('25,000 close products over the budget hide neither the cheap matches nor the nearest price', async () => {
+  const cheap = times(25, (n) => productWith(at(0.6 - n / 100, n)));
+  await stock([
+    ...times(25_000, (n) => productWith(at(0.8 + (n % 190) / 1000, n), { price: 20_000 })),
+    ...cheap,
+  ]);
+  await tidySearch(db);
+
+  assert.deepEqual(await found(upTo(30)), ids(cheap.slice(0, 20)));
+  assert.deepEqual((await search(upTo(10))).nearestPrice, {
+    amount: 20,
+    currency: 'USD',
+    approximate: false,
+  });
+});
+
+test('a dress in four colours is one card, in the closest colour', async () => {
+  const styleId = randomUUID();
+  const colours = [0.6, 0.9, 0.7, 0.8].map((likeness) => productWith(at(likeness), { styleId }));
+  await stock(colours);
+  assert.deepEqual(await found(), [colours[1].id]);
+});
+
+test('the closest colour stands for its style even from a tier that ranks lower', async () => {
+  const styleId = randomUUID();
+  const others = times(20, () => productWith(at(0.9), { tier: 'designer' }));
+  const cheapColour = productWith(at(0.7), { styleId });
+  await stock([cheapColour, productWith(at(0.8), { styleId, tier: 'designer', price: 9000 }), ...others]);
+  assert.deepEqual((await found()).sort(), ids(others).sort());
+  assert.equal((await found(upTo(30)))[0], cheapColour.id);
+});
+
+test('30 styles in 4 colours, 5 of them dismissed or sold out, give 20 cards of 20 styles', async () => {
+  const styles = times(30, (style) => {
+    const facts = { styleId: randomUUID(), available: style > 1 };
+    return times(4, (colour) => productWith(at(0.95 - style / 100 - colour / 500), facts));
+  });
+  await stock(styles.flat());
+  const dismissed = styles.slice(2, 5).map((colours) => colours[3].id);
+  assert.deepEqual(await found({ dismissed }), ids(styles.slice(5, 25).map(([closest]) => closest)));
+});
+
+test('thousands of colours of one style do not shorten the list', async () => {
+  const styleId = randomUUID();
+  const others = times(25, (n) => productWith(at(0.6 - n / 100, n)));
+  await stock([...times(9000, (n) => productWith(at(0.9, n), { styleId })), ...others]);
+  await tidySearch(db);
+  assert.deepEqual((await found()).slice(1), ids(others.slice(0, 19)));
+});
+
+test('a €26 product is within $30 at a rate of 1.10, and not at 1.20', async () => {
+  await stock([productWith(at(0.9), { currency: 'EUR', price: 2600 })]);
+  const atRate = (USD) => search(upTo(30), { ...RATES, perEuro: { EUR: 1, USD } });
+  assert.deepEqual((await atRate(1.1)).matches[0].displayPrice, {
+    amount: 28.6,
+    currency: 'USD',
+    approximate: true,
+  });
+  assert.deepEqual(await atRate(1.2), {
+    matches: [],
+    nearestPrice: { amount: 31.2, currency: 'USD', approximate: true },
+  });
+});
+
+test('a product under the floor, or with no rate, is neither a match nor a nearest price', async () => {
+  await stock([productWith(at(0.29)), productWith(at(0.9), { currency: 'CHF' })]);
+  for (const max of [10, 100]) assert.deepEqual(await search(upTo(max)), { matches: [], nearestPrice: null });
+});
+
+test('the nearest price may lie under the minimum', async () => {
+  await stock([4500, 21_000].map((price) => productWith(at(0.9), { price })));
+  assert.equal((await search(upTo(200, 50))).nearestPrice.amount, 45);
+});
+
+test("search follows a product's price, stock and department at once", async () => {
+  const product = productWith(at(0.9), { price: 5000 });
+  await stock([product]);
+  const shopper = { ...upTo(30), department: 'women' };
+  for (const [values, isShown] of [
+    [{ price: 2500 }, true],
+    [{ available: false }, false],
+    [{ available: true }, true],
+    [{ department: 'men' }, false],
+  ]) {
+    await change(product, values);
+    assert.deepEqual(await found(shopper), isShown ? [product.id] : []);
+  }
+});
+
+test("versions never mix, and a new picture ends every version's vector", async () => {
+  const next = { ...recipe, version: 'next' };
+  const [both, old] = [productWith(at(0.5)), productWith(at(0.9))];
+  await stock([both, old]);
+  await storeVectors(db, next, [{ productId: both.id, vector: at(1) }]);
+  assert.deepEqual(await found(), [old.id, both.id]);
+  assert.deepEqual(await found({}, RATES, 'next'), [both.id]);
+
+  await change(both, { imageKey: 'another' });
+  await storeVectors(db, next, [{ productId: both.id, vector: at(0.8) }]);
+  assert.deepEqual(await found(), [old.id]);
+  assert.deepEqual(await found({}, RATES, 'next'), [both.id]);
+});
