@@ -23,6 +23,7 @@ create index on scan (user_id, listed, created_at, id);
 create index on scan (deadline) where status in ('pending', 'analysing');
 create index on scan (started_at);
 create index on scan (user_id) where not listed;
+create index on scan (recipe_version);
 
 create table scan_attempt (
   id uuid primary key,
