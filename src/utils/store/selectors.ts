@@ -1,6 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import orderBy from 'lodash/orderBy';
-import type { Entitlement, Profile } from '../../../core/api/account';
+import type { Profile } from '../../../core/api/account';
 import { hasAccess, statusAt, type EntitlementStatus } from '../../../core/entitlement';
 import type { Rates } from '../../../core/money';
 import type { Subscription } from '../device/types';
@@ -37,13 +37,8 @@ const selectStatus = (state: RootState): EntitlementStatus => statusAt(selectSub
 export const selectHasAccess = (state: RootState): boolean => hasAccess(selectStatus(state));
 
 export const selectEntitlement = createSelector(
-  [selectSubscription, selectStatus, (state: RootState) => state.account.entitlement?.trialUsed ?? false],
-  ({ plan, expiresAt }, status, trialUsed): Omit<Entitlement, 'userId'> => ({
-    status,
-    plan,
-    expiresAt,
-    trialUsed,
-  }),
+  [selectSubscription, selectStatus],
+  ({ plan, expiresAt }, status): Subscription => ({ status, plan, expiresAt }),
   // The status depends on the clock, so the same state can give another answer.
   { argsMemoize: (selector) => selector },
 );

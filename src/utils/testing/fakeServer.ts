@@ -38,6 +38,7 @@ export class FakeServer {
   private sessions = new Map<string, FakeAccount>();
   private faults = new Map<string, Fault>();
   private holds = new Map<string, Promise<void>>();
+  private connections: (() => void)[] = [];
   private scanChange = Promise.withResolvers<void>();
 
   /** The route fails until the returned function is called. */
@@ -71,9 +72,14 @@ export class FakeServer {
 
   nextScanChange = () => this.scanChange.promise;
 
+  /** A request left open would keep its 30 s timer, and Jest with it. */
+  hangUp = () => this.connections.forEach((drop) => drop());
+
   fetch(address: string, { method, headers, body, signal }) {
     return new Promise((resolve, reject) => {
-      signal.addEventListener('abort', () => reject(new Error('Aborted')));
+      const drop = () => reject(new TypeError('Network request failed'));
+      this.connections.push(drop);
+      signal.addEventListener('abort', drop);
       const token = headers.Authorization?.replace('Bearer ', '');
       this.serve(method, new URL(address), token, fieldsOf(body)).then(resolve, reject);
     });

@@ -34,6 +34,7 @@ globalThis.fetch = async (address, init) => {
   return phone.server.fetch(address, init);
 };
 
+afterEach(() => phone.server.hangUp());
 beforeEach(() => {
   phone.reset();
   jest.clearAllMocks();

@@ -20,6 +20,10 @@ export const accountSlice = createSlice({
   initialState,
   reducers: {
     accountChanged: (state, { payload }: PayloadAction<Partial<AccountState>>) => ({ ...state, ...payload }),
+    accessRefused(state) {
+      state.subscription = null;
+      if (state.entitlement && state.entitlement.status !== 'none') state.entitlement.status = 'expired';
+    },
     consentRefused(state) {
       if (state.profile) state.profile.consent = false;
     },
@@ -30,4 +34,4 @@ export const accountSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { accountChanged, consentRefused } = accountSlice.actions;
+export const { accountChanged, accessRefused, consentRefused } = accountSlice.actions;

@@ -1,5 +1,6 @@
 import type { Failure } from '../../api/failure';
-import { consentRefused } from '../slices/account';
+import { selectStage } from '../selectors';
+import { accessRefused, consentRefused } from '../slices/account';
 import { noticed, prompted } from '../slices/app';
 import type { Thunk } from '../thunk';
 import { refreshEntitlement } from './billing';
@@ -14,7 +15,9 @@ export const handleRefusal =
       if (getState().app.userId) dispatch(noticed(message));
       void dispatch(closeSession());
     } else if (code === 'subscription_required') {
-      dispatch(prompted('paywall'));
+      dispatch(accessRefused());
+      // Someone who has never subscribed is on the paywall now anyway.
+      if (selectStage(getState()) === 'main') dispatch(prompted('paywall'));
       void dispatch(refreshEntitlement());
     } else if (code === 'consent_required') {
       dispatch(consentRefused());
