@@ -1,7 +1,8 @@
 // What a site shows in place of a post. Scanning it would use up a scan to say "No outfit found".
 import { ALL_KINDS } from '../../core/kinds.ts';
+import { CATEGORIES } from '../../core/taxonomy.ts';
 
-const WALL_PATH = /\/(log[-_]?in|sign[-_]?(in|up)|challenge|checkpoint|consent)(\.\w+)?(\/|$)/i;
+const WALL_PATH = /\/(log[-_]?in|sign[-_]?(in|up))(\.\w+)?(\/|$)/i;
 const WALL_HOST = /^(accounts|login|consent)\./;
 const WALL_TITLE = /(^|[|•·:/–—-] )(log ?in|sign ?(in|up))($| [|•·:/–—-]| to | or )/i;
 
@@ -22,6 +23,7 @@ const LOGO_AND_AVATAR_PLACES = [
 const LOGO_WORDS = new Set(['logo', 'favicon', 'avatar', 'placeholder']);
 const GARMENT_WORDS = new Set([
   ...ALL_KINDS.flatMap((kind) => kind.split(/\W/)),
+  ...CATEGORIES,
   'tee',
   'tshirt',
   'cap',

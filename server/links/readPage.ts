@@ -4,6 +4,7 @@ import { isWallTitle } from './notThePost.ts';
 
 const MAX_CHARACTERS = 3_000_000;
 const TITLE_LENGTH = 200;
+const ADDRESS_LENGTH = 8000;
 const MAX_PICTURES = 4;
 
 /** The picture on Instagram's embed page, which is larger than its preview and not cropped. */
@@ -41,7 +42,8 @@ export async function readPage({ url, body }: Pick<Fetched, 'url' | 'body'>): Pr
 
   function note(name: string, value = ''): void {
     const values = tags.get(name) ?? [];
-    if (value.trim() && values.length < MAX_PICTURES) tags.set(name, [...values, value.trim()]);
+    const usable = value.trim() !== '' && value.length <= ADDRESS_LENGTH;
+    if (usable && values.length < MAX_PICTURES) tags.set(name, [...values, value.trim()]);
   }
 
   const parser = new FlatParser({
