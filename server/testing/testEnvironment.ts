@@ -5,38 +5,46 @@ import { join } from 'node:path';
 import { CreateBucketCommand, S3Client } from '@aws-sdk/client-s3';
 import pg from 'pg';
 
-const { TEST_DATABASE_URL, TEST_S3_ENDPOINT } = process.env;
+interface Servers {
+  postgresUrl?: string | undefined;
+  s3Endpoint?: string | undefined;
+}
 
-async function administer(statement: string): Promise<void> {
-  const client = new pg.Client(TEST_DATABASE_URL);
+const TEST_SERVERS: Servers = {
+  postgresUrl: process.env.TEST_DATABASE_URL,
+  s3Endpoint: process.env.TEST_S3_ENDPOINT,
+};
+
+async function administer(url: string, statement: string): Promise<void> {
+  const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());
 }
 
 /**
  * The settings of an empty installation: PGlite and the disk, or a new database and bucket on the
- * servers that TEST_DATABASE_URL and TEST_S3_ENDPOINT name.
+ * given servers, by default those that TEST_DATABASE_URL and TEST_S3_ENDPOINT name.
  */
-export async function testEnvironment(): Promise<{
+export async function testEnvironment({ postgresUrl, s3Endpoint } = TEST_SERVERS): Promise<{
   environment: Record<string, string>;
   remove(): Promise<void>;
 }> {
   const name = `test${randomUUID().replaceAll('-', '')}`;
   const home = await mkdtemp(join(tmpdir(), 'outfit-'));
   const environment: Record<string, string> = { OUTFIT_HOME: home };
-  if (TEST_DATABASE_URL) {
-    await administer(`create database ${name}`);
-    environment.DATABASE_URL = new URL(`/${name}`, TEST_DATABASE_URL).href;
+  if (postgresUrl) {
+    await administer(postgresUrl, `create database ${name}`);
+    environment.DATABASE_URL = Object.assign(new URL(postgresUrl), { pathname: name }).href;
   }
-  if (TEST_S3_ENDPOINT) {
-    const client = new S3Client({ endpoint: TEST_S3_ENDPOINT, forcePathStyle: true });
+  if (s3Endpoint) {
+    const client = new S3Client({ endpoint: s3Endpoint, forcePathStyle: true });
     await client.send(new CreateBucketCommand({ Bucket: name }));
-    Object.assign(environment, { S3_BUCKET: name, S3_ENDPOINT: TEST_S3_ENDPOINT });
+    Object.assign(environment, { S3_BUCKET: name, S3_ENDPOINT: s3Endpoint });
   }
   return {
     environment,
     async remove() {
-      if (TEST_DATABASE_URL) await administer(`drop database ${name} with (force)`);
+      if (postgresUrl) await administer(postgresUrl, `drop database ${name} with (force)`);
       await rm(home, { recursive: true, force: true });
     },
   };
