@@ -1,9 +1,10 @@
 import pLimit, { type LimitFunction } from 'p-limit';
-import sharp from 'sharp';
 import type { Services } from '../../services.ts';
 import type { Photo, ProductFacts, Vision } from '../../vision/types.ts';
 import { Skip } from '../offers/Skip.ts';
 import { productPictureBlob } from '../productPicture.ts';
+import { readProductPicture } from '../readProductPicture.ts';
+import { readVector } from '../search/vectorText.ts';
 import type { PictureLoader } from './PictureLoader.ts';
 import { fingerprint } from './productRow.ts';
 
@@ -47,10 +48,8 @@ export class PictureEmbedder {
 
   /** Null if the stored picture has been lost. */
   async fromStore(imageKey: string, facts: ProductFacts): Promise<Embedded | null> {
-    const jpeg = await this.#services.blobs.get(productPictureBlob(imageKey));
-    if (!jpeg) return null;
-    const { width, height } = await sharp(jpeg).metadata();
-    return this.#embed(imageKey, { jpeg, width, height }, facts);
+    const photo = await readProductPicture(this.#services.blobs, imageKey);
+    return photo && this.#embed(imageKey, photo, facts);
   }
 
   async #fetchAndEmbed(address: string, facts: ProductFacts): Promise<Embedded | Skip> {
@@ -79,7 +78,7 @@ export class PictureEmbedder {
       .where('version', '=', this.#vision.recipe.version)
       .limit(1)
       .executeTakeFirst();
-    if (twin) return { imageKey, vector: Float32Array.from(JSON.parse(twin.embedding)) };
+    if (twin) return { imageKey, vector: readVector(twin.embedding) };
 
     const vector = await this.#turn(() => {
       this.#signal.throwIfAborted();

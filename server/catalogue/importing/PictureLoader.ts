@@ -11,7 +11,7 @@ import { politeFetch } from '../feed/politeFetch.ts';
 import { Skip } from '../offers/Skip.ts';
 import { fingerprint } from './productRow.ts';
 
-export const PICTURE_LONG_EDGE = 640;
+const PICTURE_LONG_EDGE = 640;
 /** The reason of a failure that may pass. */
 export const UNREACHABLE = 'the picture could not be fetched this time';
 const UNUSABLE = 'the picture is missing or unusable';

@@ -35,7 +35,7 @@ const SCHEMA = /* sql */ `
   create index pending_order on pending (turn);
   create index skipped_order on skipped (row);
 `;
-const ROWS_BETWEEN_BREATHS = 500;
+const ROWS_BETWEEN_BREATHS = 100;
 const EXAMPLES = 3;
 const EXAMPLE_LENGTH = 80;
 

@@ -4,7 +4,7 @@ import type { Vision } from '../../vision/types.ts';
 import { Skip } from '../offers/Skip.ts';
 import type { Shop } from '../shops.ts';
 import { goneProducts, storedFor, type StoredProduct } from './matchStored.ts';
-import { PictureEmbedder } from './PictureEmbedder.ts';
+import { PictureEmbedder, type Embedded } from './PictureEmbedder.ts';
 import { PictureLoader, pictureVersion, UNREACHABLE } from './PictureLoader.ts';
 import { productRow } from './productRow.ts';
 import { ProductWriter } from './ProductWriter.ts';
@@ -36,9 +36,13 @@ interface Change extends Listing {
   imageVersion: string;
 }
 
+interface Picture extends Embedded {
+  imageVersion: string;
+}
+
 /** Downloads in flight, beyond those that wait for the models. */
 const DOWNLOADS = 6;
-const PROGRESS_MS = 5000;
+const PROGRESS_MS = 10_000;
 
 /** Brings a shop's products in line with its spooled feed, once `matchStored` has paired the two. */
 export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promise<Tally> {
@@ -99,27 +103,32 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     return pending;
   }
 
+  async function choosePicture(
+    { offer, stored, imageVersion }: Change,
+    embedder: PictureEmbedder,
+  ): Promise<Picture | Skip> {
+    async function storedPicture(): Promise<Picture | null> {
+      const embedded = stored && (await embedder.fromStore(stored.imageKey, offer));
+      return embedded && { ...embedded, imageVersion: stored.imageVersion };
+    }
+    const current = stored?.imageVersion === imageVersion ? await storedPicture() : null;
+    if (current) return current;
+    const fresh = await embedder.fromAddress(offer.image, offer);
+    if (!(fresh instanceof Skip)) return { ...fresh, imageVersion };
+
+    if (fresh.reason === UNREACHABLE) tally.picturesToRetry++;
+    // The old picture keeps its version, so the next refresh tries the new one again.
+    const old = await storedPicture();
+    if (old) tally.keptPictures++;
+    return old ?? fresh;
+  }
+
   async function applyPicture(change: Change, embedder: PictureEmbedder, { recipe }: Vision): Promise<void> {
     const { id, row, offer, stored } = change;
-    const reused =
-      stored?.imageVersion === change.imageVersion && (await embedder.fromStore(stored.imageKey, offer));
-    const fresh = reused || (await embedder.fromAddress(offer.image, offer));
-    const isFresh = !(fresh instanceof Skip);
-    if (!isFresh && fresh.reason === UNREACHABLE) tally.picturesToRetry++;
-    // With the old version left in place, the next refresh tries the new picture again.
-    const embedded = isFresh ? fresh : stored && (await embedder.fromStore(stored.imageKey, offer));
-    if (!embedded) return spool.skip(row, fresh as Skip);
-    if (!isFresh) tally.keptPictures++;
-
-    const imageVersion = isFresh ? change.imageVersion : stored!.imageVersion;
-    const product = productRow(
-      shop,
-      stored?.id ?? id,
-      offer,
-      { imageKey: embedded.imageKey, imageVersion },
-      services.now(),
-    );
-    await writer.put(product, { recipe, vector: embedded.vector });
+    const picture = await choosePicture(change, embedder);
+    if (picture instanceof Skip) return spool.skip(row, picture);
+    const product = productRow(shop, stored?.id ?? id, offer, picture, services.now());
+    await writer.put(product, { recipe, vector: picture.vector });
     count(stored, product.digest);
   }
 

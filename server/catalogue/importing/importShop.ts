@@ -31,6 +31,7 @@ async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: bool
     throw new FeedError([refusal, ...describeSkips(spool.skipCounts())].join('\n'));
   }
 
+  const wasInterrupted = (await findShop(db, shop.id))?.importing;
   const { id, name, source, sample, currency = null, tier = null, site = null } = shop;
   const begun = {
     name,
@@ -49,7 +50,8 @@ async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: bool
     .onConflict((conflict) => conflict.column('id').doUpdateSet(begun))
     .execute();
   const tally = await applyFeed(run, shop, spool);
-  if (tally.added + tally.changed + tally.gone > 0) await tidySearch(db);
+  // An interrupted import may have written everything and not got this far.
+  if (wasInterrupted || tally.added + tally.changed + tally.gone > 0) await tidySearch(db, run.signal);
   await db
     .updateTable('shop')
     .set({ importing: false, refreshedAt: now(), error: null, picturesToRetry: tally.picturesToRetry })

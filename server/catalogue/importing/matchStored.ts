@@ -8,7 +8,7 @@ import type { Spool } from './Spool.ts';
 const STORED = ['id', 'sku', 'available', 'category', 'kind', 'imageKey', 'imageVersion', 'digest'] as const;
 export type StoredProduct = Pick<Selectable<ProductTable>, (typeof STORED)[number]>;
 
-const PAGE = 500;
+const PAGE = 200;
 
 /**
  * Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku.

@@ -16,7 +16,7 @@ export interface SpoolOptions extends FeedAccess {
   onProgress?: (message: string) => void;
 }
 
-const ROWS_BETWEEN_BREATHS = 200;
+const ROWS_BETWEEN_BREATHS = 100;
 const ROWS_BETWEEN_NOTES = 100_000;
 
 async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Promise<void> {
