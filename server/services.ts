@@ -25,7 +25,7 @@ export async function openServices(settings: Settings, log: Logger): Promise<Ser
   const { DATABASE_URL, OUTFIT_HOME, S3_BUCKET } = settings;
   const blobs = S3_BUCKET
     ? (await import('./storage/s3Store.ts')).s3Store(S3_BUCKET, settings.S3_ENDPOINT)
-    : diskStore(join(OUTFIT_HOME, 'photos'));
+    : await diskStore(join(OUTFIT_HOME, 'photos'));
   const engine = DATABASE_URL ? postgresEngine(DATABASE_URL, log) : await embeddedEngine(OUTFIT_HOME);
   return {
     ...(await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log)),
