@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { selectNotice } from '../utils/store/selectors';
@@ -23,6 +23,11 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
   const [show] = useState(
     () => (notice: Notice) => setShown((last) => ({ ...notice, key: (last?.key ?? 0) + 1 })),
   );
+
+  // iOS has no live regions.
+  useEffect(() => {
+    if (shown) AccessibilityInfo.announceForAccessibility(shown.message);
+  }, [shown]);
 
   const fromStore = useAppSelector(selectNotice);
   useEffect(() => {

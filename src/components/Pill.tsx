@@ -35,7 +35,7 @@ export function Pill({ label, name, icon, selected = false, onPress }: Props): R
 
 const useStyles = themedStyles((colours) =>
   StyleSheet.create({
-    chip: { borderRadius: radius.round, borderColor: colours.edge, backgroundColor: colours.ground },
+    chip: { borderRadius: radius.round, borderColor: colours.edge, backgroundColor: colours.raised },
     selected: { borderColor: colours.ink, backgroundColor: colours.ink },
     // The margins make the chip 44 points high.
     label: { marginVertical: 12, color: colours.ink, fontWeight: '600' },

@@ -47,19 +47,14 @@ export const ProductCard = memo(function ProductCard({ product, onCollect, remov
         <Type testID="product-title" variant="small" numberOfLines={1}>
           {title}
         </Type>
-        <View style={styles.source}>
-          <Type variant="fine" tone="quiet" numberOfLines={1} style={styles.retailer}>
-            {retailer}
+        <Type variant="fine" tone="quiet" numberOfLines={1} style={styles.retailer}>
+          {retailer}
+        </Type>
+        {!available && (
+          <Type variant="fine" tone="error">
+            May be unavailable
           </Type>
-          {score !== undefined && (
-            <Type variant="fine" tone="quiet">{`${Math.round(score * 100)}% match`}</Type>
-          )}
-          {!available && (
-            <Type variant="fine" tone="error">
-              May be gone
-            </Type>
-          )}
-        </View>
+        )}
       </Tappable>
       <View style={styles.overPicture}>
         <PictureAction
@@ -75,11 +70,14 @@ export const ProductCard = memo(function ProductCard({ product, onCollect, remov
         />
       </View>
       {removal && (
-        <TextLink
-          label={removal.label}
-          name={`${removal.label}: ${title}`}
-          onPress={() => removal.run(product)}
-        />
+        <View style={styles.foot}>
+          {score !== undefined && <Type variant="fine">{`${Math.round(score * 100)}% match`}</Type>}
+          <TextLink
+            label={removal.label}
+            name={`${removal.label}: ${title}`}
+            onPress={() => removal.run(product)}
+          />
+        </View>
       )}
     </View>
   );
@@ -89,14 +87,8 @@ const styles = StyleSheet.create({
   card: { width: '48.3%' },
   spaced: { marginBottom: space.xl },
   price: { marginTop: space.s },
-  source: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-    marginTop: 2,
-  },
-  retailer: { flexGrow: 1, flexBasis: 48 },
+  retailer: { marginTop: 2 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
   overPicture: {
     position: 'absolute',
     width: '100%',

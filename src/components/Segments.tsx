@@ -17,6 +17,8 @@ export function Segments<Value extends string>({ labels, value, onChange }: Prop
     value: option,
     label: labels[option],
     labelStyle: styles.label,
+    // A segment has one line, which any larger text would overrun on a narrow phone.
+    labelMaxFontSizeMultiplier: 1.3,
   }));
   return <SegmentedButtons theme={theme} buttons={buttons} value={value} onValueChange={onChange} />;
 }

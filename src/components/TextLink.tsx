@@ -28,7 +28,6 @@ const styles = StyleSheet.create({
     minWidth: TOUCH,
     alignItems: 'center',
     justifyContent: 'center',
-    alignSelf: 'flex-start',
   },
   words: { textDecorationLine: 'underline' },
 });

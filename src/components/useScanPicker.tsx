@@ -33,6 +33,7 @@ export function useScanPicker(): ScanPicker {
   const [denied, setDenied] = useState<Source>();
 
   const pick = async (source: Source) => {
+    if (scan.busy) return false;
     const result = await scan.run(source);
     if (!result.ok) return false;
     if (result.value.outcome === 'denied') setDenied(source);

@@ -2,9 +2,10 @@ import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet, View } from 'react-native';
 import type { Box } from '../../../core/api/scans';
-import { placeBadges, placeBox, type Rect, type Size } from '../../utils/format/plateLayout';
+import { placeBadges } from '../../utils/format/placeBadges';
+import { placeBox, type Rect, type Size } from '../../utils/format/plateLayout';
 import { onPhoto } from '../../utils/theme/palette';
-import { radius, TOUCH } from '../../utils/theme/scales';
+import { radius } from '../../utils/theme/scales';
 import { Tappable } from '../Tappable';
 import { NumberBadge } from './NumberBadge';
 
@@ -24,10 +25,6 @@ interface Props {
   onOpen?: (id: string) => void;
 }
 
-/** Past this many, full-size targets would push the numbers far from their boxes. */
-const ROOMY_COUNT = 6;
-const TIGHT_TARGET = 30;
-
 export function BoxOverlay({
   items,
   frame,
@@ -35,12 +32,10 @@ export function BoxOverlay({
   openId,
   onOpen,
 }: Props): ReactElement {
-  const size = items.length > ROOMY_COUNT ? TIGHT_TARGET : TOUCH;
   const marks = sortBy(items, 'number').map((item) => ({ ...item, rect: placeBox(item.box, photo) }));
   const badges = placeBadges(
     marks.map(({ rect }) => rect),
     frame,
-    size,
   );
   // Small boxes lie on top, so that a belt can be tapped inside a dress.
   const largestFirst = sortBy(marks, ({ box }) => -box.w * box.h);
@@ -58,7 +53,7 @@ export function BoxOverlay({
         />
       ))}
       {marks.map(({ id, number, description }, index) => {
-        const place = [styles.target, { width: size, height: size }, badges[index]];
+        const place = [styles.target, badges[index]];
         const badge = <NumberBadge number={number} chosen={id === openId} />;
         return onOpen ? (
           <Tappable

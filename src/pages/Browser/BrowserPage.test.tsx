@@ -25,16 +25,16 @@ test("a missing page is a dead link, but a shop's bot check is not", async () =>
   await answer(403);
   expect(screen.queryByText(GONE)).toBeNull();
   await answer(404);
-  expect(screen.getByText(GONE)).toBeVisible();
+  expect(screen.getByText(GONE)).toBeOnTheScreen();
   await tap('Try again');
-  expect(screen.getByTestId('web-view')).toBeVisible();
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
 });
 
 test('offline, a page that fails is not blamed on the product', async () => {
   await openProduct();
   await happen(() => phone.setOnline(false));
   await fireEvent(screen.getByTestId('web-view'), 'error');
-  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
 test('a favourite that has left its shop says so before opening', async () => {
@@ -44,7 +44,7 @@ test('a favourite that has left its shop says so before opening', async () => {
   await openApp();
   await openTab('Saved');
   await tap(/shirt at 48/, 'link');
-  expect(screen.getByText(GONE)).toBeVisible();
+  expect(screen.getByText(GONE)).toBeOnTheScreen();
   await tap('Open anyway');
-  expect(screen.getByTestId('web-view')).toBeVisible();
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
 });

@@ -18,13 +18,15 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
   const { url, retailer, available } = route.params;
   const styles = useStyles();
   const online = useAppSelector(selectOnline);
-  const [state, setState] = useState<'open' | 'delisted' | 'failed'>(available ? 'open' : 'delisted');
+  const [state, setState] = useState<'open' | 'delisted' | 'failed' | 'offline'>(
+    available ? 'open' : 'delisted',
+  );
   const [address, setAddress] = useState(url);
   const [progress, setProgress] = useState(0);
-  const fail = useCallback(() => setState('failed'), []);
-
   // Without a connection, a page that fails says nothing about the product.
-  const offline = state === 'failed' && !online;
+  const fail = useCallback(() => setState(online ? 'failed' : 'offline'), [online]);
+
+  const offline = state === 'offline';
   return (
     <Page>
       <TopBar title={retailer}>
@@ -50,14 +52,14 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
             icon={offline ? 'cloud-off-outline' : 'tag-off-outline'}
             title={offline ? "You're offline" : 'This product may no longer be available'}
             detail={
-              state === 'failed'
+              state !== 'delisted'
                 ? `The page at ${retailer} didn't load.`
                 : `It has sold out or left ${retailer}.`
             }
           >
             <Action
               kind="outline"
-              label={state === 'failed' ? 'Try again' : 'Open anyway'}
+              label={state !== 'delisted' ? 'Try again' : 'Open anyway'}
               onPress={() => setState('open')}
             />
             <Action kind="text" label="Keep browsing" onPress={() => navigation.goBack()} />

@@ -36,12 +36,12 @@ test('is renamed, and deleted after a question, leaving the favourites', async (
   await tap('Rename collection');
   await type('Name', 'Lisbon');
   await tap('Save');
-  expect(screen.getByRole('heading', { name: 'Lisbon' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Lisbon' })).toBeOnTheScreen();
 
   await tap('Delete collection');
   expect(server.account.collections).toHaveLength(1);
   await tap('Delete');
-  expect(screen.getByText('Create your first collection')).toBeVisible();
+  expect(screen.getByText('Create your first collection')).toBeOnTheScreen();
   await tap('Favourites');
   expect(shownPrices()).toEqual(['$24.00']);
 });

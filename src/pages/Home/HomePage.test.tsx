@@ -10,33 +10,33 @@ test('lists recent scans with their status, and opens a finished one', async () 
   account.addScan({}, []);
   account.addScan({ status: 'failed', errorCode: 'timeout' }, []);
   await openApp();
-  expect(screen.getByRole('button', { name: /No outfit found/ })).toBeVisible();
-  expect(screen.getByRole('button', { name: /Failed/ })).toBeVisible();
+  expect(screen.getByRole('button', { name: /No outfit found/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /Failed/ })).toBeOnTheScreen();
   await tap(/2 items/);
-  expect(screen.getByText('Navy shirt')).toBeVisible();
+  expect(screen.getByText('Navy shirt')).toBeOnTheScreen();
 });
 
 test('a list that fails to load can be tried again', async () => {
   const mend = storeSession({ status: 'trial' }).fail('GET /scans', 'internal');
   await openApp();
-  expect(screen.getByText("Couldn't load your scans")).toBeVisible();
+  expect(screen.getByText("Couldn't load your scans")).toBeOnTheScreen();
   mend();
   await tap('Try again');
-  expect(screen.getByText('Share a post or snap an outfit to start')).toBeVisible();
+  expect(screen.getByText('Share a post or snap an outfit to start')).toBeOnTheScreen();
 });
 
 test.each(['Take photo', 'Upload photo', 'Paste link'])('offline, %s is blocked', async (action) => {
   await openApp({ status: 'trial' });
   await happen(() => phone.setOnline(false));
   await tap(action);
-  expect(screen.getByText("You're offline")).toBeVisible();
+  expect(screen.getByText("You're offline")).toBeOnTheScreen();
 });
 
 test('a denied camera is explained, with a way to Settings', async () => {
   phone.permission = 'blocked';
   await openApp({ status: 'trial' });
   await tap('Take photo');
-  expect(screen.getByText('Camera access is off')).toBeVisible();
+  expect(screen.getByText('Camera access is off')).toBeOnTheScreen();
   await tap('Open Settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 });
@@ -44,7 +44,7 @@ test('a denied camera is explained, with a way to Settings', async () => {
 test('without consent a scan asks for it first', async () => {
   const server = await openApp({ status: 'trial', consent: false });
   await tap('Upload photo');
-  expect(screen.getByText(/sent to Anthropic/)).toBeVisible();
+  expect(screen.getByText(/sent to Anthropic/)).toBeOnTheScreen();
   expect(server.count('POST /scans')).toBe(0);
   await tap('Allow');
   expect(server.account.profile.consent).toBe(true);

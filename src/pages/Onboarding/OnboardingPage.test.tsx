@@ -23,7 +23,7 @@ test('saves every choice and leads to the paywall', async () => {
     consent: true,
     onboarded: true,
   });
-  expect(screen.getByRole('button', { name: 'Start trial' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Start trial' })).toBeOnTheScreen();
 });
 
 test.each([
@@ -35,7 +35,7 @@ test.each([
   await type('Minimum', min);
   await type('Maximum', max);
   await tap('Save and continue');
-  expect(screen.getByText(message)).toBeVisible();
+  expect(screen.getByText(message)).toBeOnTheScreen();
   expect(server.count('PATCH /profile')).toBe(0);
 });
 

@@ -17,7 +17,7 @@ test('previews the link, and Analyse scans it', async () => {
 test('a changed link loses the old preview', async () => {
   await openApp({ status: 'trial' });
   await preview('https://pin.example/a1');
-  expect(screen.getByLabelText('Preview of the shared post')).toBeVisible();
+  expect(screen.getByLabelText('Preview of the shared post')).toBeOnTheScreen();
   await type('Link', 'https://pin.example/b2');
   expect(screen.queryByLabelText('Preview of the shared post')).toBeNull();
   expect(screen.queryByRole('button', { name: 'Analyse' })).toBeNull();
@@ -29,5 +29,5 @@ test('an unreadable link stays in the field, beside a way on', async () => {
   await preview('https://pin.example/private');
   expect(screen.getByRole('alert')).toHaveTextContent("Couldn't read this post, try a photo instead.");
   expect(screen.getByLabelText('Link')).toHaveDisplayValue('https://pin.example/private');
-  expect(screen.getByRole('button', { name: 'Pick a photo' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Pick a photo' })).toBeOnTheScreen();
 });

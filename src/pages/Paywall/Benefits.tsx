@@ -11,7 +11,7 @@ const BENEFITS = [
   { title: 'Get better matches', detail: 'Results learn what you open and save' },
 ];
 
-export function Benefits(): ReactElement {
+export function Benefits({ brief }: { brief: boolean }): ReactElement {
   return (
     <View style={styles.list}>
       {BENEFITS.map(({ title, detail }, index) => (
@@ -19,9 +19,11 @@ export function Benefits(): ReactElement {
           <NumberBadge number={index + 1} chosen={false} />
           <View style={styles.words}>
             <Type variant="strong">{title}</Type>
-            <Type variant="small" tone="quiet">
-              {detail}
-            </Type>
+            {!brief && (
+              <Type variant="small" tone="quiet">
+                {detail}
+              </Type>
+            )}
           </View>
         </View>
       ))}

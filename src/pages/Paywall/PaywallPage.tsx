@@ -19,12 +19,14 @@ import { selectHasAccess, selectStage } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
 import { purchase } from '../../utils/store/thunks/billing';
 import { space } from '../../utils/theme/scales';
+import { useCompact } from '../../utils/theme/useCompact';
 import { Benefits } from './Benefits';
 import { PlanCard } from './PlanCard';
 import { useOffers } from './useOffers';
 
 export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
   const dispatch = useAppDispatch();
+  const compact = useCompact();
   const notify = useNotice();
   const hasAccess = useAppSelector(selectHasAccess);
   const overTabs = useAppSelector(selectStage) === 'main';
@@ -86,10 +88,10 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
         </View>
       )}
       <PageBody justify="space-between">
-        <Type role="heading" variant="display">
+        <Type role="heading" variant={compact ? 'title' : 'display'}>
           {overTabs && !hadAccess ? 'Pick up where\nyou left off.' : 'Every look,\nin your budget.'}
         </Type>
-        <Benefits />
+        <Benefits brief={compact} />
         {!offers && !failure && <Loading label="Loading the plans" />}
         <View role="radiogroup" aria-label="Plan" style={styles.plans}>
           {offers?.map((each) => (

@@ -27,7 +27,7 @@ test('edits the style, the budget and the currency, and withdraws consent', asyn
   await tap(/^Currency/);
   await tap(/^EUR/, 'radio');
   await tap(/Allow photo analysis/, 'switch');
-  expect(screen.getByText('Up to €100')).toBeVisible();
+  expect(screen.getByText('Up to €100')).toBeOnTheScreen();
   expect(server.account.profile).toMatchObject({ style: 'bargain', currency: 'EUR', consent: false });
 });
 
@@ -47,7 +47,7 @@ test('a change that fails is reported, and a typed budget is kept', async () => 
 test('Clear history says what stays before it clears', async () => {
   const server = await openProfile();
   await tap('Clear history');
-  expect(screen.getByText(/Favourites, collections and the scans in them stay/)).toBeVisible();
+  expect(screen.getByText(/Favourites, collections and the scans in them stay/)).toBeOnTheScreen();
   await tap('Clear');
   expect(server.count('DELETE /scans')).toBe(1);
 });
@@ -55,8 +55,8 @@ test('Clear history says what stays before it clears', async () => {
 test('Delete account warns that billing goes on, then returns to Welcome', async () => {
   const server = await openProfile();
   await tap('Delete account');
-  expect(screen.getByText(/does not cancel a subscription/)).toBeVisible();
+  expect(screen.getByText(/does not cancel a subscription/)).toBeOnTheScreen();
   await tap('Delete');
   expect(server.count('DELETE /account')).toBe(1);
-  expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeVisible();
+  expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
 });

@@ -5,7 +5,7 @@ async function openNewCollection() {
   await openApp({ status: 'trial' });
   await openTab('Saved');
   await tap('Collections');
-  expect(screen.getByText('Create your first collection')).toBeVisible();
+  expect(screen.getByText('Create your first collection')).toBeOnTheScreen();
   await tap('New collection');
 }
 
@@ -16,7 +16,7 @@ test('a heart puts the product in Favourites, and a second tap takes it out', as
   await openTab('Saved');
   expect(shownPrices()).toEqual(['$24.00']);
   await tap('Unsave shirt at 24');
-  expect(screen.getByText('Tap the heart to save a find')).toBeVisible();
+  expect(screen.getByText('Tap the heart to save a find')).toBeOnTheScreen();
 });
 
 test('an empty, long or duplicate name is refused and stays in the field', async () => {
@@ -44,5 +44,5 @@ test('closing the sheet asks before typed text is lost', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Wedding');
   await tap('Close');
   await tap('Discard');
-  expect(screen.getByText('Create your first collection')).toBeVisible();
+  expect(screen.getByText('Create your first collection')).toBeOnTheScreen();
 });

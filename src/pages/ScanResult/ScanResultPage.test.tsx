@@ -27,14 +27,14 @@ test('the slider filters before the server answers, and the total follows', asyn
   await slideTo(30);
   expect(shownPrices()).toEqual(['$24.00', '$19.00']);
   expect(screen.getByTestId('look-total')).toHaveTextContent('$24.00');
-  expect(screen.getByText('with top matches for 1 of 2 items')).toBeVisible();
+  expect(screen.getByText('with top matches for 1 of 2 items')).toBeOnTheScreen();
 });
 
 test('an item with nothing in budget offers the nearest price', async () => {
   await openResult();
   await slideTo(30);
   await tap(/Navy jeans/);
-  expect(screen.getByText('No matches in budget')).toBeVisible();
+  expect(screen.getByText('No matches in budget')).toBeOnTheScreen();
   await tap('Widen budget to $45.00');
   expect(shownPrices()).toEqual(['$45.00']);
 });
@@ -68,20 +68,20 @@ test('a converted price is marked, and links are said to earn commission', async
   ];
   await openResult();
   expect(shownPrices()).toEqual(['≈\u00A0$22.00']);
-  expect(screen.getByText(/may earn a commission/)).toBeVisible();
+  expect(screen.getByText(/may earn a commission/)).toBeOnTheScreen();
 });
 
 test('nothing alike at any price offers no wider budget', async () => {
   phone.server.outfit = [garmentOf('bag', 'clutch', [])];
   await openResult();
   await happen();
-  expect(screen.getByText('Nothing close yet')).toBeVisible();
+  expect(screen.getByText('Nothing close yet')).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Widen/ })).toBeNull();
 });
 
 test('a photo without clothes says so', async () => {
   phone.server.outfit = [];
   await openResult();
-  expect(screen.getByText('No outfit found')).toBeVisible();
-  expect(screen.getByRole('button', { name: 'Try another photo' })).toBeVisible();
+  expect(screen.getByText('No outfit found')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Try another photo' })).toBeOnTheScreen();
 });

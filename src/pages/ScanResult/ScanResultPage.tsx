@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/Action';
 import { useCollectSheet } from '../../components/collections/useCollectSheet';
@@ -33,14 +33,29 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
   const { collect, sheet } = useCollectSheet();
   const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items[0]?.id);
 
-  const dismiss = useCallback(
-    ({ id }: Product) => {
-      dispatch(dismissProduct(id));
-      notify({ message: "You won't see this again", undo: () => dispatch(undoDismiss(id)) });
-    },
+  const removal = useMemo(
+    () => ({
+      label: 'Not for me',
+      run({ id }: Product) {
+        dispatch(dismissProduct(id));
+        notify({ message: "You won't see this again", undo: () => dispatch(undoDismiss(id)) });
+      },
+    }),
     [dispatch, notify],
   );
-  const removal = useMemo(() => ({ label: 'Not for me', run: dismiss }), [dismiss]);
+  // The page renders on every move of the slider.
+  const topBar = useMemo(
+    () => (
+      <TopBar title="Shop the look">
+        <IconAction
+          icon="bookmark-plus-outline"
+          label="Add scan to a collection"
+          onPress={() => collect({ scanId })}
+        />
+      </TopBar>
+    ),
+    [collect, scanId],
+  );
 
   if (scan?.status === 'done' && scan.itemCount === 0) return <NoOutfit scan={scan} />;
   if (!scan?.photo || items.length === 0) {
@@ -61,13 +76,7 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
   const { photo } = scan;
   return (
     <Page>
-      <TopBar title="Shop the look">
-        <IconAction
-          icon="bookmark-plus-outline"
-          label="Add scan to a collection"
-          onPress={() => collect({ scanId })}
-        />
-      </TopBar>
+      {topBar}
       <ScrollView {...scroller} contentContainerStyle={styles.content}>
         <LookHeader
           uri={uri}

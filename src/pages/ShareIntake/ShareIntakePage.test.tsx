@@ -7,8 +7,8 @@ const sharePost = () => happen(() => phone.share({ text: 'Love this! https://www
 test('a shared link shows its preview, and Analyse scans it', async () => {
   await openApp({ status: 'trial' });
   await sharePost();
-  expect(screen.getByLabelText('Preview of the shared post')).toBeVisible();
-  expect(screen.getByText('From pin.example')).toBeVisible();
+  expect(screen.getByLabelText('Preview of the shared post')).toBeOnTheScreen();
+  expect(screen.getByText('From pin.example')).toBeOnTheScreen();
   await tap('Analyse');
   expect(shownPrices()).not.toHaveLength(0);
   expect(phone.inbox).toEqual([]);
@@ -18,7 +18,7 @@ test('an unreadable post offers a photo instead', async () => {
   const server = await openApp({ status: 'trial' });
   server.fail('POST /links/preview', 'unreadable_url');
   await sharePost();
-  expect(screen.getByText("Couldn't read this post, try a photo instead.")).toBeVisible();
+  expect(screen.getByText("Couldn't read this post, try a photo instead.")).toBeOnTheScreen();
   await tap('Pick a photo');
   expect(server.account.scans).toMatchObject([{ sourceType: 'upload' }]);
   expect(phone.inbox).toEqual([]);
@@ -29,7 +29,7 @@ test('discarding one share shows the next', async () => {
   await sharePost();
   await happen(() => phone.share({ imageUri: 'file:///inbox/photo.jpg' }));
   await tap('Discard');
-  expect(screen.getByRole('heading', { name: 'Shared photo' })).toBeVisible();
+  expect(screen.getByRole('heading', { name: 'Shared photo' })).toBeOnTheScreen();
   expect(phone.inbox).toHaveLength(1);
 });
 

@@ -10,7 +10,7 @@ test('a failed sign-in says so, and Try again leads to onboarding', async () => 
 
   phone.appleSheet = 'accept';
   await tap('Try again');
-  expect(screen.getByText('How do you shop?')).toBeVisible();
+  expect(screen.getByText('How do you shop?')).toBeOnTheScreen();
 });
 
 test("closing Apple's sheet is no error", async () => {

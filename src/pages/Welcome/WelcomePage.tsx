@@ -8,10 +8,12 @@ import { Type } from '../../components/Type';
 import { useTask } from '../../utils/store/hooks';
 import { signIn } from '../../utils/store/thunks/account';
 import { space } from '../../utils/theme/scales';
+import { useCompact } from '../../utils/theme/useCompact';
 import { AppleButton } from './AppleButton';
 import { SampleLook } from './SampleLook';
 
 export function WelcomePage(): ReactElement {
+  const compact = useCompact();
   const { run, busy, failure } = useTask(signIn);
   return (
     <Page>
@@ -21,7 +23,7 @@ export function WelcomePage(): ReactElement {
         </Type>
         <SampleLook />
         <View style={styles.group}>
-          <Type role="heading" variant="display">
+          <Type role="heading" variant={compact ? 'title' : 'display'}>
             {'See the look.\nWear it for less.'}
           </Type>
           <Type tone="quiet">

@@ -1,6 +1,4 @@
 import clamp from 'lodash/clamp';
-import minBy from 'lodash/minBy';
-import range from 'lodash/range';
 import type { Box } from '../../../core/api/scans';
 
 export interface Size {
@@ -8,12 +6,10 @@ export interface Size {
   height: number;
 }
 
-export interface Point {
+export interface Rect extends Size {
   left: number;
   top: number;
 }
-
-export type Rect = Point & Size;
 
 export const WHOLE_PHOTO: Box = { x: 0, y: 0, w: 1, h: 1 };
 
@@ -51,32 +47,3 @@ export const placeBox = ({ x, y, w, h }: Box, photo: Rect): Rect => ({
   width: w * photo.width,
   height: h * photo.height,
 });
-
-/**
- * A square of `size` for each box's number, inside the frame and clear of the others: on a corner of its
- * box where one is free, and otherwise at the free spot nearest to the box.
- */
-export function placeBadges(boxes: readonly Rect[], frame: Size, size: number): Point[] {
-  const spots = () =>
-    range(0, frame.height - size + 1, size / 4).flatMap((top) =>
-      range(0, frame.width - size + 1, size / 4).map((left) => ({ left, top })),
-    );
-  const centredOn = (x: number, y: number): Point => ({
-    left: clamp(x - size / 2, 0, frame.width - size),
-    top: clamp(y - size / 2, 0, frame.height - size),
-  });
-  const placed: Point[] = [];
-  const isFree = (spot: Point) =>
-    placed.every(({ left, top }) => Math.abs(left - spot.left) >= size || Math.abs(top - spot.top) >= size);
-
-  for (const { left, top, width, height } of boxes) {
-    // A number on the very corner of a small box would hide what is in it.
-    const away = Math.min(width, height) < size ? size / 5 : 0;
-    const [x1, x2, y1, y2] = [left - away, left + width + away, top - away, top + height + away];
-    const first = centredOn(x1, y1);
-    const corners = [first, centredOn(x2, y1), centredOn(x1, y2), centredOn(x2, y2)];
-    const distance = (spot: Point) => Math.hypot(spot.left - first.left, spot.top - first.top);
-    placed.push(corners.find(isFree) ?? minBy(spots().filter(isFree), distance) ?? first);
-  }
-  return placed;
-}
