@@ -59,7 +59,7 @@ export const TOURS: Record<string, Tour> = {
       if (json.status === 'done') await page.waitForTimeout(300);
       await route.fulfill({ json: { ...json, status, errorCode: status === 'failed' ? 'timeout' : null } });
     });
-    await shopper.pick('looks/vd06_look.jpg');
+    await shopper.pick('looks/boardwalk.jpg');
     await expect(shopper.text(/items? found/)).toBeVisible({ timeout: 30_000 });
     await see('analysing');
     status = 'failed';
@@ -87,7 +87,7 @@ export const TOURS: Record<string, Tour> = {
     const { page } = shopper;
     const step = stepper(shopper, see);
     await shopper.signIn();
-    await shopper.scan('looks/lighthouse.jpg');
+    await shopper.scan('looks/beach.jpg');
     await see('result');
     await step(/^Style/, 'Style for this scan', 'style sheet');
     await shopper.button('Close').click();
@@ -124,9 +124,9 @@ export const TOURS: Record<string, Tour> = {
     await see('dead link');
     await shopper.back();
 
-    await step(/^Item 2 on the photo/, 'Not for me', 'result, second item');
     await step(/^Not for me/, 'Undo', 'result, dismissed');
     await shopper.button('Undo').click();
+    await step(/^Item 2 on the photo/, 'Shop the look', 'result, second item');
     await page.getByRole('slider').click({ position: { x: 2, y: 22 } });
     await expect(shopper.text('No matches in budget').first()).toBeVisible();
     await see('result, nothing in budget');
@@ -172,7 +172,9 @@ export const TOURS: Record<string, Tour> = {
     await step(/^Show first/, 'Nothing is hidden', 'categories sheet');
     await shopper.button('Close').click();
     await step('Clear history', 'Clear your history?', 'clear history');
-    await step('Cancel', 'Sign out', 'profile, lower half');
+    await shopper.button('Cancel').click();
+    await shopper.button('Delete account').scrollIntoViewIfNeeded();
+    await see('profile, lower half');
     await step('Delete account', 'Delete your account?', 'delete account');
     await shopper.setStatus('expired');
     await shopper.restart();

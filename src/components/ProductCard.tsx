@@ -88,7 +88,7 @@ const styles = StyleSheet.create({
   spaced: { marginBottom: space.xl },
   price: { marginTop: space.s },
   retailer: { marginTop: 2 },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   overPicture: {
     position: 'absolute',
     width: '100%',

@@ -21,6 +21,7 @@ export function TabNavigator({ pages }: { pages: Pages }): ReactElement {
         tabBarAccessibilityLabel: name,
         tabBarActiveTintColor: ink,
         tabBarInactiveTintColor: quiet,
+        tabBarAllowFontScaling: false,
         tabBarLabelPosition: 'below-icon',
         tabBarLabelStyle: styles.label,
         tabBarStyle: { height: BAR_HEIGHT + bottom, elevation: 0 },

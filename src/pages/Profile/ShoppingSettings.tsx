@@ -61,7 +61,7 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
     },
     {
       title: 'Show first',
-      value: preferredCategories.map((category) => CATEGORY_LABELS[category]).join(', ') || 'No preference',
+      value: preferredCategories.map((category) => CATEGORY_LABELS[category]).join(', ') || 'Any',
       sheet: <CategoriesSheet saved={preferredCategories} onClose={close} />,
     },
   ];

@@ -7,6 +7,7 @@ import { formatBudget } from '../../utils/format/money';
 import type { SliderScale } from '../../utils/store/sliderScale';
 import { space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
+import { useCompact } from '../../utils/theme/useCompact';
 import { BudgetSlider } from './BudgetSlider';
 import { StyleChip } from './StyleChip';
 
@@ -18,17 +19,24 @@ interface Props {
   onStyle: (style: Style) => void;
 }
 
+/** The most characters that leave room for "per item" on the same line. */
+const SHORT_BAND = 16;
+
 /** Stays under the thumb while the list scrolls. */
 export function FilterBar({ budget, slider, style, onMax, onStyle }: Props): ReactElement {
   const styles = useStyles();
+  const band = formatBudget(budget);
+  const roomy = !useCompact() && band.length <= SHORT_BAND;
   return (
     <View style={styles.bar}>
       <View style={styles.budget}>
         <Type testID="budget" variant="strong" maxFontSizeMultiplier={1.5}>
-          {formatBudget(budget)}
-          <Type variant="fine" tone="quiet" maxFontSizeMultiplier={1.5} style={styles.unit}>
-            {'  per item'}
-          </Type>
+          {band}
+          {roomy && (
+            <Type variant="fine" tone="quiet" style={styles.unit}>
+              {'  per item'}
+            </Type>
+          )}
         </Type>
         <BudgetSlider budget={budget} scale={slider} onChange={onMax} />
       </View>

@@ -14,6 +14,8 @@ interface Props {
 
 /** The display face's figures are at most about this wide for their size. */
 const FIGURE_WIDTH = 0.56;
+/** Below this its hairlines vanish. */
+const LEAST_DISPLAY_SIZE = 20;
 
 export function LookTotal({ total, items, width }: Props): ReactElement {
   const priced = items.filter(({ matches }) => matches.length > 0).length;
@@ -24,7 +26,12 @@ export function LookTotal({ total, items, width }: Props): ReactElement {
       <Type variant="label" tone="quiet">
         The look
       </Type>
-      <Type testID="look-total" variant="title" allowFontScaling={false} style={{ fontSize }}>
+      <Type
+        testID="look-total"
+        variant={fontSize < LEAST_DISPLAY_SIZE ? 'price' : 'title'}
+        allowFontScaling={false}
+        style={{ fontSize }}
+      >
         {total.approximate && <Text style={styles.sign}>{'≈\u00A0'}</Text>}
         {formatPrice({ ...total, approximate: false })}
       </Type>

@@ -19,7 +19,7 @@ export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => v
       style={[styles.button, { backgroundColor }]}
     >
       {busy ? <ActivityIndicator aria-hidden color={color} /> : <Icon name="apple" colour={color} />}
-      <Type variant="strong" style={[styles.label, { color }]}>
+      <Type variant="strong" maxFontSizeMultiplier={1.3} style={[styles.label, { color }]}>
         Continue with Apple
       </Type>
     </Tappable>

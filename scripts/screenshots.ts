@@ -1,0 +1,50 @@
+// Makes the README's pictures: npm run screenshots [-- the address of a running demo]
+import { resolve } from 'node:path';
+import sharp from 'sharp';
+import { screensBrowser } from '../e2e/screensBrowser.ts';
+import type { Shopper } from '../e2e/testing/Shopper.ts';
+
+const FOLDER = resolve(import.meta.dirname, '../docs/screenshots');
+const WIDTH = 520;
+
+async function shoot({ page }: Shopper, name: string): Promise<void> {
+  await page.mouse.move(0, 0);
+  await page.waitForLoadState('networkidle');
+  // The pictures of cards that have just appeared.
+  await page.waitForTimeout(1500);
+  const file = resolve(FOLDER, `${name}.webp`);
+  await sharp(await page.locator('#root').screenshot())
+    .resize(WIDTH)
+    .webp({ quality: 82 })
+    .toFile(file);
+  console.log(file);
+}
+
+await using browser = await screensBrowser(process.argv[2]?.replace(/\/$/, ''));
+const shopper = await browser.newShopper({ deviceScaleFactor: 2, reducedMotion: 'reduce' });
+
+await shopper.page.goto(shopper.url);
+await shopper.button('Continue with Apple').waitFor();
+await shoot(shopper, 'welcome');
+
+await shopper.signIn('trial', { style: 'fair_quality' });
+for (const look of ['boardwalk', 'lighthouse', 'beach']) {
+  await shopper.scan(`looks/${look}.jpg`);
+  await shopper
+    .button(/^Save /)
+    .first()
+    .click();
+  if (look === 'beach') await shoot(shopper, 'result');
+  await shopper.button(/^Item 2 on the photo/).click();
+  if (await shopper.button(/^Save /).count())
+    await shopper
+      .button(/^Save /)
+      .first()
+      .click();
+  await shopper.back();
+}
+await shoot(shopper, 'home');
+
+await shopper.page.emulateMedia({ colorScheme: 'dark' });
+await shopper.tab('Saved').click();
+await shoot(shopper, 'saved');
