@@ -1,3 +1,4 @@
+/* eslint-disable no-empty-pattern -- Playwright reads a fixture's needs from its first parameter */
 import { test as base, expect } from '@playwright/test';
 import type { LoopbackServer } from '../../server/testing/loopbackServer.ts';
 import { needsData } from '../../server/testing/sharedData.ts';
@@ -8,9 +9,20 @@ import { startPostSite } from './startPostSite.ts';
 /** The first start downloads the models and imports the sample shops. */
 export const DEMO_START_MS = 15 * 60_000;
 
-export const test = base.extend<{ shopper: Shopper }, { postSite: LoopbackServer; demo: Demo }>({
+export const test = base.extend<
+  { sampleData: void; shopper: Shopper },
+  { postSite: LoopbackServer; demo: Demo }
+>({
+  // Per test: a skip inside a worker's fixture would report the later tests as passed.
+  sampleData: [
+    async ({}, use, testInfo) => {
+      testInfo.skip(Boolean(needsData), needsData || undefined);
+      await use();
+    },
+    { auto: true },
+  ],
+
   postSite: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
     async ({}, use) => {
       const site = await startPostSite();
       await use(site);
@@ -21,7 +33,6 @@ export const test = base.extend<{ shopper: Shopper }, { postSite: LoopbackServer
 
   demo: [
     async ({ postSite }, use) => {
-      base.skip(Boolean(needsData), needsData || undefined);
       const demo = await startDemo({ OUTFIT_DETECTOR: 'local', OUTFIT_FETCH_ALLOW: postSite.host });
       await use(demo);
       await demo.stop();
