@@ -21,7 +21,7 @@ LAYERS = (6, 9, 12)
 MEAN = torch.tensor([0.485, 0.456, 0.406])
 DEVIATION = torch.tensor([0.229, 0.224, 0.225])
 
-STREET_ROUNDS = ["close", "glance", "part", "close", "close", "close", "glance", "close", "close"]
+STREET_ROUNDS = ["close", "glance", "part", "close", "close", "close"]
 
 
 def plan_views(data: Path) -> Iterator[tuple[str, Callable[[Random], View]]]:

@@ -4,35 +4,18 @@ import torch
 from torch import Tensor
 from torch.nn import functional
 
-from classes import CLASSES, INDEX, SCENES
+from classes import CLASSES, SCENES
 from head import Head
 from samples import Sample
 
-# What a studio photo of each product does not show.
-RULED_OUT = {
-    "top": ["dress", "outerwear"],
-    "outerwear": ["dress"],
-    "trousers": ["dress", "skirt", "underwear"],
-    "skirt": ["dress", "trousers"],
-    "dress": ["top", "skirt", "trousers", "outerwear"],
-}
-PRODUCT_BOOST = 2
 FEATURE_DROPOUT = 0.15
 
 
-def guess_mask(cells: Tensor, product: str) -> Tensor:
-    """The head's own reading of a studio photo, corrected by what the shop says it shows."""
-    corrected = cells.detach().clone()
-    corrected[[INDEX[name] for name in RULED_OUT[product]]] = -torch.inf
-    corrected[INDEX[product]] += PRODUCT_BOOST
-    return corrected.argmax(0)
-
-
-def class_shares(sample: Sample, cells: Tensor) -> Tensor:
+def class_shares(sample: Sample) -> Tensor:
     """The share of each half patch that each class covers."""
-    mask = guess_mask(cells, sample.product) if sample.mask is None else sample.mask.long()
-    planes = torch.zeros(len(CLASSES), *mask.shape).scatter_(0, mask[None], 1)
-    return functional.avg_pool2d(planes, len(mask) // cells.shape[1])
+    assert sample.mask is not None
+    planes = torch.zeros(len(CLASSES), *sample.mask.shape).scatter_(0, sample.mask[None].long(), 1)
+    return functional.avg_pool2d(planes, 2)
 
 
 def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
@@ -40,7 +23,7 @@ def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
     features = torch.stack([sample.tokens for sample in batch]).float()
     features *= functional.dropout(torch.ones_like(features[:, :1]), FEATURE_DROPOUT)
     cells, presence, scene = head(features, batch[0].rows)
-    shares = torch.stack([class_shares(s, c) for s, c in zip(batch, cells, strict=True)])
+    shares = torch.stack([class_shares(sample) for sample in batch])
     areas = shares.sum((2, 3))
     present = (areas > 0.5).float()
 

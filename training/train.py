@@ -12,11 +12,13 @@ from head import WIDTH, Head
 from loss import batch_loss
 from muon import Muon
 from samples import Sample, batches, load_sample
+from studio import add_studio_masks
 from unworn import add_unworn_masks
 
 HEAD_FILE = Path(__file__).parent.parent / "server/vision/fitted/head.safetensors"
-STEPS = 3000
+STEPS = 3200
 WARM_UP = 30
+STUDIO_FROM = 0.35
 RATE = 4e-3
 DECAY = 0.2
 BATCH = 4
@@ -31,11 +33,11 @@ def train(samples: list[Sample], steps: int) -> Head:
     muon = Muon(matrices, DECAY)
     others = [weight for weight in head.parameters() if weight not in set(matrices)]
     adam = torch.optim.AdamW(others, betas=(0.9, 0.98), fused=True)
-    masked = batches([sample for sample in samples if sample.mask is not None], BATCH, Random(0))
-    everything = batches(samples, BATCH, Random(1))
+    source = batches([sample for sample in samples if sample.mask is not None], BATCH, Random(0))
     for step in range(steps):
-        # Studio photos are labelled by the head itself, so they wait until it is fairly good.
-        source = masked if step < steps * 0.4 else everything
+        if step == int(steps * STUDIO_FROM):
+            add_studio_masks([sample for sample in samples if sample.mask is None], head)
+            source = batches(samples, BATCH, Random(1))
         losses = [batch_loss(head, next(source)) for _ in range(BATCHES_PER_STEP)]
         loss = torch.stack(losses).sum() / (BATCH * BATCHES_PER_STEP)
         head.zero_grad()

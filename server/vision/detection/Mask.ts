@@ -61,3 +61,7 @@ export function boxAround(cells: number[], { region, width, height }: Mask): Box
 export function totalWeight({ weights }: Mask): number {
   return weights.reduce((sum, weight) => sum + weight, 0);
 }
+
+export function peakOf({ weights }: Mask): number {
+  return weights.reduce((most, weight) => Math.max(most, weight));
+}

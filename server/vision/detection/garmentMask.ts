@@ -1,13 +1,21 @@
 import type { Box } from '../../../core/api/scans.ts';
 import type { Category } from '../../../core/taxonomy.ts';
-import { classesOf, ITEM_CLASSES } from './classes.ts';
-import { boxAround, mainCells, type Mask } from './Mask.ts';
+import { classesOf, ITEM_CLASSES, type CellClass } from './classes.ts';
+import { boxAround, mainCells, peakOf, totalWeight, type Mask } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
 /** Below this probability the head has not seen the thing at all. */
 const FAINT = 0.05;
 /** The two sides of an open coat, or two shoes, can differ this much in size. */
 export const LESSER_PIECE = 0.1;
+const SUBJECT_SHARE = 0.3;
+
+const MISTAKEN_FOR: Partial<Record<Category, CellClass[]>> = {
+  top: ['outerwear', 'dress'],
+  outerwear: ['top', 'dress'],
+  dress: ['top', 'skirt', 'trousers', 'outerwear'],
+  bottom: ['underwear', 'dress'],
+};
 
 function within(mask: Mask, box: Box): Mask {
   const { region, width, height } = mask;
@@ -19,18 +27,27 @@ function within(mask: Mask, box: Box): Mask {
   return { ...mask, weights };
 }
 
+function choose(segmentation: Segmentation, category: Category, box?: Box): Mask {
+  const inBox = (classes: CellClass[]): Mask =>
+    within(maskOf(segmentation, classes), box ?? segmentation.region);
+  if (segmentation.scene !== 'worn') return inBox(ITEM_CLASSES);
+  const own = inBox(classesOf(category));
+  const alike = inBox([...classesOf(category), ...(MISTAKEN_FOR[category] ?? [])]);
+  // A shirt may be a sliver of its box, under a coat. Without a box, the item is what the photo is of.
+  const isPlausible = box ? peakOf(own) > 0.5 : totalWeight(own) >= SUBJECT_SHARE * totalWeight(alike);
+  return [...(isPlausible ? [own] : []), alike].find((mask) => peakOf(mask) >= FAINT) ?? inBox(ITEM_CLASSES);
+}
+
 /**
  * Where an item known to be of a category is, inside its box if it has one. Its surest cell weighs 1. When the
- * head takes the item for something else, any clothing there counts, and failing that the whole box.
+ * head takes the item for something else, that counts instead, and when it sees nothing, the whole box does.
  */
-export function garmentMask(segmentation: Segmentation, category: Category, box = segmentation.region): Mask {
-  const guesses = segmentation.scene === 'worn' ? [classesOf(category), ITEM_CLASSES] : [ITEM_CLASSES];
-  for (const classes of guesses) {
-    const mask = within(maskOf(segmentation, classes), box);
-    const peak = mask.weights.reduce((most, weight) => Math.max(most, weight));
-    if (peak >= FAINT) return { ...mask, weights: mask.weights.map((weight) => weight / peak) };
-  }
-  return { region: box, width: 1, height: 1, weights: Float32Array.of(1) };
+export function garmentMask(segmentation: Segmentation, category: Category, box?: Box): Mask {
+  const mask = choose(segmentation, category, box);
+  const peak = peakOf(mask);
+  if (peak < FAINT)
+    return { region: box ?? segmentation.region, width: 1, height: 1, weights: Float32Array.of(1) };
+  return { ...mask, weights: mask.weights.map((weight) => weight / peak) };
 }
 
 export function locateGarment(segmentation: Segmentation, category: Category): Box {

@@ -28,6 +28,8 @@ export function addHead(graph: Graph, blocks: string[], weights: Weights): void 
     return graph.op('Transpose', [grid], { perm: [0, 3, 1, 2] });
   };
   const channelsLast = (x: string): string => graph.op('Transpose', [x], { perm: [0, 2, 3, 1] });
+  const asTokens = (planes: string): string =>
+    graph.op('Reshape', [channelsLast(planes), graph.ints(1, -1, WIDTH)]);
   const withKernel = (x: string, key: string): string[] => [
     x,
     layers.weight(`${key}.weight`),
@@ -47,10 +49,19 @@ export function addHead(graph: Graph, blocks: string[], weights: Weights): void 
       dilations: [dilation, dilation],
       pads: [dilation, dilation, dilation, dilation],
     });
-    const nearTokens = graph.op('Reshape', [channelsLast(near), graph.ints(1, -1, WIDTH)]);
-    x = graph.op('Add', [x, graph.op('Pad', [nearTokens, graph.ints(0, 1, 0, 0, 0, 0)])]);
-    const projections = ['query', 'key', 'value'].map((part) => `${at}.${part}`);
-    const attended = layers.selfAttention(layers.norm(x, `${at}.norm1`), projections, HEADS);
+    x = graph.op('Add', [x, graph.op('Pad', [asTokens(near), graph.ints(0, 1, 0, 0, 0, 0)])]);
+    const normed = layers.norm(x, `${at}.norm1`);
+    const squares = graph.op('AveragePool', [patchPlanes(normed)], { kernel_shape: [2, 2], strides: [2, 2] });
+    const context = graph.op('Concat', [tokenRange(normed, 0, 1), asTokens(squares)], { axis: 1 });
+    const attended = graph.op(
+      'ms.MultiHeadAttention',
+      [
+        layers.linear(normed, `${at}.query`),
+        layers.linear(context, `${at}.key`),
+        layers.linear(context, `${at}.value`),
+      ],
+      { num_heads: HEADS },
+    );
     x = graph.op('Add', [x, layers.linear(attended, `${at}.mix`)]);
     x = graph.op('Add', [x, layers.mlp(layers.norm(x, `${at}.norm2`), at, 'ms.Gelu')]);
   }
