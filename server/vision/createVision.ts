@@ -1,28 +1,41 @@
 import { Examiner } from './Examiner.ts';
+import { Likeness } from './likeness/Likeness.ts';
 import { prepareModels, type Models } from './models.ts';
+import { Outfit } from './Outfit.ts';
 import { Picture } from './Picture.ts';
 import { productTraits } from './productTraits.ts';
 import { RECIPE } from './recipe.ts';
 import { LanePool } from './runtime/LanePool.ts';
 import type { Runner, RunPass } from './runtime/passes.ts';
 import type { Vision, VisionOptions } from './types.ts';
-import { viewPhoto } from './viewPhoto.ts';
 
 /** Benchmarks call it with a runner that keeps or times the passes. */
 export function visionOn(runner: Runner, models: Models): Vision {
+  const likeness = new Likeness();
   const inBackground: RunPass = (model, inputs) => runner.run(model, inputs, { urgent: false });
   // Products come many at a time, so each keeps to its own lane's cores.
   const productModels = { ...models, backbone: { ...models.backbone, usesAllCores: false } };
   return {
     recipe: RECIPE,
     lanes: runner.lanes,
-    open: (photo, signal) =>
-      viewPhoto(photo, signal, models, (model, inputs) =>
-        runner.run(model, inputs, { urgent: true, signal }),
-      ),
+    open(photo, signal) {
+      const urgently: RunPass = (model, inputs) => runner.run(model, inputs, { urgent: true, signal });
+      const reading = Picture.decode(photo).then((picture) =>
+        Outfit.read(new Examiner(picture, models, urgently), likeness),
+      );
+      // When a remote detector fails or finds nothing, no call below awaits it.
+      reading.catch(() => {});
+      return {
+        photo,
+        signal,
+        detect: async () => (await reading).detect(),
+        detectAs: async (category) => (await reading).detectAs(category),
+        probes: async (sighting) => (await reading).probes(sighting),
+      };
+    },
     async embedProduct(photo, facts) {
       const examiner = new Examiner(await Picture.decode(photo), productModels, inBackground);
-      return (await productTraits(examiner, facts.category)).focused;
+      return likeness.productVector(await productTraits(examiner, facts.category), facts);
     },
     close: () => runner.close(),
   };

@@ -1,18 +1,18 @@
-import { CATEGORIES } from '../../core/taxonomy.ts';
-import type { Calibration, Recipe } from './types.ts';
+import { createHash } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { fittedPath } from './fittedPath.ts';
+import { DIMENSIONS } from './likeness/Likeness.ts';
+import type { Recipe } from './types.ts';
 
-const calibration: Calibration = {
-  curve: [
-    [0.3, 0],
-    [0.9, 1],
-  ],
-  floor: 0.3,
-};
+/** Raise it with any change to the code or the models that moves a vector. Fitted files count by their hash. */
+const REVISION = 1;
+const FITTED = ['head.safetensors', 'prompts.safetensors', 'likeness.safetensors', 'calibration.json'];
+
+const hash = createHash('sha256');
+for (const name of FITTED) hash.update(readFileSync(fittedPath(name)));
 
 export const RECIPE: Recipe = {
-  version: 'siglip-plain-1',
-  dimensions: 768,
-  calibration: Object.fromEntries(
-    CATEGORIES.map((category) => [category, calibration]),
-  ) as Recipe['calibration'],
+  version: `${REVISION}-${hash.digest('hex').slice(0, 12)}`,
+  dimensions: DIMENSIONS,
+  calibration: JSON.parse(readFileSync(fittedPath('calibration.json'), 'utf8')),
 };

@@ -1,0 +1,75 @@
+import { readFileSync } from 'node:fs';
+import type { Kind } from '../../../core/kinds.ts';
+import type { Category } from '../../../core/taxonomy.ts';
+import { fittedPath } from '../fittedPath.ts';
+import { Weights } from '../graphs/Weights.ts';
+import type { ProductFacts } from '../types.ts';
+import { COLOUR_DIMENSIONS, colourHistogram } from './colourHistogram.ts';
+import { KIND_DIMENSIONS, KindChances } from './KindChances.ts';
+import type { Lab } from './lab.ts';
+import { rotated } from './rotated.ts';
+import { dot, joined, minus, scaled, unit } from './vectors.ts';
+
+/** A shop's picture is framed on its garment. A garment in an outfit is cropped out of its photo. */
+export type Framing = 'whole' | 'crop';
+
+/** What the models and the pixels say of one garment, before anything fitted is applied. */
+export interface Traits {
+  /** SigLIP's, with its attention drawn to the garment, at unit length. */
+  embedding: Float32Array;
+  framing: Framing;
+  colours: Lab[];
+}
+
+export const DIMENSIONS = 512;
+export const LOOK_DIMENSIONS = DIMENSIONS - COLOUR_DIMENSIONS - KIND_DIMENSIONS;
+
+/** What each part's cosine weighs in an inner product. */
+const WEIGHTS = { look: 1, colour: 0.7, kind: 0.6 };
+const TRUST_IN_FEED = 0.95;
+const TRUST_IN_DETECTOR = 0.3;
+
+/** Turns traits into vectors whose inner product says how alike two garments are. */
+export class Likeness {
+  readonly #fitted: Weights;
+  readonly #axes: Float32Array[];
+
+  /** It reads what training/fitLikeness.ts writes. */
+  constructor() {
+    this.#fitted = new Weights(readFileSync(fittedPath('likeness.safetensors')));
+    this.#axes = Array.from({ length: LOOK_DIMENSIONS }, (_, axis) => this.#fitted.get(`axis.${axis}`).data);
+  }
+
+  kindChances(category: Category, embedding: Float32Array): KindChances {
+    const correction = (family: Kind): number => {
+      const { data } = this.#fitted.get(`correction.${family}`);
+      return dot(embedding, data) + data.at(-1)!;
+    };
+    return KindChances.read(category, embedding, correction);
+  }
+
+  productVector(traits: Traits, facts: ProductFacts): Float32Array {
+    return this.#vector(traits, facts, TRUST_IN_FEED);
+  }
+
+  itemVector(traits: Traits, facts: ProductFacts): Float32Array {
+    return this.#vector(traits, facts, TRUST_IN_DETECTOR);
+  }
+
+  #vector(
+    { embedding, framing, colours }: Traits,
+    { category, kind }: ProductFacts,
+    trust: number,
+  ): Float32Array {
+    // Without its mean, the look says mostly "a street photo of a top", and the same products come back for all.
+    const centred = minus(embedding, this.#fitted.get(`mean.${framing}.${category}`).data);
+    const look = unit(Float32Array.from(this.#axes, (axis) => dot(centred, axis)));
+    const kinds = this.kindChances(category, embedding).given(kind, trust);
+    const parts = [
+      scaled(look, Math.sqrt(WEIGHTS.look)),
+      scaled(colourHistogram(colours), Math.sqrt(WEIGHTS.colour)),
+      scaled(kinds.toVector(), Math.sqrt(WEIGHTS.kind)),
+    ];
+    return rotated(unit(joined(parts)));
+  }
+}

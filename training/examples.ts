@@ -1,0 +1,44 @@
+import { ALL_KINDS, type Kind } from '../core/kinds.ts';
+import type { Traits } from '../server/vision/likeness/Likeness.ts';
+import { productTraits } from '../server/vision/productTraits.ts';
+import type { ProductFacts } from '../server/vision/types.ts';
+import { sampleProducts, type SampleProduct } from './sampleProducts.ts';
+import { streetPhotos } from './streetPhotos.ts';
+import type { Workbench } from './Workbench.ts';
+
+/** A garment as the models see it, and what its source says it is. */
+export interface Example extends ProductFacts {
+  traits: Traits;
+}
+
+const KIND_OF_LABEL: Record<string, Kind> = {
+  ...Object.fromEntries(ALL_KINDS.map((kind) => [kind, kind])),
+  glasses: 'sunglasses',
+  jumper: 'sweater',
+  pants: 'trousers',
+  pumps: 'heels',
+  purse: 'handbag',
+  romper: 'jumpsuit',
+  wedges: 'heels',
+};
+
+export async function productExamples(bench: Workbench): Promise<(Example & SampleProduct)[]> {
+  return bench.map('Products', await sampleProducts(), async (product) => ({
+    ...product,
+    traits: await productTraits(await bench.examine(product.imagePath), product.category),
+  }));
+}
+
+/** The items of the training photos, in their true boxes and masks. */
+export async function streetExamples(bench: Workbench): Promise<Example[]> {
+  const byPhoto = await bench.map('Street photos', streetPhotos('train'), async ({ path, items }) => {
+    const examiner = await bench.examine(path);
+    const examples = items.map(async ({ category, label, box, trueMask }) => ({
+      category,
+      kind: KIND_OF_LABEL[label] ?? null,
+      traits: await examiner.traits(box, await trueMask()),
+    }));
+    return Promise.all(examples);
+  });
+  return byPhoto.flat();
+}

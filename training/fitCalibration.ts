@@ -1,0 +1,80 @@
+import { writeFile } from 'node:fs/promises';
+import type { Kind } from '../core/kinds.ts';
+import { CATEGORIES, type Category } from '../core/taxonomy.ts';
+import { fittedPath } from '../server/vision/fittedPath.ts';
+import { familyOf } from '../server/vision/likeness/families.ts';
+import { Likeness } from '../server/vision/likeness/Likeness.ts';
+import { dot } from '../server/vision/likeness/vectors.ts';
+import type { Calibration } from '../server/vision/types.ts';
+import type { Example } from './examples.ts';
+
+/** With fewer products, a category's best matches show how bare the sample shops are, not what a match is. */
+const WELL_STOCKED = 100;
+/** The floor aims to refuse this share of items when their family is taken out of the shops. */
+const REFUSED_WHEN_ABSENT = 0.95;
+/** With their family in the shops, it refuses a share of items between these two. */
+const [FEWEST_REFUSED, MOST_REFUSED] = [0.02, 0.12];
+const SIMILARITY_AT_FLOOR = 0.3;
+const SIMILARITY_OF_USUAL_BEST = 0.65;
+const SIMILARITY_OF_RARE_BEST = 0.9;
+
+/** The best inner product that a street item reaches. */
+interface Reach {
+  best: number;
+  bestOutsideFamily: number;
+}
+
+const quantile = (values: number[], share: number): number =>
+  Number(values.toSorted((a, b) => a - b)[Math.floor(share * values.length)]!.toFixed(4));
+
+/**
+ * Steep between the floor and the best matches that street photos get. A tier's fit is worth at most a third of
+ * the scale in the ranking, which is less than lies between a weak match and a usual best one.
+ */
+function calibrationOf(reaches: Reach[]): Calibration {
+  const bests = reaches.map(({ best }) => best);
+  const strangers = quantile(
+    reaches.map((reach) => reach.bestOutsideFamily),
+    REFUSED_WHEN_ABSENT,
+  );
+  const floor = Math.min(quantile(bests, MOST_REFUSED), Math.max(quantile(bests, FEWEST_REFUSED), strangers));
+  const curve: Calibration['curve'] = [
+    [0, 0],
+    [floor, SIMILARITY_AT_FLOOR],
+    [quantile(bests, 0.5), SIMILARITY_OF_USUAL_BEST],
+    [quantile(bests, 0.98), SIMILARITY_OF_RARE_BEST],
+    [1, 1],
+  ];
+  return { curve, floor };
+}
+
+function reachesIn(stock: Example[], items: Example[], likeness: Likeness): Reach[] {
+  const seenKind = ({ category, traits }: Example): Kind =>
+    likeness.kindChances(category, traits.embedding).likeliest();
+  const family = (example: Example): Kind => familyOf(example.kind ?? seenKind(example));
+  const vectors = stock.map((product) => likeness.productVector(product.traits, product));
+  const families = stock.map(family);
+  return items.flatMap((item) => {
+    const sought = family(item);
+    if (!families.includes(sought)) return [];
+    const probe = likeness.itemVector(item.traits, { category: item.category, kind: seenKind(item) });
+    const scores = vectors.map((vector) => dot(probe, vector));
+    const outside = scores.filter((_, product) => families[product] !== sought);
+    return { best: Math.max(...scores), bestOutsideFamily: Math.max(0, ...outside) };
+  });
+}
+
+/** Sets each category's scale and floor from how near street items come to the shops' products. */
+export async function fitCalibration(products: Example[], items: Example[]): Promise<void> {
+  const likeness = new Likeness();
+  const reaches = new Map<Category, Reach[]>();
+  for (const [category, stock] of Map.groupBy(products, (product) => product.category)) {
+    const worn = items.filter((item) => item.category === category);
+    if (stock.length >= WELL_STOCKED) reaches.set(category, reachesIn(stock, worn, likeness));
+  }
+  const pooled = [...reaches.values()].flat();
+  const calibration = Object.fromEntries(
+    CATEGORIES.map((category) => [category, calibrationOf(reaches.get(category) ?? pooled)]),
+  );
+  await writeFile(fittedPath('calibration.json'), `${JSON.stringify(calibration)}\n`);
+}
