@@ -8,6 +8,7 @@ import { formatAmount } from '../../utils/format/money';
 import type { SliderScale } from '../../utils/store/sliderScale';
 import { TOUCH } from '../../utils/theme/scales';
 import { usePalette } from '../../utils/theme/themedStyles';
+import { renderNow } from './renderNow';
 
 interface Props {
   budget: Budget;
@@ -22,7 +23,7 @@ export function BudgetSlider({ budget, scale, onChange }: Props): ReactElement {
   const position = sortedIndex(stops, budget.max) + 1;
   const moveTo = (next: number) => {
     const stop = stops[next - 1];
-    if (stop !== undefined) onChange(stop);
+    if (stop !== undefined) renderNow(() => onChange(stop));
   };
   // Feeding the native slider its own moves makes the thumb jump back, so `value` rests during a drag.
   const [dragStart, setDragStart] = useState<number>();

@@ -1,0 +1,2 @@
+/** Runs a change of state. Only the browser's twin has more to do. */
+export const renderNow = (change: () => void): void => change();
