@@ -8,12 +8,15 @@ export interface Mask {
   weights: Float32Array;
 }
 
+/** The two sides of an open coat, or two shoes, can differ this much in size. */
+const LESSER_PIECE = 0.1;
+
 /** The cells of one connected piece of a mask. */
 export type Island = number[];
 
-/** The pieces formed by cells of more than half weight that touch at a side or a corner, largest first. */
-export function islandsOf({ width, height, weights }: Mask): Island[] {
-  const unvisited = Uint8Array.from(weights, (weight) => Number(weight > 0.5));
+/** The pieces formed by cells heavier than `cut` that touch at a side or a corner, largest first. */
+export function islandsOf({ width, height, weights }: Mask, cut = 0.5): Island[] {
+  const unvisited = Uint8Array.from(weights, (weight) => Number(weight > cut));
   const islands: Island[] = [];
   for (let start = 0; start < unvisited.length; start++) {
     if (!unvisited[start]) continue;
@@ -34,10 +37,10 @@ export function islandsOf({ width, height, weights }: Mask): Island[] {
   return islands.sort((a, b) => b.length - a.length);
 }
 
-/** The cells of the largest island and of those at least `share` of its size, such as the other shoe. */
-export function mainCells(mask: Mask, share: number): number[] {
-  const islands = islandsOf(mask);
-  return islands.filter((island) => island.length >= share * islands[0]!.length).flat();
+/** The cells of the largest island and of any other that is more than a speck beside it. */
+export function mainCells(mask: Mask, cut = 0.5): number[] {
+  const islands = islandsOf(mask, cut);
+  return islands.filter((island) => island.length >= LESSER_PIECE * islands[0]!.length).flat();
 }
 
 /** The box around some cells, in fractions of the photo. */

@@ -6,8 +6,6 @@ import { maskOf, type Segmentation } from './Segmentation.ts';
 
 /** Below this probability the head has not seen the thing at all. */
 const FAINT = 0.05;
-/** The two sides of an open coat, or two shoes, can differ this much in size. */
-export const LESSER_PIECE = 0.1;
 const SUBJECT_SHARE = 0.3;
 
 const MISTAKEN_FOR: Partial<Record<Category, CellClass[]>> = {
@@ -52,5 +50,5 @@ export function garmentMask(segmentation: Segmentation, category: Category, box?
 
 export function locateGarment(segmentation: Segmentation, category: Category): Box {
   const mask = garmentMask(segmentation, category);
-  return boxAround(mainCells(mask, LESSER_PIECE), mask);
+  return boxAround(mainCells(mask), mask);
 }

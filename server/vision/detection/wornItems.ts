@@ -1,6 +1,6 @@
 import type { Box } from '../../../core/api/scans.ts';
 import { SLOTS, type Slot } from './classes.ts';
-import { LESSER_PIECE } from './garmentMask.ts';
+import { settleOutfit } from './settleOutfit.ts';
 import { boxAround, mainCells } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
@@ -9,14 +9,17 @@ export interface Candidate {
   box: Box;
 }
 
-const LEAST_CONFIDENCE = 0.75;
-const FEWEST_CELLS = 6;
+/** Straps and collars are thinner than a patch, so their odds stay under a half. */
+const THIN_PART = 0.3;
+const LEAST_CONFIDENCE = 0.63;
+const FEWEST_CELLS = 12;
 
 /** What the head sees a person wear: one box for each filled slot. */
 export function wornItems(segmentation: Segmentation): Candidate[] {
+  const settled = settleOutfit(segmentation);
   return SLOTS.flatMap((slot) => {
-    const mask = maskOf(segmentation, slot.classes);
-    const cells = mainCells(mask, LESSER_PIECE);
+    const mask = maskOf(settled, slot.classes);
+    const cells = mainCells(mask, THIN_PART);
     if (cells.length < FEWEST_CELLS) return [];
     const confidence = cells.reduce((sum, cell) => sum + mask.weights[cell]!, 0) / cells.length;
     return confidence < LEAST_CONFIDENCE ? [] : [{ slot, box: boxAround(cells, mask) }];

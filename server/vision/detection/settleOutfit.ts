@@ -1,0 +1,41 @@
+import { CLASSES, type CellClass } from './classes.ts';
+import { totalWeight } from './Mask.ts';
+import { maskOf, type Segmentation } from './Segmentation.ts';
+
+const GARMENTS: CellClass[] = ['top', 'trousers', 'skirt', 'dress', 'outerwear'];
+
+const RIVALS: Partial<Record<CellClass, CellClass[]>> = {
+  dress: ['top', 'trousers', 'skirt'],
+  outerwear: ['top', 'dress'],
+};
+/** Of the odds in the cells where the garment may be. */
+const WINNING_SHARE = 0.55;
+const WINNER_BOOST = 2;
+
+/** What a garment's odds are multiplied by. */
+function verdictOn(garment: CellClass, segmentation: Segmentation): number {
+  const rivals = RIVALS[garment];
+  if (!rivals) return 1;
+  const own = maskOf(segmentation, [garment]);
+  const all = maskOf(segmentation, [garment, ...rivals]).weights;
+  const held = own.weights.reduce((sum, weight, cell) => sum + (weight && weight ** 2 / all[cell]!), 0);
+  return held > WINNING_SHARE * totalWeight(own) ? WINNER_BOOST : 0;
+}
+
+/**
+ * The head often splits a garment's odds between a dress and separates, or between a jacket and a shirt, so that
+ * neither reading is sure enough to box. This picks one. Each cell stays as likely to be a garment as it was.
+ */
+export function settleOutfit(segmentation: Segmentation): Segmentation {
+  const verdicts = GARMENTS.map((garment) => ({
+    offset: CLASSES.indexOf(garment),
+    factor: verdictOn(garment, segmentation),
+  }));
+  const cells = segmentation.cells.slice();
+  for (const [cell, before] of maskOf(segmentation, GARMENTS).weights.entries()) {
+    const at = cell * CLASSES.length;
+    const after = verdicts.reduce((sum, { offset, factor }) => sum + cells[at + offset]! * factor, 0);
+    for (const { offset, factor } of verdicts) cells[at + offset]! *= after && (factor * before) / after;
+  }
+  return { ...segmentation, cells };
+}

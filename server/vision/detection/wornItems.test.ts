@@ -1,0 +1,37 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { sketch } from './testing/sketch.ts';
+import { wornItems } from './wornItems.ts';
+
+const boxes = (lines, legend) =>
+  Object.fromEntries(wornItems(sketch(lines, legend)).map(({ slot, box }) => [slot.classes[0], box]));
+
+test('a pair of shoes is one item', () => {
+  assert.deepEqual(boxes(['....', 's..s'], { s: { shoes: 1 } }), { shoes: { x: 0, y: 0.5, w: 1, h: 0.5 } });
+});
+
+test('a speck far from a garment does not stretch its box', () => {
+  const lines = ['tttt....', 'tttt....', 'tttt....', 'tttt...t'];
+  assert.deepEqual(boxes(lines, { t: { top: 1 } }), { top: { x: 0, y: 0, w: 0.5, h: 1 } });
+});
+
+test('a faint strap belongs to its bag, but a faint patch alone is no item', () => {
+  const legend = { b: { bag: 1 }, '|': { bag: 0.4, background: 0.6 } };
+  assert.deepEqual(boxes(['|.', 'bb'], legend), { bag: { x: 0, y: 0, w: 1, h: 1 } });
+  assert.deepEqual(boxes(['|.', '||'], legend), {});
+});
+
+test('a doubtful dress becomes separates, not nothing and not both', () => {
+  const legend = { u: { top: 0.55, dress: 0.45 }, l: { skirt: 0.55, dress: 0.45 } };
+  assert.deepEqual(Object.keys(boxes(['u', 'l'], legend)), ['top', 'trousers']);
+});
+
+test('a likely dress or jacket is boxed, though the head is not sure of it', () => {
+  assert.deepEqual(Object.keys(boxes(['d', 'd'], { d: { dress: 0.6, top: 0.4 } })), ['dress']);
+  assert.deepEqual(Object.keys(boxes(['o', 'o'], { o: { outerwear: 0.6, top: 0.4 } })), ['outerwear']);
+});
+
+test('a shirt under an open coat is an item of its own', () => {
+  const found = boxes(['otto', 'otto'], { o: { outerwear: 1 }, t: { top: 1 } });
+  assert.deepEqual(found, { outerwear: { x: 0, y: 0, w: 1, h: 1 }, top: { x: 0.25, y: 0, w: 0.5, h: 1 } });
+});
