@@ -10,9 +10,8 @@ import { priceBands } from './priceBands.ts';
 import type { ItemQuery, Shopper } from './types.ts';
 import { vectorText } from './vectorText.ts';
 
-/** In each tier, so many products are judged by their codes, and the best so many of them by their vectors. */
-const REACH = 8000;
-const SHORTLIST = 150;
+/** In each tier, so many of the products with the best codes are scored by their whole vectors. */
+const SHORTLIST = 100;
 /** How far under the floor a code's estimate may be while the vector is still tried. */
 const SLACK = 0.05;
 
@@ -83,7 +82,7 @@ export class ItemSearch {
       const [probe, { floor }] = [vectorText(vector), recipe.calibration[category]];
       return TIERS.map((tier) => sql.join([recipe.version, category, tier, probe, floor, SLACK]));
     });
-    this.#filters = sql.join([department === 'all' ? null : ['all', department], hidden, REACH]);
+    this.#filters = sql.join([department === 'all' ? null : ['all', department], hidden]);
   }
 
   /** Each tier's closest styles within the budget. Tier and taste are constant in a tier, so the best are among them. */

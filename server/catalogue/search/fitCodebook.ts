@@ -14,9 +14,12 @@ export interface Section {
   size: number;
 }
 
-const AXES = 192;
+const AXES = 128;
 const AXIS_SAMPLE = 3000;
-const PRODUCTS_PER_CELL = 400;
+/** Times the square root of the category's size. They were measured to keep recall above 0.99. */
+const CELLS = 2.5;
+const REACH = 9;
+const LEAST_REACH = 1500;
 const MOST_CELLS = 1024;
 const SAMPLE_PER_CELL = 16;
 /** A codebook takes the products that it was fitted to, and half as many again. */
@@ -51,7 +54,8 @@ async function sampleVectors(db: Db, { version, category }: Section, count: numb
 /** Fits axes and cells to the section as it is now. Of two processes that fit one generation, the first is kept. */
 export async function fitCodebook(db: Db, section: Section, generation: number): Promise<void> {
   const { version, category, size } = section;
-  const cells = Math.min(MOST_CELLS, Math.ceil(size / PRODUCTS_PER_CELL));
+  const cells = Math.min(MOST_CELLS, Math.ceil(CELLS * Math.sqrt(size)));
+  const reach = Math.max(LEAST_REACH, Math.ceil(REACH * Math.sqrt(size)));
   const sample = await sampleVectors(db, section, Math.max(AXIS_SAMPLE, cells * SAMPLE_PER_CELL));
   const axes = await principalAxes(sample.slice(0, AXIS_SAMPLE), AXES);
   const codes: Float32Array[] = [];
@@ -64,7 +68,7 @@ export async function fitCodebook(db: Db, section: Section, generation: number):
   await db.transaction().execute(async (transaction) => {
     const codebook = await transaction
       .insertInto('codebook')
-      .values({ version, category, generation, room: Math.round(size * ROOM) })
+      .values({ version, category, generation, reach, room: Math.round(size * ROOM) })
       .onConflict((conflict) => conflict.doNothing())
       .returning('id as codebookId')
       .executeTakeFirst();

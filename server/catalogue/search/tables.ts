@@ -10,6 +10,8 @@ export interface CodebookTable {
   generation: number;
   /** How many more products it may take before the catalogue has changed too much for it. */
   room: number;
+  /** How many products of one tier a search judges by their codes. */
+  reach: number;
 }
 
 export interface SearchTables {
