@@ -61,6 +61,7 @@ export const TOURS: Record<string, Tour> = {
     });
     await shopper.pick('looks/boardwalk.jpg');
     await expect(shopper.text(/items? found/)).toBeVisible({ timeout: 30_000 });
+    await expect(page.getByTestId('found-box').first().locator('..')).toHaveCSS('opacity', '1');
     await see('analysing');
     status = 'failed';
     await expect(shopper.button('Retry')).toBeVisible();

@@ -12,6 +12,7 @@ import { useAppDispatch, useTask } from '../../utils/store/hooks';
 import { canRetry } from '../../utils/store/scanFailure';
 import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
 import { useScanResult } from '../../utils/store/useScanResult';
+import { FadeIn } from './FadeIn';
 import { ScanProgress } from './ScanProgress';
 import { Sweep } from './Sweep';
 
@@ -54,7 +55,11 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
             {(frame) => (
               <>
                 {scan.status === 'analysing' && <Sweep height={frame.height} />}
-                {!stopped && <BoxOverlay items={items} frame={frame} />}
+                {!stopped && items.length > 0 && (
+                  <FadeIn>
+                    <BoxOverlay items={items} frame={frame} />
+                  </FadeIn>
+                )}
               </>
             )}
           </WholePhoto>
