@@ -1,6 +1,7 @@
 import { CamelCasePlugin, Kysely } from 'kysely';
 import { PgBoss, type Queue } from 'pg-boss';
 import type { Logger } from 'pino';
+import { messageOf } from '../errors.ts';
 import type { Engine } from './engines.ts';
 import { migrate } from './migrate.ts';
 import type { Db, Tables } from './tables.ts';
@@ -53,7 +54,7 @@ export async function openDatabase(engine: Engine, queues: readonly Queue[], log
     for (const { name, ...options } of queues) await boss.createQueue(name, options);
   } catch (error) {
     await close();
-    throw error;
+    throw new Error(`The database could not be opened: ${messageOf(error)}`, { cause: error });
   }
   return { db, boss, listen, close };
 }

@@ -9,7 +9,7 @@ import { createShopper } from '../demo/createShopper.ts';
 import { startStandIns, type StandIns } from '../demo/startStandIns.ts';
 import { openServices } from '../services.ts';
 import { readSettings, settingsSchema, type Environment } from '../settings.ts';
-import { outfitProcess, untilHealthy, type OutfitProcess } from './outfitProcess.ts';
+import { outfitProcess, untilHealthy, untilWorking, type OutfitProcess } from './outfitProcess.ts';
 import { writeSmallShops } from './smallShops.ts';
 
 export interface Member {
@@ -18,6 +18,9 @@ export interface Member {
   url: string;
   process: OutfitProcess;
 }
+
+const untilReady = ({ command, url, process }: Member): Promise<void> =>
+  command === 'serve' ? untilHealthy(url, process) : untilWorking(process);
 
 /** Real `outfit serve` and `outfit worker` processes on one database. Only the outside services are stand-ins. */
 export class Cluster implements AsyncDisposable {
@@ -38,7 +41,6 @@ export class Cluster implements AsyncDisposable {
       PUBLIC_URL: 'https://api.outfit.example',
       OUTFIT_HOME: join(folder, 'home'),
       OUTFIT_RATES_URL: `${claude.url}/no-rates`,
-      LOG_LEVEL: 'warn',
       ...settings,
     };
   }
@@ -62,20 +64,20 @@ export class Cluster implements AsyncDisposable {
     if (code !== 0) throw new Error(stderr);
   }
 
-  /** Starts them all at once, and resolves when every server is healthy. */
+  /** Starts them all at once, and resolves when all are ready. */
   async start(...commands: Member['command'][]): Promise<void> {
     for (const command of commands) {
       const url = `http://127.0.0.1:${await freePort()}`;
       this.members.push({ command, url, process: this.#spawn(command, url) });
     }
-    const servers = this.members.filter(({ command }) => command === 'serve');
-    await Promise.all(servers.map(({ url, process }) => untilHealthy(url, process)));
+    await Promise.all(this.members.map(untilReady));
   }
 
   /** Ends a process with SIGKILL and starts another in its place. */
   async crash(member: Member): Promise<void> {
     await member.process.stop('SIGKILL');
     member.process = this.#spawn(member.command, member.url);
+    await untilReady(member);
   }
 
   /** Returns the exit codes. */

@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import type { Environment } from '../settings.ts';
 
 const MAIN = resolve(import.meta.dirname, '../cli/main.ts');
-const HEALTH_WAIT_MS = 120_000;
+const START_WAIT_MS = 120_000;
 
 // Only what Node and the model cache need: a developer's own keys and database must never reach a test.
 const INHERITED = /^(PATH|HOME|TMPDIR|NODE_EXTRA_CA_CERTS|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
@@ -18,6 +18,8 @@ export interface Ended {
 
 export interface OutfitProcess {
   child: ChildProcess;
+  /** What it has printed so far. */
+  output: Omit<Ended, 'code'>;
   ended: Promise<Ended>;
   stop(signal?: NodeJS.Signals): Promise<Ended>;
 }
@@ -33,6 +35,7 @@ export function outfitProcess(args: readonly string[], environment: Environment)
   const ended = once(child, 'close').then(([code]) => ({ code, ...output }));
   return {
     child,
+    output,
     ended,
     stop(signal = 'SIGTERM') {
       child.kill(signal);
@@ -41,11 +44,17 @@ export function outfitProcess(args: readonly string[], environment: Environment)
   };
 }
 
-export async function untilHealthy(url: string, server: OutfitProcess): Promise<void> {
-  for (const deadline = Date.now() + HEALTH_WAIT_MS; Date.now() < deadline; await sleep(100)) {
-    if (server.child.exitCode !== null) break;
-    const reply = await fetch(`${url}/health`).catch(() => null);
-    if (reply?.ok) return;
+async function until(ready: () => boolean | Promise<boolean>, started: OutfitProcess): Promise<void> {
+  for (const deadline = Date.now() + START_WAIT_MS; Date.now() < deadline; await sleep(100)) {
+    if (started.child.exitCode !== null) break;
+    if (await ready()) return;
   }
-  throw new Error(`${url} did not become healthy:\n${(await server.stop()).stderr}`);
+  throw new Error(`outfit did not become ready:\n${(await started.stop()).stderr}`);
 }
+
+export const untilHealthy = (url: string, server: OutfitProcess): Promise<void> =>
+  until(async () => (await fetch(`${url}/health`).catch(() => null))?.ok === true, server);
+
+/** Needs the default log level. */
+export const untilWorking = (worker: OutfitProcess): Promise<void> =>
+  until(() => worker.output.stdout.includes('"msg":"Ready"'), worker);
