@@ -35,6 +35,14 @@ test('the close look frames the larger of two people, and not the other', async 
   assert.ok(close.w < 0.2);
 });
 
+test('feet that a glance sees apart from the body stay in the frame', async () => {
+  const [, close] = await looksAt([
+    { x: 0.4, y: 0.1, w: 0.1, h: 0.55 },
+    { x: 0.42, y: 0.85, w: 0.06, h: 0.1 },
+  ]);
+  assert.ok(contains(close, 0.45, 0.95));
+});
+
 test('one glance is enough for an unworn item or an empty scene', async () => {
   assert.equal((await looksAt([{ x: 0.2, y: 0.2, w: 0.5, h: 0.5 }], 'unworn')).length, 1);
   assert.equal((await looksAt([], 'empty')).length, 1);

@@ -30,6 +30,7 @@ const END_MARGIN = 0.035;
 /** A glance places a small person roughly. If they fill less of the close look than this, it is taken again. */
 const WELL_FRAMED = 0.55;
 
+const FAINT_LIMB = 0.3;
 const PERSON_CLASSES = CLASSES.filter((name) => name !== 'background');
 
 export function gridFor(aspect: number, patches: number): Grid {
@@ -55,12 +56,17 @@ export async function segmentRegion(
   };
 }
 
-/** The largest figure, with a margin. */
+/** The largest figure, with a margin. A glance can lose thin legs, so what lies above or below it belongs to it. */
 function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
   const mask = maskOf(segmentation, PERSON_CLASSES);
-  const [figure] = islandsOf(mask);
-  if (!figure) return undefined;
-  const box = boxAround(figure, mask);
+  const pieces = islandsOf(mask, FAINT_LIMB).map((cells) => ({ cells, box: boxAround(cells, mask) }));
+  const body = pieces[0]?.box;
+  if (!body) return undefined;
+  const inLine = pieces.filter(({ box }) => box.x < body.x + body.w && box.x + box.w > body.x);
+  const box = boxAround(
+    inLine.flatMap(({ cells }) => cells),
+    mask,
+  );
   const length = Math.max(box.w * photo.width, box.h * photo.height);
   const across = (SIDE_MARGIN * length) / photo.width;
   const down = (END_MARGIN * length) / photo.height;

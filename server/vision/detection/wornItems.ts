@@ -11,7 +11,7 @@ export interface Candidate {
 
 /** Straps and collars are thinner than a patch, so their odds stay under a half. */
 const THIN_PART = 0.3;
-const LEAST_CONFIDENCE = 0.63;
+const LEAST_CONFIDENCE = 0.67;
 const FEWEST_CELLS = 12;
 
 /** What the head sees a person wear: one box for each filled slot. */
