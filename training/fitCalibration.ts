@@ -12,8 +12,10 @@ import type { Example } from './examples.ts';
 const WELL_STOCKED = 100;
 /** The floor aims to refuse this share of items when their family is taken out of the shops. */
 const REFUSED_WHEN_ABSENT = 0.95;
-/** With their family in the shops, it refuses a share of items between these two. */
-const [FEWEST_REFUSED, MOST_REFUSED] = [0.02, 0.12];
+/** About what the same family in a similar colour scores with nothing else in common. */
+const LEAST_FLOOR = 0.5;
+/** It gives way where it would refuse more items than this with their family in the shops. */
+const MOST_REFUSED = 0.08;
 const SIMILARITY_AT_FLOOR = 0.3;
 const SIMILARITY_OF_USUAL_BEST = 0.65;
 const SIMILARITY_OF_RARE_BEST = 0.9;
@@ -37,7 +39,7 @@ function calibrationOf(reaches: Reach[]): Calibration {
     reaches.map((reach) => reach.bestOutsideFamily),
     REFUSED_WHEN_ABSENT,
   );
-  const floor = Math.min(quantile(bests, MOST_REFUSED), Math.max(quantile(bests, FEWEST_REFUSED), strangers));
+  const floor = Math.min(quantile(bests, MOST_REFUSED), Math.max(LEAST_FLOOR, strangers));
   const curve: Calibration['curve'] = [
     [0, 0],
     [floor, SIMILARITY_AT_FLOOR],
@@ -51,13 +53,13 @@ function calibrationOf(reaches: Reach[]): Calibration {
 function reachesIn(stock: Example[], items: Example[], likeness: Likeness): Reach[] {
   const seenKind = ({ category, traits }: Example): Kind =>
     likeness.kindChances(category, traits.embedding).likeliest();
-  const family = (example: Example): Kind => familyOf(example.kind ?? seenKind(example));
   const vectors = stock.map((product) => likeness.productVector(product.traits, product));
-  const families = stock.map(family);
+  const families = stock.map((product) => familyOf(product.kind ?? seenKind(product)));
   return items.flatMap((item) => {
-    const sought = family(item);
+    const kind = seenKind(item);
+    const sought = familyOf(kind);
     if (!families.includes(sought)) return [];
-    const probe = likeness.itemVector(item.traits, { category: item.category, kind: seenKind(item) });
+    const probe = likeness.itemVector(item.traits, { category: item.category, kind });
     const scores = vectors.map((vector) => dot(probe, vector));
     const outside = scores.filter((_, product) => families[product] !== sought);
     return { best: Math.max(...scores), bestOutsideFamily: Math.max(0, ...outside) };

@@ -4,7 +4,7 @@ import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
 import { SIGLIP_PATCH, SIGLIP_SIDE } from './graphs/siglip.ts';
 import { garmentColours } from './likeness/garmentColours.ts';
-import type { Traits } from './likeness/Likeness.ts';
+import type { Framing, Traits } from './likeness/Likeness.ts';
 import { patchCover } from './likeness/patchCover.ts';
 import { unit } from './likeness/vectors.ts';
 import { memoised } from './memoised.ts';
@@ -15,7 +15,7 @@ import type { RunPass, Tensor } from './runtime/passes.ts';
 const GRID = SIGLIP_SIDE / SIGLIP_PATCH;
 const EVERYWHERE = new Float32Array(GRID * GRID).fill(1);
 /** Some attention stays off the garment, since masks are rough and the body shows how long a hem or a sleeve is. */
-const OFF_GARMENT_FOCUS = 0.1;
+const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.4, crop: 0.1 };
 
 /** Makes the model passes over one picture. SigLIP's tower reads each box once. */
 export class Examiner {
@@ -43,10 +43,11 @@ export class Examiner {
 
   /** Of the garment under `mask`, as seen in `box`. */
   async traits(box: Box, mask: Mask): Promise<Traits> {
-    const focus = patchCover(mask, box, GRID).map((cover) => Math.max(cover, OFF_GARMENT_FOCUS));
+    const framing = box === WHOLE_PICTURE ? 'whole' : 'crop';
+    const focus = patchCover(mask, box, GRID).map((cover) => Math.max(cover, OFF_GARMENT_FOCUS[framing]));
     return {
       embedding: await this.#pool(box, focus),
-      framing: box === WHOLE_PICTURE ? 'whole' : 'crop',
+      framing,
       colours: garmentColours(this.picture, mask),
     };
   }

@@ -8,6 +8,7 @@ import type { Segmentation } from './detection/Segmentation.ts';
 import { wornItems } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
 import { colourName } from './likeness/colourName.ts';
+import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
 import type { Likeness, Traits } from './likeness/Likeness.ts';
 import { rivalKind } from './likeness/rivalKind.ts';
@@ -15,8 +16,8 @@ import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
 import type { Probe, ProductFacts, Sighting } from './types.ts';
 
-/** A garment whose box fills this share of a photo is the photo's subject. */
-const SUBJECT_AREA = 0.25;
+/** An item whose box has a smaller share of its photo is too small to be read without cropping. */
+const SUBJECT_AREA = 0.06;
 /** The detector knows a hat from a belt by where it is worn, which a crop does not show. */
 const NAMED_BY_PLACE: Category[] = ['accessory', 'jewellery'];
 
@@ -25,11 +26,13 @@ export class Outfit {
   readonly #examiner: Examiner;
   readonly #likeness: Likeness;
   readonly #segmentation: Segmentation;
+  readonly #isShopLike: boolean;
 
   constructor(examiner: Examiner, likeness: Likeness, segmentation: Segmentation) {
     this.#examiner = examiner;
     this.#likeness = likeness;
     this.#segmentation = segmentation;
+    this.#isShopLike = segmentation.scene === 'unworn' || hasPlainBackdrop(examiner.picture, segmentation);
   }
 
   static async read(examiner: Examiner, likeness: Likeness): Promise<Outfit> {
@@ -60,9 +63,9 @@ export class Outfit {
     }));
   }
 
-  /** What SigLIP reads. A photo that is framed on one garment is read whole, as shops' pictures are. */
+  /** What SigLIP reads. A photo like a shop's is read whole, as shops' are, so that its own product is found. */
   #frameOf(box: Box): Box {
-    return this.#segmentation.scene === 'unworn' || box.w * box.h >= SUBJECT_AREA ? WHOLE_PICTURE : box;
+    return this.#isShopLike && box.w * box.h >= SUBJECT_AREA ? WHOLE_PICTURE : box;
   }
 
   readonly #judge: Judge = async (box) => kindCosines(await this.#examiner.embed(this.#frameOf(box)));

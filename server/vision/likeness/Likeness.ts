@@ -25,9 +25,9 @@ export const DIMENSIONS = 512;
 export const LOOK_DIMENSIONS = DIMENSIONS - COLOUR_DIMENSIONS - KIND_DIMENSIONS;
 
 /** What each part's cosine weighs in an inner product. */
-const WEIGHTS = { look: 1, colour: 0.7, kind: 0.6 };
-const TRUST_IN_FEED = 0.95;
-const TRUST_IN_DETECTOR = 0.3;
+const WEIGHTS = { look: 1, colour: 0.55, kind: 0.6 };
+const TRUST_IN_FEED = 0.9;
+const TRUST_IN_NAME = 0.98;
 
 /** Turns traits into vectors whose inner product says how alike two garments are. */
 export class Likeness {
@@ -48,23 +48,30 @@ export class Likeness {
     return KindChances.read(category, embedding, correction);
   }
 
-  productVector(traits: Traits, facts: ProductFacts): Float32Array {
-    return this.#vector(traits, facts, TRUST_IN_FEED);
+  productVector(traits: Traits, { category, kind }: ProductFacts): Float32Array {
+    return this.#vector(
+      traits,
+      category,
+      this.kindChances(category, traits.embedding).given(kind, TRUST_IN_FEED),
+    );
   }
 
-  itemVector(traits: Traits, facts: ProductFacts): Float32Array {
-    return this.#vector(traits, facts, TRUST_IN_DETECTOR);
+  itemVector(traits: Traits, { category, kind }: ProductFacts): Float32Array {
+    const seen = this.kindChances(category, traits.embedding);
+    // An item in an outfit keeps to the family that it is named by, which lets the floor be low and still keep
+    // other families out. A photo like a shop's keeps its doubts, since its product may be filed otherwise.
+    const keepsDoubts = traits.framing === 'whole' && kind === seen.likeliest();
+    return this.#vector(
+      traits,
+      category,
+      keepsDoubts ? seen : seen.given(kind ?? seen.likeliest(), TRUST_IN_NAME),
+    );
   }
 
-  #vector(
-    { embedding, framing, colours }: Traits,
-    { category, kind }: ProductFacts,
-    trust: number,
-  ): Float32Array {
+  #vector({ embedding, framing, colours }: Traits, category: Category, kinds: KindChances): Float32Array {
     // Without its mean, the look says mostly "a street photo of a top", and the same products come back for all.
     const centred = minus(embedding, this.#fitted.get(`mean.${framing}.${category}`).data);
     const look = unit(Float32Array.from(this.#axes, (axis) => dot(centred, axis)));
-    const kinds = this.kindChances(category, embedding).given(kind, trust);
     const parts = [
       scaled(look, Math.sqrt(WEIGHTS.look)),
       scaled(colourHistogram(colours), Math.sqrt(WEIGHTS.colour)),

@@ -9,12 +9,9 @@ const RIVALS: Partial<Record<Category, Kind[]>> = {
   dress: ['coat', 'cardigan'],
 };
 
-/** How far behind the best kind of the item's own category a rival may be. */
-const MARGIN = 0;
-
 /** A kind of another category that describes the item as well as any of its own. */
 export function rivalKind(category: Category, cosines: KindCosines): Kind | undefined {
   const own = Math.max(...KINDS[category].map((kind) => cosines[kind]));
   const [rival] = (RIVALS[category] ?? []).toSorted((a, b) => cosines[b] - cosines[a]);
-  return rival && cosines[rival] >= own - MARGIN ? rival : undefined;
+  return rival && cosines[rival] >= own ? rival : undefined;
 }

@@ -1,0 +1,132 @@
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import sharp from 'sharp';
+import { readPhoto } from '../../training/Workbench.ts';
+import { overlap } from '../../bench/quality/detectionMatches.ts';
+import { stylesFound, WORN_STYLES } from '../../bench/quality/outdoorLooks.ts';
+import { Shelf } from '../../bench/quality/Shelf.ts';
+import { sampleProducts } from '../../training/sampleProducts.ts';
+import { dataPath, needsData } from '../testing/sharedData.ts';
+import { visionOn } from './createVision.ts';
+import { memoised } from './memoised.ts';
+import { prepareModels } from './models.ts';
+import { normalisePhoto } from './normalisePhoto.ts';
+import { LanePool } from './runtime/LanePool.ts';
+import { testModelStore } from './testing/testModelStore.ts';
+
+const models = await prepareModels(testModelStore);
+const pool = new LanePool(2);
+const vision = visionOn(pool, models);
+after(() => vision.close());
+
+const open = (photo) => vision.open(photo, new AbortController().signal);
+const openSample = async (...path) => open(await readPhoto(dataPath(...path)));
+const plain = async (width, height) =>
+  normalisePhoto(
+    await sharp({ create: { width, height, channels: 3, background: '#c0202c' } })
+      .png()
+      .toBuffer(),
+  );
+
+function assertUnit(vector) {
+  assert.equal(vector.length, vision.recipe.dimensions);
+  assert.ok(Math.abs(Math.hypot(...vector) - 1) < 1e-4);
+}
+
+test('a picture of any shape gives a unit vector', async () => {
+  for (const [width, height] of [
+    [1, 1],
+    [1600, 2],
+    [2, 1600],
+  ]) {
+    assertUnit(await vision.embedProduct(await plain(width, height), { category: 'top', kind: null }));
+  }
+});
+
+test("another detector's box gives a probe, however thin or far out it is", async () => {
+  const view = open(await plain(300, 400));
+  for (const box of [
+    { x: 0.5, y: 0.5, w: 0, h: 0 },
+    { x: 0.999, y: 0.9, w: 0.2, h: 0.3 },
+  ]) {
+    const [probe] = await view.probes({ category: 'shoes', kind: null, colour: '', description: '', box });
+    assert.equal(probe.category, 'shoes');
+    assertUnit(probe.vector);
+  }
+});
+
+test('a cancelled view rejects, and one that nobody reads does no harm', async () => {
+  const scan = new AbortController();
+  const photo = await plain(300, 400);
+  const view = vision.open(photo, scan.signal);
+  vision.open(photo, scan.signal);
+  scan.abort();
+  await assert.rejects(view.detect(), { name: 'AbortError' });
+  assert.equal((await open(photo).detectAs('top')).colour, 'red');
+});
+
+test('probes reuse the passes that named the items', { skip: needsData }, async (t) => {
+  const view = await openSample('looks', 'beach.jpg');
+  const sightings = await view.detect();
+  const run = t.mock.method(pool, 'run');
+  await Promise.all(sightings.map((sighting) => view.probes(sighting)));
+  assert.ok(sightings.length >= 2);
+  assert.equal(run.mock.callCount(), 0);
+});
+
+test('other formats and orientations give the same outfit', { skip: needsData }, async () => {
+  const garments = async (name) =>
+    (await (await openSample('formats', name)).detect()).filter(({ box }) => box.w * box.h > 0.03);
+  const upright = await garments('orientation-1.jpg');
+  assert.ok(upright.length > 0);
+  for (const name of ['orientation-4.jpg', 'orientation-6.jpg', 'cmyk.jpg', 'alpha.png', 'outfit.heic']) {
+    const found = await garments(name);
+    assert.deepEqual(
+      found.map(({ category }) => category),
+      upright.map(({ category }) => category),
+      name,
+    );
+    assert.ok(
+      found.every(({ box }, i) => overlap(box, upright[i].box) > 0.85),
+      name,
+    );
+  }
+});
+
+test("a phone's photo of a flower has no outfit", { skip: needsData }, async () => {
+  assert.deepEqual(await (await openSample('formats', 'IMG_5195.HEIC')).detect(), []);
+});
+
+test('an unworn item is one item, of the right category', { skip: needsData }, async () => {
+  const categories = {
+    belt: 'accessory',
+    bracelet: 'jewellery',
+    earrings: 'jewellery',
+    necklace: 'jewellery',
+  };
+  for (const [name, category] of Object.entries(categories)) {
+    const sightings = await (await openSample('unworn', `${name}.jpg`)).detect();
+    assert.deepEqual(
+      sightings.map((sighting) => sighting.category),
+      [category],
+      name,
+    );
+  }
+});
+
+test('clothes worn outdoors find their own styles', { skip: needsData }, async () => {
+  const products = (await sampleProducts()).filter(
+    ({ shop, sku }, index) => shop === 'venia' && (index % 5 === 0 || sku.split('-')[0] in WORN_STYLES),
+  );
+  const vectors = products.map(async (product) =>
+    vision.embedProduct(await readPhoto(product.imagePath), product),
+  );
+  const shelf = new Shelf(products, await Promise.all(vectors), vision.recipe.calibration);
+  const scan = memoised(async (path) => {
+    const view = open(await readPhoto(path));
+    return Promise.all(
+      (await view.detect()).map(async (sighting) => ({ probes: await view.probes(sighting) })),
+    );
+  });
+  assert.deepEqual(await stylesFound(shelf, scan), Object.keys(WORN_STYLES));
+});
