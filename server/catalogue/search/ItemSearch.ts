@@ -11,7 +11,7 @@ import type { ItemQuery, Shopper } from './types.ts';
 import { vectorText } from './vectorText.ts';
 
 /** In each tier, so many of the products with the best codes are scored by their whole vectors. */
-const SHORTLIST = 100;
+const SHORTLIST = 150;
 /** How far under the floor a code's estimate may be while the vector is still tried. */
 const SLACK = 0.05;
 

@@ -16,9 +16,9 @@ export interface Section {
 
 const AXES = 128;
 const AXIS_SAMPLE = 3000;
-/** Times the square root of the category's size. They were measured to keep recall above 0.99. */
+/** Times the square root of the category's size. `npm run bench:speed` checks the recall that they give. */
 const CELLS = 2.5;
-const REACH = 9;
+const REACH = 11;
 const LEAST_REACH = 1500;
 const MOST_CELLS = 1024;
 const SAMPLE_PER_CELL = 16;
