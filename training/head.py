@@ -14,7 +14,7 @@ DILATIONS = (1, 2, 1)
 
 
 def to_grid(patches: Tensor, rows: int) -> Tensor:
-    return patches.unflatten(1, (rows, -1)).permute(0, 3, 1, 2)
+    return torch.unflatten(patches, 1, (rows, -1)).permute(0, 3, 1, 2)
 
 
 def to_tokens(grid: Tensor) -> Tensor:

@@ -36,4 +36,4 @@ def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
     by_presence = functional.binary_cross_entropy_with_logits(presence, present, reduction="none")
     scenes = torch.tensor([SCENES.index(sample.scene) for sample in batch])
     by_scene = functional.cross_entropy(scene, scenes, reduction="none", label_smoothing=0.02)
-    return (by_cell + by_item + 0.5 * by_presence.mean(1) + 0.1 * by_scene).sum()
+    return torch.sum(by_cell + by_item + 0.5 * by_presence.mean(1) + 0.1 * by_scene)
