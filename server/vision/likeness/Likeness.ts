@@ -7,7 +7,6 @@ import type { ProductFacts } from '../types.ts';
 import { COLOUR_DIMENSIONS, colourHistogram } from './colourHistogram.ts';
 import { KIND_DIMENSIONS, KindChances } from './KindChances.ts';
 import type { Lab } from './lab.ts';
-import { rotated } from './rotated.ts';
 import { dot, joined, minus, scaled, unit } from './vectors.ts';
 
 /** A shop's picture is framed on its garment. A garment in an outfit is cropped out of its photo. */
@@ -77,6 +76,6 @@ export class Likeness {
       scaled(colourHistogram(colours), Math.sqrt(WEIGHTS.colour)),
       scaled(kinds.toVector(), Math.sqrt(WEIGHTS.kind)),
     ];
-    return rotated(unit(joined(parts)));
+    return unit(joined(parts));
   }
 }
