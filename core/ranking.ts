@@ -37,7 +37,7 @@ export function learnedPreference(signals: readonly Signal[], tier: Tier, catego
   return recent.length < SIGNALS_NEEDED || everywhere === 0 ? NEUTRAL_PREFERENCE : here / everywhere;
 }
 
-export const scoreOf = ({ similarity, tier, preference }: Rankable, style: Style): number =>
+export const scoreOf = ({ similarity, tier, preference }: Omit<Rankable, 'id'>, style: Style): number =>
   Math.round((0.6 * similarity + 0.2 * tierFit(tier, style) + 0.2 * preference) * 1e4) / 1e4;
 
 /** The best twenty, best first. Ties go to the closer product, then to the id, so that the order is stable. */

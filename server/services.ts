@@ -2,6 +2,7 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { ACCOUNT_QUEUES } from './accounts/queues.ts';
 import { CATALOGUE_QUEUES } from './catalogue/queues.ts';
+import { SearchIndex } from './catalogue/search/SearchIndex.ts';
 import { embeddedEngine, postgresEngine } from './db/engines.ts';
 import { openDatabase, type Database } from './db/openDatabase.ts';
 import { createGuardedFetch, type GuardedFetch } from './outbound/guardedFetch.ts';
@@ -15,6 +16,7 @@ export interface Services extends Database {
   settings: Settings;
   /** Where phones reach this server, with no closing slash. */
   publicUrl: string;
+  searchIndex: SearchIndex;
   blobs: BlobStore;
   fetch: GuardedFetch;
   log: Logger;
@@ -27,8 +29,10 @@ export async function openServices(settings: Settings, log: Logger): Promise<Ser
     ? (await import('./storage/s3Store.ts')).s3Store(S3_BUCKET, settings.S3_ENDPOINT)
     : await diskStore(join(OUTFIT_HOME, 'photos'));
   const engine = DATABASE_URL ? postgresEngine(DATABASE_URL, log) : await embeddedEngine(OUTFIT_HOME);
+  const database = await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log);
   return {
-    ...(await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log)),
+    ...database,
+    searchIndex: new SearchIndex(database.db),
     settings,
     publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
     blobs,

@@ -18,7 +18,7 @@ export interface Engine {
 
 const { INT8 } = pg.types.builtins;
 const CONNECT_TIMEOUT_MS = 5000;
-// A new connection plans the search functions again, which costs more than a search.
+// A new connection plans the search's query again, which costs more than a search.
 const IDLE_TIMEOUT_MS = 600_000;
 
 export function postgresEngine(connectionString: string, log: Logger): Engine {

@@ -74,7 +74,7 @@ export async function reembedProducts(run: Reembedding): Promise<void> {
       .limit(BATCH)
       .execute();
     if (batch.length === 0) {
-      if (batches > 0) await tidySearch(db, signal);
+      if (batches > 0) await tidySearch(db);
       break;
     }
     onProgress(

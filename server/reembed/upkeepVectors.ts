@@ -1,7 +1,5 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-import { fillCells } from '../catalogue/search/fillCells.ts';
-import { tidySearch } from '../catalogue/search/tidySearch.ts';
-import { messageOf } from '../errors.ts';
+import { forgetOldChanges } from '../catalogue/search/SearchIndex.ts';
+import { repeat } from '../repeat.ts';
 import { dropRecipe, markInUse, otherRecipes } from './recipes.ts';
 import { reembedProducts, type Reembedding } from './reembedProducts.ts';
 import { reembedScans } from './reembedScans.ts';
@@ -12,7 +10,7 @@ const ABANDONED_MS = 5 * MINUTE_MS;
 /** Its vectors took hours to make, so they outlast a worker that is down for a while, or a change of mind. */
 const KEPT_MS = 24 * 60 * MINUTE_MS;
 
-/** One round: takes over from releases that have stopped, and puts the products of a long import into cells. */
+/** One round: takes over from releases that have stopped, and deletes what no server reads any more. */
 export async function tendVectors(run: Reembedding): Promise<void> {
   const { db, now } = run.services;
   await reembedProducts(run);
@@ -21,20 +19,13 @@ export async function tendVectors(run: Reembedding): Promise<void> {
     await dropRecipe(db, version, new Date(now().getTime() - KEPT_MS));
     if (now().getTime() - usedAt.getTime() > ABANDONED_MS) await reembedScans(run, version);
   }
-  if (await fillCells(db, run.signal)) await tidySearch(db, run.signal);
+  await forgetOldChanges(db, now());
 }
 
 /** Runs until the signal aborts. These are not queue jobs, since a queue would hand them to a worker of any release. */
 export function upkeepVectors(run: Reembedding): void {
   const { services, vision, signal } = run;
-  async function repeat(pauseMs: number, work: () => Promise<void>): Promise<void> {
-    while (!signal.aborted) {
-      await work().catch((error) => {
-        if (!signal.aborted) services.log.warn(`The upkeep of vectors failed: ${messageOf(error)}`);
-      });
-      await sleep(pauseMs, undefined, { signal, ref: false }).catch(() => {});
-    }
-  }
-  void repeat(MINUTE_MS, () => markInUse(services.db, vision.recipe, services.now()));
-  void repeat(5 * MINUTE_MS, () => tendVectors(run));
+  const chore = { name: 'The upkeep of vectors', log: services.log, signal };
+  void repeat({ ...chore, pauseMs: MINUTE_MS }, () => markInUse(services.db, vision.recipe, services.now()));
+  void repeat({ ...chore, pauseMs: 5 * MINUTE_MS }, () => tendVectors(run));
 }

@@ -10,7 +10,7 @@ import { unpackProbe } from './storedProbes.ts';
 
 /** Matches are searched for on every reading, so that price, stock and dismissals are never stale. */
 export async function readScan(
-  services: Pick<Services, 'db' | 'publicUrl'>,
+  services: Pick<Services, 'db' | 'searchIndex' | 'publicUrl'>,
   key: ScanKey,
   query: ScanQuery,
 ): Promise<Scan> {

@@ -51,7 +51,7 @@ async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: bool
     .execute();
   const tally = await applyFeed(run, shop, spool);
   // An interrupted import may have written everything and not got this far.
-  if (wasInterrupted || tally.added + tally.changed + tally.gone > 0) await tidySearch(db, run.signal);
+  if (wasInterrupted || tally.added + tally.changed + tally.gone > 0) await tidySearch(db);
   await db
     .updateTable('shop')
     .set({ importing: false, refreshedAt: now(), error: null, picturesToRetry: tally.picturesToRetry })

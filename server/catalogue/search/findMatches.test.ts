@@ -4,16 +4,21 @@ import { after, beforeEach, test } from 'node:test';
 import { sql } from 'kysely';
 import { openTestServices } from '../../testing/openTestServices.ts';
 import { findMatches } from './findMatches.ts';
+import { forgetOldChanges, SearchIndex } from './SearchIndex.ts';
 import { storeVectors } from './storeVectors.ts';
 import { productWith, stockProducts } from './testing/stockProducts.ts';
 import { RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
-import { tidySearch } from './tidySearch.ts';
 
 const services = await openTestServices();
 const { db } = services;
 after(() => services.close());
-beforeEach(() => sql`truncate product, recipe cascade`.execute(db));
+let searchIndex;
+beforeEach(async () => {
+  await sql`truncate product, recipe cascade`.execute(db);
+  searchIndex = new SearchIndex(db);
+});
 
+const onPglite = !services.settings.DATABASE_URL && 'PGlite runs one transaction at a time';
 const recipe = recipeWithFloor(0.3);
 const PROBE = Float32Array.of(1, 0, 0);
 /** A vector whose inner product with the probe is `likeness`. */
@@ -23,13 +28,18 @@ const times = (length, make) => Array.from({ length }, (_, n) => make(n));
 const stock = (products) => stockProducts(db, recipe, products);
 const ids = (products) => products.map(({ id }) => id);
 const upTo = (max, min = 0) => ({ budget: { min, max, currency: 'USD' } });
-const search = (shopper = {}, rates = RATES, version = recipe.version) =>
-  findMatches(
-    services,
-    { version, probes: [{ category: 'top', vector: PROBE }] },
-    shopperWith(shopper),
-    rates,
-  );
+/** With no copy in memory, with one that has missed what changed since the last search, and with a fresh one. */
+async function search(shopper = {}, rates = RATES, version = recipe.version) {
+  const query = { version, probes: [{ category: 'top', vector: PROBE }] };
+  const using = (searchIndex) =>
+    findMatches({ ...services, searchIndex }, query, shopperWith(shopper), rates);
+  const exact = await using(new SearchIndex(db));
+  assert.deepEqual(await using(searchIndex), exact);
+  await searchIndex.refresh();
+  assert.ok(searchIndex.copyOf(version));
+  assert.deepEqual(await using(searchIndex), exact);
+  return exact;
+}
 const found = async (...terms) => ids((await search(...terms)).matches);
 const change = ({ id }, values) => db.updateTable('product').set(values).where('id', '=', id).execute();
 
@@ -39,7 +49,6 @@ test('25,000 close products over the budget hide neither the cheap matches nor t
     ...times(25_000, (n) => productWith(at(0.8 + (n % 190) / 1000, n), { price: 20_000 })),
     ...cheap,
   ]);
-  await tidySearch(db);
 
   assert.deepEqual(await found(upTo(30)), ids(cheap.slice(0, 20)));
   assert.deepEqual((await search(upTo(10))).nearestPrice, {
@@ -79,7 +88,6 @@ test('thousands of colours of one style do not shorten the list', async () => {
   const styleId = randomUUID();
   const others = times(25, (n) => productWith(at(0.6 - n / 100, n)));
   await stock([...times(9000, (n) => productWith(at(0.9, n), { styleId })), ...others]);
-  await tidySearch(db);
   assert.deepEqual((await found()).slice(1), ids(others.slice(0, 19)));
 });
 
@@ -134,4 +142,44 @@ test("versions never mix, and a new picture ends every version's vector", async 
   await storeVectors(db, next, [{ productId: both.id, vector: at(0.8) }]);
   assert.deepEqual(await found(), [old.id]);
   assert.deepEqual(await found({}, RATES, 'next'), [both.id]);
+});
+
+test('the next best take the place of hundreds that sold out or were deleted a moment ago', async () => {
+  const products = times(300, (n) => productWith(at(0.95 - n / 500, n)));
+  await stock(products);
+  assert.deepEqual(await found(), ids(products.slice(0, 20)));
+  const [soldOut, deleted] = [ids(products.slice(0, 100)), ids(products.slice(100, 200))];
+  await db.updateTable('product').set({ available: false }).where('id', 'in', soldOut).execute();
+  await db.deleteFrom('product').where('id', 'in', deleted).execute();
+  assert.deepEqual(await found(), ids(products.slice(200, 220)));
+});
+
+test('a product that moves to another style is found there', async () => {
+  const [moved, other] = [productWith(at(0.9)), productWith(at(0.8))];
+  await stock([moved, other]);
+  assert.deepEqual(await found(), [moved.id, other.id]);
+  await change(moved, { styleId: other.styleId });
+  assert.deepEqual(await found(), [moved.id]);
+});
+
+test('a slow transaction is followed though later ones were read first', { skip: onPglite }, async () => {
+  const [slow, quick] = [0.9, 0.8].map((likeness) => productWith(at(likeness), { available: false }));
+  await stock([slow, quick]);
+  await db.transaction().execute(async (transaction) => {
+    await transaction.updateTable('product').set({ available: true }).where('id', '=', slow.id).execute();
+    await change(quick, { available: true });
+    assert.deepEqual(await found(), [quick.id]);
+  });
+  assert.deepEqual(await found(), [slow.id, quick.id]);
+});
+
+test('a copy that slept while its changes were forgotten is loaded afresh', async (t) => {
+  const product = productWith(at(0.9), { available: false });
+  await stock([product]);
+  assert.deepEqual(await found(), []);
+  await change(product, { available: true });
+  t.mock.timers.enable({ apis: ['Date'], now: Date.now() + 13 * 3_600_000 });
+  await forgetOldChanges(db, new Date());
+  assert.deepEqual(await db.selectFrom('styleChange').selectAll().execute(), []);
+  assert.deepEqual(await found(), [product.id]);
 });

@@ -1,39 +1,71 @@
-import { displayPrice, toMajor, type Rates } from '../../../core/money.ts';
-import { learnedPreference, rank } from '../../../core/ranking.ts';
+import type { Budget } from '../../../core/budget.ts';
+import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
+import { learnedPreference, rank, scoreOf, type Rankable } from '../../../core/ranking.ts';
+import type { Category, Tier } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
 import { productLink } from '../productLink.ts';
 import { productPictureUrl } from '../productPicture.ts';
-import { ItemSearch } from './ItemSearch.ts';
+import { catalogueFacts } from './catalogueFacts.ts';
+import { closestProducts, type AlikeProduct } from './closestProducts.ts';
 import { nearestPrice } from './nearestPrice.ts';
+import { priceBands } from './priceBands.ts';
 import { similarityOf } from './similarity.ts';
 import type { Found, ItemQuery, Shopper } from './types.ts';
 
 export async function findMatches(
-  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
-  query: ItemQuery,
-  shopper: Shopper,
+  { db, searchIndex, publicUrl }: Pick<Services, 'db' | 'searchIndex' | 'publicUrl'>,
+  { version, probes }: ItemQuery,
+  { budget, signals, style, department, dismissed }: Shopper,
   rates: Rates,
 ): Promise<Found> {
-  const search = await ItemSearch.open(db, query, shopper, rates);
-  if (!search) return { matches: [], nearestPrice: null };
-  const { budget, signals, style } = shopper;
+  const copy = searchIndex.copyOf(version);
+  const facts = copy?.facts ?? (await catalogueFacts(db)).find(({ recipe }) => recipe.version === version);
+  if (!facts) return { matches: [], nearestPrice: null };
+  const { currencies } = facts;
+  const { calibration } = facts.recipe;
 
-  const products = await search.closest(budget);
-  if (products.length === 0) return { matches: [], nearestPrice: await nearestPrice(search, budget, rates) };
+  const merits = (category: Category, tier: Tier, likeness: number): Omit<Rankable, 'id'> => ({
+    tier,
+    similarity: similarityOf(calibration[category], likeness),
+    preference: learnedPreference(signals, tier, category),
+  });
+  const shownPrice = ({ price: minor, currency }: AlikeProduct): DisplayPrice =>
+    displayPrice({ minor, currency }, budget.currency, rates)!;
+  async function closestWithin(range: Budget): Promise<AlikeProduct[]> {
+    const bands = priceBands(range, currencies, rates);
+    const searches = probes.map(({ category, vector }) => {
+      const score = (tier: Tier, likeness: number): number =>
+        scoreOf(merits(category, tier, likeness), style);
+      const { floor } = calibration[category];
+      return closestProducts(
+        db,
+        version,
+        { category, vector, floor, bands, department, dismissed, score },
+        copy,
+      );
+    });
+    return (await Promise.all(searches)).flat();
+  }
 
-  const candidates = products.map(({ likeness, imageKey, price: minor, ...product }) => {
-    const price = { minor, currency: product.currency };
+  const products = await closestWithin(budget);
+  if (products.length === 0) {
+    const pricesWithin = async (range: Budget): Promise<DisplayPrice[]> =>
+      (await closestWithin(range)).map(shownPrice);
+    return { matches: [], nearestPrice: await nearestPrice(budget, pricesWithin) };
+  }
+
+  const candidates = products.map((alike) => {
+    const { likeness, imageKey, price: minor, ...product } = alike;
     return {
       ...product,
-      price: toMajor(price),
-      displayPrice: displayPrice(price, budget.currency, rates)!,
+      ...merits(product.category, product.tier, likeness),
+      price: toMajor({ minor, currency: product.currency }),
+      displayPrice: shownPrice(alike),
       imageUrl: productPictureUrl(publicUrl, imageKey),
       productUrl: productLink(publicUrl, product.productUrl),
-      similarity: similarityOf(search.recipe.calibration[product.category], likeness),
-      preference: learnedPreference(signals, product.tier, product.category),
     };
   });
-  // A style may come from two categories, or from two tiers with one picture. The last of its colours is kept.
+  // A style may come from two categories. The last of its colours is kept.
   candidates.sort((a, b) => a.similarity - b.similarity);
   const styles = new Map(candidates.map((candidate) => [candidate.styleId, candidate]));
   return { matches: rank([...styles.values()], style), nearestPrice: null };

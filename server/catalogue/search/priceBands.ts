@@ -1,29 +1,12 @@
 import type { Budget } from '../../../core/budget.ts';
-import { displayPrice, exchangeRate, toMajor, type Rates } from '../../../core/money.ts';
+import { displayPrice, exchangeRate, type Rates } from '../../../core/money.ts';
+import { lowestPassing } from './lowestPassing.ts';
 
 /** The prices in one shop currency that show within a budget, in minor units. */
 export interface PriceBand {
   currency: string;
   low: number;
   high: number;
-  /** One minor unit in the shopper's major units. */
-  rate: number;
-}
-
-/** Far above any price, and low enough that doubles still count in ones. */
-const HIGHEST_PRICE = 2 ** 50;
-
-/** The lowest price that passes a test which all higher prices pass too. */
-function lowestPassing(passes: (minor: number) => boolean): number {
-  let high = 1;
-  while (high < HIGHEST_PRICE && !passes(high)) high *= 2;
-  let low = 0;
-  while (low < high) {
-    const middle = Math.floor((low + high) / 2);
-    if (passes(middle)) high = middle;
-    else low = middle + 1;
-  }
-  return low;
 }
 
 /**
@@ -32,14 +15,12 @@ function lowestPassing(passes: (minor: number) => boolean): number {
  */
 export const priceBands = (budget: Budget, currencies: readonly string[], rates: Rates): PriceBand[] =>
   currencies.flatMap((currency) => {
-    const rate = exchangeRate(currency, budget.currency, rates);
-    if (rate === null) return [];
+    if (exchangeRate(currency, budget.currency, rates) === null) return [];
     const shown = (minor: number): number =>
       displayPrice({ minor, currency }, budget.currency, rates)!.amount;
     return {
       currency,
       low: lowestPassing((minor) => shown(minor) >= budget.min),
       high: lowestPassing((minor) => shown(minor) > budget.max) - 1,
-      rate: toMajor({ minor: 1, currency }) * rate,
     };
   });

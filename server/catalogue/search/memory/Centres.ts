@@ -1,0 +1,55 @@
+import { setImmediate as breathe } from 'node:timers/promises';
+import { dot } from '../../../vision/likeness/vectors.ts';
+import { VectorList } from './VectorList.ts';
+import type { VectorStore } from './VectorStore.ts';
+
+const ROUNDS = 4;
+/** About 3 ms of work, after which requests are let through. */
+export const SLICE = 100;
+
+/** The mean of each cell's vectors. */
+export class Centres {
+  readonly vectors: VectorList;
+  readonly #store: VectorStore;
+  /** Half of each one's squared length, which turns an inner product into a nearness. */
+  readonly #handicaps: number[];
+
+  constructor(means: readonly Float32Array[], store: VectorStore) {
+    this.#store = store;
+    this.vectors = new VectorList(store);
+    for (const mean of means) this.vectors.push(mean);
+    this.#handicaps = means.map((mean) => dot(mean, mean) / 2);
+  }
+
+  /** k-means, from the first vectors of a random sample. A cell that draws no vector is dropped. */
+  static async fit(sample: readonly Float32Array[], count: number, store: VectorStore): Promise<Centres> {
+    let centres = new Centres(sample.slice(0, count), store);
+    for (let round = 0; round < ROUNDS; round++) {
+      const means = new Map<number, { mean: Float32Array; size: number }>();
+      for (const [index, vector] of sample.entries()) {
+        const cell = centres.nearest(vector);
+        if (!means.has(cell)) means.set(cell, { mean: new Float32Array(vector.length), size: 0 });
+        const { mean } = means.get(cell)!;
+        const size = ++means.get(cell)!.size;
+        for (let i = 0; i < mean.length; i++) mean[i]! += (vector[i]! - mean[i]!) / size;
+        if (index % SLICE === 0) await breathe();
+      }
+      centres.vectors.clear();
+      centres = new Centres(
+        Array.from(means.values(), ({ mean }) => mean),
+        store,
+      );
+    }
+    return centres;
+  }
+
+  nearest(vector: Float32Array): number {
+    this.#store.aim(vector);
+    let [nearest, most] = [0, -Infinity];
+    for (let cell = 0; cell < this.#handicaps.length; cell++) {
+      const nearness = this.vectors.likeness(cell) - this.#handicaps[cell]!;
+      if (nearness > most) [nearest, most] = [cell, nearness];
+    }
+    return nearest;
+  }
+}

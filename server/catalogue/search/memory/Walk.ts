@@ -1,0 +1,79 @@
+import type { Tier } from '../../../../core/taxonomy.ts';
+import type { Wish } from '../types.ts';
+import type { Bin } from './Bin.ts';
+import type { Leaders } from './Leaders.ts';
+import type { Partition } from './Partition.ts';
+
+/** In standard deviations. `npm run bench:speed` checks the recall that it gives. */
+const FURTHEST_STRAY = 3.8;
+/** In each tier. An odd product lies far from every centre, but its cell is among the first for a probe like it. */
+const FEWEST_READ = 300;
+
+interface Aisle {
+  bins: (Bin | undefined)[];
+  low: number;
+  high: number;
+}
+
+/** One search's way through a partition's cells, from the centre most like its probe outwards. */
+export class Walk {
+  readonly #partition: Partition;
+  readonly #wish: Wish;
+  readonly #centreLikeness: Float32Array;
+  readonly #order: Uint32Array;
+  #read = 0;
+  /** Of the products read, each one's squared difference in likeness from its centre, summed. */
+  #squares = 0;
+
+  /** The store must be aimed at the wish's probe. */
+  constructor(partition: Partition, wish: Wish) {
+    this.#partition = partition;
+    this.#wish = wish;
+    const { vectors } = partition.centres;
+    this.#centreLikeness = new Float32Array(vectors.length);
+    // A typed array sorts far faster with no comparator, so each key holds a distance above its cell's number.
+    const keys = new Uint32Array(vectors.length);
+    for (let cell = 0; cell < keys.length; cell++) {
+      const likeness = (this.#centreLikeness[cell] = vectors.likeness(cell));
+      keys[cell] = (((2 - likeness) * 2 ** 14) << 16) | cell;
+    }
+    this.#order = keys.sort();
+  }
+
+  /** It ends at the first cell whose products are too unlike the probe to stray as far as the leaders. */
+  through(tier: Tier, leaders: Leaders): void {
+    const aisles = this.#aislesOf(tier);
+    if (aisles.length === 0) return;
+    const readBefore = this.#read;
+    for (const key of this.#order) {
+      const cell = key & 0xffff;
+      const centre = this.#centreLikeness[cell]!;
+      const stray = FURTHEST_STRAY * Math.sqrt(this.#squares / this.#read);
+      if (this.#read - readBefore >= FEWEST_READ && centre + stray < leaders.bar) return;
+      for (const aisle of aisles)
+        if (aisle.bins[cell]) this.#readBin(aisle.bins[cell], aisle, centre, leaders);
+    }
+  }
+
+  #aislesOf(wanted: Tier): Aisle[] {
+    const { bands, department: shopped } = this.#wish;
+    return [...this.#partition.shelves.values()].flatMap(({ label, cheapest, bins }) => {
+      const band = bands.find(({ currency }) => currency === label.currency);
+      const suits = shopped === 'all' || label.department === 'all' || label.department === shopped;
+      return band && suits && label.tier === wanted && cheapest <= band.high ? { bins, ...band } : [];
+    });
+  }
+
+  #readBin({ prices, styleIds, vectors }: Bin, { low, high }: Aisle, centre: number, leaders: Leaders): void {
+    let [read, squares] = [0, 0];
+    for (let row = 0; row < prices.length; row++) {
+      if (prices[row]! < low || prices[row]! > high) continue;
+      const likeness = vectors.likeness(row);
+      read++;
+      squares += (likeness - centre) ** 2;
+      if (likeness >= leaders.bar) leaders.add(styleIds[row]!, likeness);
+    }
+    this.#read += read;
+    this.#squares += squares;
+  }
+}
