@@ -29,8 +29,6 @@ export class Workbench {
   static async open(): Promise<Workbench> {
     const pool = new LanePool(readSettings(settingsSchema, process.env).OUTFIT_THREADS);
     const models = await prepareModels(testModelStore);
-    // Many photos are in hand at once, so no pass needs more than its own lane.
-    models.backbone.usesAllCores = false;
     return new Workbench(models, new CachedRunner(pool, join(testModelStore.modelsDir, '..', 'passes')));
   }
 

@@ -1,5 +1,6 @@
 import { ALL_KINDS, type Kind } from '../core/kinds.ts';
 import type { Traits } from '../server/vision/likeness/Likeness.ts';
+import { withSurroundings } from '../server/vision/likeness/withSurroundings.ts';
 import { productTraits } from '../server/vision/productTraits.ts';
 import type { ProductFacts } from '../server/vision/types.ts';
 import { sampleProducts, type SampleProduct } from './sampleProducts.ts';
@@ -36,7 +37,7 @@ export async function streetExamples(bench: Workbench): Promise<Example[]> {
     const examples = items.map(async ({ category, label, box, trueMask }) => ({
       category,
       kind: KIND_OF_LABEL[label] ?? null,
-      traits: await examiner.traits(box, await trueMask()),
+      traits: await examiner.traits(withSurroundings(box, category, examiner.picture), await trueMask()),
     }));
     return Promise.all(examples);
   });

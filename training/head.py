@@ -1,5 +1,7 @@
 """The head. server/vision/detection/headGraph.ts writes the same network as ONNX."""
 
+from typing import NamedTuple
+
 import torch
 from torch import Tensor, nn
 from torch.nn import functional
@@ -55,6 +57,15 @@ class Block(nn.Module):
         return update * functional.dropout(torch.ones(len(update), 1, 1), 0.1, self.training)
 
 
+class Reading(NamedTuple):
+    logits: Tensor
+    """Of each half patch's class."""
+    halves: Tensor
+    """The features that those logits come from."""
+    presence: Tensor
+    scene: Tensor
+
+
 class Head(nn.Module):
     def __init__(self) -> None:
         super().__init__()
@@ -66,14 +77,13 @@ class Head(nn.Module):
         self.split = nn.ConvTranspose2d(WIDTH, FINE_WIDTH, 2, stride=2)
         self.classify = nn.Conv2d(FINE_WIDTH, len(CLASSES), 3, padding=1)
 
-    def forward(self, features: Tensor, rows: int) -> tuple[Tensor, Tensor, Tensor]:
-        """Logits of each half patch's class, of each class's presence, and of the scene."""
+    def forward(self, features: Tensor, rows: int) -> Reading:
         tokens = self.project(features)
         for block in self.blocks:
             tokens = block(tokens, rows)
         tokens = self.norm(tokens)
-        cells = self.classify(functional.gelu(self.split(to_grid(tokens[:, 1:], rows))))
+        halves = functional.gelu(self.split(to_grid(tokens[:, 1:], rows)))
         presence = self.presence(tokens[:, 0])
         # One verdict for the whole picture keeps a garment from being half dress and half skirt.
-        cells = cells + functional.logsigmoid(presence)[:, :, None, None]
-        return cells, presence, self.scene(tokens[:, 0])
+        logits = self.classify(halves) + functional.logsigmoid(presence)[:, :, None, None]
+        return Reading(logits, halves, presence, self.scene(tokens[:, 0]))

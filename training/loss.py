@@ -1,39 +1,48 @@
-"""How wrong the head is on a batch."""
+"""How wrong the detector is on a batch."""
 
 import torch
 from torch import Tensor
 from torch.nn import functional
 
 from classes import CLASSES, SCENES
-from head import Head
-from samples import Sample
+from head import Reading
 
 FEATURE_DROPOUT = 0.15
+USUAL_CLASSES = 7
 
 
-def class_shares(sample: Sample) -> Tensor:
-    """The share of each half patch that each class covers."""
-    assert sample.mask is not None
-    planes = torch.zeros(len(CLASSES), *sample.mask.shape).scatter_(0, sample.mask[None].long(), 1)
-    return functional.avg_pool2d(planes, 2)
+def drop_features(features: Tensor) -> Tensor:
+    return features * functional.dropout(torch.ones_like(features[:, :1]), FEATURE_DROPOUT)
 
 
-def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
-    """Summed over the batch."""
-    features = torch.stack([sample.tokens for sample in batch]).float()
-    features *= functional.dropout(torch.ones_like(features[:, :1]), FEATURE_DROPOUT)
-    cells, presence, scene = head(features, batch[0].rows)
-    shares = torch.stack([class_shares(sample) for sample in batch])
-    areas = shares.sum((2, 3))
-    present = (areas > 0.5).float()
+def planes_of(mask: Tensor) -> Tensor:
+    return torch.zeros(len(CLASSES), *mask.shape).scatter_(0, mask[None].long(), 1)
 
-    logs = cells.log_softmax(1)
+
+def dice(found: Tensor, wanted: Tensor) -> Tensor:
+    """For each class. It weighs a pair of shoes as much as a coat, as the shopper does."""
+    found, wanted = found.flatten(2), wanted.flatten(2)
+    return 1 - (2 * (found * wanted).sum(2) + 1) / (found.sum(2) + wanted.sum(2) + 1)
+
+
+def reading_loss(reading: Reading, shares: Tensor, scenes: list[str]) -> Tensor:
+    """Summed over the batch. `shares` is how much of each place of the logits each class covers."""
+    present = (shares.sum((2, 3)) > 0.5).float()
+    logs = reading.logits.log_softmax(1)
     by_cell = -(shares * logs).sum(1).mean((1, 2))
-    # Dice weighs a pair of shoes as much as a coat, as the shopper does.
-    found = logs.exp()
-    dice = 1 - (2 * (found * shares).sum((2, 3)) + 1) / (found.sum((2, 3)) + areas + 1)
-    by_item = (dice * present).sum(1) / 7
-    by_presence = functional.binary_cross_entropy_with_logits(presence, present, reduction="none")
-    scenes = torch.tensor([SCENES.index(sample.scene) for sample in batch])
-    by_scene = functional.cross_entropy(scene, scenes, reduction="none", label_smoothing=0.02)
+    by_item = (dice(logs.exp(), shares) * present).sum(1) / USUAL_CLASSES
+    by_presence = functional.binary_cross_entropy_with_logits(
+        reading.presence, present, reduction="none"
+    )
+    answers = torch.tensor([SCENES.index(scene) for scene in scenes])
+    by_scene = functional.cross_entropy(
+        reading.scene, answers, reduction="none", label_smoothing=0.02
+    )
     return torch.sum(by_cell + by_item + 0.5 * by_presence.mean(1) + 0.1 * by_scene)
+
+
+def extent_loss(logits: Tensor, shares: Tensor) -> Tensor:
+    """Compares the rows and the columns that each class reaches. A strap is few cells, but half a box."""
+    found = logits.softmax(1)
+    misses = torch.stack([dice(found.amax(axis), shares.amax(axis)) for axis in (2, 3)]).mean(0)
+    return torch.sum(misses * (shares.sum((2, 3)) > 0.5)) / USUAL_CLASSES

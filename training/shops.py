@@ -38,6 +38,10 @@ class Product:
     shows: str
     scene: str
 
+    @property
+    def view_name(self) -> str:
+        return f"shop_{self.name}_0"
+
     def view(self, rng: Random) -> View:
         picture = ImageOps.exif_transpose(Image.open(self.path)).convert("RGB")
         patches = rng.choice([GLANCE_PATCHES, PRODUCT_PATCHES])

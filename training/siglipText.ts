@@ -19,7 +19,7 @@ const TOKENIZER: ModelFile = {
 };
 
 const SIGLIP_TEXT: ModelSpec = {
-  name: 'siglip-text-1',
+  name: 'siglip-text-2',
   weights: {
     name: 'siglip-base.safetensors',
     path: `${SIGLIP_REVISION}/model.safetensors`,

@@ -6,6 +6,7 @@ from torch.nn import functional
 
 from classes import INDEX
 from head import Head
+from refiner import doubled
 from samples import Sample
 
 GARMENTS = [INDEX[name] for name in ("top", "trousers", "skirt", "dress", "outerwear", "underwear")]
@@ -41,8 +42,7 @@ def clear_backdrop(mask: Tensor, colours: Tensor) -> Tensor:
 def add_studio_masks(samples: list[Sample], head: Head) -> None:
     head.eval()
     for sample in samples:
-        cells, _, _ = head(sample.tokens[None].float(), sample.rows)
-        logits = functional.interpolate(cells, scale_factor=2, mode="bilinear")[0]
+        logits = doubled(head(sample.tokens[None].float(), sample.rows).logits)[0]
         assert sample.colours is not None
         sample.mask = clear_backdrop(correct(logits, sample.product), sample.colours)
     head.train()

@@ -1,4 +1,4 @@
-"""Trains the detector's head and writes it where the server reads it."""
+"""Trains the detector and writes it where the server reads it."""
 
 import argparse
 from pathlib import Path
@@ -6,54 +6,55 @@ from random import Random
 
 import torch
 from safetensors.torch import save_file
+from torch import Tensor
+from torch.nn import functional
 
+from adapt import Detector, adapt
+from backbone import published_name
+from descent import Descent
 from features import cache_features
-from head import WIDTH, Head
-from loss import batch_loss
-from muon import Muon
+from head import Head
+from loss import drop_features, planes_of, reading_loss
 from samples import Sample, batches, load_sample
 from studio import add_studio_masks
 from unworn import add_unworn_masks
 
-HEAD_FILE = Path(__file__).parent.parent / "server/vision/fitted/head.safetensors"
+FITTED = Path(__file__).parent.parent / "server/vision/fitted"
 STEPS = 3200
-WARM_UP = 30
 STUDIO_FROM = 0.35
 RATE = 4e-3
-DECAY = 0.2
 BATCH = 4
 BATCHES_PER_STEP = 3
 
 
-def train(samples: list[Sample], steps: int) -> Head:
-    torch.manual_seed(0)
-    torch.set_flush_denormal(True)
+def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
+    features = torch.stack([sample.tokens for sample in batch]).float()
+    planes = torch.stack([planes_of(sample.mask) for sample in batch if sample.mask is not None])
+    reading = head(drop_features(features), batch[0].rows)
+    return reading_loss(reading, functional.avg_pool2d(planes, 2), [s.scene for s in batch])
+
+
+def train_head(samples: list[Sample]) -> Head:
+    """The first stage, on the frozen backbone's cached features. It leaves every sample with a mask."""
     head = Head()
-    matrices: list[torch.Tensor] = [w for w in head.parameters() if w.ndim == 2 and len(w) >= WIDTH]
-    muon = Muon(matrices, DECAY)
-    others = [weight for weight in head.parameters() if weight not in set(matrices)]
-    adam = torch.optim.AdamW(others, betas=(0.9, 0.98), fused=True)
+    descent = Descent(head, [], RATE, STEPS)
     source = batches([sample for sample in samples if sample.mask is not None], BATCH, Random(0))
-    for step in range(steps):
-        if step == int(steps * STUDIO_FROM):
+    for step in range(STEPS):
+        if step == int(STEPS * STUDIO_FROM):
             add_studio_masks([sample for sample in samples if sample.mask is None], head)
             source = batches(samples, BATCH, Random(1))
         losses = [batch_loss(head, next(source)) for _ in range(BATCHES_PER_STEP)]
-        loss = torch.stack(losses).sum() / (BATCH * BATCHES_PER_STEP)
-        head.zero_grad()
-        torch.autograd.backward(loss)
-        torch.nn.utils.clip_grad_norm_(head.parameters(), 1)
-        rate = RATE * min((step + 1) / WARM_UP, 1 - step / steps)
-        adam.param_groups[0]["lr"] = rate
-        adam.step()
-        muon.step(rate)
-        if step % 100 == 0:
-            print(f"step {step} of {steps}: loss {loss.item():.3f}", flush=True)
+        descent.take(step, torch.stack(losses).sum() / (BATCH * BATCHES_PER_STEP))
     return head
 
 
-def save(head: Head, path: Path) -> None:
-    save_file({name: weight.half() for name, weight in head.state_dict().items()}, path)
+def save(detector: Detector, folder: Path) -> None:
+    files = {
+        "head": detector.head.state_dict() | detector.refiner.state_dict(),
+        "adapters": {published_name(name): w.detach() for name, w in detector.adapters.items()},
+    }
+    for stem, weights in files.items():
+        save_file({name: w.half() for name, w in weights.items()}, folder / f"{stem}.safetensors")
 
 
 def main() -> None:
@@ -64,7 +65,11 @@ def main() -> None:
     cache_features(arguments.data, arguments.cache)
     samples = [load_sample(path) for path in sorted(arguments.cache.iterdir())]
     add_unworn_masks([sample for sample in samples if sample.scene == "unworn"])
-    save(train(samples, STEPS), HEAD_FILE)
+    torch.manual_seed(0)
+    detector = Detector(train_head(samples))
+    masks = {sample.name: sample.mask for sample in samples if sample.mask is not None}
+    adapt(detector, arguments.data, masks)
+    save(detector, FITTED)
 
 
 if __name__ == "__main__":

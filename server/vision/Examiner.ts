@@ -14,14 +14,15 @@ import type { RunPass, Tensor } from './runtime/passes.ts';
 
 const GRID = SIGLIP_SIDE / SIGLIP_PATCH;
 const EVERYWHERE = new Float32Array(GRID * GRID).fill(1);
-/** Some attention stays off the garment, since masks are rough and the body shows how long a hem or a sleeve is. */
-const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.4, crop: 0.1 };
+/** A shop's picture is about its product already, and masks are rough. A crop holds the rest of an outfit. */
+const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.01 };
 
 /** Makes the model passes over one picture. SigLIP's tower reads each box once. */
 export class Examiner {
   readonly picture: Picture;
   readonly #models: Models;
   readonly #run: RunPass;
+  readonly #crops: Promise<unknown>[] = [];
 
   constructor(picture: Picture, models: Models, run: RunPass) {
     this.picture = picture;
@@ -31,8 +32,7 @@ export class Examiner {
 
   readonly segment: SegmentPass = async (region, { rows, cols }) => {
     const pixels = await this.picture.crop(region, cols * PATCH, rows * PATCH);
-    const blocks = await this.#run(this.#models.backbone, { pixels });
-    const { cells, scene } = await this.#run(this.#models.head, { ...blocks, pixels });
+    const { cells, scene } = await this.#run(this.#models.detector, { pixels });
     return { cells: cells!.data, scene: scene!.data };
   };
 
@@ -45,20 +45,22 @@ export class Examiner {
   async traits(box: Box, mask: Mask): Promise<Traits> {
     const framing = box === WHOLE_PICTURE ? 'whole' : 'crop';
     const focus = patchCover(mask, box, GRID).map((cover) => Math.max(cover, OFF_GARMENT_FOCUS[framing]));
-    return {
-      embedding: await this.#pool(box, focus),
-      framing,
-      colours: garmentColours(this.picture, mask),
-    };
+    const pooling = this.#pool(box, focus);
+    const colours = garmentColours(this.picture, mask);
+    return { embedding: await pooling, framing, colours };
   }
 
-  readonly tokens = memoised(async (box: Box): Promise<Tensor> => {
-    const pixels = await this.picture.crop(box, SIGLIP_SIDE, SIGLIP_SIDE);
+  readonly #tokens = memoised(async (box: Box): Promise<Tensor> => {
+    const crop = this.picture.crop(box, SIGLIP_SIDE, SIGLIP_SIDE);
+    this.#crops.push(crop);
+    const pixels = await crop;
+    // Boxes that are asked for together reach the lanes together, so that the cores can be shared out among them.
+    await Promise.all(this.#crops);
     return (await this.#run(this.#models.tower, { pixels })).tokens!;
   });
 
   async #pool(box: Box, focus: Float32Array): Promise<Float32Array> {
-    const inputs = { tokens: await this.tokens(box), focus: { data: focus, dims: [1, 1, focus.length] } };
+    const inputs = { tokens: await this.#tokens(box), focus: { data: focus, dims: [1, 1, focus.length] } };
     return unit((await this.#run(this.#models.pooling, inputs)).vectors!.data);
   }
 }

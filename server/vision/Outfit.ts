@@ -1,37 +1,44 @@
 import type { Box } from '../../core/api/scans.ts';
-import { CATEGORY_OF_KIND } from '../../core/kinds.ts';
+import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import { findItems, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
 import { garmentMask, locateGarment } from './detection/garmentMask.ts';
 import { segmentOutfit } from './detection/segment.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
-import { wornItems } from './detection/wornItems.ts';
+import { wornItems, type Candidate } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
 import { colourName } from './likeness/colourName.ts';
 import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
 import type { Likeness, Traits } from './likeness/Likeness.ts';
 import { rivalKind } from './likeness/rivalKind.ts';
+import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
 import type { Probe, ProductFacts, Sighting } from './types.ts';
 
 /** An item whose box has a smaller share of its photo is too small to be read without cropping. */
 const SUBJECT_AREA = 0.06;
+/** An item with a larger share is what the photo is of, whatever lies behind it. */
+const CLOSE_UP_AREA = 0.6;
 /** The detector knows a hat from a belt by where it is worn, which a crop does not show. */
 const NAMED_BY_PLACE: Category[] = ['accessory', 'jewellery'];
+
+const areaOf = ({ w, h }: Box): number => w * h;
 
 /** A shopper's photo, segmented. */
 export class Outfit {
   readonly #examiner: Examiner;
   readonly #likeness: Likeness;
   readonly #segmentation: Segmentation;
+  readonly #worn: Candidate[];
   readonly #isShopLike: boolean;
 
   constructor(examiner: Examiner, likeness: Likeness, segmentation: Segmentation) {
     this.#examiner = examiner;
     this.#likeness = likeness;
     this.#segmentation = segmentation;
+    this.#worn = wornItems(segmentation);
     this.#isShopLike = segmentation.scene === 'unworn' || hasPlainBackdrop(examiner.picture, segmentation);
   }
 
@@ -40,13 +47,16 @@ export class Outfit {
   }
 
   async detect(): Promise<Sighting[]> {
-    const items = await findItems(this.#segmentation, this.#judge);
+    const items = await findItems(this.#segmentation, this.#worn, this.#judge);
     return Promise.all(items.map((item) => this.#describe(item)));
   }
 
   async detectAs(category: Category): Promise<Sighting> {
-    const box = locateGarment(this.#segmentation, category);
-    return this.#describe({ category, box, kind: nameItem(category, await this.#judge(box)) });
+    const guess = locateGarment(this.#segmentation, category);
+    // A close-up of an earring is about the earring, even when the detector sees only a face.
+    const isSpeck = areaOf(guess) < SUBJECT_AREA && !this.#wears(KINDS[category]);
+    const box = isSpeck ? WHOLE_PICTURE : guess;
+    return this.#describe({ category, box, kind: nameItem(category, await this.#judge.item(category, box)) });
   }
 
   async probes({ category, kind, box }: Sighting): Promise<Probe[]> {
@@ -54,7 +64,7 @@ export class Outfit {
     const readings: ProductFacts[] = [{ category, kind }];
     const rival = rivalKind(category, kindCosines(traits.embedding));
     // A top under a coat looks like a coat too, but there the coat is an item of its own.
-    if (rival && !wornItems(this.#segmentation).some(({ slot }) => slot.kinds.includes(rival))) {
+    if (rival && !this.#wears([rival])) {
       readings.push({ category: CATEGORY_OF_KIND[rival], kind: rival });
     }
     return readings.map((facts) => ({
@@ -63,15 +73,23 @@ export class Outfit {
     }));
   }
 
-  /** What SigLIP reads. A photo like a shop's is read whole, as shops' are, so that its own product is found. */
-  #frameOf(box: Box): Box {
-    return this.#isShopLike && box.w * box.h >= SUBJECT_AREA ? WHOLE_PICTURE : box;
+  #wears(kinds: readonly Kind[]): boolean {
+    return this.#worn.some(({ slot }) => slot.kinds.some((kind) => kinds.includes(kind)));
   }
 
-  readonly #judge: Judge = async (box) => kindCosines(await this.#examiner.embed(this.#frameOf(box)));
+  /** What SigLIP reads. A photo like a shop's is read whole, as shops' are, so that its own product is found. */
+  #frameOf(category: Category, box: Box): Box {
+    if (areaOf(box) >= (this.#isShopLike ? SUBJECT_AREA : CLOSE_UP_AREA)) return WHOLE_PICTURE;
+    return withSurroundings(box, category, this.#examiner.picture);
+  }
+
+  readonly #judge: Judge = {
+    item: async (category, box) => kindCosines((await this.#traits(category, box)).embedding),
+    wholePicture: async () => kindCosines(await this.#examiner.embed(WHOLE_PICTURE)),
+  };
 
   readonly #traits = memoised((category: Category, box: Box): Promise<Traits> =>
-    this.#examiner.traits(this.#frameOf(box), garmentMask(this.#segmentation, category, box)),
+    this.#examiner.traits(this.#frameOf(category, box), garmentMask(this.#segmentation, category, box)),
   );
 
   async #describe(item: FoundItem): Promise<Sighting> {

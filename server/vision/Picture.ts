@@ -3,6 +3,11 @@ import type { Box } from '../../core/api/scans.ts';
 import type { Tensor } from './runtime/passes.ts';
 import type { Photo } from './types.ts';
 
+export interface Size {
+  width: number;
+  height: number;
+}
+
 export const WHOLE_PICTURE: Box = { x: 0, y: 0, w: 1, h: 1 };
 
 /** At least one pixel, and inside the picture, whatever a detector said. */

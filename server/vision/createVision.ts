@@ -13,8 +13,6 @@ import type { Vision, VisionOptions } from './types.ts';
 export function visionOn(runner: Runner, models: Models): Vision {
   const likeness = new Likeness();
   const inBackground: RunPass = (model, inputs) => runner.run(model, inputs, { urgent: false });
-  // Products come many at a time, so each keeps to its own lane's cores.
-  const productModels = { ...models, backbone: { ...models.backbone, usesAllCores: false } };
   return {
     recipe: RECIPE,
     lanes: runner.lanes,
@@ -34,7 +32,7 @@ export function visionOn(runner: Runner, models: Models): Vision {
       };
     },
     async embedProduct(photo, facts) {
-      const examiner = new Examiner(await Picture.decode(photo), productModels, inBackground);
+      const examiner = new Examiner(await Picture.decode(photo), models, inBackground);
       return likeness.productVector(await productTraits(examiner, facts.category), facts);
     },
     close: () => runner.close(),

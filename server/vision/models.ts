@@ -1,18 +1,17 @@
-import { detectorHead } from './graphs/detectorHead.ts';
-import { DINOV2_LAYERS } from './graphs/dinov2Layers.ts';
+import { detector } from './graphs/detector.ts';
+import type { Precision } from './graphs/Layers.ts';
 import { SIGLIP_POOLING, siglipTower } from './graphs/siglip.ts';
 import type { ModelStore } from './runtime/downloadModelFile.ts';
 import type { Model } from './runtime/passes.ts';
 import { prepareModel } from './runtime/prepareModel.ts';
 
-export type Models = Record<'backbone' | 'head' | 'tower' | 'pooling', Model>;
+export type Models = Record<'detector' | 'tower' | 'pooling', Model>;
 
-/** Downloads the models and writes their graphs, unless the models folder has them. */
-export async function prepareModels(store: ModelStore): Promise<Models> {
+/** Downloads the models and writes their graphs, unless the models folder has them. Baselines ask for fp32. */
+export async function prepareModels(store: ModelStore, precision: Precision = 'int8'): Promise<Models> {
   return {
-    backbone: await prepareModel(DINOV2_LAYERS, store),
-    head: await prepareModel(detectorHead(), store),
-    tower: await prepareModel(siglipTower('int8'), store),
+    detector: await prepareModel(detector(precision), store),
+    tower: await prepareModel(siglipTower(precision), store),
     pooling: await prepareModel(SIGLIP_POOLING, store),
   };
 }

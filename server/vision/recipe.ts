@@ -5,8 +5,14 @@ import { DIMENSIONS } from './likeness/Likeness.ts';
 import type { Recipe } from './types.ts';
 
 /** Raise it with any change to the code or the models that moves a vector. Fitted files count by their hash. */
-const REVISION = 2;
-const FITTED = ['head.safetensors', 'prompts.safetensors', 'likeness.safetensors', 'calibration.json'];
+const REVISION = 3;
+const FITTED = [
+  'adapters.safetensors',
+  'head.safetensors',
+  'prompts.safetensors',
+  'likeness.safetensors',
+  'calibration.json',
+];
 
 const hash = createHash('sha256');
 for (const name of FITTED) hash.update(readFileSync(fittedPath(name)));

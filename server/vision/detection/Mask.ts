@@ -16,7 +16,8 @@ export type Island = number[];
 
 /** The pieces formed by cells heavier than `cut` that touch at a side or a corner, largest first. */
 export function islandsOf({ width, height, weights }: Mask, cut = 0.5): Island[] {
-  const unvisited = Uint8Array.from(weights, (weight) => Number(weight > cut));
+  const unvisited = new Uint8Array(weights.length);
+  for (let cell = 0; cell < weights.length; cell++) if (weights[cell]! > cut) unvisited[cell] = 1;
   const islands: Island[] = [];
   for (let start = 0; start < unvisited.length; start++) {
     if (!unvisited[start]) continue;
@@ -66,5 +67,7 @@ export function totalWeight({ weights }: Mask): number {
 }
 
 export function peakOf({ weights }: Mask): number {
-  return weights.reduce((most, weight) => Math.max(most, weight));
+  let peak = 0;
+  for (let cell = 0; cell < weights.length; cell++) peak = Math.max(peak, weights[cell]!);
+  return peak;
 }

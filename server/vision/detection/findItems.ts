@@ -2,13 +2,15 @@ import type { Box } from '../../../core/api/scans.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
-import { WHOLE_PICTURE } from '../Picture.ts';
 import { locateGarment } from './garmentMask.ts';
 import type { Segmentation } from './Segmentation.ts';
-import { wornItems } from './wornItems.ts';
+import type { Candidate } from './wornItems.ts';
 
-/** SigLIP's cosine between a box of the photo and the prompts of each kind. */
-export type Judge = (box: Box) => Promise<KindCosines>;
+/** SigLIP's cosines to the prompts of each kind. */
+export interface Judge {
+  item(category: Category, box: Box): Promise<KindCosines>;
+  wholePicture(): Promise<KindCosines>;
+}
 
 export interface FoundItem {
   category: Category;
@@ -31,21 +33,18 @@ function showsClothing(cosines: KindCosines): boolean {
   return Math.max(...Object.values(cosines)) >= LEAST_COSINE;
 }
 
-async function findWorn(segmentation: Segmentation, judge: Judge): Promise<FoundItem[]> {
-  const judged = await Promise.all(
-    wornItems(segmentation).map(async (candidate) => ({ ...candidate, cosines: await judge(candidate.box) })),
-  );
-  return judged
-    .filter(({ cosines }) => showsClothing(cosines))
-    .map(({ slot, box, cosines }) => {
-      const kind = nearestKind(slot.kinds, cosines);
-      return { category: CATEGORY_OF_KIND[kind], kind, box };
-    });
+async function findWorn(candidates: readonly Candidate[], judge: Judge): Promise<FoundItem[]> {
+  const judged = candidates.map(async ({ slot, box }) => {
+    const category = CATEGORY_OF_KIND[slot.kinds[0]!];
+    const cosines = await judge.item(category, box);
+    return showsClothing(cosines) ? [{ category, kind: nearestKind(slot.kinds, cosines), box }] : [];
+  });
+  return (await Promise.all(judged)).flat();
 }
 
 /** SigLIP reads the whole picture, since out of context a wine glass's rim passes for a bracelet. */
 async function findLone(segmentation: Segmentation, judge: Judge): Promise<FoundItem[]> {
-  const cosines = await judge(WHOLE_PICTURE);
+  const cosines = await judge.wholePicture();
   if (!showsClothing(cosines)) return [];
   const kind = nearestKind(ALL_KINDS, cosines);
   const category = CATEGORY_OF_KIND[kind];
@@ -53,7 +52,11 @@ async function findLone(segmentation: Segmentation, judge: Judge): Promise<Found
 }
 
 /** The items of the most prominent person's outfit, or the one item that a photo without a person shows. */
-export async function findItems(segmentation: Segmentation, judge: Judge): Promise<FoundItem[]> {
-  const worn = segmentation.scene === 'worn' ? await findWorn(segmentation, judge) : [];
+export async function findItems(
+  segmentation: Segmentation,
+  candidates: readonly Candidate[],
+  judge: Judge,
+): Promise<FoundItem[]> {
+  const worn = segmentation.scene === 'worn' ? await findWorn(candidates, judge) : [];
   return worn.length > 0 ? worn : findLone(segmentation, judge);
 }

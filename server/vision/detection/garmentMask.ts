@@ -17,11 +17,15 @@ const MISTAKEN_FOR: Partial<Record<Category, CellClass[]>> = {
 
 function within(mask: Mask, box: Box): Mask {
   const { region, width, height } = mask;
-  const weights = mask.weights.map((weight, cell) => {
-    const x = region.x + (region.w * ((cell % width) + 0.5)) / width;
-    const y = region.y + (region.h * (Math.floor(cell / width) + 0.5)) / height;
-    return x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h ? weight : 0;
-  });
+  const weights = new Float32Array(mask.weights.length);
+  for (let row = 0; row < height; row++) {
+    const y = region.y + (region.h * (row + 0.5)) / height;
+    if (y < box.y || y > box.y + box.h) continue;
+    for (let column = 0, cell = row * width; column < width; column++, cell++) {
+      const x = region.x + (region.w * (column + 0.5)) / width;
+      if (x >= box.x && x <= box.x + box.w) weights[cell] = mask.weights[cell]!;
+    }
+  }
   return { ...mask, weights };
 }
 

@@ -1,6 +1,4 @@
-import type { Graph } from '../graphs/Graph.ts';
-import { Layers } from '../graphs/Layers.ts';
-import type { Weights } from '../graphs/Weights.ts';
+import type { Layers } from '../graphs/Layers.ts';
 
 const BACKBONE_BLOCKS = [6, 9, 12];
 const BACKBONE_WIDTH = 384;
@@ -11,12 +9,19 @@ const DILATIONS = [1, 2, 1];
 export const PATCH = 14;
 export const CELLS_PER_PATCH = 4;
 
-/**
- * Writes the network of training/head.py on top of DINOv2's blocks. It adds two outputs, both of probabilities:
- * `cells`, [1, 4 × rows, 4 × columns, classes], and `scene`, [1, 1, scenes].
- */
-export function addHead(graph: Graph, blocks: string[], weights: Weights): void {
-  const layers = new Layers(graph, weights);
+/** Values in the graph. The first two are planes of half patches, and the others are for the whole picture. */
+export interface Reading {
+  logits: string;
+  /** The features that the logits come from. */
+  halves: string;
+  /** The logarithm of the probability that each class is there at all. */
+  presence: string;
+  scene: string;
+}
+
+/** Writes the network of training/head.py on top of DINOv2's blocks. */
+export function addHead(layers: Layers, blocks: string[]): Reading {
+  const { graph } = layers;
   const pixelSize = graph.op('Shape', ['pixels'], { start: 1, end: 3 });
   const gridSize = graph.op('Div', [pixelSize, graph.ints(PATCH)]);
   const gridShape = graph.op('Concat', [graph.ints(1), gridSize, graph.ints(WIDTH)], { axis: 0 });
@@ -30,11 +35,6 @@ export function addHead(graph: Graph, blocks: string[], weights: Weights): void 
   const channelsLast = (x: string): string => graph.op('Transpose', [x], { perm: [0, 2, 3, 1] });
   const asTokens = (planes: string): string =>
     graph.op('Reshape', [channelsLast(planes), graph.ints(1, -1, WIDTH)]);
-  const withKernel = (x: string, key: string): string[] => [
-    x,
-    layers.weight(`${key}.weight`),
-    layers.weight(`${key}.bias`),
-  ];
 
   const unscaled = graph.floats(...Array<number>(BACKBONE_WIDTH).fill(1));
   const features = BACKBONE_BLOCKS.map((depth) =>
@@ -44,7 +44,7 @@ export function addHead(graph: Graph, blocks: string[], weights: Weights): void 
 
   for (const [block, dilation] of DILATIONS.entries()) {
     const at = `blocks.${block}`;
-    const near = graph.op('Conv', withKernel(patchPlanes(x), `${at}.near`), {
+    const near = graph.op('Conv', layers.withKernel(patchPlanes(x), `${at}.near`), {
       group: WIDTH,
       dilations: [dilation, dilation],
       pads: [dilation, dilation, dilation, dilation],
@@ -63,18 +63,17 @@ export function addHead(graph: Graph, blocks: string[], weights: Weights): void 
       { num_heads: HEADS },
     );
     x = graph.op('Add', [x, layers.linear(attended, `${at}.mix`)]);
-    x = graph.op('Add', [x, layers.mlp(layers.norm(x, `${at}.norm2`), at, 'ms.Gelu')]);
+    x = graph.op('Add', [x, layers.mlp(layers.norm(x, `${at}.norm2`), at, 'ms.BiasGelu')]);
   }
   x = layers.norm(x, 'norm');
 
   const summary = tokenRange(x, 0, 1);
-  const presence = graph.op('Log', [graph.op('Sigmoid', [layers.linear(summary, 'presence')])]);
-  const halves = graph.op('ConvTranspose', withKernel(patchPlanes(x), 'split'), { strides: [2, 2] });
-  const logits = graph.op('Conv', withKernel(graph.op('ms.Gelu', [halves]), 'classify'), {
-    pads: [1, 1, 1, 1],
-  });
-  const stretch = CELLS_PER_PATCH / 2;
-  const fine = graph.op('Resize', [logits, '', graph.floats(1, 1, stretch, stretch)], { mode: 'linear' });
-  graph.output('cells', graph.op('Softmax', [graph.op('Add', [channelsLast(fine), presence])]));
-  graph.output('scene', graph.op('Softmax', [layers.linear(summary, 'scene')]));
+  const split = graph.op('ConvTranspose', layers.withKernel(patchPlanes(x), 'split'), { strides: [2, 2] });
+  const halves = graph.op('ms.Gelu', [split]);
+  return {
+    logits: graph.op('Conv', layers.withKernel(halves, 'classify'), { pads: [1, 1, 1, 1] }),
+    halves,
+    presence: graph.op('Log', [graph.op('Sigmoid', [layers.linear(summary, 'presence')])]),
+    scene: layers.linear(summary, 'scene'),
+  };
 }

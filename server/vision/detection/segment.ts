@@ -1,5 +1,5 @@
 import type { Box } from '../../../core/api/scans.ts';
-import { WHOLE_PICTURE } from '../Picture.ts';
+import { WHOLE_PICTURE, type Size } from '../Picture.ts';
 import { CLASSES, SCENES } from './classes.ts';
 import { CELLS_PER_PATCH } from './headGraph.ts';
 import { boxAround, islandsOf } from './Mask.ts';
@@ -12,11 +12,6 @@ export interface Grid {
 
 /** Runs DINOv2 and the head on a region of one photo, squashed to a grid of patches. */
 export type SegmentPass = (region: Box, grid: Grid) => Promise<{ cells: Float32Array; scene: Float32Array }>;
-
-interface Size {
-  width: number;
-  height: number;
-}
 
 // The head is trained at these sizes: training/views.py.
 const GLANCE_PATCHES = 160;

@@ -15,6 +15,12 @@ type Attribute = number | number[] | string | { float: number };
 type ValueInfo = MessageInitShape<typeof ValueInfoProtoSchema>;
 
 const ELEMENT_TYPES = { float32: DataType.FLOAT, uint8: DataType.UINT8, int32: DataType.INT32 };
+const CONSTANT_TYPES = {
+  Float32Array: DataType.FLOAT,
+  Int8Array: DataType.INT8,
+  Uint8Array: DataType.UINT8,
+  BigInt64Array: DataType.INT64,
+};
 
 function attributeOf(name: string, value: Attribute): MessageInitShape<typeof AttributeProtoSchema> {
   if (typeof value === 'string') return { name, type: AttributeType.STRING, s: Buffer.from(value) };
@@ -51,12 +57,11 @@ export class Graph {
     this.#outputs.push(valueInfo(name, DataType.FLOAT));
   }
 
-  constant({ data, dims }: Tensor<Float32Array | Int8Array | BigInt64Array>): string {
+  constant({ data, dims }: Tensor<Float32Array | Int8Array | Uint8Array | BigInt64Array>): string {
     const name = `c${this.#constants.length}`;
-    const integerType = data instanceof Int8Array ? DataType.INT8 : DataType.INT64;
     this.#constants.push({
       name,
-      dataType: data instanceof Float32Array ? DataType.FLOAT : integerType,
+      dataType: CONSTANT_TYPES[data[Symbol.toStringTag]],
       dims: dims.map(BigInt),
       rawData: new Uint8Array(data.buffer as ArrayBuffer, data.byteOffset, data.byteLength),
     });

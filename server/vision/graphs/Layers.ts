@@ -1,13 +1,25 @@
 import { TensorProto_DataType as DataType } from 'onnx-buf';
+import { memoised } from '../memoised.ts';
 import type { Tensor } from '../runtime/passes.ts';
 import type { Graph } from './Graph.ts';
-import type { Weights } from './Weights.ts';
+import type { Tensors } from './Weights.ts';
 
 export type Precision = 'fp32' | 'int8';
 type Floats = Tensor<Float32Array>;
 
 /** Seven bits, since products of 8-bit levels saturate on processors without VNNI. */
 const TOP_LEVEL = 63;
+/** GELU never falls further below 0 than this, so most of its levels can go to the positive side. */
+const GELU_DIP = 0.17;
+const GELU_ZERO = 24;
+
+interface TokenBytes {
+  bytes: string;
+  /** What one level of each token is worth. */
+  steps: string;
+  /** The level that stands for 0. */
+  zero: string;
+}
 
 /** PyTorch keeps a row per output, and MatMul wants a column per output. */
 function transposed({ data, dims: [rows = 0, columns = 0] }: Floats): Floats {
@@ -34,10 +46,10 @@ function quantised({ data, dims }: Floats): { levels: Tensor<Int8Array>; scales:
 /** The parts that transformers share, written into a graph from the tensors under a key. */
 export class Layers {
   readonly graph: Graph;
-  readonly weights: Weights;
+  readonly weights: Tensors;
   readonly #precision: Precision;
 
-  constructor(graph: Graph, weights: Weights, precision: Precision = 'fp32') {
+  constructor(graph: Graph, weights: Tensors, precision: Precision = 'fp32') {
     this.graph = graph;
     this.weights = weights;
     this.#precision = precision;
@@ -47,35 +59,67 @@ export class Layers {
     return this.graph.constant(this.weights.get(key));
   }
 
-  linear(x: string, key: string): string {
-    const { graph } = this;
-    const matrix = transposed(this.weights.get(`${key}.weight`));
-    const bias = this.weight(`${key}.bias`);
-    if (this.#precision === 'fp32')
-      return graph.op('Add', [graph.op('MatMul', [x, graph.constant(matrix)]), bias]);
-    const { levels, scales } = quantised(matrix);
-    return graph.op('ms.DynamicQuantizeMatMul', [
-      x,
-      graph.constant(levels),
-      graph.constant(scales),
-      '',
-      bias,
-    ]);
+  /** The inputs of an operator that takes a weight and a bias. */
+  withKernel(x: string, key: string): string[] {
+    return [x, this.weight(`${key}.weight`), this.weight(`${key}.bias`)];
   }
 
+  linear(x: string, key: string): string {
+    return this.graph.op('Add', [this.#product(x, key), this.weight(`${key}.bias`)]);
+  }
+
+  /** A linear layer without its bias, for the operators that add it on their way. */
+  #product(x: string, key: string, isRectified = false): string {
+    const { graph } = this;
+    const matrix = transposed(this.weights.get(`${key}.weight`));
+    if (this.#precision === 'fp32') return graph.op('MatMul', [x, graph.constant(matrix)]);
+    const { levels, scales } = quantised(matrix);
+    const { bytes, steps, zero } = this.#tokenBytes(x, isRectified);
+    const operands = [bytes, graph.constant(levels), graph.floats(1), graph.constant(scales), zero];
+    return graph.op('Mul', [graph.op('ms.MatMulIntegerToFloat', operands), steps]);
+  }
+
+  /**
+   * Each token has a scale of its own. A few tokens are far larger than the rest, and one scale for all of them, as
+   * ONNX Runtime's own quantisation takes, leaves the others with almost no levels.
+   */
+  readonly #tokenBytes = memoised((x: string, isRectified: boolean): TokenBytes => {
+    const { graph } = this;
+    const extreme = (type: string): string => graph.op(type, [x, graph.ints(-1)]);
+    const zeroLevel = isRectified ? GELU_ZERO : 128;
+    const reach = isRectified
+      ? graph.floats((GELU_DIP * (255 - zeroLevel)) / zeroLevel)
+      : graph.op('Neg', [extreme('ReduceMin')]);
+    const steps = graph.op('Div', [
+      graph.op('Max', [extreme('ReduceMax'), reach]),
+      graph.floats(255 - zeroLevel),
+    ]);
+    const flatSteps = graph.op('Reshape', [steps, graph.ints(-1)]);
+    const zero = graph.constant({ data: Uint8Array.of(zeroLevel), dims: [] });
+    const zeros = graph.op('Expand', [zero, graph.op('Shape', [flatSteps])]);
+    return { bytes: graph.op('QuantizeLinear', [x, flatSteps, zeros], { axis: 1 }), steps, zero };
+  });
+
   norm(x: string, key: string): string {
-    const inputs = [x, this.weight(`${key}.weight`), this.weight(`${key}.bias`)];
-    return this.graph.op('LayerNormalization', inputs, { epsilon: { float: 1e-6 } });
+    return this.graph.op('LayerNormalization', this.withKernel(x, key), { epsilon: { float: 1e-6 } });
   }
 
   /** `keys` name the query, key and value projections. */
   selfAttention(x: string, keys: string[], heads: number): string {
-    const projections = keys.map((key) => this.linear(x, key));
-    return this.graph.op('ms.MultiHeadAttention', projections, { num_heads: heads });
+    const { graph } = this;
+    const biases = graph.op(
+      'Concat',
+      keys.map((key) => this.weight(`${key}.bias`)),
+      { axis: 0 },
+    );
+    const projections = keys.map((key) => this.#product(x, key));
+    return graph.op('ms.MultiHeadAttention', [...projections, biases], { num_heads: heads });
   }
 
-  mlp(x: string, key: string, activation: 'ms.Gelu' | 'ms.FastGelu'): string {
-    return this.linear(this.graph.op(activation, [this.linear(x, `${key}.fc1`)]), `${key}.fc2`);
+  mlp(x: string, key: string, activation: 'ms.BiasGelu' | 'ms.FastGelu'): string {
+    const { graph } = this;
+    const hidden = graph.op(activation, [this.#product(x, `${key}.fc1`), this.weight(`${key}.fc1.bias`)]);
+    return graph.op('Add', [this.#product(hidden, `${key}.fc2`, true), this.weight(`${key}.fc2.bias`)]);
   }
 
   /** Declares the input `pixels`, RGB bytes as sharp gives them, and standardises it to [1, 3, height, width]. */
@@ -93,12 +137,9 @@ export class Layers {
   /** Patch tokens [1, patches, width], plus the learned square of positions stretched to the picture's grid. */
   patchTokens(pixels: string, key: string, positions: Float32Array): string {
     const { graph } = this;
-    const kernel = this.weights.get(`${key}.weight`);
-    const [width = 0, , patch = 0] = kernel.dims;
+    const [width = 0, , patch = 0] = this.weights.get(`${key}.weight`).dims;
     const side = Math.sqrt(positions.length / width);
-    const grid = graph.op('Conv', [pixels, graph.constant(kernel), this.weight(`${key}.bias`)], {
-      strides: [patch, patch],
-    });
+    const grid = graph.op('Conv', this.withKernel(pixels, key), { strides: [patch, patch] });
 
     // Resizing the positions themselves costs a tenth of a pass. Bicubic resizing is linear and separable,
     // so two products with a resized identity matrix give the same values in about a millisecond.

@@ -6,8 +6,12 @@ interface Entry {
   data_offsets: [number, number];
 }
 
+export interface Tensors {
+  get(key: string): Tensor<Float32Array>;
+}
+
 /** The tensors of a safetensors file, in 32 or 16 bits. */
-export class Weights {
+export class Weights implements Tensors {
   readonly #file: Buffer;
   readonly #entries: Record<string, Entry>;
   readonly #origin: number;
@@ -19,6 +23,10 @@ export class Weights {
     // Counted back from the end, since a download may leave out the tensors that come first.
     this.#origin =
       file.length - Math.max(...Object.values(this.#entries).map((entry) => entry.data_offsets[1]));
+  }
+
+  has(key: string): boolean {
+    return key in this.#entries;
   }
 
   get(key: string): Tensor<Float32Array> {

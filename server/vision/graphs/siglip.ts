@@ -25,7 +25,7 @@ export function siglipBlocks(layers: Layers, tokens: string, tower: 'vision_mode
 
 /** SigLIP's image tower up to its pooling: `pixels`, with sides in multiples of 16, to `tokens` [1, patches, 768]. */
 export const siglipTower = (precision: Precision): ModelSpec => ({
-  name: `siglip-tower-${precision}-1`,
+  name: `siglip-tower-${precision}-2`,
   weights: SIGLIP_IMAGE_WEIGHTS,
   build(graph, weights) {
     const layers = new Layers(graph, weights, precision);
@@ -47,7 +47,8 @@ export const siglipTower = (precision: Precision): ModelSpec => ({
  * embedding of that garment from the same tokens.
  */
 export const SIGLIP_POOLING: ModelSpec = {
-  name: 'siglip-pooling-1',
+  name: 'siglip-pooling-2',
+  isLight: true,
   weights: SIGLIP_IMAGE_WEIGHTS,
   build(graph, weights) {
     const layers = new Layers(graph, weights);

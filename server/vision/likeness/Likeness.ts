@@ -63,7 +63,7 @@ export class Likeness {
     return this.#vector(
       traits,
       category,
-      keepsDoubts ? seen : seen.given(kind ?? seen.likeliest(), TRUST_IN_NAME),
+      keepsDoubts ? seen.softened() : seen.given(kind ?? seen.likeliest(), TRUST_IN_NAME),
     );
   }
 

@@ -34,6 +34,12 @@ test('everyday cloth gets its everyday name', () => {
   for (const [hex, name] of Object.entries(cloths)) assert.equal(colourName([lab(hex)]), name);
 });
 
+test('a print is named by its commonest colour, or as multicoloured', () => {
+  const print = (...hexes) => hexes.flatMap((hex) => Array(50).fill(lab(hex)));
+  assert.equal(colourName(print('c0202c', 'c0202c', '309050', '2854b0', 'f8f8f8')), 'red');
+  assert.equal(colourName(print('c0202c', 'f0d840', '309050', '2854b0', 'f8f8f8')), 'multicoloured');
+});
+
 test('a colour is nearer to its shaded self than to another hue', () => {
   assert.ok(alike(['c02030'], ['a01828']) > 0.9);
   assert.ok(alike(['c02030'], ['2040c0']) < 0.1);

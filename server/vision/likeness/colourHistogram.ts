@@ -20,22 +20,24 @@ const TINTS = RINGS.flatMap(({ chroma, hues }) =>
 
 export const COLOUR_DIMENSIONS = LIGHTNESSES.length * TINTS.length;
 
-/** Shares of one that fall off as a Gaussian of each squared distance. */
-function sharesOf(squaredDistances: number[]): number[] {
-  const weights = squaredDistances.map((squared) => Math.exp(-squared / 2));
-  const total = weights.reduce((sum, weight) => sum + weight);
-  return weights.map((weight) => weight / total);
+/** Turns squared distances, in place, into shares of one that fall off as a Gaussian. */
+function shareOut(values: Float64Array): void {
+  let total = 0;
+  for (let i = 0; i < values.length; i++) total += values[i] = Math.exp(-values[i]! / 2);
+  for (let i = 0; i < values.length; i++) values[i]! /= total;
 }
 
 /** A smooth histogram in Lab, as a unit vector of square roots, so that a print's lesser colours count too. */
 export function colourHistogram(colours: Lab[]): Float32Array {
   const counts = new Float32Array(COLOUR_DIMENSIONS);
+  const [byLightness, byTint] = [new Float64Array(LIGHTNESSES.length), new Float64Array(TINTS.length)];
   for (const [l, a, b] of colours) {
-    const byLightness = sharesOf(LIGHTNESSES.map((level) => ((l - level) / LIGHTNESS_WIDTH) ** 2));
-    const byTint = sharesOf(TINTS.map((tint) => ((a - tint.a) ** 2 + (b - tint.b) ** 2) / tint.width ** 2));
-    let bin = 0;
-    for (const lightnessShare of byLightness) {
-      for (const tintShare of byTint) counts[bin++]! += lightnessShare * tintShare;
+    LIGHTNESSES.forEach((level, i) => (byLightness[i] = ((l - level) / LIGHTNESS_WIDTH) ** 2));
+    TINTS.forEach((tint, i) => (byTint[i] = ((a - tint.a) ** 2 + (b - tint.b) ** 2) / tint.width ** 2));
+    shareOut(byLightness);
+    shareOut(byTint);
+    for (let level = 0, bin = 0; level < byLightness.length; level++) {
+      for (let tint = 0; tint < byTint.length; tint++) counts[bin++]! += byLightness[level]! * byTint[tint]!;
     }
   }
   return unit(counts.map(Math.sqrt));

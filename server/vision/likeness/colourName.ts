@@ -37,11 +37,22 @@ const NAMED = Object.entries(SHADES).flatMap(([name, shades]) =>
 /** Light and shade change a cloth's lightness far more than its hue. */
 const LIGHTNESS_WEIGHT = 0.7;
 
-const gap = (p: Lab, q: Lab): number =>
-  Math.hypot(LIGHTNESS_WEIGHT * (p[0] - q[0]), p[1] - q[1], p[2] - q[2]);
+/** Light and shade keep one cloth's pixels about this near each other. */
+const SAME_CLOTH = 22;
+/** With less of the garment in its commonest colour, no one colour describes it. */
+const LEAST_SHARE = 0.3;
+const TRY_EVERY = 30;
 
-/** The everyday name of a garment's main colour. */
+const gap = (p: Lab, q: Lab): number =>
+  Math.sqrt((LIGHTNESS_WEIGHT * (p[0] - q[0])) ** 2 + (p[1] - q[1]) ** 2 + (p[2] - q[2]) ** 2);
+
+/** The everyday name of a garment's commonest colour. The median of a whole print would be a grey that is not in it. */
 export function colourName(colours: Lab[]): string {
-  const main = medianLab(colours);
+  const commonest = colours
+    .filter((_, index) => index % TRY_EVERY === 0)
+    .map((tried) => colours.filter((colour) => gap(colour, tried) < SAME_CLOTH))
+    .reduce((most, group) => (group.length > most.length ? group : most));
+  if (commonest.length < LEAST_SHARE * colours.length) return 'multicoloured';
+  const main = medianLab(commonest);
   return NAMED.reduce((best, shade) => (gap(shade.lab, main) < gap(best.lab, main) ? shade : best)).name;
 }

@@ -20,6 +20,6 @@ export const labDistance = (p: Lab, q: Lab): number => Math.hypot(p[0] - q[0], p
 
 export function medianLab(colours: Lab[]): Lab {
   const median = (axis: 0 | 1 | 2): number =>
-    Float32Array.from(colours, (colour) => colour[axis]).sort()[colours.length >> 1]!;
+    new Float32Array(colours.map((colour) => colour[axis])).sort()[colours.length >> 1]!;
   return [median(0), median(1), median(2)];
 }

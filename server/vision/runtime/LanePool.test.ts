@@ -5,6 +5,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
 import { Graph } from '../graphs/Graph.ts';
+import { Lane } from './Lane.ts';
 import { LanePool } from './LanePool.ts';
 
 const folder = mkdtempSync(join(tmpdir(), 'outfit-lanes-'));
@@ -12,7 +13,7 @@ after(() => rmSync(folder, { recursive: true }));
 
 const graph = new Graph();
 graph.output('y', graph.op('Mul', [graph.input('x', 'float32', [1]), graph.floats(2)]));
-const doubling = { path: join(folder, 'doubling.onnx'), usesAllCores: false };
+const doubling = { path: join(folder, 'doubling.onnx') };
 writeFileSync(doubling.path, graph.toOnnx('doubling'));
 
 const children = [];
@@ -37,7 +38,21 @@ test("a shopper's passes, and those that follow from them, overtake waiting prod
   const order = [];
   const note = async (x, urgent) => order.push((await double(x, { urgent })) / 2);
   await Promise.all([note(1, false), note(2, false), note(3, true).then(() => note(4, true))]);
-  assert.deepEqual(order, [1, 3, 4, 2]);
+  assert.deepEqual(order, [3, 4, 1, 2]);
+});
+
+test("a shopper's passes that would leave most lanes idle take all the cores, and no others do", async (t) => {
+  const { double } = await startPool(t, 4);
+  const ask = t.mock.method(Lane.prototype, 'ask');
+  async function threadsFor(passes, urgent) {
+    ask.mock.resetCalls();
+    await Promise.all(Array.from({ length: passes }, (_, x) => double(x, { urgent })));
+    return ask.mock.calls.map(({ arguments: [{ threads }] }) => threads).join('');
+  }
+  for (const expected of ['4', '44', '111', '1111', '41111', '441111']) {
+    assert.equal(await threadsFor(expected.length, true), expected);
+  }
+  assert.equal(await threadsFor(1, false), '1');
 });
 
 test('cancelling rejects running and waiting passes, and the lane carries on', async (t) => {
@@ -72,7 +87,7 @@ test('a damaged graph fails the start with its path', async (t) => {
   t.after(() => pool.close());
   const path = join(folder, 'damaged.onnx');
   writeFileSync(path, 'not a graph');
-  await assert.rejects(pool.load([{ path, usesAllCores: false }]), /damaged\.onnx/);
+  await assert.rejects(pool.load([{ path }]), /damaged\.onnx/);
 });
 
 test('closing rejects what is left and ends the processes', async (t) => {

@@ -5,33 +5,43 @@ import type { Inputs, LaneRequest, Model, Outputs, PassOptions, Runner } from '.
 const MAX_LANES = 4;
 
 interface Pass extends PromiseWithResolvers<Outputs> {
-  request: LaneRequest;
-  urgent: boolean;
+  model: Model;
+  inputs: Inputs;
 }
 
 const closedError = (): Error => new Error('The models have been shut down');
 
-/** Runs model passes off the main thread. Product passes start only while no shopper's pass waits or runs. */
+/**
+ * Runs model passes off the main thread. Passes side by side, a lane each, make the most of the cores. The few of a
+ * shopper's that would leave most lanes idle go first instead, in turn, on all the cores. Product passes start only
+ * while no shopper's pass waits or runs.
+ */
 export class LanePool implements Runner {
   readonly lanes: number;
-  readonly #threads: number;
+  readonly #threads: { all: number; aLane: number };
   readonly #pool: Lane[];
+  readonly #light = new Set<Pass>();
   readonly #urgent = new Set<Pass>();
   readonly #background = new Set<Pass>();
   #urgentRunning = 0;
+  #allCoresTaken = false;
   #closed = false;
 
   constructor(threads: number) {
-    this.#threads = threads;
     this.lanes = Math.min(threads, MAX_LANES);
+    this.#threads = { all: threads, aLane: Math.floor(threads / this.lanes) };
     this.#pool = Array.from({ length: this.lanes }, () => new Lane());
   }
 
   /** Call it before any pass. */
   async load(models: Model[]): Promise<void> {
+    const { all, aLane } = this.#threads;
     await Promise.all(
-      this.#pool.map(async (lane) => {
-        for (const model of models) await lane.ask(this.#requestFor(model));
+      this.#pool.map(async (lane, index) => {
+        for (const { path, isLight } of models) {
+          await lane.ask({ path, threads: aLane });
+          if (index === 0 && !isLight) await lane.ask({ path, threads: all });
+        }
       }),
     );
   }
@@ -40,9 +50,8 @@ export class LanePool implements Runner {
   async run(model: Model, inputs: Inputs, { urgent, signal }: PassOptions): Promise<Outputs> {
     signal?.throwIfAborted();
     if (this.#closed) throw closedError();
-    const queue = urgent ? this.#urgent : this.#background;
-    const request = { ...this.#requestFor(model), inputs };
-    const pass: Pass = { request, urgent, ...Promise.withResolvers<Outputs>() };
+    const queue = model.isLight ? this.#light : urgent ? this.#urgent : this.#background;
+    const pass: Pass = { model, inputs, ...Promise.withResolvers<Outputs>() };
     // A signal of its own, since Node warns of a leak past ten listeners on the scan's.
     const cancellation = AbortSignal.any(signal ? [signal] : []);
     cancellation.onabort = () => {
@@ -50,7 +59,8 @@ export class LanePool implements Runner {
       pass.reject(cancellation.reason);
     };
     queue.add(pass);
-    this.#dispatch();
+    // A turn later, so that passes which are asked for together are shared out together.
+    setImmediate(() => this.#dispatch());
     try {
       return await pass.promise;
     } finally {
@@ -60,32 +70,40 @@ export class LanePool implements Runner {
 
   async close(): Promise<void> {
     this.#closed = true;
-    for (const queue of [this.#urgent, this.#background]) {
+    for (const queue of [this.#light, this.#urgent, this.#background]) {
       for (const pass of queue) pass.reject(closedError());
       queue.clear();
     }
     await Promise.all(this.#pool.map((lane) => lane.close()));
   }
 
-  #requestFor({ path, usesAllCores }: Model): LaneRequest {
-    return { path, threads: usesAllCores ? this.#threads : Math.floor(this.#threads / this.lanes) };
-  }
-
   #dispatch(): void {
+    for (const lane of this.#pool.toReversed()) {
+      if (!lane.busy && this.#light.size > 0) void this.#occupy(lane, this.#light, 'aLane');
+    }
+    if (this.#allCoresTaken) return;
+    const odd = this.#urgent.size % this.lanes;
+    if (this.#urgentRunning === 0 && odd > 0 && odd <= this.lanes / 2) {
+      // Only the first lane holds the models a second time, for all the cores.
+      if (!this.#pool[0]!.busy) void this.#occupy(this.#pool[0]!, this.#urgent, 'all');
+      return;
+    }
     for (const lane of this.#pool.filter(({ busy }) => !busy)) {
       const queue = this.#urgent.size + this.#urgentRunning > 0 ? this.#urgent : this.#background;
-      const [pass] = queue;
-      if (!pass) return;
-      queue.delete(pass);
-      void this.#occupy(lane, pass);
+      if (queue.size > 0) void this.#occupy(lane, queue, 'aLane');
     }
   }
 
-  async #occupy(lane: Lane, pass: Pass): Promise<void> {
+  async #occupy(lane: Lane, queue: Set<Pass>, cores: 'all' | 'aLane'): Promise<void> {
+    const pass = queue.values().next().value!;
+    queue.delete(pass);
     lane.busy = true;
-    if (pass.urgent) this.#urgentRunning++;
-    await this.#askWithRetry(lane, pass.request).then(pass.resolve, pass.reject);
-    if (pass.urgent) this.#urgentRunning--;
+    if (queue === this.#urgent) this.#urgentRunning++;
+    if (cores === 'all') this.#allCoresTaken = true;
+    const request = { path: pass.model.path, threads: this.#threads[cores], inputs: pass.inputs };
+    await this.#askWithRetry(lane, request).then(pass.resolve, pass.reject);
+    if (cores === 'all') this.#allCoresTaken = false;
+    if (queue === this.#urgent) this.#urgentRunning--;
     lane.busy = false;
     // A turn later, so that a pass which follows from this one is queued before a product takes the lane.
     setImmediate(() => this.#dispatch());

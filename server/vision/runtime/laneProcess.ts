@@ -1,3 +1,4 @@
+import { constants, setPriority } from 'node:os';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { messageOf } from '../../errors.ts';
 import type { LaneReply, LaneRequest, Outputs } from './passes.ts';
@@ -13,8 +14,8 @@ async function sessionOf(path: string, threads: number): Promise<InferenceSessio
       logSeverityLevel: 3,
       // A plan is kept for each shape of input, and photos come in many shapes.
       enableMemPattern: false,
-      // Idle threads that spin would take cores from the other lanes.
-      extra: { session: { intra_op: { allow_spinning: '0' } } },
+      // Threads that spin after their pass would take cores from the other lanes.
+      extra: { session: { force_spinning_stop: '1' } },
     }));
   sessions.set(key, session);
   return session;
@@ -34,6 +35,9 @@ async function answer({ path, threads, inputs }: LaneRequest): Promise<LaneReply
     return { error: messageOf(error) };
   }
 }
+
+// Requests and the database need a core for a moment, and should not queue for one behind a pass.
+setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
 
 // Ctrl-C and service managers signal the whole group. The server may still be finishing a scan, so a lane
 // lives until its parent ends it or goes away.

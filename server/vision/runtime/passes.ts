@@ -1,8 +1,8 @@
 /** An ONNX graph on disk. */
 export interface Model {
   path: string;
-  /** For a pass that a scan waits on with nothing else to run. Other passes run side by side, one to a lane. */
-  usesAllCores: boolean;
+  /** Its passes take a few milliseconds, so they go ahead of all others. */
+  isLight: boolean;
 }
 
 export interface Tensor<Data = Float32Array | Uint8Array | Int32Array> {

@@ -10,10 +10,9 @@ import type { Model } from './passes.ts';
 export interface ModelSpec {
   /** Names the cached graph, so it must change whenever the weights or `build` do. */
   name: string;
-  /** A safetensors file: on the hub, or at a path in this package. */
-  weights: ModelFile | string;
+  weights: ModelFile;
   /** See `Model`. */
-  usesAllCores?: boolean;
+  isLight?: boolean;
   build(graph: Graph, weights: Weights): void;
 }
 
@@ -21,12 +20,11 @@ export interface ModelSpec {
 export async function prepareModel(spec: ModelSpec, store: ModelStore): Promise<Model> {
   const path = await ensureFile(join(store.modelsDir, `${spec.name}.onnx`), async (draft) => {
     await removeAbandonedDrafts(store.modelsDir);
-    const source =
-      typeof spec.weights === 'string' ? spec.weights : await downloadModelFile(spec.weights, store);
+    const source = await downloadModelFile(spec.weights, store);
     store.onProgress(`Preparing the model ${spec.name}`);
     const graph = new Graph();
     spec.build(graph, new Weights(await readFile(source)));
     await writeFile(draft, graph.toOnnx(spec.name), { flush: true });
   });
-  return { path, usesAllCores: spec.usesAllCores ?? false };
+  return { path, isLight: spec.isLight ?? false };
 }

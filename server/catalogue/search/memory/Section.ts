@@ -32,7 +32,6 @@ export class Section {
 
   add(product: CopiedProduct): void {
     this.partitions[0].add(product);
-    this.#room--;
   }
 
   removeStyles(styles: ReadonlySet<string>): void {
@@ -42,7 +41,7 @@ export class Section {
   /** Fits new cells if it has outgrown its own. Searches go on meanwhile, but nothing may be added or removed. */
   async divide(): Promise<void> {
     const [old] = this.partitions;
-    if (this.#room > 0 || old.size < FEWEST_TO_DIVIDE) return;
+    if (old.size < this.#room) return;
     const cells = Math.min(MOST_CELLS, Math.ceil(CELLS * Math.sqrt(old.size)));
     const centres = await Centres.fit(sampleOf(old, cells * SAMPLE_PER_CELL), cells, this.store);
     const fitted = new Partition(centres, this.store);
@@ -56,7 +55,7 @@ export class Section {
     }
     this.partitions = [fitted];
     old.centres.vectors.clear();
-    this.#room = (ROOM - 1) * fitted.size;
+    this.#room = ROOM * fitted.size;
   }
 }
 
