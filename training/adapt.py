@@ -1,4 +1,4 @@
-"""The second stage: the head, the refiner and the backbone's adapters learn together, on fresh views."""
+"""The second stage: the head, the refiner and the adapters learn together, on fresh views."""
 
 from collections.abc import Iterator
 from pathlib import Path
@@ -17,7 +17,7 @@ from shops import list_products
 from street import Street
 from views import PATCH, View
 
-STEPS = 1500
+STEPS = 1300
 RATE = 1.2e-3
 FRAMINGS_OF_A_STEP = ["close"] * 5 + ["part", "glance"]
 EMPTY_EVERY = 4
@@ -39,7 +39,7 @@ class Detector(nn.Module):
 
 
 def lessons(data: Path, shop_masks: dict[str, Tensor]) -> Iterator[list[tuple[View, Tensor]]]:
-    """Each step's views with their masks. A shop's is the view that the first stage made a mask for."""
+    """Each step's views and masks. A shop's view is the one that the first stage masked."""
     street, rng = Street(data / "street"), Random(2)
     products = list(list_products(data / "shops"))
     names: list[str] = []

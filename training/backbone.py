@@ -24,7 +24,7 @@ PUBLISHED_NAMES = {
 
 
 def published_name(name: str) -> str:
-    """transformers renames the attention's layers as it loads them, and the server reads the file."""
+    """transformers renames the attention's layers as it loads them. The server does not."""
     return ".".join(PUBLISHED_NAMES.get(part, part) for part in name.split("."))
 
 

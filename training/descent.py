@@ -1,4 +1,4 @@
-"""Gradient descent: Muon for the head's matrices and AdamW for the rest, at a rate that falls to 0."""
+"""Muon for the head's matrices and AdamW for the rest, at a rate that falls to 0."""
 
 import torch
 from torch import Tensor

@@ -42,7 +42,7 @@ def reading_loss(reading: Reading, shares: Tensor, scenes: list[str]) -> Tensor:
 
 
 def extent_loss(logits: Tensor, shares: Tensor) -> Tensor:
-    """Compares the rows and the columns that each class reaches. A strap is few cells, but half a box."""
+    """Compares the rows and columns that each class reaches. A thin strap can be half a box."""
     found = logits.softmax(1)
     misses = torch.stack([dice(found.amax(axis), shares.amax(axis)) for axis in (2, 3)]).mean(0)
     return torch.sum(misses * (shares.sum((2, 3)) > 0.5)) / USUAL_CLASSES

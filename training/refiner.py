@@ -1,4 +1,4 @@
-"""Redraws the head's outlines from the pixels. server/vision/detection/refinerGraph.ts is its twin."""
+"""Redraws the head's outlines from the pixels, as server/vision/detection/refinerGraph.ts does."""
 
 import torch
 from torch import Tensor, nn

@@ -35,7 +35,7 @@ def batch_loss(head: Head, batch: list[Sample]) -> Tensor:
 
 
 def train_head(samples: list[Sample]) -> Head:
-    """The first stage, on the frozen backbone's cached features. It leaves every sample with a mask."""
+    """The first stage, on the frozen backbone's features. It leaves every sample with a mask."""
     head = Head()
     descent = Descent(head, [], RATE, STEPS)
     source = batches([sample for sample in samples if sample.mask is not None], BATCH, Random(0))
