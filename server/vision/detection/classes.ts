@@ -33,6 +33,8 @@ export interface Slot {
   classes: CellClass[];
   /** What an item found there may be called. */
   kinds: readonly Kind[];
+  /** Separate pieces there are separate things, as on two wrists, and not parts of one. */
+  isOnePiece?: boolean;
 }
 
 export const SLOTS: Slot[] = [
@@ -49,7 +51,7 @@ export const SLOTS: Slot[] = [
   { classes: ['belt'], kinds: ['belt'] },
   { classes: ['gloves'], kinds: ['gloves'] },
   { classes: ['necklace'], kinds: ['necklace'] },
-  { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'] },
+  { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'], isOnePiece: true },
 ];
 
 export const ITEM_CLASSES = SLOTS.flatMap((slot) => slot.classes);

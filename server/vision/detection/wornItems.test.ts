@@ -35,3 +35,9 @@ test('a shirt under an open coat is an item of its own', () => {
   const found = boxes(['otto', 'otto'], { o: { outerwear: 1 }, t: { top: 1 } });
   assert.deepEqual(found, { outerwear: { x: 0, y: 0, w: 1, h: 1 }, top: { x: 0.25, y: 0, w: 0.5, h: 1 } });
 });
+
+test('bracelets on two wrists are not one box across the body', () => {
+  assert.deepEqual(boxes(['b..b', '...b'], { b: { trinket: 1 } }), {
+    trinket: { x: 0.75, y: 0, w: 0.25, h: 1 },
+  });
+});
