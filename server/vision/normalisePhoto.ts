@@ -48,7 +48,8 @@ export async function normalisePhoto(
       .flatten({ background: 'white' })
       .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
       .toColourspace('srgb')
-      .jpeg({ quality: PHOTO_JPEG_QUALITY })
+      // Tighter coding doubles the time, which pays only for the small pictures that phones fetch often.
+      .jpeg({ quality: PHOTO_JPEG_QUALITY, optimiseCoding: longEdge < PHOTO_LONG_EDGE })
       .toBuffer({ resolveWithObject: true });
     return { jpeg: data, width: info.width, height: info.height };
   } catch (error) {

@@ -34,9 +34,10 @@ function choose(segmentation: Segmentation, category: Category, box?: Box): Mask
     within(maskOf(segmentation, classes), box ?? segmentation.region);
   if (segmentation.scene !== 'worn') return inBox(ITEM_CLASSES);
   const own = inBox(classesOf(category));
-  const alike = inBox([...classesOf(category), ...(MISTAKEN_FOR[category] ?? [])]);
   // A shirt may be a sliver of its box, under a coat. Without a box, the item is what the photo is of.
-  const isPlausible = box ? peakOf(own) > 0.5 : totalWeight(own) >= SUBJECT_SHARE * totalWeight(alike);
+  if (box && peakOf(own) > 0.5) return own;
+  const alike = inBox([...classesOf(category), ...(MISTAKEN_FOR[category] ?? [])]);
+  const isPlausible = !box && totalWeight(own) >= SUBJECT_SHARE * totalWeight(alike);
   return [...(isPlausible ? [own] : []), alike].find((mask) => peakOf(mask) >= FAINT) ?? inBox(ITEM_CLASSES);
 }
 

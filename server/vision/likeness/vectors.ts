@@ -18,8 +18,15 @@ export function meanOf(vectors: Float32Array[]): Float32Array {
   return mean;
 }
 
-export const joined = (parts: Float32Array[]): Float32Array =>
-  Float32Array.from(parts.flatMap((part) => [...part]));
+export function joined(parts: Float32Array[]): Float32Array {
+  const whole = new Float32Array(parts.reduce((length, part) => length + part.length, 0));
+  let at = 0;
+  for (const part of parts) {
+    whole.set(part, at);
+    at += part.length;
+  }
+  return whole;
+}
 
 export function softmax(logits: Float32Array): Float32Array {
   const top = Math.max(...logits);
