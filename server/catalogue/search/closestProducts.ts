@@ -7,26 +7,24 @@ import type { Wish } from './types.ts';
 import { vectorText } from './vectorText.ts';
 
 /** A few more than are shown, since the copy's vectors are rounded. */
-const SHORTLISTED_STYLES = 25;
+const SHORTLISTED_STYLES = 23;
 const WIDENING = 4;
 
-const SHOWN = [
-  'id',
-  'sku',
-  'styleId',
-  'title',
-  'retailer',
-  'category',
-  'tier',
-  'price',
-  'currency',
-  'imageKey',
-  'productUrl',
-] as const;
-const COLUMNS = sql.join(SHOWN.map((column) => sql`(item).${sql.ref(column)}`));
+type Shown =
+  | 'id'
+  | 'sku'
+  | 'styleId'
+  | 'title'
+  | 'retailer'
+  | 'category'
+  | 'tier'
+  | 'price'
+  | 'currency'
+  | 'imageKey'
+  | 'productUrl';
 
 /** `likeness` is the exact inner product with the probe. */
-export type AlikeProduct = Pick<Selectable<ProductTable>, (typeof SHOWN)[number]> & { likeness: number };
+export type AlikeProduct = Pick<Selectable<ProductTable>, Shown> & { likeness: number };
 
 /**
  * Each tier's closest styles, among which are the best twenty. The database applies every rule, so a copy that is
@@ -42,7 +40,7 @@ export async function closestProducts(
   const bands = wish.bands.map(({ currency, low, high }) => `(${currency},${low},${high})`);
   async function among(styles: string[] | null, seen: string | null): Promise<AlikeProduct[]> {
     const { rows } = await sql<AlikeProduct>`
-      select ${COLUMNS}, likeness from closest_products(
+      select * from closest_products(
         ${version}, ${category}, ${vectorText(vector)}, ${floor}, ${bands}::text[]::price_band[], ${department},
         ${dismissed}::uuid[], ${MATCHES_PER_ITEM}, ${styles}::uuid[], ${seen}
       )`.execute(db);

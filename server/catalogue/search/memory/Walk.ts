@@ -5,7 +5,7 @@ import type { Leaders } from './Leaders.ts';
 import type { Partition } from './Partition.ts';
 
 /** In standard deviations. `npm run bench:speed` checks the recall that it gives. */
-const FURTHEST_STRAY = 3.8;
+const FURTHEST_STRAY = 3.75;
 /** In each tier. An odd product lies far from every centre, but its cell is among the first for a probe like it. */
 const FEWEST_READ = 300;
 
