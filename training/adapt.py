@@ -34,7 +34,7 @@ class Detector(nn.Module):
     def forward(self, pixels: Tensor) -> Reading:
         features = self.backbone(pixels)
         rows = pixels.shape[2] // PATCH
-        reading: Reading = self.head(drop_features(features) if self.training else features, rows)
+        reading: Reading = self.head(drop_features(features), rows)
         return reading._replace(logits=self.refiner(reading.logits, reading.halves, pixels))
 
 
