@@ -1,9 +1,11 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { dot } from '../../../vision/likeness/vectors.ts';
+import { dot, meanOf } from '../../../vision/likeness/vectors.ts';
 import { VectorList } from './VectorList.ts';
 import type { VectorStore } from './VectorStore.ts';
 
 const ROUNDS = 4;
+/** The store's rounding hides a smaller squared distance. */
+const LEAST_SQUARE = 0.002;
 /** About 3 ms of work, after which requests are let through. */
 export const SLICE = 100;
 
@@ -25,31 +27,32 @@ export class Centres {
   static async fit(sample: readonly Float32Array[], count: number, store: VectorStore): Promise<Centres> {
     let centres = new Centres(sample.slice(0, count), store);
     for (let round = 0; round < ROUNDS; round++) {
-      const means = new Map<number, { mean: Float32Array; size: number }>();
+      const cells = new Map<number, Float32Array[]>();
       for (const [index, vector] of sample.entries()) {
-        const cell = centres.nearest(vector);
-        if (!means.has(cell)) means.set(cell, { mean: new Float32Array(vector.length), size: 0 });
-        const { mean } = means.get(cell)!;
-        const size = ++means.get(cell)!.size;
-        for (let i = 0; i < mean.length; i++) mean[i]! += (vector[i]! - mean[i]!) / size;
+        const { cell } = centres.nearest(vector);
+        if (!cells.has(cell)) cells.set(cell, []);
+        cells.get(cell)!.push(vector);
         if (index % SLICE === 0) await breathe();
       }
+      const means = [];
+      for (const members of cells.values()) {
+        means.push(meanOf(members));
+        await breathe();
+      }
       centres.vectors.clear();
-      centres = new Centres(
-        Array.from(means.values(), ({ mean }) => mean),
-        store,
-      );
+      centres = new Centres(means, store);
     }
     return centres;
   }
 
-  nearest(vector: Float32Array): number {
+  /** For a unit vector. */
+  nearest(vector: Float32Array): { cell: number; distance: number } {
     this.#store.aim(vector);
     let [nearest, most] = [0, -Infinity];
     for (let cell = 0; cell < this.#handicaps.length; cell++) {
       const nearness = this.vectors.likeness(cell) - this.#handicaps[cell]!;
       if (nearness > most) [nearest, most] = [cell, nearness];
     }
-    return nearest;
+    return { cell: nearest, distance: Math.sqrt(Math.max(1 - 2 * most, LEAST_SQUARE)) };
   }
 }

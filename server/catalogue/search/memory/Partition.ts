@@ -15,6 +15,8 @@ export class Partition {
   readonly centres: Centres;
   readonly shelves = new Map<string, Shelf>();
   size = 0;
+  /** That of its widest bin. */
+  radius = 0;
   readonly #store: VectorStore;
   readonly #binsOfStyle = new Map<string, Bin[]>();
 
@@ -32,8 +34,11 @@ export class Partition {
     }
     const shelf = this.shelves.get(key)!;
     shelf.cheapest = Math.min(shelf.cheapest, price);
-    const bin = (shelf.bins[this.centres.nearest(vector)] ??= new Bin(shelf.label, this.#store));
+    const { cell, distance } = this.centres.nearest(vector);
+    const bin = (shelf.bins[cell] ??= new Bin(shelf.label, this.#store));
     bin.add(product);
+    bin.radius = Math.max(bin.radius, distance);
+    this.radius = Math.max(this.radius, distance);
     const bins = this.#binsOfStyle.get(styleId) ?? [];
     if (!bins.includes(bin)) this.#binsOfStyle.set(styleId, bins.concat(bin));
     this.size++;

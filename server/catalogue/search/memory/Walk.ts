@@ -24,6 +24,8 @@ export class Walk {
   #read = 0;
   /** Of the products read, each one's squared difference in likeness from its centre, summed. */
   #squares = 0;
+  /** Likewise, the squared radius of each one's bin. */
+  #squaredRadii = 0;
 
   /** The store must be aimed at the wish's probe. */
   constructor(partition: Partition, wish: Wish) {
@@ -40,7 +42,7 @@ export class Walk {
     this.#order = keys.sort();
   }
 
-  /** It ends at the first cell whose products are too unlike the probe to stray as far as the leaders. */
+  /** It passes over each bin whose products are too unlike the probe to stray as far as the leaders. */
   through(tier: Tier, leaders: Leaders): void {
     const aisles = this.#aislesOf(tier);
     if (aisles.length === 0) return;
@@ -48,11 +50,23 @@ export class Walk {
     for (const key of this.#order) {
       const cell = key & 0xffff;
       const centre = this.#centreLikeness[cell]!;
-      const stray = FURTHEST_STRAY * Math.sqrt(this.#squares / this.#read);
-      if (this.#read - readBefore >= FEWEST_READ && centre + stray < leaders.bar) return;
-      for (const aisle of aisles)
-        if (aisle.bins[cell]) this.#readBin(aisle.bins[cell], aisle, centre, leaders);
+      const leastRadius = this.#read - readBefore < FEWEST_READ ? 0 : (leaders.bar - centre) / this.#stray();
+      if (this.#partition.radius < leastRadius) return;
+      for (const aisle of aisles) {
+        const bin = aisle.bins[cell];
+        if (bin && bin.radius >= leastRadius) this.#readBin(bin, aisle, centre, leaders);
+      }
     }
+  }
+
+  /**
+   * How much more alike than its centre a product may be, for each unit of its bin's radius. Near copies say nothing
+   * of other bins, so it is at least that of products which lie in random directions from their centres.
+   */
+  #stray(): number {
+    return (
+      FURTHEST_STRAY * Math.sqrt(Math.max(this.#squares / this.#squaredRadii, 1 / this.#wish.vector.length))
+    );
   }
 
   #aislesOf(wanted: Tier): Aisle[] {
@@ -64,7 +78,8 @@ export class Walk {
     });
   }
 
-  #readBin({ prices, styleIds, vectors }: Bin, { low, high }: Aisle, centre: number, leaders: Leaders): void {
+  #readBin(bin: Bin, { low, high }: Aisle, centre: number, leaders: Leaders): void {
+    const { prices, styleIds, vectors, radius } = bin;
     let [read, squares] = [0, 0];
     for (let row = 0; row < prices.length; row++) {
       if (prices[row]! < low || prices[row]! > high) continue;
@@ -75,5 +90,6 @@ export class Walk {
     }
     this.#read += read;
     this.#squares += squares;
+    this.#squaredRadii += read * radius ** 2;
   }
 }
