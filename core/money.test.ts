@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { displayPrice, toMajor, toMinor, totalPrice } from './money.ts';
+import { convert, displayPrice, toMajor, toMinor, totalPrice } from './money.ts';
 
 const rates = { date: '2027-01-04', perEuro: { EUR: 1, USD: 1.1, JPY: 170.25, KWD: 0.34 } };
 
@@ -25,6 +25,18 @@ test('minor units survive the trip through JSON amounts', () => {
   fc.assert(
     fc.property(money, (price) => toMinor(toMajor(price), price.currency) === price.minor),
     { seed: 1 },
+  );
+});
+
+test('a conversion rounds as whole-number arithmetic does, exact halves included', () => {
+  const tenThousandths = fc.integer({ min: 40, max: 160 }).map((steps) => 125 * steps);
+  fc.assert(
+    fc.property(fc.nat(1e7), tenThousandths, tenThousandths, (minor, from, to) => {
+      const perEuro = { GBP: from / 1e4, USD: to / 1e4 };
+      const exact = (2n * BigInt(minor * to) + BigInt(from)) / BigInt(2 * from);
+      return convert({ minor, currency: 'GBP' }, 'USD', { ...rates, perEuro }).minor === Number(exact);
+    }),
+    { seed: 1, numRuns: 5000 },
   );
 });
 

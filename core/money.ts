@@ -30,9 +30,12 @@ export function minorDigits(currency: string): number {
   return digits;
 }
 
-/** Rounds half up, after dropping the binary noise that makes 1.005 × 100 fall below 100.5. */
+/** Just enough to outweigh the binary noise that makes 1.005 × 100 fall below 100.5. */
+const NUDGE = 1 + 4 * Number.EPSILON;
+
+/** Rounds half up. */
 export const toMinor = (major: number, currency: string): number =>
-  Math.round(Number((major * 10 ** minorDigits(currency)).toPrecision(15)));
+  Math.round(major * 10 ** minorDigits(currency) * NUDGE);
 
 export const toMajor = ({ minor, currency }: Money): number => minor / 10 ** minorDigits(currency);
 
