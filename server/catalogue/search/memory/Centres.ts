@@ -9,6 +9,12 @@ const LEAST_SQUARE = 0.002;
 /** About 3 ms of work, after which requests are let through. */
 export const SLICE = 100;
 
+export interface Place {
+  cell: number;
+  /** From that cell's centre. */
+  distance: number;
+}
+
 /** The mean of each cell's vectors. */
 export class Centres {
   readonly vectors: VectorList;
@@ -46,7 +52,7 @@ export class Centres {
   }
 
   /** For a unit vector. */
-  nearest(vector: Float32Array): { cell: number; distance: number } {
+  nearest(vector: Float32Array): Place {
     this.#store.aim(vector);
     let [nearest, most] = [0, -Infinity];
     for (let cell = 0; cell < this.#handicaps.length; cell++) {

@@ -1,5 +1,5 @@
 import { Bin, type BinLabel, type CopiedProduct } from './Bin.ts';
-import type { Centres } from './Centres.ts';
+import type { Centres, Place } from './Centres.ts';
 import type { VectorStore } from './VectorStore.ts';
 
 /** The bins of one label, by cell. */
@@ -13,20 +13,20 @@ export interface Shelf {
 /** Products in cells, each in the cell whose centre is nearest. */
 export class Partition {
   readonly centres: Centres;
+  readonly store: VectorStore;
   readonly shelves = new Map<string, Shelf>();
   size = 0;
   /** That of its widest bin. */
   radius = 0;
-  readonly #store: VectorStore;
   readonly #binsOfStyle = new Map<string, Bin[]>();
 
   constructor(centres: Centres, store: VectorStore) {
     this.centres = centres;
-    this.#store = store;
+    this.store = store;
   }
 
-  add(product: CopiedProduct): void {
-    const { styleId, tier, department, currency, price, vector } = product;
+  add(product: CopiedProduct, { cell, distance }: Place = this.centres.nearest(product.vector)): void {
+    const { styleId, tier, department, currency, price } = product;
     const key = `${tier} ${department} ${currency}`;
     if (!this.shelves.has(key)) {
       const bins = Array.from<undefined>({ length: this.centres.vectors.length });
@@ -34,8 +34,7 @@ export class Partition {
     }
     const shelf = this.shelves.get(key)!;
     shelf.cheapest = Math.min(shelf.cheapest, price);
-    const { cell, distance } = this.centres.nearest(vector);
-    const bin = (shelf.bins[cell] ??= new Bin(shelf.label, this.#store));
+    const bin = (shelf.bins[cell] ??= new Bin(shelf.label, this.store));
     bin.add(product);
     bin.radius = Math.max(bin.radius, distance);
     this.radius = Math.max(this.radius, distance);

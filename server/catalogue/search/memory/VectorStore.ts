@@ -11,11 +11,11 @@ const GROWTH = 1.25;
  * pages of rows, so that a list which grows still lies mostly together.
  */
 export class VectorStore {
+  readonly width: number;
   readonly rowBytes: number;
   /** The inner product of a row with the vector last given to `aim`. */
   readonly likeness: (address: number) => number;
   readonly #memory: DotKernel['memory'];
-  readonly #width: number;
   readonly #freePages: number[] = [];
   #end: number;
   #bytes: Int8Array;
@@ -25,7 +25,7 @@ export class VectorStore {
     this.rowBytes = width + LANES;
     this.likeness = dot;
     this.#memory = memory;
-    this.#width = width;
+    this.width = width;
     this.#end = width * Int16Array.BYTES_PER_ELEMENT;
     this.#bytes = new Int8Array(memory.buffer);
     this.#floats = new Float32Array(memory.buffer);
@@ -54,7 +54,7 @@ export class VectorStore {
   }
 
   aim(probe: Float32Array): void {
-    const levels = new Int16Array(this.#bytes.buffer, 0, this.#width);
+    const levels = new Int16Array(this.#bytes.buffer, 0, this.width);
     for (let i = 0; i < probe.length; i++) levels[i] = probe[i]! * PROBE_LEVELS;
   }
 
@@ -67,7 +67,7 @@ export class VectorStore {
   }
 
   read(address: number): Float32Array {
-    const vector = new Float32Array(this.#bytes.subarray(address, address + this.#width));
+    const vector = new Float32Array(this.#bytes.subarray(address, address + this.width));
     const step = this.#floats[this.#scaleAt(address)]! * PROBE_LEVELS;
     for (let i = 0; i < vector.length; i++) vector[i]! *= step;
     return vector;
@@ -78,6 +78,6 @@ export class VectorStore {
   }
 
   #scaleAt(address: number): number {
-    return (address + this.#width) / Float32Array.BYTES_PER_ELEMENT;
+    return (address + this.width) / Float32Array.BYTES_PER_ELEMENT;
   }
 }

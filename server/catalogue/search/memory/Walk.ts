@@ -27,10 +27,11 @@ export class Walk {
   /** Likewise, the squared radius of each one's bin. */
   #squaredRadii = 0;
 
-  /** The store must be aimed at the wish's probe. */
+  /** It aims the partition's store, so it must end before another starts. */
   constructor(partition: Partition, wish: Wish) {
     this.#partition = partition;
     this.#wish = wish;
+    partition.store.aim(wish.vector);
     const { vectors } = partition.centres;
     this.#centreLikeness = new Float32Array(vectors.length);
     // A typed array sorts far faster with no comparator, so each key holds a distance above its cell's number.

@@ -16,9 +16,8 @@ export interface Shortlist {
 }
 
 /** The `count` styles that seem to score best. */
-export function shortlist({ store, partitions }: Section, wish: Wish, count: number): Shortlist {
-  store.aim(wish.vector);
-  const walks = partitions.map((partition) => new Walk(partition, wish));
+export function shortlist({ partition }: Section, wish: Wish, count: number): Shortlist {
+  const walk = new Walk(partition, wish);
 
   let best: { styleId: string; tier: Tier; likeness: number; score: number }[] = [];
   // The favoured tier goes first, and sets a bar that the others seldom reach.
@@ -27,7 +26,7 @@ export function shortlist({ store, partitions }: Section, wish: Wish, count: num
     if (wish.score(tier, 1) < toBeat) break;
     const needed = STEP * lowestPassing((steps) => wish.score(tier, steps * STEP) >= toBeat);
     const leaders = new Leaders(count, Math.max(needed, wish.floor - ROUNDING));
-    for (const walk of walks) walk.through(tier, leaders);
+    walk.through(tier, leaders);
     const scored = leaders.list.map((leader) => ({
       ...leader,
       tier,
