@@ -4,7 +4,7 @@ import type { Photo, ProductFacts, Vision } from '../../vision/types.ts';
 import { Skip } from '../offers/Skip.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import { readProductPicture } from '../readProductPicture.ts';
-import { readVector } from '../search/vectorText.ts';
+import { readHalfvec } from '../search/Halfvec.ts';
 import type { PictureLoader } from './PictureLoader.ts';
 import { fingerprint } from './productRow.ts';
 
@@ -71,14 +71,14 @@ export class PictureEmbedder {
     const twin = await this.#services.db
       .selectFrom('product')
       .innerJoin('productVector', 'productId', 'product.id')
-      .select('embedding')
+      .select(({ fn }) => fn<Uint8Array>('halfvec_send', ['embedding']).as('bytes'))
       .where('imageKey', '=', imageKey)
       .where('product.category', '=', category)
       .where('product.kind', 'is not distinct from', kind)
       .where('version', '=', this.#vision.recipe.version)
       .limit(1)
       .executeTakeFirst();
-    if (twin) return { imageKey, vector: readVector(twin.embedding) };
+    if (twin) return { imageKey, vector: readHalfvec(twin.bytes) };
 
     const vector = await this.#turn(() => {
       this.#signal.throwIfAborted();

@@ -2,9 +2,9 @@ import { sql, type Selectable } from 'kysely';
 import { MATCHES_PER_ITEM } from '../../../core/ranking.ts';
 import type { Db } from '../../db/tables.ts';
 import type { ProductTable } from '../tables.ts';
+import { Halfvec } from './Halfvec.ts';
 import type { CatalogueCopy } from './memory/CatalogueCopy.ts';
 import type { Wish } from './types.ts';
-import { vectorText } from './vectorText.ts';
 
 /** A few more than are shown, since the copy's vectors are rounded. */
 const SHORTLISTED_STYLES = 23;
@@ -41,7 +41,7 @@ export async function closestProducts(
   async function among(styles: string[] | null, seen: string | null): Promise<AlikeProduct[]> {
     const { rows } = await sql<AlikeProduct>`
       select * from closest_products(
-        ${version}, ${category}, ${vectorText(vector)}, ${floor}, ${bands}::text[]::price_band[], ${department},
+        ${version}, ${category}, ${new Halfvec(vector)}, ${floor}, ${bands}::text[]::price_band[], ${department},
         ${dismissed}::uuid[], ${MATCHES_PER_ITEM}, ${styles}::uuid[], ${seen}
       )`.execute(db);
     return rows;

@@ -1,6 +1,6 @@
 import type { Db } from '../../db/tables.ts';
 import type { Recipe } from '../../vision/types.ts';
-import { vectorText } from './vectorText.ts';
+import { Halfvec } from './Halfvec.ts';
 
 /** Makes stored products searchable under this recipe, replacing the vectors that they had under it. */
 export async function storeVectors(
@@ -20,7 +20,7 @@ export async function storeVectors(
       rows.map(({ productId, vector }) => ({
         productId,
         version: recipe.version,
-        embedding: vectorText(vector),
+        embedding: new Halfvec(vector),
       })),
     )
     .onConflict((conflict) =>
