@@ -14,6 +14,8 @@ create table product_vector (
   primary key (product_id, version)
 );
 
+-- A search looks up some seventy vectors, and this reads one page for each where the key reads three.
+create index on product_vector using hash (product_id);
 create index on product (style_id);
 create index on product (currency, category, price);
 

@@ -21,8 +21,6 @@ export class Bin {
   readonly prices: number[] = [];
   readonly styleIds: string[] = [];
   readonly vectors: VectorList;
-  /** No product lies further from the cell's centre. */
-  radius = 0;
 
   constructor(label: BinLabel, store: VectorStore) {
     this.label = label;

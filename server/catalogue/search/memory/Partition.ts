@@ -8,6 +8,8 @@ export interface Shelf {
   /** No price is lower. */
   cheapest: number;
   bins: (Bin | undefined)[];
+  /** By cell. None of the bin's products lies further from the centre. */
+  radii: Float32Array;
 }
 
 /** Products in cells, each in the cell whose centre is nearest. */
@@ -16,8 +18,6 @@ export class Partition {
   readonly store: VectorStore;
   readonly shelves = new Map<string, Shelf>();
   size = 0;
-  /** That of its widest bin. */
-  radius = 0;
   readonly #binsOfStyle = new Map<string, Bin[]>();
 
   constructor(centres: Centres, store: VectorStore) {
@@ -30,14 +30,18 @@ export class Partition {
     const key = `${tier} ${department} ${currency}`;
     if (!this.shelves.has(key)) {
       const bins = Array.from<undefined>({ length: this.centres.vectors.length });
-      this.shelves.set(key, { label: { tier, department, currency }, cheapest: price, bins });
+      this.shelves.set(key, {
+        label: { tier, department, currency },
+        cheapest: price,
+        bins,
+        radii: new Float32Array(bins.length),
+      });
     }
     const shelf = this.shelves.get(key)!;
     shelf.cheapest = Math.min(shelf.cheapest, price);
     const bin = (shelf.bins[cell] ??= new Bin(shelf.label, this.store));
     bin.add(product);
-    bin.radius = Math.max(bin.radius, distance);
-    this.radius = Math.max(this.radius, distance);
+    shelf.radii[cell] = Math.max(shelf.radii[cell]!, distance);
     const bins = this.#binsOfStyle.get(styleId) ?? [];
     if (!bins.includes(bin)) this.#binsOfStyle.set(styleId, bins.concat(bin));
     this.size++;

@@ -1,16 +1,15 @@
 import type { Tier } from '../../../../core/taxonomy.ts';
 import type { Wish } from '../types.ts';
-import type { Bin } from './Bin.ts';
 import type { Leaders } from './Leaders.ts';
-import type { Partition } from './Partition.ts';
+import type { Partition, Shelf } from './Partition.ts';
 
 /** In standard deviations. `npm run bench:speed` checks the recall that it gives. */
 const FURTHEST_STRAY = 3.75;
 /** In each tier. An odd product lies far from every centre, but its cell is among the first for a probe like it. */
 const FEWEST_READ = 300;
 
-interface Aisle {
-  bins: (Bin | undefined)[];
+/** A shelf, with the prices in its currency that the budget admits. */
+interface Aisle extends Pick<Shelf, 'bins' | 'radii'> {
   low: number;
   high: number;
 }
@@ -47,15 +46,15 @@ export class Walk {
   through(tier: Tier, leaders: Leaders): void {
     const aisles = this.#aislesOf(tier);
     if (aisles.length === 0) return;
-    const readBefore = this.#read;
+    const enough = this.#read + FEWEST_READ;
+    let stray = Infinity;
     for (const key of this.#order) {
       const cell = key & 0xffff;
-      const centre = this.#centreLikeness[cell]!;
-      const leastRadius = this.#read - readBefore < FEWEST_READ ? 0 : (leaders.bar - centre) / this.#stray();
-      if (this.#partition.radius < leastRadius) return;
+      const leastRadius = (leaders.bar - this.#centreLikeness[cell]!) / stray;
       for (const aisle of aisles) {
-        const bin = aisle.bins[cell];
-        if (bin && bin.radius >= leastRadius) this.#readBin(bin, aisle, centre, leaders);
+        if (aisle.radii[cell]! < leastRadius || !aisle.bins[cell]) continue;
+        this.#readBin(aisle, cell, leaders);
+        if (this.#read >= enough) stray = this.#stray();
       }
     }
   }
@@ -72,15 +71,16 @@ export class Walk {
 
   #aislesOf(wanted: Tier): Aisle[] {
     const { bands, department: shopped } = this.#wish;
-    return [...this.#partition.shelves.values()].flatMap(({ label, cheapest, bins }) => {
+    return [...this.#partition.shelves.values()].flatMap(({ label, cheapest, bins, radii }) => {
       const band = bands.find(({ currency }) => currency === label.currency);
       const suits = shopped === 'all' || label.department === 'all' || label.department === shopped;
-      return band && suits && label.tier === wanted && cheapest <= band.high ? { bins, ...band } : [];
+      return band && suits && label.tier === wanted && cheapest <= band.high ? { bins, radii, ...band } : [];
     });
   }
 
-  #readBin(bin: Bin, { low, high }: Aisle, centre: number, leaders: Leaders): void {
-    const { prices, styleIds, vectors, radius } = bin;
+  #readBin({ bins, radii, low, high }: Aisle, cell: number, leaders: Leaders): void {
+    const { prices, styleIds, vectors } = bins[cell]!;
+    const centre = this.#centreLikeness[cell]!;
     let [read, squares] = [0, 0];
     for (let row = 0; row < prices.length; row++) {
       if (prices[row]! < low || prices[row]! > high) continue;
@@ -91,6 +91,6 @@ export class Walk {
     }
     this.#read += read;
     this.#squares += squares;
-    this.#squaredRadii += read * radius ** 2;
+    this.#squaredRadii += read * radii[cell]! ** 2;
   }
 }
