@@ -4,7 +4,7 @@ const EVERY_PATTERN = Uint16Array.from({ length: 2 ** 16 }, (_, bits) => bits);
 /** Looking a half up is several times faster than converting it. */
 const HALVES = new Float32Array(new Float16Array(EVERY_PATTERN.buffer));
 
-/** A vector as a query's parameter. */
+/** A unit vector as a query's parameter. */
 export class Halfvec {
   readonly #halves: Float16Array;
 

@@ -7,7 +7,7 @@ import { findMatches } from './findMatches.ts';
 import { forgetOldChanges, SearchIndex } from './SearchIndex.ts';
 import { storeVectors } from './storeVectors.ts';
 import { productWith, stockProducts } from './testing/stockProducts.ts';
-import { RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
+import { at, PROBE, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 
 const services = await openTestServices();
 const { db } = services;
@@ -20,10 +20,6 @@ beforeEach(async () => {
 
 const onPglite = !services.settings.DATABASE_URL && 'PGlite runs one transaction at a time';
 const recipe = recipeWithFloor(0.3);
-const PROBE = Float32Array.of(1, 0, 0);
-/** A vector whose inner product with the probe is `likeness`. */
-const at = (likeness, turn = 0) =>
-  Float32Array.of(likeness, ...[Math.cos(turn), Math.sin(turn)].map((x) => x * Math.sqrt(1 - likeness ** 2)));
 const times = (length, make) => Array.from({ length }, (_, n) => make(n));
 const stock = (products) => stockProducts(db, recipe, products);
 const ids = (products) => products.map(({ id }) => id);

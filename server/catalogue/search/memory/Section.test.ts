@@ -3,6 +3,7 @@ import { test } from 'node:test';
 import { setImmediate as breathe } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { dot, unit } from '../../../vision/likeness/vectors.ts';
+import { at, PROBE } from '../testing/searchTerms.ts';
 import { Section } from './Section.ts';
 import { shortlist } from './shortlist.ts';
 import { VectorList } from './VectorList.ts';
@@ -61,26 +62,17 @@ test('every product is found by its own vector before, during and after a move t
 });
 
 test('a wide cell is read, though thousands of near copies in other cells hardly stray', async () => {
-  const around = (likeness, turn) =>
-    Float32Array.of(
-      likeness,
-      ...[Math.cos(turn), Math.sin(turn)].map((x) => x * Math.sqrt(1 - likeness ** 2)),
-    );
   const offer = { tier: 'mid', department: 'all', currency: 'USD', price: 5 };
   const section = await Section.open(3);
   const add = (styleId, vector) => section.add({ ...offer, styleId, vector });
-  for (let n = 0; n < 40; n++) add('far', around(0.1, 0));
-  for (let n = 0; n < 3000; n++) add('close', around(0.95, n));
-  add('second', around(0.8, Math.PI));
-  add('third', around(0.3, Math.PI));
+  for (let n = 0; n < 40; n++) add('far', at(0.1, 0));
+  for (let n = 0; n < 3000; n++) add('close', at(0.95, n));
+  add('second', at(0.8, Math.PI));
+  add('third', at(0.3, Math.PI));
   await section.divide();
-  add('odd', around(0.45, 0));
+  add('odd', at(0.45, 0));
 
   const wish = { floor: 0.2, bands: [{ currency: 'USD', low: 0, high: 9 }], department: 'all' };
-  const { styles } = shortlist(
-    section,
-    { ...wish, vector: Float32Array.of(1, 0, 0), score: (_, likeness) => likeness },
-    3,
-  );
+  const { styles } = shortlist(section, { ...wish, vector: PROBE, score: (_, likeness) => likeness }, 3);
   assert.deepEqual(styles, ['close', 'second', 'odd']);
 });
