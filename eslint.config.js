@@ -6,9 +6,9 @@ import tseslint from 'typescript-eslint';
 const tests = ['**/*.test.{ts,tsx}', '**/testing/**', 'e2e/**'];
 
 /** Imports run one way: pages → components → utils → core, and server → core. */
-const forbid = (files, folders, ignores = []) => ({
+const forbid = (files, folders) => ({
   files,
-  ignores: [...tests, ...ignores],
+  ignores: tests,
   rules: {
     'no-restricted-imports': [
       'error',
@@ -23,6 +23,25 @@ const forbid = (files, folders, ignores = []) => ({
     ],
   },
 });
+
+/** A folder of the server imports only from those after it. */
+const SERVER_ORDER = [
+  'cli',
+  'demo',
+  'app',
+  'reembed',
+  'saved',
+  'scans',
+  'links',
+  'billing',
+  'accounts',
+  'catalogue',
+  'vision',
+  'http',
+  'outbound',
+  'storage',
+  'db',
+];
 
 export default defineConfig(
   globalIgnores(['dist', 'out', '.tools', 'test-results', 'ios', 'android']),
@@ -53,6 +72,8 @@ export default defineConfig(
   forbid(['src/**'], ['server', 'web', 'testing']),
   forbid(['src/components/**'], ['pages', 'server', 'web', 'testing']),
   forbid(['src/utils/**'], ['pages', 'components', 'server', 'web', 'testing']),
-  forbid(['server/**'], ['src', 'web', 'testing']),
-  forbid(['server/**'], ['src', 'web', 'testing', 'demo'], ['server/cli/**', 'server/demo/**']),
+  forbid(['server/*.ts'], ['src', 'web', 'testing', 'cli', 'demo', 'app']),
+  SERVER_ORDER.map((folder, place) =>
+    forbid([`server/${folder}/**`], ['src', 'web', 'testing', ...SERVER_ORDER.slice(0, place)]),
+  ),
 );

@@ -1,13 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
+import { createRevenueCat } from '../billing/createRevenueCat.ts';
 import { WEBHOOK_PATH } from '../billing/billingRoutes.ts';
 import { startClaudeStandIn } from '../demo/claudeStandIn.ts';
-import { caller, openTestApp } from '../http/testing/openTestApp.ts';
-import { rowsHolding } from '../http/testing/rowsHolding.ts';
+import { caller, openTestApp } from '../app/testing/openTestApp.ts';
+import { rowsHolding } from '../app/testing/rowsHolding.ts';
 import { saveOneOfEach } from '../saved/testing/saveOneOfEach.ts';
 import { endedScan, eventually, postPhoto, startScan, storedPhotos } from '../scans/testing/scanning.ts';
-import { workScans } from '../scans/workScans.ts';
+import { workScans } from '../scans/worker/workScans.ts';
 import { openTestVision } from '../testing/openTestVision.ts';
 import { workAccountJobs } from './workAccountJobs.ts';
 
@@ -16,7 +17,7 @@ const [api, vision] = await Promise.all([openTestApp(claude.environment), openTe
 const { services, standIns } = api;
 const { apple, revenueCat } = standIns;
 const { db } = services;
-await workAccountJobs(services, standIns.outside);
+await workAccountJobs(services, standIns.outside, createRevenueCat(standIns.outside));
 await workScans(services, vision);
 after(async () => {
   await api.close();

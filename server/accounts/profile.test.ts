@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
-import { openTestApp } from '../http/testing/openTestApp.ts';
+import { openTestApp } from '../app/testing/openTestApp.ts';
 
 const api = await openTestApp();
 after(() => api.close());

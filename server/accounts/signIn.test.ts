@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { hash, randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { decodeJwt, decodeProtectedHeader, generateKeyPair, SignJWT, UnsecuredJWT } from 'jose';
-import { caller, openTestApp, startServer } from '../http/testing/openTestApp.ts';
+import { caller, openTestApp, startServer } from '../app/testing/openTestApp.ts';
 import { SIGN_INS_PER_MINUTE } from './accountRoutes.ts';
 
 const api = await openTestApp();

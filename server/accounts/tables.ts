@@ -48,10 +48,12 @@ export interface RateWindowTable {
   endsAt: Date;
 }
 
-export interface AccountTables {
-  account: AccountTable;
-  appleGrant: AppleGrantTable;
-  session: SessionTable;
-  entitlement: EntitlementTable;
-  rateWindow: RateWindowTable;
+declare module '../db/tables.ts' {
+  interface Tables {
+    account: AccountTable;
+    appleGrant: AppleGrantTable;
+    session: SessionTable;
+    entitlement: EntitlementTable;
+    rateWindow: RateWindowTable;
+  }
 }

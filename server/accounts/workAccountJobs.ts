@@ -1,4 +1,3 @@
-import { createRevenueCat } from '../billing/createRevenueCat.ts';
 import { messageOf } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { OutsideSettings } from '../settings.ts';
@@ -14,9 +13,9 @@ const ERASURES_AT_ONCE = 4;
 export async function workAccountJobs(
   { db, boss, blobs, log, now }: Pick<Services, 'db' | 'boss' | 'blobs' | 'log' | 'now'>,
   outside: OutsideSettings,
+  revenueCat: { deleteCustomer(userId: string): Promise<void> },
 ): Promise<void> {
   const apple = createApple(outside, now);
-  const revenueCat = createRevenueCat(outside);
 
   function erase(erasure: Erasure): Promise<void> {
     if (erasure.kind === 'apple') return apple.revoke(erasure);

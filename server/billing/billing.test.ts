@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, afterEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { purchasesIn } from '../demo/storeRecords.ts';
-import { openTestApp } from '../http/testing/openTestApp.ts';
+import { openTestApp } from '../app/testing/openTestApp.ts';
 import { postPhoto } from '../scans/testing/scanning.ts';
 import { addProduct } from '../saved/testing/addProduct.ts';
 import { WEBHOOK_PATH } from './billingRoutes.ts';

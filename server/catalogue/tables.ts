@@ -56,10 +56,12 @@ export interface ProductTable {
   goneAt: Date | null;
 }
 
-export interface CatalogueTables {
-  shop: ShopTable;
-  product: ProductTable;
-  /** Every stored picture, so that those which nothing shows any more can be found. */
-  picture: { key: string; storedAt: Date };
-  exchangeRates: Rates & { single: Generated<boolean> };
+declare module '../db/tables.ts' {
+  interface Tables {
+    shop: ShopTable;
+    product: ProductTable;
+    /** Every stored picture, so that those which nothing shows any more can be found. */
+    picture: { key: string; storedAt: Date };
+    exchangeRates: Rates & { single: Generated<boolean> };
+  }
 }

@@ -64,7 +64,9 @@ try {
     print,
     note,
     services: async () =>
-      (services ??= await (await import('../services.ts')).openServices(settings, terminalLog(settings))),
+      (services ??= await (
+        await import('../app/openServices.ts')
+      ).openServices(settings, terminalLog(settings))),
     vision: () => (vision ??= openVision(settings, note, signal)),
   });
 } catch (error) {

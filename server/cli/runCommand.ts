@@ -2,7 +2,7 @@ import { Command, CommanderError } from 'commander';
 import { FolderInUse } from '../db/lockFolder.ts';
 import { messageOf } from '../errors.ts';
 import type { CommandContext } from './CommandContext.ts';
-import { scanCommand } from './scanCommand.ts';
+import { scanCommand } from './scan/scanCommand.ts';
 import { shopsCommand } from './shopsCommand.ts';
 
 /**

@@ -1,7 +1,7 @@
 import type { PgBoss } from 'pg-boss';
-import { createApp } from '../http/createApp.ts';
+import { createApp } from '../app/createApp.ts';
 import { SCAN_QUEUE } from '../scans/queues.ts';
-import { openServices } from '../services.ts';
+import { openServices } from '../app/openServices.ts';
 import type { Environment } from '../settings.ts';
 import { serviceLog } from './logs.ts';
 import { productionSettings } from './productionSettings.ts';

@@ -1,8 +1,9 @@
 import { workAccountJobs } from '../accounts/workAccountJobs.ts';
+import { createRevenueCat } from '../billing/createRevenueCat.ts';
 import { workCatalogue } from '../catalogue/workCatalogue.ts';
 import { reembedProducts, type Reembedding } from '../reembed/reembedProducts.ts';
 import { upkeepVectors } from '../reembed/upkeepVectors.ts';
-import { workScans } from '../scans/workScans.ts';
+import { workScans } from '../scans/worker/workScans.ts';
 import type { Services } from '../services.ts';
 import type { OutsideSettings } from '../settings.ts';
 import type { Vision } from '../vision/types.ts';
@@ -18,7 +19,7 @@ export async function startWork(
   { signal, onProgress }: Pick<Reembedding, 'signal' | 'onProgress'>,
 ): Promise<void> {
   await workCatalogue(services, vision, signal);
-  await workAccountJobs(services, outside);
+  await workAccountJobs(services, outside, createRevenueCat(outside));
   const reembedding = { services, vision, signal, onProgress };
   await reembedProducts(reembedding);
   await workScans(services, vision);

@@ -1,4 +1,4 @@
-import { openServices } from '../services.ts';
+import { openServices } from '../app/openServices.ts';
 import type { Environment } from '../settings.ts';
 import { serviceLog } from './logs.ts';
 import { openVision } from './openVision.ts';

@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { ENTITLEMENT_STATUSES } from '../../core/entitlement.ts';
-import { caller, startServer } from '../http/testing/openTestApp.ts';
+import { caller, startServer } from '../app/testing/openTestApp.ts';
 import { openTestServices } from '../testing/openTestServices.ts';
 import { demoRoutes } from './demoRoutes.ts';
 import { startStandIns } from './startStandIns.ts';

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
-import { openTestApp } from '../http/testing/openTestApp.ts';
+import { openTestApp } from '../app/testing/openTestApp.ts';
 import { countedScans, drawnOutfit, eventually, storedPhotos } from '../scans/testing/scanning.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
 import { file, ogImage, page } from './testing/fakeWeb.ts';

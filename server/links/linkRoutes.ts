@@ -1,6 +1,6 @@
 import { linkPreviewSchema, linkSchema } from '../../core/api/scans.ts';
 import type { App } from '../http/App.ts';
-import { hangUpSignal } from '../scans/hangUpSignal.ts';
+import { hangUpSignal } from '../http/hangUpSignal.ts';
 import type { Services } from '../services.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import { readLink } from './readLink.ts';

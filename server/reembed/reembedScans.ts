@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { analysePhoto } from '../scans/analysePhoto.ts';
+import { analysePhoto } from '../scans/worker/analysePhoto.ts';
 import { packProbe } from '../scans/storedProbes.ts';
 import type { Reembedding } from './reembedProducts.ts';
 

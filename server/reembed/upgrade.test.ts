@@ -6,10 +6,10 @@ import { productWith, stockProducts } from '../catalogue/search/testing/stockPro
 import { recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
 import { startWork } from '../cli/startWork.ts';
 import { startClaudeStandIn } from '../demo/claudeStandIn.ts';
-import { openTestApp } from '../http/testing/openTestApp.ts';
+import { openTestApp } from '../app/testing/openTestApp.ts';
 import { SCAN_QUEUE } from '../scans/queues.ts';
 import { drawnOutfit, endedScan, eventually, startScan } from '../scans/testing/scanning.ts';
-import { workScans } from '../scans/workScans.ts';
+import { workScans } from '../scans/worker/workScans.ts';
 import { openTestVision } from '../testing/openTestVision.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import { markInUse } from './recipes.ts';

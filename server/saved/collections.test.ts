@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
-import { openTestApp } from '../http/testing/openTestApp.ts';
+import { openTestApp } from '../app/testing/openTestApp.ts';
 import { postPhoto } from '../scans/testing/scanning.ts';
 import { addProduct } from './testing/addProduct.ts';
 

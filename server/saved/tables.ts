@@ -55,9 +55,11 @@ export interface CollectionEntryTable {
   addedAt: Date;
 }
 
-export interface SavedTables {
-  signal: SignalTable;
-  favourite: FavouriteTable;
-  collection: CollectionTable;
-  collectionEntry: CollectionEntryTable;
+declare module '../db/tables.ts' {
+  interface Tables {
+    signal: SignalTable;
+    favourite: FavouriteTable;
+    collection: CollectionTable;
+    collectionEntry: CollectionEntryTable;
+  }
 }

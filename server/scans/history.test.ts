@@ -2,7 +2,7 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import { SCAN_DEADLINE_MS } from '../../core/limits.ts';
-import { caller, openTestApp, startServer } from '../http/testing/openTestApp.ts';
+import { caller, openTestApp, startServer } from '../app/testing/openTestApp.ts';
 import { RECIPE } from '../vision/recipe.ts';
 import { Announcements } from './Announcements.ts';
 import { claimScan, failScan, finishScan, showItems } from './scanState.ts';

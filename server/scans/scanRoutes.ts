@@ -3,21 +3,22 @@ import { photoQuerySchema, scanQuerySchema, scanSchema, scanSummarySchema } from
 import type { Billing } from '../billing/createBilling.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import { readPage } from '../http/paging.ts';
+import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import { Announcements } from './Announcements.ts';
 import { clearHistory } from './clearHistory.ts';
-import { createScanIntake } from './createScanIntake.ts';
-import { hangUpSignal } from './hangUpSignal.ts';
-import { keepDeadlines } from './keepDeadlines.ts';
-import { newScanRoute } from './newScanRoute.ts';
-import { readScan } from './readScan.ts';
-import { retryScan } from './retryScan.ts';
-import { cancelScan, isScan } from './scanState.ts';
+import { createScanIntake } from './intake/createScanIntake.ts';
+import { hangUpSignal } from '../http/hangUpSignal.ts';
+import { newScanRoute } from './intake/newScanRoute.ts';
+import { readScan } from './reading/readScan.ts';
+import { retryScan } from './intake/retryScan.ts';
+import { cancelScan, failOverdueScans, isScan } from './scanState.ts';
 import { noSuchScan, scanSummary, SUMMARY_COLUMNS, toSummary } from './scanSummary.ts';
-import { waitForChange } from './waitForChange.ts';
+import { waitForChange } from './reading/waitForChange.ts';
 
 const THUMB_EDGE = 400;
+const SWEEP_MS = 1000;
 
 function resultRoute(app: App, services: Services): void {
   const changes = new Announcements();
@@ -25,7 +26,14 @@ function resultRoute(app: App, services: Services): void {
   let sweeping: Promise<void> | undefined;
   app.addHook('onReady', async () => {
     await changes.listen(services.listen, 'scan_changed');
-    sweeping = keepDeadlines(services, closing.signal);
+    // Every server ends the scans whose worker died or never came, so that this needs no worker.
+    const chore = {
+      name: 'Checking deadlines',
+      pauseMs: SWEEP_MS,
+      log: services.log,
+      signal: closing.signal,
+    };
+    sweeping = repeat(chore, () => failOverdueScans(services.db, services.now()));
   });
   app.addHook('preClose', async () => {
     closing.abort();

@@ -3,7 +3,7 @@
 import { sql, type Expression, type SqlBool, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
 import type { ScanFailure } from '../../core/api/scans.ts';
 import type { Db, Tables } from '../db/tables.ts';
-import type { Analysis } from './analysePhoto.ts';
+import type { Analysis } from './worker/analysePhoto.ts';
 import { packProbe } from './storedProbes.ts';
 import type { ScanTable, StoredItem } from './tables.ts';
 

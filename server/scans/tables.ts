@@ -50,11 +50,13 @@ export interface ScanAttemptTable {
   counted: boolean;
 }
 
-export interface ScanTables {
-  scan: ScanTable;
-  scanAttempt: ScanAttemptTable;
-  /** A stored photo that no scan owns, either not yet or no longer. */
-  strayPhoto: { key: string; removeAt: Date };
-  /** `day` is a UTC date. */
-  claudeUsage: { day: string; calls: number };
+declare module '../db/tables.ts' {
+  interface Tables {
+    scan: ScanTable;
+    scanAttempt: ScanAttemptTable;
+    /** A stored photo that no scan owns, either not yet or no longer. */
+    strayPhoto: { key: string; removeAt: Date };
+    /** `day` is a UTC date. */
+    claudeUsage: { day: string; calls: number };
+  }
 }

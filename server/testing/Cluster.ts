@@ -7,7 +7,7 @@ import { freePort } from '../cli/freePort.ts';
 import { startClaudeStandIn, type ClaudeStandIn } from '../demo/claudeStandIn.ts';
 import { createShopper } from '../demo/createShopper.ts';
 import { startStandIns, type StandIns } from '../demo/startStandIns.ts';
-import { openServices } from '../services.ts';
+import { openServices } from '../app/openServices.ts';
 import { readSettings, settingsSchema, type Environment } from '../settings.ts';
 import { outfitProcess, untilHealthy, untilWorking, type OutfitProcess } from './outfitProcess.ts';
 import { writeSmallShops } from './smallShops.ts';

@@ -8,7 +8,7 @@ import { pino } from 'pino';
 import { freePort } from '../cli/freePort.ts';
 import { FolderInUse, lockFolder } from '../db/lockFolder.ts';
 import { loadSampleShops } from '../demo/sampleShops.ts';
-import { openServices } from '../services.ts';
+import { openServices } from '../app/openServices.ts';
 import { readSettings, settingsSchema, type Environment } from '../settings.ts';
 import { RECIPE } from '../vision/recipe.ts';
 import { openTestVision } from './openTestVision.ts';

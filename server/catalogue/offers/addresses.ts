@@ -8,7 +8,7 @@ function webAddress(text: string): URL | null {
 }
 
 /** Returns the link as the feed wrote it, since an affiliate's parameters may not survive re-encoding. */
-export function readLink(text: string | undefined): string | Skip {
+export function readProductAddress(text: string | undefined): string | Skip {
   if (!text) return new Skip('no link');
   const url = webAddress(text);
   if (!url) return new Skip('the link is not an http(s) address');

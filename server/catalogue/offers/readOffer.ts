@@ -2,7 +2,7 @@ import type { Kind } from '../../../core/kinds.ts';
 import type { Category, Department } from '../../../core/taxonomy.ts';
 import type { Fields } from '../feed/FeedRow.ts';
 import type { OpenFeed } from '../feed/FeedSource.ts';
-import { readImageAddress, readLink } from './addresses.ts';
+import { readImageAddress, readProductAddress } from './addresses.ts';
 import { departmentOf, isForChildren } from './audience.ts';
 import { classify, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
@@ -92,7 +92,7 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
   if (garment instanceof Skip) return garment;
   const pricing = readPricing(fields, feed.currency);
   if (pricing instanceof Skip) return pricing;
-  const link = readLink(fields.link);
+  const link = readProductAddress(fields.link);
   if (link instanceof Skip) return link;
   const image = readImageAddress(fields.image, feed.base);
   if (image instanceof Skip) return image;

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import type { Db } from '../../db/tables.ts';
-import type { TestUser } from '../../http/testing/openTestApp.ts';
+import type { TestUser } from '../../app/testing/openTestApp.ts';
 import { startScan } from '../../scans/testing/scanning.ts';
 import { addProduct } from './addProduct.ts';
 

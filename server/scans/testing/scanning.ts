@@ -5,7 +5,7 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { ListObjectsV2Command, S3Client } from '@aws-sdk/client-s3';
 import sharp from 'sharp';
 import type { Scan } from '../../../core/api/scans.ts';
-import type { TestReply, TestUser } from '../../http/testing/openTestApp.ts';
+import type { TestReply, TestUser } from '../../app/testing/openTestApp.ts';
 import type { Services } from '../../services.ts';
 import { userFolder } from '../../storage/types.ts';
 

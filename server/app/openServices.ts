@@ -1,0 +1,31 @@
+import { join } from 'node:path';
+import type { Logger } from 'pino';
+import { ACCOUNT_QUEUES } from '../accounts/queues.ts';
+import { CATALOGUE_QUEUES } from '../catalogue/queues.ts';
+import { SearchIndex } from '../catalogue/search/SearchIndex.ts';
+import { embeddedEngine, postgresEngine } from '../db/engines.ts';
+import { openDatabase } from '../db/openDatabase.ts';
+import { createGuardedFetch } from '../outbound/guardedFetch.ts';
+import { SCAN_QUEUES } from '../scans/queues.ts';
+import type { Services } from '../services.ts';
+import type { Settings } from '../settings.ts';
+import { diskStore } from '../storage/diskStore.ts';
+
+export async function openServices(settings: Settings, log: Logger): Promise<Services> {
+  const { DATABASE_URL, OUTFIT_HOME, S3_BUCKET } = settings;
+  const blobs = S3_BUCKET
+    ? (await import('../storage/s3Store.ts')).s3Store(S3_BUCKET, settings.S3_ENDPOINT)
+    : await diskStore(join(OUTFIT_HOME, 'photos'));
+  const engine = DATABASE_URL ? postgresEngine(DATABASE_URL, log) : await embeddedEngine(OUTFIT_HOME);
+  const database = await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log);
+  return {
+    ...database,
+    searchIndex: new SearchIndex(database.db),
+    settings,
+    publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
+    blobs,
+    fetch: createGuardedFetch(settings.OUTFIT_FETCH_ALLOW),
+    log,
+    now: () => new Date(),
+  };
+}

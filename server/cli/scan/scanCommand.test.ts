@@ -1,0 +1,167 @@
+import assert from 'node:assert/strict';
+import { writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, beforeEach, test } from 'node:test';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { scanSchema } from '../../../core/api/scans.ts';
+import { PHOTO_MAX_BYTES } from '../../../core/limits.ts';
+import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
+import { drawnOutfit, eventually } from '../../scans/testing/scanning.ts';
+import { stockLookalikes } from '../../scans/testing/stockLookalikes.ts';
+import { loopbackServer } from '../../testing/loopbackServer.ts';
+import { openTestServices } from '../../testing/openTestServices.ts';
+import { openTestVision } from '../../testing/openTestVision.ts';
+import { dataPath, needsData } from '../../testing/sharedData.ts';
+import { normalisePhoto } from '../../vision/normalisePhoto.ts';
+import { runCommand } from '../runCommand.ts';
+
+const outfit = await drawnOutfit();
+const site = await loopbackServer(({ url }, response) =>
+  response.writeHead(url === '/look' ? 200 : 404).end(outfit),
+);
+const claude = await startClaudeStandIn();
+const [services, vision] = await Promise.all([
+  openTestServices({ ...claude.environment, OUTFIT_FETCH_ALLOW: site.host }),
+  openTestVision(),
+]);
+after(() => Promise.all([site, claude, services, vision].map((opened) => opened.close())));
+const { reply } = claude;
+beforeEach(() => Object.assign(claude, { reply, requests: [], fault: null }));
+
+const cwd = services.settings.OUTFIT_HOME;
+const files = {
+  'a.jpg': outfit,
+  'wide.jpg': await drawnOutfit(500),
+  'empty.jpg': '',
+  'big.jpg': Buffer.concat([outfit], PHOTO_MAX_BYTES + 1),
+};
+for (const [name, bytes] of Object.entries(files)) await writeFile(join(cwd, name), bytes);
+
+async function scan(args, { signal = new AbortController().signal, ...overrides } = {}) {
+  const [out, notes] = [[], []];
+  const settings = { ...services.settings, ...overrides };
+  const code = await runCommand(['scan', ...args], {
+    cwd,
+    settings,
+    fetch: services.fetch,
+    signal,
+    print: (line) => out.push(line),
+    note: (line) => notes.push(line),
+    services: async () => ({ ...services, settings }),
+    vision: async () => vision,
+  });
+  const scans = args.includes('--json') ? out.map((line) => scanSchema.parse(JSON.parse(line))) : [];
+  return { code, scans, out: out.join('\n'), notes: notes.join('\n') };
+}
+
+test('an empty catalogue gets a hint on stderr', async () => {
+  claude.reply = () => [];
+  const { code, out, notes } = await scan(['a.jpg']);
+  assert.deepEqual([code, out], [0, 'a.jpg\n  No outfit found']);
+  assert.match(notes, /catalogue is empty.*outfit shops add/);
+});
+
+test('inputs overlap, each gets its line in order, and one that cannot be read makes the exit code 1', async () => {
+  // The first input is answered only after the last has been asked about.
+  claude.reply = async ({ width }) => {
+    if (width === 500) await eventually(() => claude.requests.length === 2).then(() => sleep(50));
+    return [];
+  };
+  const inputs = [
+    'wide.jpg',
+    'gone.jpg',
+    '.',
+    'empty.jpg',
+    'big.jpg',
+    `${site.url}/gone`,
+    `See ${site.url}/look!`,
+  ];
+  const { code, scans, notes } = await scan([...inputs, '--json']);
+  assert.deepEqual(
+    scans.map(({ status, errorCode }) => errorCode ?? status),
+    ['done', 'not_found', 'photo_not_an_image', 'photo_empty', 'photo_too_large', 'unreadable_url', 'done'],
+  );
+  assert.deepEqual([code, scans[0].photo.width, scans[6].sourceUrl], [1, 500, `${site.url}/look`]);
+  assert.match(notes, /big\.jpg: This photo is over 4 MB/);
+});
+
+test("a detector's failure is a failed line, with its cause on stderr", async () => {
+  claude.fault = { status: 401 };
+  const { code, scans, notes } = await scan(['a.jpg', '--json']);
+  assert.partialDeepStrictEqual([code, scans], [1, [{ status: 'failed', errorCode: 'analysis_failed' }]]);
+  assert.match(notes, /authentication_error/);
+});
+
+test('a wrong option is named before anything is scanned', async () => {
+  const cases = [
+    [['--max', '29,99'], /--max/],
+    [['--min', '9', '--max', '8'], /--max must not be below --min/],
+    [['--currency', 'dollars'], /ISO 4217/],
+    [['--currency', 'XXX'], /no exchange rate for XXX/],
+    [['--as', 'hat'], /top, bottom/],
+  ];
+  for (const [options, message] of cases) {
+    const { code, out, notes } = await scan(['a.jpg', ...options]);
+    assert.deepEqual([code, out], [1, '']);
+    assert.match(notes, message);
+  }
+  assert.deepEqual(claude.requests, []);
+});
+
+test('Ctrl-C ends the command without a line for what was cut off', async () => {
+  claude.fault = 'hang';
+  const interrupt = new AbortController();
+  const running = scan([...Array(40).fill('a.jpg'), '--json'], {
+    signal: interrupt.signal,
+    OUTFIT_THREADS: 1,
+  });
+  await eventually(() => claude.requests.length === 4);
+  interrupt.abort(new Error('Stopped.'));
+  assert.partialDeepStrictEqual(await running, { code: 1, out: '' });
+});
+
+test("--as needs no Claude, there is no maximum unless given, and a feed's text cannot drive the terminal", async () => {
+  const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
+  const [probe] = await view.probes(await view.detectAs('top'));
+  await stockLookalikes(services.db, vision.recipe, probe, [
+    { sku: 'plain', price: 2400, title: 'Red\u001b[2J\u202e top' },
+    { sku: 'couture', price: 90_000_000, tier: 'designer' },
+  ]);
+
+  const { scans } = await scan([
+    'a.jpg',
+    '--as',
+    'top',
+    '--style',
+    'designer',
+    '--currency',
+    'eur',
+    '--json',
+  ]);
+  const matches = scans[0].items.flatMap((item) => item.matches);
+  assert.deepEqual(
+    matches.map(({ sku, displayPrice }) => [sku, displayPrice.currency]),
+    [
+      ['couture', 'EUR'],
+      ['plain', 'EUR'],
+    ],
+  );
+
+  const { out, notes } = await scan(['a.jpg', '--as', 'top', '--max', '30']);
+  assert.match(
+    out,
+    /^a\.jpg\n {2}1\. .* \(top\)\n +24\.00 USD {2}Red \[2J {2}top \(Test shop, score .*\n +https:\/\/shop\.example\/plain$/,
+  );
+  assert.deepEqual([notes, claude.requests.length], ['', 0]);
+});
+
+test(
+  'the local detector finds the clothes in a real photo, and none in a flower',
+  { skip: needsData },
+  async () => {
+    const photos = [dataPath('looks/beach.jpg'), dataPath('formats/IMG_5195.HEIC')];
+    const { scans } = await scan([...photos, '--json'], { OUTFIT_DETECTOR: 'local' });
+    assert.ok(scans[0].items.some(({ category }) => category === 'bottom'));
+    assert.deepEqual([scans[1].status, scans[1].items, claude.requests], ['done', [], []]);
+  },
+);

@@ -1,0 +1,79 @@
+import { InvalidArgumentError, Option, type Command } from 'commander';
+import { MAX_BUDGET } from '../../../core/budget.ts';
+import { isCurrency } from '../../../core/money.ts';
+import { CATEGORIES, STYLES } from '../../../core/taxonomy.ts';
+import type { Db } from '../../db/tables.ts';
+import { Refusal } from '../../errors.ts';
+import { describeScan } from './describeScan.ts';
+import type { ScanOptions } from './scanInputs.ts';
+import type { CommandContext } from '../CommandContext.ts';
+
+function amount(text: string): number {
+  if (!/^\d+(\.\d+)?$/.test(text) || Number(text) > MAX_BUDGET) {
+    throw new InvalidArgumentError('Give an amount such as 30 or 29.99.');
+  }
+  return Number(text);
+}
+
+function currency(text: string): string {
+  const code = text.toUpperCase();
+  if (!isCurrency(code)) throw new InvalidArgumentError('Give an ISO 4217 code, such as USD.');
+  return code;
+}
+
+/** Titles, descriptions and file names come from outside, and a control character could drive the terminal. */
+const forTerminal = (line: string): string => line.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ');
+
+async function hasProducts(db: Db): Promise<boolean> {
+  const any = await db.selectFrom('product').select('id').where('available', '=', true).limit(1).execute();
+  return any.length > 0;
+}
+
+async function scan(
+  context: CommandContext,
+  inputs: string[],
+  options: ScanOptions & { json?: true },
+): Promise<void> {
+  if (options.min > (options.max ?? Infinity))
+    throw new Refusal('bad_request', '--max must not be below --min.');
+  const services = await context.services();
+  const [vision, { scanInputs }, { reembedProducts }] = await Promise.all([
+    context.vision(),
+    import('./scanInputs.ts'),
+    import('../../reembed/reembedProducts.ts'),
+  ]);
+  await reembedProducts({ services, vision, signal: context.signal, onProgress: context.note });
+  if (!(await hasProducts(services.db))) {
+    context.note(
+      'The catalogue is empty, so nothing can match. Add a shop: outfit shops add <feed> --name NAME',
+    );
+  }
+
+  for await (const { input, scan, reason } of scanInputs(inputs, options, { ...context, services, vision })) {
+    if (reason !== null) {
+      context.note(forTerminal(`${input}: ${reason}`));
+      context.fail();
+    }
+    if (options.json) context.print(JSON.stringify(scan));
+    else if (reason === null) {
+      const lines = [input, ...describeScan(scan.items).map((line) => `  ${line}`)];
+      for (const line of lines) context.print(forTerminal(line));
+    }
+  }
+}
+
+export function scanCommand(program: Command, context: CommandContext): void {
+  program
+    .command('scan')
+    .description('find the garments in photos, and lookalikes for each')
+    .argument('<photo-or-link...>', 'photo files, or links to posts, pages or pictures')
+    .option('--min <amount>', 'the lowest price of an item', amount, 0)
+    .option('--max <amount>', 'the highest price of an item (default: none)', amount)
+    .option('--currency <code>', 'the currency of the budget and the prices', currency, 'USD')
+    .addOption(new Option('--style <style>', 'the tier to favour').choices(STYLES).default('bargain'))
+    .addOption(
+      new Option('--as <category>', 'each photo shows one item of this category').choices(CATEGORIES),
+    )
+    .option('--json', 'print one line of JSON for each input, in order')
+    .action((inputs, options) => scan(context, inputs, options));
+}

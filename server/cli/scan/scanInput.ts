@@ -1,0 +1,93 @@
+import { randomUUID } from 'node:crypto';
+import { createReadStream, existsSync } from 'node:fs';
+import { resolve } from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import type { Scan } from '../../../core/api/scans.ts';
+import { PHOTO_MAX_BYTES, SCAN_DEADLINE_MS } from '../../../core/limits.ts';
+import type { Rates } from '../../../core/money.ts';
+import { findLink } from '../../../core/sharedText.ts';
+import type { Shopper } from '../../catalogue/search/types.ts';
+import { messageOf, Refusal } from '../../errors.ts';
+import { readLink } from '../../links/readLink.ts';
+import type { Services } from '../../services.ts';
+import { normalisePhoto } from '../../vision/normalisePhoto.ts';
+import type { Detector, Photo, Vision } from '../../vision/types.ts';
+import { analysePhoto, failureOf } from '../../scans/worker/analysePhoto.ts';
+import { matchItems } from '../../scans/reading/matchItems.ts';
+import { photoTooLarge } from '../../scans/intake/photoTooLarge.ts';
+
+export interface InputScanner {
+  services: Pick<Services, 'db' | 'searchIndex' | 'publicUrl' | 'fetch' | 'now'>;
+  vision: Vision;
+  detector: Detector;
+  shopper: Shopper;
+  rates: Rates;
+  cwd: string;
+  signal: AbortSignal;
+}
+
+export interface InputResult {
+  /** Shaped like the reply of GET /scans/:id. An input that could not be read has a photo of no size. */
+  scan: Scan;
+  /** Why it failed, in words. */
+  reason: string | null;
+}
+
+async function readPhotoFile(path: string): Promise<Photo> {
+  // One byte past the limit is enough to refuse a file of any size.
+  const bytes = await buffer(createReadStream(path, { end: PHOTO_MAX_BYTES })).catch((error) => {
+    if (error.code === 'ENOENT') throw new Refusal('not_found', 'There is no such file.');
+    if (error.code === 'EISDIR')
+      throw new Refusal('photo_not_an_image', 'This is a folder. Name the photos in it.');
+    throw new Refusal('bad_request', `This file cannot be read (${error.code}).`);
+  });
+  if (bytes.length > PHOTO_MAX_BYTES) throw photoTooLarge();
+  return normalisePhoto(bytes);
+}
+
+/** A whole scan of a file or a link, with no account. Nothing of it is stored. */
+export async function scanInput(input: string, scanner: InputScanner): Promise<InputResult> {
+  const { services, vision, detector, shopper, rates, cwd, signal } = scanner;
+  signal.throwIfAborted();
+  const path = resolve(cwd, input);
+  const isLink = findLink(input) !== null && !existsSync(path);
+  const scan: Scan = {
+    id: randomUUID(),
+    status: 'done',
+    errorCode: null,
+    sourceType: isLink ? 'share_url' : 'upload',
+    sourceUrl: null,
+    createdAt: services.now().toISOString(),
+    photo: { width: 0, height: 0 },
+    itemCount: 0,
+    revision: 1,
+    budget: shopper.budget,
+    style: shopper.style,
+    items: [],
+  };
+
+  let deadline: AbortSignal | undefined;
+  try {
+    const { url, photo } = isLink
+      ? await readLink(services.fetch, input, signal)
+      : { url: null, photo: await readPhotoFile(path) };
+    scan.sourceUrl = url;
+    scan.photo = { width: photo.width, height: photo.height };
+
+    deadline = AbortSignal.timeout(SCAN_DEADLINE_MS);
+    const analysis = await analysePhoto(photo, {
+      vision,
+      detector,
+      signal: AbortSignal.any([signal, deadline]),
+    });
+    const items = await matchItems(services, analysis, shopper, rates);
+    return { scan: { ...scan, itemCount: items.length, items }, reason: null };
+  } catch (error) {
+    signal.throwIfAborted();
+    const unreadable = error instanceof Refusal ? error.code : 'internal';
+    const errorCode = deadline ? failureOf(error, deadline) : unreadable;
+    const reason =
+      errorCode === 'timeout' ? `The scan took over ${SCAN_DEADLINE_MS / 1000} s.` : messageOf(error);
+    return { scan: { ...scan, status: 'failed', errorCode }, reason };
+  }
+}

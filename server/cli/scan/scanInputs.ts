@@ -1,0 +1,52 @@
+import pLimit from 'p-limit';
+import { MAX_BUDGET } from '../../../core/budget.ts';
+import type { Category, Style } from '../../../core/taxonomy.ts';
+import { currentRates } from '../../catalogue/rates/currentRates.ts';
+import type { Shopper } from '../../catalogue/search/types.ts';
+import { applySales } from '../../catalogue/upkeep/applySales.ts';
+import { Refusal } from '../../errors.ts';
+import type { Services } from '../../services.ts';
+import type { Detector, Vision } from '../../vision/types.ts';
+import { chooseDetector } from '../../scans/worker/chooseDetector.ts';
+import { scanInput, type InputResult } from './scanInput.ts';
+
+export interface ScanOptions {
+  min: number;
+  max?: number;
+  currency: string;
+  style: Style;
+  /** Each photo shows one item of this category. */
+  as?: Category;
+}
+
+/** Scans several inputs at once, so that all cores stay busy, and yields their results in order. */
+export async function* scanInputs(
+  inputs: readonly string[],
+  { min, max = MAX_BUDGET, currency, style, as: category }: ScanOptions,
+  { services, vision, cwd, signal }: { services: Services; vision: Vision; cwd: string; signal: AbortSignal },
+): AsyncGenerator<InputResult & { input: string }> {
+  // No worker may be running to start and end sales.
+  await applySales(services.db, services.now());
+  const rates = await currentRates(services.db);
+  if (!rates.perEuro[currency])
+    throw new Refusal('bad_request', `There is no exchange rate for ${currency}.`);
+  const shopper: Shopper = {
+    budget: { min, max, currency },
+    style,
+    department: 'all',
+    signals: [],
+    dismissed: [],
+  };
+
+  // A known category needs no detector, so the photo stays on this machine.
+  const settings = category ? { ...services.settings, OUTFIT_DETECTOR: 'local' as const } : services.settings;
+  const chosen = await chooseDetector({ ...services, settings }, vision);
+  const detector: Detector = category ? async (view) => [await view.detectAs(category)] : chosen.detector();
+
+  const scanner = { services, vision, detector, shopper, rates, cwd, signal };
+  const limit = pLimit(chosen.scansAtOnce);
+  const results = inputs.map((input) => limit(() => scanInput(input, scanner)));
+  // An interruption rejects them all, and only the first is awaited.
+  for (const result of results) result.catch(() => {});
+  for (const input of inputs) yield { input, ...(await results.shift()!) };
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import type { ScanFailure } from '../../../core/api/scans.ts';
+import { Refusal } from '../../errors.ts';
+import type { Detector, Photo, Probe, Vision } from '../../vision/types.ts';
+import type { StoredItem } from '../tables.ts';
+
+export interface Analysis {
+  items: StoredItem[];
+  /** The version of the recipe that made the probes. */
+  version: string;
+  /** Each item's, in the same order. */
+  probes: Probe[][];
+}
+
+export interface AnalysisOptions {
+  vision: Vision;
+  detector: Detector;
+  signal: AbortSignal;
+  /** Runs while the probes are being made. */
+  onItems?: (items: StoredItem[]) => Promise<void>;
+}
+
+/** Every model call of a scan, for the worker and the command line alike. */
+export async function analysePhoto(
+  photo: Photo,
+  { vision, detector, signal, onItems }: AnalysisOptions,
+): Promise<Analysis> {
+  // Passes that were started ahead are dropped when the detector fails or finds nothing.
+  const finished = new AbortController();
+  try {
+    const view = vision.open(photo, AbortSignal.any([signal, finished.signal]));
+    const sightings = await detector(view);
+    const items = sightings.map((sighting) => ({ id: randomUUID(), ...sighting }));
+    const [probes] = await Promise.all([
+      Promise.all(sightings.map((sighting) => view.probes(sighting))),
+      items.length > 0 && onItems?.(items),
+    ]);
+    return { items, version: vision.recipe.version, probes };
+  } finally {
+    finished.abort();
+  }
+}
+
+export function failureOf(error: unknown, deadline: AbortSignal): ScanFailure {
+  if (deadline.aborted) return 'timeout';
+  if (error instanceof Refusal && error.code === 'consent_required') return 'consent_required';
+  if (error instanceof Refusal && error.code === 'overloaded') return 'service_busy';
+  return 'analysis_failed';
+}
