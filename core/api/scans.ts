@@ -19,6 +19,9 @@ export type ScanFailure = (typeof SCAN_FAILURES)[number];
 export const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
 export type Box = z.infer<typeof boxSchema>;
 
+export const pointSchema = boxSchema.pick({ x: true, y: true });
+export type Point = z.infer<typeof pointSchema>;
+
 export const itemSchema = z.object({
   id: idSchema,
   index: z.number().int(),
