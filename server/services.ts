@@ -1,5 +1,4 @@
 import type { Logger } from 'pino';
-import type { SearchIndex } from './catalogue/search/SearchIndex.ts';
 import type { Database } from './db/openDatabase.ts';
 import type { GuardedFetch } from './outbound/guardedFetch.ts';
 import type { Settings } from './settings.ts';
@@ -10,7 +9,6 @@ export interface Services extends Database {
   settings: Settings;
   /** Where phones reach this server, with no closing slash. */
   publicUrl: string;
-  searchIndex: SearchIndex;
   blobs: BlobStore;
   fetch: GuardedFetch;
   log: Logger;

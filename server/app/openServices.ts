@@ -2,7 +2,6 @@ import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { ACCOUNT_QUEUES } from '../accounts/queues.ts';
 import { CATALOGUE_QUEUES } from '../catalogue/queues.ts';
-import { SearchIndex } from '../catalogue/search/SearchIndex.ts';
 import { embeddedEngine, postgresEngine } from '../db/engines.ts';
 import { openDatabase } from '../db/openDatabase.ts';
 import { createGuardedFetch } from '../outbound/guardedFetch.ts';
@@ -20,7 +19,6 @@ export async function openServices(settings: Settings, log: Logger): Promise<Ser
   const database = await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log);
   return {
     ...database,
-    searchIndex: new SearchIndex(database.db),
     settings,
     publicUrl: settings.PUBLIC_URL ?? `http://127.0.0.1:${settings.PORT}`,
     blobs,

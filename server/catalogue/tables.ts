@@ -27,7 +27,7 @@ export interface ProductTable {
   id: string;
   shopId: string | null;
   sku: string;
-  styleId: string;
+  groupId: string;
   title: string;
   retailer: string;
   category: Category;

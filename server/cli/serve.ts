@@ -17,11 +17,9 @@ export async function serve(environment: Environment, stop: AbortSignal): Promis
   const log = serviceLog(settings, 'serve');
   await using opened = new AsyncDisposableStack();
   const services = opened.adopt(await openServices(settings, log), (it) => it.close());
-  services.searchIndex.follow(log, stop);
   // Stays true: a server whose workers restart must keep serving saved things.
   let workerSeen = false;
-  const isReady = async (): Promise<boolean> =>
-    services.searchIndex.isLoaded && (workerSeen ||= await hasScanWorker(services.boss));
+  const isReady = async (): Promise<boolean> => (workerSeen ||= await hasScanWorker(services.boss));
   const app = opened.adopt(await createApp(services, { outside: settings, isReady }), (it) => it.close());
   await app.listen({ host: settings.HOST, port: settings.PORT });
   await untilAborted(stop);

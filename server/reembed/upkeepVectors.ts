@@ -1,4 +1,3 @@
-import { forgetOldChanges } from '../catalogue/search/SearchIndex.ts';
 import { repeat } from '../repeat.ts';
 import { dropRecipe, markInUse, otherRecipes } from './recipes.ts';
 import { reembedProducts, type Reembedding } from './reembedProducts.ts';
@@ -19,7 +18,6 @@ export async function tendVectors(run: Reembedding): Promise<void> {
     await dropRecipe(db, version, new Date(now().getTime() - KEPT_MS));
     if (now().getTime() - usedAt.getTime() > ABANDONED_MS) await reembedScans(run, version);
   }
-  await forgetOldChanges(db, now());
 }
 
 /** Runs until the signal aborts. These are not queue jobs, since a queue would hand them to a worker of any release. */

@@ -135,7 +135,7 @@ test('text that is not UTF-8 is named as such, not misread', async () => {
   assert.match(skipped[0].reason, /not UTF-8/);
 });
 
-test('sizes merge wherever they lie, as the cheapest in stock, and colourways share their style', async () => {
+test('sizes merge wherever they lie, as the cheapest in stock, and colourways share their group', async () => {
   const variant = (color, size, price, availability = 'in_stock') =>
     row(`${color}-${size}`, {
       item_group_id: 'g',
@@ -161,7 +161,7 @@ test('sizes merge wherever they lie, as the cheapest in stock, and colourways sh
       ['Blue-S', 'Wrap Dress', 5000],
     ],
   );
-  assert.equal(offers[0].style, offers[1].style);
+  assert.equal(offers[0].group, offers[1].group);
   assert.deepEqual(skipped, [{ row: 5, reason: 'sold out', value: 'Wrap Dress' }]);
 });
 
@@ -169,7 +169,7 @@ test('second-hand pieces with one title stay apart', async () => {
   const { offers } = await read(
     table(['a', 'b'].map((id) => row(id, { title: 'Shirt', color: 'Blue', size: 'M' }))),
   );
-  assert.equal(new Set(offers.map(({ style }) => style)).size, 2);
+  assert.equal(new Set(offers.map(({ group }) => group)).size, 2);
 });
 
 test("reads Awin's real file", { skip: needsData }, async () => {

@@ -26,7 +26,7 @@ export function productRow(
   const facts = {
     shopId: shop.id,
     sku,
-    styleId: uuid(offer.style, shop.id),
+    groupId: uuid(offer.group, shop.id),
     title,
     retailer: shop.sample ? `${shop.name} (sample)` : shop.name,
     category,

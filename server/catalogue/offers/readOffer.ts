@@ -15,8 +15,8 @@ export interface Offer extends Pricing {
   sku: string;
   /** The same for every size of one colourway. */
   colourway: string;
-  /** The same for every colourway of one style. */
-  style: string;
+  /** The same for every colourway of one product. */
+  group: string;
   title: string;
   category: Category;
   kind: Kind | null;
@@ -54,17 +54,17 @@ function withoutSize(title: string, size: string): string {
 function variantKeys(
   fields: Fields,
   offer: Pick<Offer, 'sku' | 'title' | 'image'>,
-): Pick<Offer, 'colourway' | 'style'> {
+): Pick<Offer, 'colourway' | 'group'> {
   const look = cleanText(`${fields.colour ?? ''} ${fields.pattern ?? ''}`).toLowerCase();
   if (fields.group) {
-    const style = `group ${fields.group}`;
-    return { style, colourway: `${style}\n${fields.colour ? look : offer.image}` };
+    const group = `group ${fields.group}`;
+    return { group, colourway: `${group}\n${fields.colour ? look : offer.image}` };
   }
   // With no group, a title alone proves nothing: a second-hand shop has hundreds of "Blue shirt".
   const { sku, title, image } = offer;
   const colourway = fields.size ? `sized ${title}\n${look}\n${image}` : `sku ${sku}`;
   const page = fields.page?.split(/[?#]/)[0];
-  return { colourway, style: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
+  return { colourway, group: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
 }
 
 export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {

@@ -1,6 +1,6 @@
 import type { Budget } from '../../../core/budget.ts';
 import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
-import { learnedPreference, rank, scoreOf, type Rankable } from '../../../core/ranking.ts';
+import { learnedPreference, rank, type Rankable } from '../../../core/ranking.ts';
 import type { Category, Tier } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
 import { productLink } from '../productLink.ts';
@@ -13,13 +13,12 @@ import { similarityOf } from './similarity.ts';
 import type { Found, ItemQuery, Shopper } from './types.ts';
 
 export async function findMatches(
-  { db, searchIndex, publicUrl }: Pick<Services, 'db' | 'searchIndex' | 'publicUrl'>,
+  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
   { version, probes }: ItemQuery,
   { budget, signals, style, department, dismissed }: Shopper,
   rates: Rates,
 ): Promise<Found> {
-  const copy = searchIndex.copyOf(version);
-  const facts = copy?.facts ?? (await catalogueFacts(db)).find(({ recipe }) => recipe.version === version);
+  const facts = (await catalogueFacts(db)).find(({ recipe }) => recipe.version === version);
   if (!facts) return { matches: [], nearestPrice: null };
   const { currencies } = facts;
   const { calibration } = facts.recipe;
@@ -34,15 +33,8 @@ export async function findMatches(
   async function closestWithin(range: Budget): Promise<AlikeProduct[]> {
     const bands = priceBands(range, currencies, rates);
     const searches = probes.map(({ category, vector }) => {
-      const score = (tier: Tier, likeness: number): number =>
-        scoreOf(merits(category, tier, likeness), style);
       const { floor } = calibration[category];
-      return closestProducts(
-        db,
-        version,
-        { category, vector, floor, bands, department, dismissed, score },
-        copy,
-      );
+      return closestProducts(db, version, { category, vector, floor, bands, department, dismissed });
     });
     return (await Promise.all(searches)).flat();
   }
@@ -55,9 +47,10 @@ export async function findMatches(
   }
 
   const candidates = products.map((alike) => {
-    const { likeness, imageKey, price: minor, ...product } = alike;
+    const { likeness, imageKey, groupId, price: minor, ...product } = alike;
     return {
       ...product,
+      styleId: groupId,
       ...merits(product.category, product.tier, likeness),
       price: toMajor({ minor, currency: product.currency }),
       displayPrice: shownPrice(alike),
@@ -65,8 +58,8 @@ export async function findMatches(
       productUrl: productLink(publicUrl, product.productUrl),
     };
   });
-  // A style may come from two categories. The last of its colours is kept.
+  // A group may come from two categories. The last of its colours is kept.
   candidates.sort((a, b) => a.similarity - b.similarity);
-  const styles = new Map(candidates.map((candidate) => [candidate.styleId, candidate]));
-  return { matches: rank([...styles.values()], style), nearestPrice: null };
+  const groups = new Map(candidates.map((candidate) => [candidate.styleId, candidate]));
+  return { matches: rank([...groups.values()], style), nearestPrice: null };
 }

@@ -7,7 +7,5 @@ declare module '../../db/tables.ts' {
     /** `usedAt` is when a process last made vectors by it, or was ready to. */
     recipe: { version: string; definition: Recipe; usedAt: Date };
     productVector: { productId: string; version: string; embedding: ColumnType<string, Halfvec, string> };
-    /** Triggers write it. These are the columns that TypeScript reads. */
-    styleChange: { styleId: string; writtenAt: Date };
   }
 }

@@ -2,7 +2,7 @@ import type { Match } from '../../../core/api/products.ts';
 import type { Budget } from '../../../core/budget.ts';
 import type { DisplayPrice } from '../../../core/money.ts';
 import type { Signal } from '../../../core/ranking.ts';
-import type { Department, Style, Tier } from '../../../core/taxonomy.ts';
+import type { Department, Style } from '../../../core/taxonomy.ts';
 import type { Probe, Recipe } from '../../vision/types.ts';
 import type { PriceBand } from './priceBands.ts';
 
@@ -41,6 +41,4 @@ export interface Wish extends Probe {
   bands: PriceBand[];
   department: Department;
   dismissed: readonly string[];
-  /** The ranking's score, which never falls as the inner product rises. */
-  score(tier: Tier, likeness: number): number;
 }

@@ -17,7 +17,7 @@ import { matchItems } from '../../scans/reading/matchItems.ts';
 import { photoTooLarge } from '../../scans/intake/photoTooLarge.ts';
 
 export interface InputScanner {
-  services: Pick<Services, 'db' | 'searchIndex' | 'publicUrl' | 'fetch' | 'now'>;
+  services: Pick<Services, 'db' | 'publicUrl' | 'fetch' | 'now'>;
   vision: Vision;
   detector: Detector;
   shopper: Shopper;

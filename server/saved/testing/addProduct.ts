@@ -8,7 +8,7 @@ export function productRow(fields: Partial<Insertable<ProductTable>> = {}): Inse
   return {
     id,
     sku: id,
-    styleId: id,
+    groupId: id,
     title: 'Linen shirt',
     retailer: 'Loom',
     category: 'top',

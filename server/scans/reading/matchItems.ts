@@ -16,7 +16,7 @@ export const toItem = (
 
 /** Searches for each item's lookalikes, with no model call. */
 export const matchItems = (
-  services: Pick<Services, 'db' | 'searchIndex' | 'publicUrl'>,
+  services: Pick<Services, 'db' | 'publicUrl'>,
   { items, version, probes }: Analysis,
   shopper: Shopper,
   rates: Rates,

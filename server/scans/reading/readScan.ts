@@ -24,7 +24,7 @@ function budgetFor(
 
 /** Matches are searched for on every reading, so that price, stock and dismissals are never stale. */
 export async function readScan(
-  services: Pick<Services, 'db' | 'searchIndex' | 'publicUrl'>,
+  services: Pick<Services, 'db' | 'publicUrl'>,
   key: ScanKey,
   query: ScanQuery,
 ): Promise<Scan> {

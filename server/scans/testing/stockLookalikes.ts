@@ -14,7 +14,7 @@ export async function stockLookalikes(
 ): Promise<void> {
   const rows = products.map((product) => ({
     id: randomUUID(),
-    styleId: randomUUID(),
+    groupId: randomUUID(),
     title: product.sku,
     retailer: 'Test shop',
     category,

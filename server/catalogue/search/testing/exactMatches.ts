@@ -22,20 +22,20 @@ export function exactMatches(
   rates: Rates,
 ): ExactResult {
   const hidden = new Set(
-    products.filter(({ id }) => shopper.dismissed.includes(id)).map(({ styleId }) => styleId),
+    products.filter(({ id }) => shopper.dismissed.includes(id)).map(({ groupId }) => groupId),
   );
   const alike = products.flatMap(
-    ({ id, styleId, category, tier, department, available, price, currency, vector }) => {
+    ({ id, groupId, category, tier, department, available, price, currency, vector }) => {
       const probe = probes.find((each) => each.category === category);
       const fits = shopper.department === 'all' || department === 'all' || department === shopper.department;
-      if (!probe || !available || !fits || hidden.has(styleId)) return [];
+      if (!probe || !available || !fits || hidden.has(groupId)) return [];
       const shown = displayPrice({ minor: price, currency }, shopper.budget.currency, rates);
       const [likeness, calibration] = [dot(probe.vector, vector), recipe.calibration[category]];
       if (!shown || likeness < calibration.floor) return [];
       const preference = learnedPreference(shopper.signals, tier, category);
       return {
         id,
-        styleId,
+        groupId,
         tier,
         shown,
         likeness,
@@ -46,9 +46,9 @@ export function exactMatches(
   );
   const affordable = alike.filter(({ shown }) => withinBudget(shown, shopper.budget));
   affordable.sort((a, b) => a.likeness - b.likeness);
-  const styles = new Map(affordable.map((product) => [product.styleId, product]));
+  const groups = new Map(affordable.map((product) => [product.groupId, product]));
   return {
-    matches: rank([...styles.values()], shopper.style),
+    matches: rank([...groups.values()], shopper.style),
     prices: alike.map(({ shown }) => shown.amount),
   };
 }

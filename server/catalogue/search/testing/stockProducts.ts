@@ -7,7 +7,7 @@ import { storeVectors } from '../storeVectors.ts';
 /** What search reads of a product. */
 export interface StockedProduct {
   id: string;
-  styleId: string;
+  groupId: string;
   category: Category;
   tier: Tier;
   department: Department;
@@ -19,10 +19,10 @@ export interface StockedProduct {
 
 const BATCH = 250;
 
-/** A $20 top in a style of its own, unless told otherwise. */
+/** A $20 top in a group of its own, unless told otherwise. */
 export const productWith = (vector: Float32Array, facts: Partial<StockedProduct> = {}): StockedProduct => ({
   id: randomUUID(),
-  styleId: randomUUID(),
+  groupId: randomUUID(),
   category: 'top',
   tier: 'budget',
   department: 'all',
