@@ -6,6 +6,7 @@ import { RootNavigator } from './components/navigation/RootNavigator';
 import type { Pages } from './components/navigation/routes';
 import { Notices } from './components/Notices';
 import { OverlayHost } from './components/Overlay';
+import { TapGuard } from './components/TapGuard';
 import { ThemeProvider } from './components/ThemeProvider';
 import { AnalysingPage } from './pages/Analysing/AnalysingPage';
 import { BrowserPage } from './pages/Browser/BrowserPage';
@@ -52,13 +53,15 @@ export function Screens(): ReactElement {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-        <ThemeProvider>
-          <Notices>
-            <OverlayHost>
-              <RootNavigator pages={pages} />
-            </OverlayHost>
-          </Notices>
-        </ThemeProvider>
+        <TapGuard>
+          <ThemeProvider>
+            <Notices>
+              <OverlayHost>
+                <RootNavigator pages={pages} />
+              </OverlayHost>
+            </Notices>
+          </ThemeProvider>
+        </TapGuard>
       </SafeAreaProvider>
     </GestureHandlerRootView>
   );

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
-import { radius, space } from '../utils/theme/scales';
+import { radius, space, TOUCH } from '../utils/theme/scales';
 import { Action, type ActionProps } from './Action';
 import { ErrorText } from './ErrorText';
 import { Overlay } from './Overlay';
+import { useSingleTap } from './TapGuard';
 import { Type } from './Type';
 
 interface Props {
@@ -18,9 +19,15 @@ interface Props {
 
 export function MessageDialog({ title, message, action, error, closeLabel, onClose }: Props): ReactElement {
   const maxHeight = useWindowDimensions().height * 0.8;
+  const singleTap = useSingleTap();
   return (
     <Overlay>
-      <Dialog visible dismissable={!action?.busy} onDismiss={onClose} style={[styles.dialog, { maxHeight }]}>
+      <Dialog
+        visible
+        dismissable={!action?.busy}
+        onDismiss={singleTap(onClose)}
+        style={[styles.dialog, { maxHeight }]}
+      >
         <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
           <Type role="heading" variant="heading">
             {title}
@@ -29,11 +36,16 @@ export function MessageDialog({ title, message, action, error, closeLabel, onClo
           <ErrorText message={error} />
           <View style={styles.actions}>
             {action && <Action {...action} />}
-            <Action
-              kind={action ? 'text' : 'outline'}
-              label={closeLabel ?? (action ? 'Cancel' : 'OK')}
-              onPress={onClose}
-            />
+            {/* What is under way cannot be called back. The gap keeps the dialog's size. */}
+            {action?.busy ? (
+              <View style={styles.gap} />
+            ) : (
+              <Action
+                kind={action ? 'text' : 'outline'}
+                label={closeLabel ?? (action ? 'Cancel' : 'OK')}
+                onPress={onClose}
+              />
+            )}
           </View>
         </ScrollView>
       </Dialog>
@@ -45,4 +57,5 @@ const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
   content: { gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
   actions: { gap: space.xs, marginTop: space.s },
+  gap: { height: TOUCH },
 });

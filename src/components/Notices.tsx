@@ -1,28 +1,73 @@
-import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
 import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { selectNotice } from '../utils/store/selectors';
 import { noticeShown } from '../utils/store/slices/app';
 import { TOUCH } from '../utils/theme/scales';
+import { useSingleTap } from './TapGuard';
 
 interface Notice {
   message: string;
   undo?: () => void;
 }
 
+interface Queued extends Notice {
+  /** A new key restarts the snackbar's clock. */
+  key: number;
+  userId: string | null;
+}
+
+const SHOWN_MS = { plain: 5000, withUndo: 7000 };
+/** The tab bar and the result's filter bar are lower than this. */
+const LEAST_CLEARANCE = 80;
+
 const ShowNotice = createContext<(notice: Notice) => void>(() => {});
+const SetClearance = createContext<(height: number) => void>(() => {});
 
 export const useNotice = (): ((notice: Notice) => void) => useContext(ShowNotice);
 
-/** The app's one snackbar, for the screens' notices and the store's. */
+/** Keeps notices above a bar of this height at the foot of the screen, while it is `inView`. */
+export function useNoticesAbove(height: number, inView: boolean): void {
+  const setClearance = useContext(SetClearance);
+  useEffect(() => {
+    if (inView) setClearance(height);
+  }, [height, inView, setClearance]);
+}
+
+/** Notices take turns. Undo belongs to the last tap, so it goes first, in place of an older Undo. */
+function enqueue(queue: readonly Queued[], notice: Queued): Queued[] {
+  const others = queue.filter(({ userId }) => userId === notice.userId);
+  if (notice.undo) return [notice, ...others.filter(({ undo }) => !undo)];
+  return others.some(({ message }) => message === notice.message) ? others : [...others, notice];
+}
+
+/** The app's one snackbar, for the screens' notices and the store's. A notice never outlives its user's session. */
 export function Notices({ children }: { children: ReactNode }): ReactElement {
   const dispatch = useAppDispatch();
-  const [shown, setShown] = useState<Notice & { key: number }>();
-  // A new key restarts the snackbar's clock for each notice.
-  const [show] = useState(
-    () => (notice: Notice) => setShown((last) => ({ ...notice, key: (last?.key ?? 0) + 1 })),
+  const singleTap = useSingleTap();
+  const userId = useAppSelector(({ app }) => app.userId);
+  const [queue, setQueue] = useState<Queued[]>([]);
+  const [clearance, setClearance] = useState(0);
+  const lastKey = useRef(0);
+  const show = useCallback(
+    (notice: Notice) => {
+      const queued = { ...notice, userId, key: ++lastKey.current };
+      setQueue((waiting) => enqueue(waiting, queued));
+    },
+    [userId],
   );
+  if (queue[0] && queue[0].userId !== userId) setQueue([]);
+  const [shown] = queue;
 
   // iOS has no live regions.
   useEffect(() => {
@@ -38,15 +83,16 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ShowNotice value={show}>
-      {children}
+      <SetClearance value={setClearance}>{children}</SetClearance>
       {shown && (
         <Snackbar
           key={shown.key}
           visible
           elevation={0}
-          onDismiss={() => setShown(undefined)}
-          action={shown.undo && { label: 'Undo', onPress: shown.undo, contentStyle: styles.undo }}
-          wrapperStyle={styles.aboveBars}
+          duration={shown.undo ? SHOWN_MS.withUndo : SHOWN_MS.plain}
+          onDismiss={() => setQueue((waiting) => waiting.filter((notice) => notice !== shown))}
+          action={shown.undo && { label: 'Undo', onPress: singleTap(shown.undo), contentStyle: styles.undo }}
+          wrapperStyle={{ bottom: Math.max(clearance, LEAST_CLEARANCE) }}
         >
           {shown.message}
         </Snackbar>
@@ -55,4 +101,4 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ aboveBars: { bottom: 80 }, undo: { minHeight: TOUCH } });
+const styles = StyleSheet.create({ undo: { minHeight: TOUCH } });

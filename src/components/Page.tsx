@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
+import { useNoticesAbove } from './Notices';
 import { OfflineBanner } from './OfflineBanner';
 
 interface Props {
@@ -20,6 +21,8 @@ export function Page({ children, footer, inTab = false }: Props): ReactElement {
   const { top, bottom, left, right } = useSafeAreaInsets();
   // In a browser, the Tab key would otherwise reach the pages behind this one.
   const inert = !useIsFocused();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useNoticesAbove(footer ? footerHeight : 0, !inert);
   return (
     <View
       {...{ inert }}
@@ -32,7 +35,14 @@ export function Page({ children, footer, inTab = false }: Props): ReactElement {
       <KeyboardAvoidingView behavior="padding" style={styles.page}>
         <OfflineBanner />
         {children}
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            {footer}
+          </View>
+        ) : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -4,6 +4,7 @@ import { Chip } from 'react-native-paper';
 import { radius } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
 import type { IconName } from './Icon';
+import { useSingleTap } from './TapGuard';
 
 interface Props {
   label: string;
@@ -16,6 +17,7 @@ interface Props {
 
 export function Pill({ label, name, icon, selected = false, onPress }: Props): ReactElement {
   const styles = useStyles();
+  const singleTap = useSingleTap();
   return (
     <Chip
       mode="outlined"
@@ -24,7 +26,7 @@ export function Pill({ label, name, icon, selected = false, onPress }: Props): R
       selected={selected}
       showSelectedCheck={false}
       maxFontSizeMultiplier={1.5}
-      onPress={onPress}
+      onPress={singleTap(onPress)}
       style={[styles.chip, selected && styles.selected]}
       textStyle={[styles.label, selected && styles.selectedLabel]}
     >

@@ -22,10 +22,17 @@ interface Props {
   onCollect: (target: { product: Product }) => void;
   /** Takes the product out of the list that the card is in. Keep it stable, or every card renders again. */
   removal?: { label: string; run: (product: Product) => void };
+  /** Hears that the heart was taken back. */
+  onUnsave?: (product: ShownProduct) => void;
 }
 
 /** Half a row of a product grid. */
-export const ProductCard = memo(function ProductCard({ product, onCollect, removal }: Props): ReactElement {
+export const ProductCard = memo(function ProductCard({
+  product,
+  onCollect,
+  removal,
+  onUnsave,
+}: Props): ReactElement {
   const { id, title, retailer, productUrl, score, available = true } = product;
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -35,6 +42,10 @@ export const ProductCard = memo(function ProductCard({ product, onCollect, remov
   const open = () => {
     dispatch(logClick(id));
     navigation.navigate('Browser', { url: productUrl, retailer, available });
+  };
+  const toggleHeart = () => {
+    dispatch(toggleFavourite(product));
+    if (saved) onUnsave?.(product);
   };
 
   return (
@@ -61,7 +72,7 @@ export const ProductCard = memo(function ProductCard({ product, onCollect, remov
           icon={saved ? 'heart' : 'heart-outline'}
           label={`${saved ? 'Unsave' : 'Save'} ${title}`}
           chosen={saved}
-          onPress={() => dispatch(toggleFavourite(product))}
+          onPress={toggleHeart}
         />
         <PictureAction
           icon="plus"

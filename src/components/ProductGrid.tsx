@@ -3,8 +3,9 @@ import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from '../utils/theme/scales';
 import { useCollectSheet } from './collections/useCollectSheet';
 import { ProductCard, type ShownProduct } from './ProductCard';
+import { useLingering } from './useLingering';
 
-type Props = Pick<ComponentProps<typeof ProductCard>, 'removal'> &
+type Props = Pick<ComponentProps<typeof ProductCard>, 'removal' | 'onUnsave'> &
   Pick<
     FlatListProps<ShownProduct>,
     'ListHeaderComponent' | 'ListEmptyComponent' | 'refreshing' | 'onRefresh'
@@ -13,13 +14,16 @@ type Props = Pick<ComponentProps<typeof ProductCard>, 'removal'> &
   };
 
 /** Saved products, two to a row. Only the rows near the screen exist, so thousands open as fast as a few. */
-export function ProductGrid({ products, removal, ...list }: Props): ReactElement {
+export function ProductGrid({ products, removal, onUnsave, ...list }: Props): ReactElement {
   const { collect, sheet } = useCollectSheet();
+  const shown = useLingering(products);
   return (
     <>
       <FlatList
-        data={products}
-        renderItem={({ item }) => <ProductCard product={item} onCollect={collect} removal={removal} />}
+        data={shown}
+        renderItem={({ item }) => (
+          <ProductCard product={item} onCollect={collect} removal={removal} onUnsave={onUnsave} />
+        )}
         numColumns={2}
         initialNumToRender={3}
         maxToRenderPerBatch={3}

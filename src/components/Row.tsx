@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type PressableProps } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type PressableProps } from 'react-native';
 import { space } from '../utils/theme/scales';
-import { themedStyles } from '../utils/theme/themedStyles';
+import { themedStyles, usePalette } from '../utils/theme/themedStyles';
 import { Tappable } from './Tappable';
 import { Type } from './Type';
 
@@ -11,6 +11,7 @@ interface Props extends Omit<PressableProps, 'style' | 'children'> {
   detail?: string | null;
   tone?: 'ink' | 'error';
   trailing?: ReactNode;
+  busy?: boolean;
   /** A second control, beside the row's own target. */
   aside?: ReactNode;
 }
@@ -22,14 +23,16 @@ export function Row({
   detail,
   tone,
   trailing,
+  busy,
   aside,
   testID,
   ...target
 }: Props): ReactElement {
   const styles = useStyles();
+  const { quiet } = usePalette();
   return (
     <View testID={testID} style={styles.row}>
-      <Tappable style={styles.target} {...target}>
+      <Tappable aria-busy={busy} disabled={busy} style={styles.target} {...target}>
         {leading}
         <View style={styles.words}>
           <Type variant={detail ? 'strong' : 'body'} tone={tone}>
@@ -41,7 +44,7 @@ export function Row({
             </Type>
           ) : null}
         </View>
-        {trailing}
+        {busy ? <ActivityIndicator aria-hidden color={quiet} /> : trailing}
       </Tappable>
       {aside}
     </View>

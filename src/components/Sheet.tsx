@@ -7,6 +7,7 @@ import { MOTION_MS, radius, space } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
 import { IconAction } from './IconAction';
 import { MessageDialog } from './MessageDialog';
+import { useSingleTap } from './TapGuard';
 import { Type } from './Type';
 
 interface Props {
@@ -21,6 +22,7 @@ interface Props {
 /** A bottom sheet. Render it, or the form that owns it, inside an Overlay. */
 export function Sheet({ title, onClose, unsaved = false, children, footer }: Props): ReactElement {
   const styles = useStyles();
+  const singleTap = useSingleTap();
   const { top, bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
   const close = unsaved ? () => setAsking(true) : onClose;
@@ -37,7 +39,7 @@ export function Sheet({ title, onClose, unsaved = false, children, footer }: Pro
           aria-hidden
           accessible={false}
           tabIndex={-1}
-          onPress={close}
+          onPress={singleTap(close)}
           style={{ flexGrow: 1, minHeight: top + space.xl }}
         />
         <Animated.View

@@ -16,7 +16,7 @@ interface Props {
 export function CollectionFormSheet({ collection, onSaved, onClose }: Props): ReactElement {
   const before = { name: collection?.name ?? '', description: collection?.description ?? '' };
   const [form, setForm] = useState(before);
-  const { run, failure, reset } = useTask(saveCollection);
+  const { run, busy, failure, reset } = useTask(saveCollection);
   const aboutDescription = failure?.code === 'invalid_description';
 
   const edit = (change: Partial<typeof form>) => {
@@ -35,7 +35,7 @@ export function CollectionFormSheet({ collection, onSaved, onClose }: Props): Re
       title={collection ? 'Edit collection' : 'New collection'}
       unsaved={form.name !== before.name || form.description !== before.description}
       onClose={onClose}
-      footer={<Action label={collection ? 'Save' : 'Create'} onPress={save} />}
+      footer={<Action label={collection ? 'Save' : 'Create'} busy={busy} onPress={save} />}
     >
       <Field
         label="Name"

@@ -39,16 +39,22 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
   return (
     <Page
       footer={
-        <>
-          {retryable && <Action label="Retry" busy={retry.busy} onPress={() => retry.run(scanId)} />}
-          {stopped && !scan.resetAt && (
-            <Action kind={retryable ? 'text' : 'main'} label="Pick a photo" onPress={() => pick('upload')} />
-          )}
-          {!stopped && <Action kind={retryable ? 'text' : 'outline'} label="Cancel" onPress={cancel} />}
-        </>
+        (stopped || retryable) && (
+          <>
+            {retryable && <Action label="Retry" busy={retry.busy} onPress={() => retry.run(scanId)} />}
+            {stopped && !scan.resetAt && (
+              <Action
+                kind={retryable ? 'text' : 'main'}
+                label="Pick a photo"
+                onPress={() => pick('upload')}
+              />
+            )}
+          </>
+        )
       }
     >
-      <TopBar />
+      {/* Not at the foot, where Analyse or Retry has just been tapped. */}
+      <TopBar>{!stopped && <Action kind="text" label="Cancel" onPress={cancel} />}</TopBar>
       {scan && (
         <PageBody justify="center">
           <WholePhoto scan={scan}>

@@ -6,7 +6,7 @@ import { Page, PageBody } from '../../components/Page';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Type } from '../../components/Type';
-import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
+import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectProfile } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
 import { ClearHistoryDialog } from './ClearHistoryDialog';
@@ -15,7 +15,7 @@ import { ShoppingSettings } from './ShoppingSettings';
 import { Subscription } from './Subscription';
 
 export function ProfilePage(): ReactElement | null {
-  const dispatch = useAppDispatch();
+  const leaving = useTask(signOut);
   const profile = useAppSelector(selectProfile);
   const [confirming, setConfirming] = useState<'clear' | 'delete'>();
   const close = () => setConfirming(undefined);
@@ -36,7 +36,7 @@ export function ProfilePage(): ReactElement | null {
           <View>
             <ConsentSetting consent={profile.consent} />
             <Row title="Clear history" onPress={() => setConfirming('clear')} />
-            <Row title="Sign out" onPress={() => dispatch(signOut())} />
+            <Row title="Sign out" busy={leaving.busy} onPress={() => leaving.run()} />
             <Row title="Delete account" tone="error" onPress={() => setConfirming('delete')} />
           </View>
           <LegalLinks />

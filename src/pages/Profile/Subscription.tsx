@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { EntitlementStatus } from '../../../core/entitlement';
 import { Action } from '../../components/Action';
 import { Chevron } from '../../components/Chevron';
@@ -14,7 +14,7 @@ import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectEntitlement, selectHasAccess } from '../../utils/store/selectors';
 import { manageSubscription } from '../../utils/store/thunks/billing';
 import { radius, space } from '../../utils/theme/scales';
-import { themedStyles, usePalette } from '../../utils/theme/themedStyles';
+import { themedStyles } from '../../utils/theme/themedStyles';
 
 const WORDS: Record<EntitlementStatus, { name: string; beforeDate: string }> = {
   none: { name: 'Not subscribed', beforeDate: '' },
@@ -26,7 +26,6 @@ const WORDS: Record<EntitlementStatus, { name: string; beforeDate: string }> = {
 
 export function Subscription(): ReactElement {
   const styles = useStyles();
-  const { quiet } = usePalette();
   const navigation = useNavigation();
   const notify = useNotice();
   const { status, plan, expiresAt } = useAppSelector(selectEntitlement);
@@ -56,12 +55,7 @@ export function Subscription(): ReactElement {
         {!hasAccess && <Action label="See plans" onPress={() => navigation.navigate('Paywall')} />}
       </View>
       <Row title="Manage subscription" trailing={<Chevron />} onPress={manage} />
-      <Row
-        title="Restore purchases"
-        disabled={restoring}
-        trailing={restoring && <ActivityIndicator aria-hidden color={quiet} />}
-        onPress={restore}
-      />
+      <Row title="Restore purchases" busy={restoring} onPress={restore} />
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import isEqual from 'lodash/isEqual';
 import { useCallback, useRef, useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Failure } from '../api/failure';
@@ -17,26 +18,31 @@ export interface TaskState<Result, Arg> {
   reset(): void;
 }
 
-/** Runs a task for a screen. `busy` and `failure` describe the latest run. */
+/** Runs a task for a screen. `busy` and `failure` describe the latest run. Asking again for what is under way joins it. */
 export function useTask<Result, Arg>(task: Task<Result, Arg>): TaskState<Result, Arg> {
   const dispatch = useAppDispatch();
   const [state, setState] = useState<{ busy: boolean; failure: Failure | null }>({
     busy: false,
     failure: null,
   });
-  const latest = useRef(0);
+  const running = useRef<{ arg: Arg; outcome: Promise<Outcome<Result>> }>(undefined);
 
   const run = useCallback(
-    async (arg: Arg): Promise<Outcome<Result>> => {
-      const turn = ++latest.current;
+    (arg: Arg): Promise<Outcome<Result>> => {
+      if (running.current && isEqual(running.current.arg, arg)) return running.current.outcome;
       setState({ busy: true, failure: null });
-      const outcome = await dispatch(task(arg as Arg & undefined))
+      const outcome = dispatch(task(arg as Arg & undefined))
         .unwrap()
         .then(
           (value): Outcome<Result> => ({ ok: true, value }),
           (failure: Failure): Outcome<Result> => ({ ok: false, failure }),
         );
-      if (turn === latest.current) setState({ busy: false, failure: outcome.ok ? null : outcome.failure });
+      running.current = { arg, outcome };
+      void outcome.then((ended) => {
+        if (running.current?.outcome !== outcome) return;
+        running.current = undefined;
+        setState({ busy: false, failure: ended.ok ? null : ended.failure });
+      });
       return outcome;
     },
     [dispatch, task],

@@ -10,7 +10,7 @@ import type { LoadStatus, ScanRecord, Share } from './types';
 
 export const selectOnline = (state: RootState): boolean => state.app.online;
 export const selectPrompt = (state: RootState): Prompt | null => state.app.prompt;
-export const selectNotice = (state: RootState): { message: string } | null => state.app.notice;
+export const selectNotice = (state: RootState): { message: string } | null => state.app.notices[0] ?? null;
 export const selectProfile = (state: RootState): Profile | null => state.account.profile;
 export const selectRates = (state: RootState): Rates | null => state.account.rates;
 

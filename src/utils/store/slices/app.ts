@@ -10,7 +10,8 @@ interface AppState {
   userId: string | null;
   online: boolean;
   prompt: Prompt | null;
-  notice: { message: string } | null;
+  /** Oldest first. */
+  notices: { message: string }[];
   shares: Share[];
 }
 
@@ -19,7 +20,7 @@ const initialState: AppState = {
   userId: null,
   online: true,
   prompt: null,
-  notice: null,
+  notices: [],
   shares: [],
 };
 
@@ -37,10 +38,10 @@ export const appSlice = createSlice({
       state.prompt = null;
     },
     noticed(state, { payload }: PayloadAction<string>) {
-      state.notice = { message: payload };
+      state.notices.push({ message: payload });
     },
     noticeShown(state) {
-      state.notice = null;
+      state.notices.shift();
     },
     shareArrived(state, { payload }: PayloadAction<Share>) {
       state.shares.push(payload);
@@ -52,7 +53,13 @@ export const appSlice = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(sessionOpened, (state, { payload }) => ({ ...state, started: true, userId: payload.userId }))
-      .addCase(sessionClosed, (state) => ({ ...state, started: true, userId: null, prompt: null })),
+      .addCase(sessionClosed, (state) => ({
+        ...state,
+        started: true,
+        userId: null,
+        prompt: null,
+        notices: [],
+      })),
 });
 
 export const { networkChanged, prompted, promptShown, noticed, noticeShown, shareArrived, shareSettled } =

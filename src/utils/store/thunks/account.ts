@@ -28,6 +28,7 @@ export const signIn = createTask('account/signIn', async (_, { dispatch, getStat
 /** Works offline too. Edits that could not be sent wait for this user's next sign-in. */
 export const signOut = createTask('account/signOut', async (_, { dispatch, getState, extra }) => {
   const { userId } = getState().app;
+  const { session } = extra;
   const patience = new AbortController();
   await new Promise<void>((resolve) => {
     const timer = setTimeout(resolve, SIGN_OUT_PATIENCE_MS);
@@ -38,6 +39,8 @@ export const signOut = createTask('account/signOut', async (_, { dispatch, getSt
     });
   });
   patience.abort();
+  // Someone else may have signed in during the wait.
+  if (extra.session && extra.session !== session) return;
   await dispatch(closeSession());
   await evictUsers((owner) => owner === userId);
 });

@@ -12,8 +12,9 @@ export const handleRefusal =
   (dispatch, getState, { session }) => {
     if (!session) return;
     if (code === 'unauthorized') {
-      if (getState().app.userId) dispatch(noticed(message));
+      const { userId } = getState().app;
       void dispatch(closeSession());
+      if (userId) dispatch(noticed(message));
     } else if (code === 'subscription_required') {
       dispatch(accessRefused());
       // Someone who has never subscribed is on the paywall now anyway.

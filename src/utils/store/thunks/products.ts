@@ -11,12 +11,10 @@ import { makeEdit } from './sendEdits';
 /** Enough to cover the cached scans until the server, which remembers every dismissal, has answered for them. */
 const DISMISSALS_KEPT = 1000;
 
-export const toggleFavourite =
+export const addFavourite =
   (product: Product & { available?: boolean }): Thunk =>
   (dispatch, getState) => {
-    if (selectIsFavourite(getState(), product.id)) {
-      return dispatch(makeEdit({ type: 'removeFavourite', productId: product.id }));
-    }
+    if (selectIsFavourite(getState(), product.id)) return;
     const favourite = {
       id: newId(),
       productMatchId: product.id,
@@ -27,6 +25,15 @@ export const toggleFavourite =
     dispatch(makeEdit({ type: 'addFavourite', favourite }));
     void dispatch(keepProductPicture(product));
   };
+
+export const toggleFavourite =
+  (product: Product & { available?: boolean }): Thunk =>
+  (dispatch, getState) =>
+    dispatch(
+      selectIsFavourite(getState(), product.id)
+        ? makeEdit({ type: 'removeFavourite', productId: product.id })
+        : addFavourite(product),
+    );
 
 const sendSignal = (id: string, productMatchId: string, event: SignalEvent): Thunk =>
   makeEdit({ type: 'addSignal', signal: { id, productMatchId, event, at: new Date().toISOString() } });
