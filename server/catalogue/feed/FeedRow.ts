@@ -20,6 +20,8 @@ export const COLUMNS = {
   colour: ['color', 'colour'],
   pattern: ['pattern', 'fashionpattern'],
   size: ['size', 'fashionsize'],
+  sizeSystem: ['sizesystem'],
+  condition: ['condition'],
   gender: ['gender', 'fashionsuitablefor'],
   ageGroup: ['agegroup'],
   productType: ['producttype', 'merchantproductcategorypath', 'fashioncategory'],

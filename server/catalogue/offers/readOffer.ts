@@ -1,4 +1,5 @@
 import type { Kind } from '../../../core/kinds.ts';
+import { readShopSize, type ShopSize } from '../../../core/sizesInText.ts';
 import type { Category, Department } from '../../../core/taxonomy.ts';
 import type { Fields } from '../feed/FeedRow.ts';
 import type { OpenFeed } from '../feed/FeedSource.ts';
@@ -21,6 +22,8 @@ export interface Offer extends Pricing {
   category: Category;
   kind: Kind | null;
   department: Department;
+  size: ShopSize;
+  secondHand: boolean;
   inStock: boolean;
   link: string;
   /** An http(s) or file: address. */
@@ -30,6 +33,8 @@ export interface Offer extends Pricing {
 const IN_STOCK =
   /^(1|y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder)$/;
 const SOLD_OUT = /^(0|n|no|false|outofstock|soldout|unavailable|notavailable|discontinued)$/;
+const SECOND_HAND =
+  /\bused|refurbished|second.?hand|pre.?(owned|loved)|gebraucht|occasion|usad[oa]|usato|tweedehands/i;
 /** What a spreadsheet makes of a long number. Different ids then look the same. */
 const ROUNDED_ID = /^\d([.,]\d+)?E\+\d+$/i;
 
@@ -90,6 +95,20 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     return new Skip(LEFT_OUT.children, title);
   const garment = classify(wording);
   if (garment instanceof Skip) return garment;
+  // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
+  const department = departmentOf([
+    text(fields.gender),
+    wording.productType,
+    title,
+    wording.taxonomy,
+    text(fields.tags),
+  ]);
+  const size = readShopSize(text(fields.size), {
+    category: garment.category,
+    department,
+    system: fields.sizeSystem,
+  });
+  if (!size) return new Skip(LEFT_OUT.children, `${title}, size ${fields.size}`);
   const pricing = readPricing(fields, feed.currency);
   if (pricing instanceof Skip) return pricing;
   const link = readProductAddress(fields.link);
@@ -104,14 +123,9 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     ...variantKeys(fields, { sku, title, image }),
     title,
     ...garment,
-    // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
-    department: departmentOf([
-      text(fields.gender),
-      wording.productType,
-      title,
-      wording.taxonomy,
-      text(fields.tags),
-    ]),
+    department,
+    size,
+    secondHand: SECOND_HAND.test(fields.condition ?? ''),
     inStock: stock && readStock(fields.forSale) !== false,
     link,
     image,
