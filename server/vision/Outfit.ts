@@ -1,13 +1,14 @@
 import type { Box } from '../../core/api/scans.ts';
+import { describePiece } from '../../core/colours.ts';
 import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
+import { agreedBox } from './agreedBox.ts';
 import { findItems, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
 import { garmentMask, locateGarment } from './detection/garmentMask.ts';
 import { segmentOutfit } from './detection/segment.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
 import { wornItems, type Candidate } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
-import { colourName } from './likeness/colourName.ts';
 import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
 import type { Likeness, Traits } from './likeness/Likeness.ts';
@@ -15,7 +16,7 @@ import { rivalKind } from './likeness/rivalKind.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
-import type { Probe, ProductFacts, Sighting } from './types.ts';
+import type { Probe, Sighting } from './types.ts';
 
 /** An item whose box has a smaller share of its photo is too small to be read without cropping. */
 const SUBJECT_AREA = 0.06;
@@ -59,17 +60,19 @@ export class Outfit {
     return this.#describe({ category, box, kind: nameItem(category, await this.#judge.item(category, box)) });
   }
 
-  async probes({ category, kind, box }: Sighting): Promise<Probe[]> {
+  async probes(sighting: Sighting): Promise<Probe[]> {
+    const { category, statedBy } = sighting;
+    const box = statedBy?.box === 'claude' ? agreedBox(sighting, this.#worn) : sighting.box;
     const traits = await this.#traits(category, box);
-    const readings: ProductFacts[] = [{ category, kind }];
+    const readings = [sighting];
     const rival = rivalKind(category, kindCosines(traits.embedding));
     // A top under a coat looks like a coat too, but there the coat is an item of its own.
-    if (rival && !this.#wears([rival])) {
-      readings.push({ category: CATEGORY_OF_KIND[rival], kind: rival });
+    if (rival && statedBy?.kind !== 'shopper' && !this.#wears([rival])) {
+      readings.push({ ...sighting, category: CATEGORY_OF_KIND[rival], kind: rival });
     }
-    return readings.map((facts) => ({
-      category: facts.category,
-      vector: this.#likeness.itemVector(traits, facts),
+    return readings.map((reading) => ({
+      category: reading.category,
+      vector: this.#likeness.itemVector(traits, reading),
     }));
   }
 
@@ -94,17 +97,11 @@ export class Outfit {
 
   async #describe(item: FoundItem): Promise<Sighting> {
     const { category, box } = item;
-    const { embedding, colours } = await this.#traits(category, box);
+    const traits = await this.#traits(category, box);
     const kind = NAMED_BY_PLACE.includes(category)
       ? item.kind
-      : this.#likeness.kindChances(category, embedding).likeliest();
-    const colour = colourName(colours);
-    return {
-      category,
-      kind,
-      box,
-      colour,
-      description: `${colour[0]!.toUpperCase()}${colour.slice(1)} ${kind}`,
-    };
+      : this.#likeness.kindChances(category, traits.embedding).likeliest();
+    const colour = this.#likeness.colourName(traits);
+    return { category, kind, box, colour, description: describePiece(colour, kind) };
   }
 }

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { readPhoto } from '../../training/Workbench.ts';
-import { overlap } from '../../bench/quality/detectionMatches.ts';
+import { overlapOf } from '../../core/boxes.ts';
 import { stylesFound, WORN_STYLES } from '../../bench/quality/outdoorLooks.ts';
 import { Shelf } from '../../bench/quality/Shelf.ts';
 import { sampleProducts } from '../../training/sampleProducts.ts';
@@ -74,6 +74,23 @@ test('probes reuse the passes that named the items', { skip: needsData }, async 
   assert.equal(run.mock.callCount(), 0);
 });
 
+test("Claude's boxes, a little off ours, cost no further pass", { skip: needsData }, async (t) => {
+  const view = await openSample('looks', 'beach.jpg');
+  const sightings = await view.detect();
+  const run = t.mock.method(pool, 'run');
+  const shifted = (sighting, by, speaker) => ({
+    ...sighting,
+    box: { ...sighting.box, x: sighting.box.x + by * sighting.box.w, h: (1 - by) * sighting.box.h },
+    statedBy: { box: speaker },
+  });
+  for (const sighting of sightings)
+    assert.deepEqual(await view.probes(shifted(sighting, 0.06, 'claude')), await view.probes(sighting));
+  assert.equal(run.mock.callCount(), 0);
+
+  for (const other of [shifted(sightings[0], 0.7, 'claude'), shifted(sightings[0], 0.06, 'shopper')])
+    assert.notDeepEqual(await view.probes(other), await view.probes(sightings[0]));
+});
+
 test('other formats and orientations give the same outfit', { skip: needsData }, async () => {
   const garments = async (name) =>
     (await (await openSample('formats', name)).detect()).filter(({ box }) => box.w * box.h > 0.03);
@@ -87,7 +104,7 @@ test('other formats and orientations give the same outfit', { skip: needsData },
       name,
     );
     assert.ok(
-      found.every(({ box }, i) => overlap(box, upright[i].box) > 0.85),
+      found.every(({ box }, i) => overlapOf(box, upright[i].box) > 0.85),
       name,
     );
   }

@@ -9,6 +9,8 @@ export interface Photo {
   height: number;
 }
 
+export type Speaker = 'claude' | 'shopper';
+
 /** One garment or accessory, as a detector reports it. */
 export interface Sighting {
   category: Category;
@@ -16,6 +18,8 @@ export interface Sighting {
   colour: string;
   description: string;
   box: Box;
+  /** Who said so, where it is not our own reading. Claude's word is evidence, and a shopper's is obeyed. */
+  statedBy?: Partial<Record<'kind' | 'colour' | 'box', Speaker>>;
 }
 
 /** What to search one category with. An item that may belong to two categories has two. */
@@ -36,7 +40,8 @@ export interface PhotoView {
   probes(sighting: Sighting): Promise<Probe[]>;
 }
 
-export type Detector = (view: PhotoView) => Promise<Sighting[]>;
+/** A slow detector may give a first guess at the items while it works, but never after it has answered. */
+export type Detector = (view: PhotoView, onGuess?: (sightings: Sighting[]) => void) => Promise<Sighting[]>;
 
 /** Turns one category's inner products into similarities from 0 to 1. */
 export interface Calibration {

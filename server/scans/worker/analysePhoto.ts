@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { ScanFailure } from '../../../core/api/scans.ts';
 import { Refusal } from '../../errors.ts';
-import type { Detector, Photo, Probe, Vision } from '../../vision/types.ts';
+import type { Detector, Photo, Probe, Sighting, Vision } from '../../vision/types.ts';
 import type { StoredItem } from '../tables.ts';
 
 export interface Analysis {
@@ -16,9 +16,12 @@ export interface AnalysisOptions {
   vision: Vision;
   detector: Detector;
   signal: AbortSignal;
-  /** Runs while the probes are being made. */
+  /** Runs while the probes are being made, and before that with the detector's first guess, if it has one. */
   onItems?: (items: StoredItem[]) => Promise<void>;
 }
+
+const withIds = (sightings: Sighting[]): StoredItem[] =>
+  sightings.map((sighting) => ({ id: randomUUID(), ...sighting }));
 
 /** Every model call of a scan, for the worker and the command line alike. */
 export async function analysePhoto(
@@ -29,11 +32,15 @@ export async function analysePhoto(
   const finished = new AbortController();
   try {
     const view = vision.open(photo, AbortSignal.any([signal, finished.signal]));
-    const sightings = await detector(view);
-    const items = sightings.map((sighting) => ({ id: randomUUID(), ...sighting }));
+    let guessShown: Promise<unknown> = Promise.resolve();
+    const sightings = await detector(view, (guess) => {
+      // Only a courtesy, so failing to show it fails nothing.
+      if (guess.length > 0 && onItems) guessShown = onItems(withIds(guess)).catch(() => {});
+    });
+    const items = withIds(sightings);
     const [probes] = await Promise.all([
       Promise.all(sightings.map((sighting) => view.probes(sighting))),
-      items.length > 0 && onItems?.(items),
+      guessShown.then(() => onItems?.(items)),
     ]);
     return { items, version: vision.recipe.version, probes };
   } finally {

@@ -68,7 +68,11 @@ test('items show before their products', async (t) => {
   const { open } = vision;
   t.mock.method(vision, 'open', (...args) => {
     const view = open(...args);
-    return { ...view, probes: (sighting) => seen.promise.then(() => view.probes(sighting)) };
+    return {
+      ...view,
+      detect: async () => [],
+      probes: (sighting) => seen.promise.then(() => view.probes(sighting)),
+    };
   });
   const id = await startScan(user);
   let scan = { revision: 0, items: [] };
@@ -86,6 +90,31 @@ test('items show before their products', async (t) => {
   const done = await endedScan(user, id);
   assert.deepEqual([done.status, done.itemCount, done.items], ['done', 2, scan.items]);
   assert.ok(done.revision > scan.revision);
+});
+
+test("our own outlines show while Claude thinks, and Claude's answer replaces them, even with nothing", async (t) => {
+  const guess = { category: 'dress', kind: 'dress', colour: 'red', description: 'Red dress' };
+  const { open } = vision;
+  t.mock.method(vision, 'open', (...args) => ({
+    ...open(...args),
+    detect: async () => [{ ...guess, box: { x: 0.3, y: 0.2, w: 0.4, h: 0.7 } }],
+  }));
+  const user = await api.signUp();
+  const described = ({ status, items }) => [status, ...items.map(({ description }) => description)];
+  for (const [answer, expected] of [
+    [reply, ['done', 'White blouse', 'Navy trousers']],
+    [() => [], ['done']],
+  ]) {
+    const shown = Promise.withResolvers();
+    claude.reply = (request) => shown.promise.then(() => answer(request));
+    const id = await startScan(user);
+    let scan = { revision: 0, items: [] };
+    while (scan.items.length === 0)
+      scan = (await user.call('GET', `/scans/${id}?after=${scan.revision}`)).body;
+    shown.resolve();
+    assert.deepEqual(described(scan), ['analysing', 'Red dress']);
+    assert.deepEqual(described(await endedScan(user, id)), expected);
+  }
 });
 
 test('no outfit is a done scan with no items', async () => {

@@ -43,13 +43,20 @@ export function createClaudeDetector({ apiKey, baseUrl, model, beforeRequest }: 
     return ask(view);
   }
 
-  return async (view) => {
+  return async (view, onGuess) => {
+    let isWaiting = true;
+    // The cores would idle until the reply. Where Claude's boxes agree, these passes are all that its items need.
+    view.detect().then(
+      (sightings) => isWaiting && onGuess?.(sightings),
+      () => {},
+    );
     const message = await ask(view)
       .catch((error) => askAgain(view, error))
       .catch((error) => {
         const busy = error instanceof APIError && BUSY_STATUSES.includes(error.status);
         throw busy ? new Refusal('overloaded', `Claude is busy (${error.status}).`) : error;
-      });
+      })
+      .finally(() => (isWaiting = false));
     if (message.stop_reason !== 'end_turn') throw new Error(`Claude stopped early: ${message.stop_reason}`);
     const text = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
     return readOutfitReply(text, view.photo);

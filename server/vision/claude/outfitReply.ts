@@ -52,6 +52,7 @@ function toSighting({ category, kind, colour, description, box }: ReplyItem, siz
     colour: oneLine(colour, COLOUR_LENGTH).toLowerCase(),
     description: oneLine(description, DESCRIPTION_LENGTH),
     box: { x, y, w, h },
+    statedBy: { kind: 'claude', colour: 'claude', box: 'claude' },
   };
 }
 

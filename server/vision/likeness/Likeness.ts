@@ -1,12 +1,14 @@
 import { readFileSync } from 'node:fs';
+import { SWATCHES, type Colour } from '../../../core/colours.ts';
 import type { Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { Weights } from '../graphs/Weights.ts';
-import type { ProductFacts } from '../types.ts';
+import type { ProductFacts, Sighting } from '../types.ts';
 import { COLOUR_DIMENSIONS, colourHistogram } from './colourHistogram.ts';
+import { colourName } from './colourName.ts';
 import { KIND_DIMENSIONS, KindChances } from './KindChances.ts';
-import type { Lab } from './lab.ts';
+import { labOf, type Lab } from './lab.ts';
 import { dot, joined, minus, scaled, unit } from './vectors.ts';
 
 /** A shop's picture is framed on its garment. A garment in an outfit is cropped out of its photo. */
@@ -19,6 +21,9 @@ export interface Traits {
   framing: Framing;
   colours: Lab[];
 }
+
+/** What an item is called, and by whom. */
+export type Naming = ProductFacts & Partial<Pick<Sighting, 'colour' | 'statedBy'>>;
 
 export const DIMENSIONS = 512;
 export const LOOK_DIMENSIONS = DIMENSIONS - COLOUR_DIMENSIONS - KIND_DIMENSIONS;
@@ -47,6 +52,10 @@ export class Likeness {
     return KindChances.read(category, embedding, correction);
   }
 
+  colourName({ colours }: Traits): string {
+    return colourName(colours);
+  }
+
   productVector(traits: Traits, { category, kind }: ProductFacts): Float32Array {
     return this.#vector(
       traits,
@@ -55,11 +64,14 @@ export class Likeness {
     );
   }
 
-  itemVector(traits: Traits, { category, kind }: ProductFacts): Float32Array {
+  itemVector(pictured: Traits, { category, kind, colour, statedBy }: Naming): Float32Array {
+    const swatch = statedBy?.colour === 'shopper' && SWATCHES[colour as Colour];
+    const traits = swatch ? { ...pictured, colours: [labOf(Buffer.from(swatch.slice(1), 'hex'))] } : pictured;
     const seen = this.kindChances(category, traits.embedding);
     // An item in an outfit keeps to the family that it is named by, which lets the floor be low and still keep
     // other families out. A photo like a shop's keeps its doubts, since its product may be filed otherwise.
-    const keepsDoubts = traits.framing === 'whole' && kind === seen.likeliest();
+    const keepsDoubts =
+      traits.framing === 'whole' && statedBy?.kind !== 'shopper' && kind === seen.likeliest();
     return this.#vector(
       traits,
       category,

@@ -1,0 +1,23 @@
+import { describePiece, type Colour } from '../../core/colours.ts';
+import { CATEGORY_OF_KIND, type Kind } from '../../core/kinds.ts';
+import type { Sighting } from './types.ts';
+
+export type Correction = Partial<{ colour: Colour; kind: Kind; box: Sighting['box'] }>;
+
+/** The item as a shopper wants it. Its probes then seek the same piece in that colour, or as that kind. */
+export function corrected<Item extends Sighting>(item: Item, { colour, kind, box }: Correction): Item {
+  const named = { colour: colour ?? item.colour, kind: kind ?? item.kind };
+  return {
+    ...item,
+    ...named,
+    category: kind ? CATEGORY_OF_KIND[kind] : item.category,
+    description: colour || kind ? describePiece(named.colour, named.kind ?? 'piece') : item.description,
+    box: box ?? item.box,
+    statedBy: {
+      ...item.statedBy,
+      ...(colour && { colour: 'shopper' }),
+      ...(kind && { kind: 'shopper' }),
+      ...(box && { box: 'shopper' }),
+    },
+  };
+}
