@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import type { BlobStore } from './types.ts';
 
@@ -36,6 +36,11 @@ export async function diskStore(root: string): Promise<BlobStore> {
         throw error;
       }
     },
+    has: (key) =>
+      access(pathOf(key)).then(
+        () => true,
+        (error) => (error.code === 'ENOENT' ? false : Promise.reject(error)),
+      ),
     async remove(key) {
       await removeDrafts(key);
       await rm(pathOf(key), { force: true });

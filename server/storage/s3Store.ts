@@ -1,7 +1,9 @@
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadObjectCommand,
   NoSuchKey,
+  NotFound,
   paginateListObjectsV2,
   PutObjectCommand,
   S3Client,
@@ -36,6 +38,11 @@ export function s3Store(Bucket: string, endpoint: string | undefined): BlobStore
         throw error;
       }
     },
+    has: (Key) =>
+      client.send(new HeadObjectCommand({ Bucket, Key })).then(
+        () => true,
+        (error) => (error instanceof NotFound ? false : Promise.reject(error)),
+      ),
     remove,
     async removeFolder(folder) {
       for await (const { Contents = [] } of paginateListObjectsV2(

@@ -3,6 +3,7 @@ export interface BlobStore {
   /** The file is whole and durable once this resolves. */
   put(key: string, bytes: Buffer): Promise<void>;
   get(key: string): Promise<Buffer | null>;
+  has(key: string): Promise<boolean>;
   /** Removing what is absent is no error. */
   remove(key: string): Promise<void>;
   /** Removes every key under `folder/`. */
