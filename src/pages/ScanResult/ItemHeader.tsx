@@ -13,7 +13,7 @@ import type { ResultItem } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 import { useCompact } from '../../utils/theme/useCompact';
-import { EMPTY_TITLES } from './ItemMatches';
+import { EMPTY_TITLES } from './NoMatches';
 
 interface Props {
   item: ResultItem;

@@ -1,64 +1,61 @@
-import { useState, type ComponentProps, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DisplayPrice } from '../../../core/money';
+import type { Match } from '../../../core/api/products';
 import { Action } from '../../components/Action';
-import { EmptyState } from '../../components/EmptyState';
-import { Loading } from '../../components/Loading';
+import { useNotice } from '../../components/Notices';
 import { ProductCard } from '../../components/ProductCard';
-import type { Failure } from '../../utils/api/failure';
-import { formatPrice } from '../../utils/format/money';
-import type { ResultItem } from '../../utils/store/useScanResult';
+import { TextLink } from '../../components/TextLink';
+import { Type } from '../../components/Type';
+import { useAppDispatch } from '../../utils/store/hooks';
+import { dismissProduct, undoDismiss } from '../../utils/store/thunks/products';
+import type { Product } from '../../utils/store/types';
+import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
+import { EMPTY_TITLES, NoMatches } from './NoMatches';
 
-interface Props extends Pick<ComponentProps<typeof ProductCard>, 'onCollect' | 'removal'> {
+interface Props extends Pick<ComponentProps<typeof ProductCard>, 'onCollect'> {
   item: ResultItem;
-  /** Why the server could not complete the list. */
-  failure: Failure | null;
-  onWiden: (price: DisplayPrice) => void;
-  onRetry: () => void;
+  result: ScanResult;
 }
-
-export const EMPTY_TITLES = {
-  searching: 'Searching…',
-  out_of_budget: 'No matches in budget',
-  nothing_close: 'Nothing close yet',
-};
 
 /** All twenty would push the next item five screens away. */
 const FIRST_SHOWN = 6;
+const LINGER_MS = 500;
 
-export function ItemMatches({ item, failure, onWiden, onRetry, ...card }: Props): ReactElement {
-  const { matches, empty, nearestPrice } = item;
+/** "Not for me". The cards keep their places for a moment, so that nothing slides under the finger. */
+function useDismissal(matches: Match[]): [Match[], ComponentProps<typeof ProductCard>['removal']] {
+  const dispatch = useAppDispatch();
+  const notify = useNotice();
+  const latest = useRef(matches);
+  useEffect(() => void (latest.current = matches), [matches]);
+
+  const [lingering, setLingering] = useState<Match[]>();
+  useEffect(() => {
+    if (!lingering) return;
+    const timer = setTimeout(() => setLingering(undefined), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [lingering]);
+
+  const removal = useMemo(
+    () => ({
+      label: 'Not for me',
+      run({ id }: Product) {
+        const before = latest.current;
+        setLingering((shown) => shown ?? before);
+        dispatch(dismissProduct(id));
+        notify({ message: "You won't see this again", undo: () => dispatch(undoDismiss(id)) });
+      },
+    }),
+    [dispatch, notify],
+  );
+  return [lingering ?? matches, removal];
+}
+
+export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
+  const [matches, removal] = useDismissal(item.matches);
   const [showAll, setShowAll] = useState(false);
-
-  if (empty === 'searching') {
-    return failure ? (
-      <EmptyState title="Couldn't search this budget" detail={failure.message}>
-        <Action kind="outline" label="Try again" onPress={onRetry} />
-      </EmptyState>
-    ) : (
-      <Loading label={EMPTY_TITLES.searching} />
-    );
-  }
-  if (empty === 'nothing_close') {
-    return (
-      <EmptyState
-        title={EMPTY_TITLES[empty]}
-        detail="The shops have nothing like this at any price. Open this scan another day to search their new stock."
-      />
-    );
-  }
-  if (empty === 'out_of_budget') {
-    return (
-      <EmptyState title={EMPTY_TITLES[empty]}>
-        {nearestPrice && (
-          <Action
-            label={`Widen budget to ${formatPrice(nearestPrice)}`}
-            onPress={() => onWiden(nearestPrice)}
-          />
-        )}
-      </EmptyState>
-    );
+  if (matches.length === 0) {
+    return <NoMatches item={item} failure={result.failure} onWiden={result.widen} onRetry={result.reload} />;
   }
 
   const shown = showAll ? matches : matches.slice(0, FIRST_SHOWN);
@@ -66,7 +63,7 @@ export function ItemMatches({ item, failure, onWiden, onRetry, ...card }: Props)
     <View style={styles.matches}>
       <View style={styles.grid}>
         {shown.map((match) => (
-          <ProductCard key={match.id} product={match} {...card} />
+          <ProductCard key={match.id} product={match} removal={removal} onCollect={onCollect} />
         ))}
       </View>
       {shown.length < matches.length && (
@@ -76,6 +73,12 @@ export function ItemMatches({ item, failure, onWiden, onRetry, ...card }: Props)
           onPress={() => setShowAll(true)}
         />
       )}
+      {result.incomplete && (
+        <View style={styles.note}>
+          <Type variant="fine">{`${EMPTY_TITLES.unsearched}, so there may be more.`}</Type>
+          <TextLink label="Try again" onPress={result.reload} />
+        </View>
+      )}
     </View>
   );
 }
@@ -83,4 +86,5 @@ export function ItemMatches({ item, failure, onWiden, onRetry, ...card }: Props)
 const styles = StyleSheet.create({
   matches: { gap: space.xs, paddingTop: space.xs, paddingBottom: space.l },
   grid: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between' },
+  note: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
 });

@@ -5,8 +5,8 @@ import { phone } from '../../utils/testing/phone';
 import { garmentOf, productOf } from '../../utils/testing/samples';
 import { happen, openResult, shownPrices, tap } from '../testing/openApp';
 
-async function slideTo(amount: number) {
-  const value = budgetStops({ max: 400, step: 1 }).indexOf(amount) + 1;
+async function slideTo(amount: number, reach = 400) {
+  const value = budgetStops({ max: reach, step: 1 }).indexOf(amount) + 1;
   await fireEvent(screen.getByLabelText('Maximum price'), 'rNCSliderValueChange', { nativeEvent: { value } });
 }
 
@@ -52,6 +52,86 @@ test('Not for me hides a product until Undo', async () => {
   expect(shownPrices()).not.toContain('$48.00');
   await tap('Undo');
   expect(shownPrices()).toContain('$48.00');
+});
+
+test('a double tap on Not for me hides one product, whose card keeps its place for a moment', async () => {
+  const server = await openResult();
+  const tapFirst = () => fireEvent.press(screen.getAllByRole('button', { name: /^Not for me/ })[0]);
+  await tapFirst();
+  await happen(() => {}, 300);
+  await tapFirst();
+  await happen();
+  expect(shownPrices()).toEqual(['$95.00', '$24.00', '$19.00', '$150.00']);
+  expect(server.account.signals).toHaveLength(1);
+});
+
+async function dismissAllShown() {
+  for (const button of screen.getAllByRole('button', { name: /^Not for me/ })) await fireEvent.press(button);
+  await happen();
+}
+
+test('the list refills after every shown match is dismissed', async () => {
+  phone.server.outfit = [garmentOf('top', 'shirt', range(40, 62))];
+  await openResult();
+  await tap('Show 14 more');
+  await dismissAllShown();
+  expect(shownPrices()).toEqual(['$60.00', '$61.00']);
+});
+
+test('once all in budget are dismissed it offers Widen, and then says who emptied the list', async () => {
+  phone.server.outfit = [garmentOf('top', 'shirt', [40, 250])];
+  await openResult();
+  await dismissAllShown();
+  await tap('Widen budget to $250.00');
+  await dismissAllShown();
+  expect(screen.getByText('You have hidden all that the shops have like this.')).toBeOnTheScreen();
+});
+
+describe.each([
+  ['the request fails', () => phone.server.fail('GET /scans/:id', 'internal')],
+  [
+    'the phone is offline',
+    () => {
+      phone.setOnline(false);
+      return () => phone.setOnline(true);
+    },
+  ],
+])('when %s', (_, breakSearch) => {
+  let mend;
+  beforeEach(async () => {
+    phone.server.outfit = [garmentOf('top', 'shirt', [45, 60]), garmentOf('bottom', 'jeans', [25, 60])];
+    await openResult({ status: 'trial', budgetMax: 30 });
+    await happen(() => (mend = breakSearch()));
+  });
+
+  test.each([
+    ['raising the slider', () => slideTo(50, 100).then(() => happen())],
+    ['Widen', () => tap('Widen budget to $45.00')],
+  ])('%s says that the search failed, and Try again fills the list', async (_, raise) => {
+    await raise();
+    expect(screen.getByText("Couldn't search this budget")).toBeOnTheScreen();
+    expect(screen.queryByText('No matches in budget')).toBeNull();
+    await tap('Try again');
+    await happen(mend);
+    if (shownPrices().length === 0) await tap('Try again');
+    expect(shownPrices()).toEqual(['$45.00']);
+  });
+
+  test('a list that may be short says so', async () => {
+    await tap(/Navy jeans/);
+    expect(screen.queryByText(/there may be more/)).toBeNull();
+    await slideTo(70, 100);
+    await happen();
+    expect(shownPrices()).toEqual(['$25.00']);
+    expect(screen.getByText(/there may be more/)).toBeOnTheScreen();
+  });
+});
+
+test('the slider reaches $30 under a saved maximum of $5,000', async () => {
+  await openResult({ status: 'trial', budgetMax: 5000 });
+  await slideTo(30, 10_000);
+  expect(screen.getByTestId('budget')).toHaveTextContent(/^Up to \$30/);
+  expect(shownPrices()).toEqual(['$24.00', '$19.00']);
 });
 
 test('a long list shows six, then all twenty', async () => {

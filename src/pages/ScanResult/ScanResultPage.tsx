@@ -6,14 +6,10 @@ import { EmptyState } from '../../components/EmptyState';
 import { IconAction } from '../../components/IconAction';
 import { Loading } from '../../components/Loading';
 import type { PageProps } from '../../components/navigation/routes';
-import { useNotice } from '../../components/Notices';
 import { Page } from '../../components/Page';
 import { TopBar } from '../../components/TopBar';
 import { Type } from '../../components/Type';
-import { useAppDispatch } from '../../utils/store/hooks';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
-import { dismissProduct, undoDismiss } from '../../utils/store/thunks/products';
-import type { Product } from '../../utils/store/types';
 import { useScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
 import { FilterBar } from './FilterBar';
@@ -25,24 +21,12 @@ import { useOpenItem } from './useOpenItem';
 
 export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement {
   const { scanId } = route.params;
-  const dispatch = useAppDispatch();
-  const notify = useNotice();
   const result = useScanResult(scanId);
   const { scan, items, failure } = result;
   const uri = useScanPhoto(scanId);
   const { collect, sheet } = useCollectSheet();
   const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items[0]?.id);
 
-  const removal = useMemo(
-    () => ({
-      label: 'Not for me',
-      run({ id }: Product) {
-        dispatch(dismissProduct(id));
-        notify({ message: "You won't see this again", undo: () => dispatch(undoDismiss(id)) });
-      },
-    }),
-    [dispatch, notify],
-  );
   // The page renders on every move of the slider.
   const topBar = useMemo(
     () => (
@@ -90,16 +74,7 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
         {items.map((item) => (
           <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
             <ItemHeader item={item} uri={uri} photo={photo} open={item.id === openId} onToggle={toggle} />
-            {item.id === openId && (
-              <ItemMatches
-                item={item}
-                failure={failure}
-                removal={removal}
-                onCollect={collect}
-                onWiden={result.widen}
-                onRetry={result.reload}
-              />
-            )}
+            {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
           </View>
         ))}
         <Type variant="fine" tone="quiet" style={styles.smallPrint}>

@@ -5,7 +5,7 @@ import type { Match } from '../../../core/api/products';
 import type { Item, Scan } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
 import { MATCHES_PER_ITEM, scoreOf } from '../../../core/ranking';
-import type { HeldResult } from './types';
+import type { HeldItem, HeldResult } from './types';
 
 /** The latest reply's twenty, and as many again from earlier budgets for the slider to draw on. */
 const HELD_PER_ITEM = 2 * MATCHES_PER_ITEM;
@@ -19,11 +19,12 @@ const matchEntity = new schema.Entity<Match>(
 const itemList = [new schema.Entity<Item>('items', { matches: [matchEntity] })];
 
 /** Not normalizr's `denormalize`, which copies each match. */
-export const itemsOf = ({ itemIds, items, matches }: HeldResult): Item[] =>
+export const itemsOf = ({ itemIds, items, matches }: HeldResult): HeldItem[] =>
   itemIds.map((id) => ({ ...items[id]!, matches: items[id]!.matches.map((key) => matches[key]!) }));
 
 /** A reply is the whole truth about its budget, down to its last match. It says nothing of the rest. */
-function outlives(held: Match, reply: readonly Match[], { budget, style }: Scan): boolean {
+function outlives(held: Match, { matches: reply, nearestPrice }: Item, { budget, style }: Scan): boolean {
+  if (reply.length === 0 && !nearestPrice) return false;
   if (!withinBudget(held.displayPrice, budget)) return true;
   if (reply.some(({ styleId }) => styleId === held.styleId)) return false;
   const last = reply[MATCHES_PER_ITEM - 1];
@@ -47,9 +48,10 @@ export function holdResult(scan: Scan, { earlier, ratesDate, dismissedStyles }: 
     const held = earlierItems.find(({ id }) => id === item.id)?.matches ?? [];
     const unlisted = differenceBy(held, item.matches, 'id');
     const kept = unlisted.filter(
-      (match) => dismissedStyles.has(match.styleId) || outlives(match, item.matches, scan),
+      (match) => dismissedStyles.has(match.styleId) || outlives(match, item, scan),
     );
-    return { ...item, matches: [...item.matches, ...kept].slice(0, HELD_PER_ITEM) };
+    const matches = [...item.matches, ...kept].slice(0, HELD_PER_ITEM);
+    return { ...item, matches, foundNone: item.matches.length === 0 };
   });
 
   const { result: itemIds, entities } = normalize<

@@ -8,13 +8,13 @@ import { displayPrice, toMinor, type DisplayPrice, type Rates } from '../../../c
 import { rank, scoreOf } from '../../../core/ranking';
 import type { Category, Style } from '../../../core/taxonomy';
 import { itemsOf } from './heldResult';
-import type { HeldResult } from './types';
+import type { HeldItem, HeldResult } from './types';
 
 export interface ResultItem extends Item {
   /** Counted from 1 in the list's order, for the badge on the photo. */
   number: number;
-  /** Why there are no matches; null when there are some. */
-  empty: 'searching' | 'out_of_budget' | 'nothing_close' | null;
+  /** Why there are no matches; null when there are some. Only the server's word makes it one of the last three. */
+  empty: 'searching' | 'unsearched' | 'out_of_budget' | 'nothing_close' | 'all_dismissed' | null;
 }
 
 /** Null where there is no rate. */
@@ -34,13 +34,16 @@ interface Taste {
   preferredCategories: readonly Category[];
 }
 
+/** The held prices were converted into this currency at these rates. */
+export const hasTodaysPrices = ({ answered }: HeldResult, currency: string, rates: Rates | null): boolean =>
+  answered.budget.currency === currency && answered.ratesDate === (rates?.date ?? null);
+
 /** Everything that does not depend on the slider: the items' order, and today's prices and scores. */
 export function prepareItems(
   result: HeldResult,
   { currency, rates, style, preferredCategories }: Taste,
-): Item[] {
-  const { budget, ratesDate } = result.answered;
-  const pricesHold = budget.currency === currency && ratesDate === (rates?.date ?? null);
+): HeldItem[] {
+  const pricesHold = hasTodaysPrices(result, currency, rates);
 
   function update(match: Match): Match | [] {
     const price = pricesHold ? match.displayPrice : priceIn(currency, match, rates);
@@ -82,28 +85,30 @@ interface Filter {
   dismissedStyles: ReadonlySet<string>;
   /** The scan has its matches. */
   done: boolean;
-  /** A reply for this budget is on its way. */
-  awaitingReply: boolean;
+  /** The latest reply was for this budget, at today's prices. */
+  answered: boolean;
+  /** A reply is on its way. */
+  searching: boolean;
 }
 
-export function filterItem(item: Item, position: number, filter: Filter): ResultItem {
-  const { budget, style, dismissedStyles, done, awaitingReply } = filter;
+/** What the phone holds cannot show that a budget has nothing, since a reply stops at twenty. */
+function whyEmpty(item: HeldItem, { done, answered, searching }: Filter): ResultItem['empty'] {
+  const { matches, nearestPrice, foundNone = matches.length === 0 || nearestPrice !== null } = item;
+  if (done && foundNone && !nearestPrice) return matches.length > 0 ? 'all_dismissed' : 'nothing_close';
+  if (done && foundNone && answered) return 'out_of_budget';
+  return searching ? 'searching' : 'unsearched';
+}
+
+export function filterItem(item: HeldItem, position: number, filter: Filter): ResultItem {
+  const { budget, style, dismissedStyles } = filter;
   const wanted = item.matches.filter(({ styleId }) => !dismissedStyles.has(styleId));
-  const view = {
-    ...item,
-    number: position + 1,
-    matches: bestMatches(wanted, budget, style),
-    nearestPrice: null,
-  };
-  if (view.matches.length > 0) return { ...view, empty: null };
-  if (!done) return { ...view, empty: 'searching' };
-  if (item.matches.length === 0 && !item.nearestPrice) return { ...view, empty: 'nothing_close' };
-  if (awaitingReply) return { ...view, empty: 'searching' };
+  const matches = bestMatches(wanted, budget, style);
+  const view = { ...item, number: position + 1, matches };
+  if (matches.length > 0) return { ...view, empty: null, nearestPrice: null };
 
   const known = [item.nearestPrice ?? [], wanted.map((match) => match.displayPrice)].flat();
-  if (known.length === 0) return { ...view, empty: 'nothing_close' };
   const outside = known.filter((price) => !withinBudget(price, budget));
   const nearestPrice =
     minBy(outside, ({ amount }) => Math.max(budget.min - amount, amount - budget.max)) ?? null;
-  return { ...view, empty: 'out_of_budget', nearestPrice };
+  return { ...view, empty: whyEmpty(item, filter), nearestPrice };
 }

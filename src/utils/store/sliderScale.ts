@@ -9,10 +9,12 @@ export interface SliderScale {
 
 const LEAST_REACH = { price: 100, currency: 'USD' };
 
-/** Reaches twice the saved maximum, and any wider band, in 100 to 1,000 round steps. */
+/** The power of ten that goes into an amount 100 to 1,000 times. */
+const roundPart = (amount: number): number => Math.max(1, 10 ** Math.floor(Math.log10(amount / 100)));
+
+/** Reaches twice the saved maximum, and any wider band. The step is about a dollar, however far it reaches. */
 export function sliderScale(saved: Budget, band: Budget, rates: Rates | null): SliderScale {
   const least = priceIn(saved.currency, LEAST_REACH, rates)?.amount ?? LEAST_REACH.price;
   const reach = Math.min(Math.max(2 * saved.max, band.max, least), MAX_BUDGET);
-  const step = Math.max(1, 10 ** Math.floor(Math.log10(reach / 100)));
-  return { max: Math.ceil(reach / step) * step, step };
+  return { max: Math.ceil(reach / roundPart(reach)) * roundPart(reach), step: roundPart(least) };
 }

@@ -33,10 +33,15 @@ export interface ScanRecord extends Omit<ScanSummary, 'photo'> {
   resetAt?: string;
 }
 
+export interface HeldItem extends Item {
+  /** The latest reply had no matches for it, whatever is left from earlier ones. */
+  foundNone?: boolean;
+}
+
 /** A scan's items and every match that the phone holds for them, flattened by normalizr. */
 export interface HeldResult {
   itemIds: string[];
-  items: Record<string, Omit<Item, 'matches'> & { matches: string[] }>;
+  items: Record<string, Omit<HeldItem, 'matches'> & { matches: string[] }>;
   matches: Record<string, Match>;
   /** What the latest reply answered, and the day of the rates that the phone had then. */
   answered: { done: boolean; budget: Budget; style: Style; at: number; ratesDate: string | null };

@@ -1,58 +1,75 @@
+import isEqual from 'lodash/isEqual';
 import debounce from 'lodash/debounce';
 import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
-import type { Budget } from '../../../core/budget';
-import type { Style } from '../../../core/taxonomy';
+import type { ScanQuery } from '../../../core/api/scans';
 import { toFailure, type Failure } from '../api/failure';
-import { useAppDispatch } from './hooks';
+import { useAppDispatch, useAppSelector } from './hooks';
+import { selectDismissedStyles } from './selectors';
+import type { Thunk } from './thunk';
 import { refreshResult, restoreResult } from './thunks/results';
 
 const SLIDER_REST_MS = 200;
+/** Spares the result screen from asking again for what Analysing has just received. */
+const FRESH_FOR_MS = 2000;
 
 interface ResultRequest {
   cacheRead: boolean;
+  /** The reply for what is on screen has yet to come or fail. */
+  pending: boolean;
   failure: Failure | null;
   reload(): void;
 }
 
-/** Reads a scan from the cache, then asks the server for it whenever the budget or style comes to rest. */
-export function useResultRequest(
-  scanId: string,
-  { budget, style, wanted }: { budget: Budget; style: Style; wanted: boolean },
-): ResultRequest {
+const isFresh =
+  (scanId: string, query: ScanQuery): Thunk<boolean> =>
+  (_, getState) => {
+    const answered = getState().results[scanId]?.answered;
+    if (!answered?.done || Date.now() - answered.at > FRESH_FOR_MS) return false;
+    return isEqual({ ...answered.budget, style: answered.style }, query);
+  };
+
+/** Reads a scan from the cache, then asks the server for it whenever the query or the dismissals come to rest. */
+export function useResultRequest(scanId: string, query: ScanQuery, wanted: boolean): ResultRequest {
   const dispatch = useAppDispatch();
   const [restoredId, setRestoredId] = useState<string>();
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const [attempt, setAttempt] = useState(0);
-  const hasAsked = useRef(false);
   const cacheRead = restoredId === scanId;
-
   useEffect(() => {
     void dispatch(restoreResult(scanId)).then(() => setRestoredId(scanId));
   }, [dispatch, scanId]);
 
-  const ask = useMemo(
-    () =>
-      debounce((filter: { budget: Budget; style: Style }, signal: AbortSignal) => {
-        setFailure(null);
-        dispatch(refreshResult(scanId, filter, signal)).catch((error: unknown) => {
-          if (!signal.aborted) setFailure(toFailure(error));
-        });
-      }, SLIDER_REST_MS),
-    [dispatch, scanId],
+  const dismissed = useAppSelector(selectDismissedStyles);
+  const [attempt, setAttempt] = useState(0);
+  const request = useMemo(
+    () => (wanted ? { query, dismissed, attempt } : null),
+    [wanted, query, dismissed, attempt],
   );
+  const [outcome, setOutcome] = useState<{ request: unknown; failure: Failure | null }>();
+  const hasAsked = useRef(false);
 
   useEffect(() => {
-    if (!wanted || !cacheRead) return;
+    if (!request || !cacheRead) return;
     const controller = new AbortController();
-    ask({ budget, style }, controller.signal);
-    if (!hasAsked.current) ask.flush();
+    const isFirst = !hasAsked.current;
     hasAsked.current = true;
+    const ask = debounce(async () => {
+      let failure: Failure | null = null;
+      if (!isFirst || !dispatch(isFresh(scanId, request.query))) {
+        failure = await dispatch(refreshResult(scanId, request.query, controller.signal)).then(
+          () => null,
+          toFailure,
+        );
+      }
+      if (!controller.signal.aborted) setOutcome({ request, failure });
+    }, SLIDER_REST_MS);
+    void ask();
+    if (isFirst) void ask.flush();
     return () => {
       ask.cancel();
       controller.abort();
     };
-  }, [ask, budget, style, wanted, cacheRead, attempt]);
+  }, [dispatch, scanId, request, cacheRead]);
 
   const reload = useCallback(() => setAttempt((count) => count + 1), []);
-  return { cacheRead, failure, reload };
+  const settled = outcome?.request === request;
+  return { cacheRead, pending: wanted && !settled, failure: settled ? outcome.failure : null, reload };
 }

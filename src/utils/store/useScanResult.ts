@@ -3,13 +3,15 @@ import { useMemo } from 'react';
 import { totalPrice, type DisplayPrice } from '../../../core/money';
 import { failureOf, type Failure } from '../api/failure';
 import { useAppSelector } from './hooks';
-import { filterItem, prepareItems, type ResultItem } from './resultView';
+import { filterItem, hasTodaysPrices, prepareItems, type ResultItem } from './resultView';
 import { selectDismissedStyles, selectOnline, selectProfile, selectRates, selectScan } from './selectors';
 import type { ScanRecord } from './types';
 import { useResultRequest } from './useResultRequest';
 import { useScanFilter, type ScanFilter } from './useScanFilter';
 
 export type { ResultItem };
+
+const OFFLINE = failureOf('offline');
 
 export interface ScanResult extends ScanFilter {
   scan: ScanRecord | undefined;
@@ -18,8 +20,10 @@ export interface ScanResult extends ScanFilter {
   total: DisplayPrice | null;
   /** There is nothing to show yet. */
   loading: boolean;
-  /** The latest request failed. Any `items` are still right for the budget, though perhaps not complete. */
+  /** The server could not be asked. Any `items` are still right for the budget. */
   failure: Failure | null;
+  /** The lists may lack products, because the search for this budget failed. */
+  incomplete: boolean;
   reload(): void;
 }
 
@@ -36,7 +40,8 @@ export function useScanResult(scanId: string): ScanResult {
   const { budget, style } = filter;
   const { currency } = budget;
   const isDone = scan?.status === 'done';
-  const request = useResultRequest(scanId, { budget, style, wanted: isDone && online });
+  const query = useMemo(() => ({ ...budget, style }), [budget, style]);
+  const request = useResultRequest(scanId, query, isDone && online);
 
   const prepared = useMemo(
     () =>
@@ -47,21 +52,21 @@ export function useScanResult(scanId: string): ScanResult {
   );
 
   const done = held?.answered.done ?? false;
-  const awaitingReply = online && !request.failure && !isEqual(held?.answered.budget, budget);
+  const answered = !!held && hasTodaysPrices(held, currency, rates) && isEqual(held.answered.budget, budget);
+  const searching = request.pending || !isDone;
   const items = useMemo(
     () =>
       prepared.map((item, position) =>
-        filterItem(item, position, { budget, style, dismissedStyles, done, awaitingReply }),
+        filterItem(item, position, { budget, style, dismissedStyles, done, answered, searching }),
       ),
-    [prepared, budget, style, dismissedStyles, done, awaitingReply],
+    [prepared, budget, style, dismissedStyles, done, answered, searching],
   );
   const total = useMemo(
     () => totalPrice(items.flatMap(({ matches }) => matches[0]?.displayPrice ?? [])),
     [items],
   );
 
-  const neverFetched = isDone && !done && request.cacheRead;
-  const failure = neverFetched && !online ? failureOf('offline') : request.failure;
+  const failure = isDone && request.cacheRead && !online ? OFFLINE : request.failure;
   return {
     ...filter,
     scan,
@@ -69,6 +74,7 @@ export function useScanResult(scanId: string): ScanResult {
     total,
     loading: isDone && !done && !failure,
     failure,
+    incomplete: failure !== null && !answered,
     reload: request.reload,
   };
 }

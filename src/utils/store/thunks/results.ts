@@ -1,17 +1,13 @@
-import isEqual from 'lodash/isEqual';
-import type { Scan } from '../../../../core/api/scans';
-import type { Budget } from '../../../../core/budget';
-import type { Style } from '../../../../core/taxonomy';
+import type { Scan, ScanQuery } from '../../../../core/api/scans';
+import { FailureError } from '../../api/failure';
 import { RESULT_PREFIX } from '../cache/sections';
 import { readValue } from '../cache/storage';
 import { holdResult } from '../heldResult';
 import { selectDismissedStyles } from '../selectors';
 import { resultReceived, resultRestored } from '../slices/results';
 import type { Thunk } from '../thunk';
-import type { HeldResult } from '../types';
-
-/** Spares the result screen from asking again for what Analysing has just received. */
-const FRESH_FOR_MS = 2000;
+import type { Edit, HeldResult } from '../types';
+import { sendEdits } from './sendEdits';
 
 export const receiveResult =
   (scan: Scan): Thunk =>
@@ -34,15 +30,14 @@ export const restoreResult =
     if (result && getState().app.userId === app.userId) dispatch(resultRestored({ scanId, result }));
   };
 
+const changesMatches = (edit: Edit): boolean =>
+  edit.type === 'removeSignal' || (edit.type === 'addSignal' && edit.signal.event === 'dismiss');
+
+/** Waiting dismissals go first, so that the reply fills their places. */
 export const refreshResult =
-  (
-    scanId: string,
-    { budget, style }: { budget: Budget; style: Style },
-    signal: AbortSignal,
-  ): Thunk<Promise<void>> =>
+  (scanId: string, query: ScanQuery, signal: AbortSignal): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
-    const answered = getState().results[scanId]?.answered;
-    const isFresh = answered?.done && Date.now() - answered.at < FRESH_FOR_MS;
-    if (isFresh && answered.style === style && isEqual(answered.budget, budget)) return;
-    dispatch(receiveResult(await api.scan(scanId, { ...budget, style }, signal)));
+    const unsent = getState().saved.outbox.some(changesMatches) && (await dispatch(sendEdits()));
+    dispatch(receiveResult(await api.scan(scanId, query, signal)));
+    if (unsent) throw new FailureError(unsent);
   };
