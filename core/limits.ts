@@ -6,3 +6,7 @@ export const SCANS_PER_DAY = 60;
 export const COLLECTION_NAME_LENGTH = 40;
 export const COLLECTION_DESCRIPTION_LENGTH = 300;
 export const SHARED_TEXT_LENGTH = 8000;
+export const MAX_COLLECTIONS = 500;
+export const MAX_COLLECTION_ENTRIES = 2000;
+export const MAX_FAVOURITES = 10_000;
+export const MAX_DISMISSALS = 2000;

@@ -27,7 +27,7 @@ export const settingsSchema = z.object({
   OUTFIT_QUEUE_LIMIT: count.min(1, 'must be 1 or more').default(100),
   OUTFIT_CLAUDE_DAILY_CALLS: count.min(0, 'must be 0 or more').default(20_000),
   OUTFIT_RATES_URL: address.default('https://latest.currency-api.pages.dev/v1/currencies/eur.json'),
-  OUTFIT_PROXY_HOPS: count.min(0, 'must be 0 or more').default(0),
+  OUTFIT_PROXY_HOPS: count.min(0, 'must be 0 or more').optional(),
   HF_ENDPOINT: address.default('https://huggingface.co'),
   HOST: text.default('0.0.0.0'),
   PORT: count.min(0, 'must be a port').max(65_535, 'must be a port').default(8787),

@@ -14,6 +14,8 @@ export type AppleSignIn = z.infer<typeof appleSignInSchema>;
 export const sessionSchema = z.object({ userId: idSchema, sessionToken: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
+export const budgetMaxSchema = amountSchema.refine((max) => max !== 0, 'Enter a maximum above 0');
+
 const settings = z.object({
   currency: currencySchema,
   style: z.enum(STYLES),
@@ -32,6 +34,7 @@ export type Profile = z.infer<typeof profileSchema>;
 
 /** PATCH /profile. A new currency converts each end of the budget that is not sent with it. */
 export const profileChangeSchema = settings
+  .extend({ budgetMax: budgetMaxSchema })
   .partial()
   .strict()
   .refine(({ budgetMin = 0, budgetMax = Infinity }) => budgetMin <= budgetMax, {

@@ -4,12 +4,14 @@ import * as z from 'zod';
 export const ERROR_STATUS = {
   bad_request: 400,
   unauthorized: 401,
+  account_deleted: 401,
   subscription_required: 402,
   consent_required: 403,
   not_found: 404,
   duplicate_favourite: 409,
   duplicate_name: 409,
   conflict: 409,
+  limit_reached: 409,
   body_too_large: 413,
   photo_too_large: 413,
   unsupported_media_type: 415,
@@ -23,6 +25,7 @@ export const ERROR_STATUS = {
   internal: 500,
   unavailable: 503,
   overloaded: 503,
+  link_unavailable: 503,
 } as const;
 export type ErrorCode = keyof typeof ERROR_STATUS;
 

@@ -44,3 +44,6 @@ export const newSignalSchema = z.object({
   at: timeSchema.optional(),
 });
 export type NewSignal = z.infer<typeof newSignalSchema>;
+
+/** GET /products/:id. `available` is false for a product that is sold out, has left its shop or never was. */
+export const availabilitySchema = z.object({ available: z.boolean() });

@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { visibleLength } from '../collectionName.ts';
+import { isBlank, visibleLength } from '../collectionName.ts';
+import { hasControls } from '../controlCharacters.ts';
 import { COLLECTION_DESCRIPTION_LENGTH, COLLECTION_NAME_LENGTH } from '../limits.ts';
 import { idSchema, textSchema, timeSchema } from './common.ts';
 import { snapshotSchema } from './products.ts';
@@ -23,17 +24,20 @@ export const newFavouriteSchema = z.object({ id: idSchema.optional(), productMat
 export type NewFavourite = z.infer<typeof newFavouriteSchema>;
 
 const tooLong = (length: number): string => `Use ${length} characters or fewer`;
+const NO_CONTROLS = 'Remove the hidden control characters';
 
 export const collectionFormSchema = z.object({
   name: textSchema
     .trim()
-    .min(1, 'Enter a name')
+    .refine((name) => !isBlank(name), { message: 'Enter a name', abort: true })
+    .refine((name) => !hasControls(name), NO_CONTROLS)
     // One visible character can be a dozen code units, as in a family emoji.
     .max(COLLECTION_NAME_LENGTH * 16, { message: tooLong(COLLECTION_NAME_LENGTH), abort: true })
     .refine((name) => visibleLength(name) <= COLLECTION_NAME_LENGTH, tooLong(COLLECTION_NAME_LENGTH)),
   description: textSchema
     .trim()
     .max(COLLECTION_DESCRIPTION_LENGTH, tooLong(COLLECTION_DESCRIPTION_LENGTH))
+    .refine((text) => !hasControls(text.replace(/[\t\r\n]/g, '')), NO_CONTROLS)
     .nullish(),
 });
 export type CollectionForm = z.infer<typeof collectionFormSchema>;
@@ -75,3 +79,7 @@ export const newEntrySchema = z.object({
   refId: idSchema,
 });
 export type NewEntry = z.infer<typeof newEntrySchema>;
+
+/** GET /dismissals: how many products “Not for me” hides. DELETE /dismissals brings them all back. */
+export const dismissalsSchema = z.object({ count: z.number().int() });
+export type Dismissals = z.infer<typeof dismissalsSchema>;

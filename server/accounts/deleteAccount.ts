@@ -6,7 +6,7 @@ import { ERASURE_QUEUE, type Erasure } from './queues.ts';
 
 /** Every row cascades from the account's. The calls to outside services are queued in the same transaction. */
 export async function deleteAccount(
-  { db, boss, blobs, log }: Pick<Services, 'db' | 'boss' | 'blobs' | 'log'>,
+  { db, boss, blobs, log, now }: Pick<Services, 'db' | 'boss' | 'blobs' | 'log' | 'now'>,
   userId: string,
 ): Promise<void> {
   await db.transaction().execute(async (transaction) => {
@@ -20,6 +20,8 @@ export async function deleteAccount(
       .select(['clientId', 'refreshToken'])
       .where('userId', '=', userId)
       .execute();
+    // Its sessions lose their user and stay for a session's whole life, to tell each phone that comes back.
+    await transaction.updateTable('session').set({ usedAt: now() }).where('userId', '=', userId).execute();
     await transaction.deleteFrom('account').where('id', '=', userId).execute();
 
     for (const grant of grants) await send({ kind: 'apple', ...grant });

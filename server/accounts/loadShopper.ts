@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { jsonArrayFrom } from 'kysely/helpers/postgres';
 import { SIGNAL_WINDOW } from '../../core/ranking.ts';
 import type { Shopper } from '../catalogue/search/types.ts';
-import { signedOut } from '../http/asRefusal.ts';
+import { accountDeleted } from '../http/asRefusal.ts';
 import type { Services } from '../services.ts';
 import { budgetOf } from './profile.ts';
 
@@ -11,6 +11,7 @@ export async function loadShopper({ db }: Pick<Services, 'db'>, userId: string):
   const own = db.selectFrom('signal').where('userId', '=', userId);
   const recent = own
     .select(['event', 'tier', 'category'])
+    .where('at', 'is not', null)
     .orderBy('at', 'desc')
     .orderBy('id', 'desc')
     .limit(SIGNAL_WINDOW);
@@ -20,6 +21,6 @@ export async function loadShopper({ db }: Pick<Services, 'db'>, userId: string):
     .select(['style', 'department', 'budgetMin', 'budgetMax', 'currency'])
     .select([jsonArrayFrom(recent).as('signals'), sql<string[]>`to_json(array${hidden})`.as('dismissed')])
     .where('id', '=', userId)
-    .executeTakeFirstOrThrow(signedOut);
+    .executeTakeFirstOrThrow(accountDeleted);
   return { budget: budgetOf(band), style, department, signals, dismissed };
 }

@@ -37,6 +37,8 @@ test('a change that cannot hold names its field and changes nothing', async () =
   for (const [change, field] of [
     [{ budgetMax: 30 }, 'budgetMax'],
     [{ budgetMin: 201 }, 'budgetMin'],
+    [{ budgetMin: 0, budgetMax: 0 }, 'budgetMax'],
+    [{ budgetMin: 0, budgetMax: 0.4, currency: 'JPY' }, 'budgetMax'],
     [{ budgetMin: -1 }, 'budgetMin'],
     [{ budgetMax: 1e300 }, 'budgetMax'],
     [{ budgetMax: '90' }, 'budgetMax'],

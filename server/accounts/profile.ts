@@ -5,7 +5,7 @@ import { toMajor, toMinor, type Rates } from '../../core/money.ts';
 import { currentRates } from '../catalogue/rates/currentRates.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
-import { signedOut } from '../http/asRefusal.ts';
+import { accountDeleted } from '../http/asRefusal.ts';
 import type { AccountTable } from './tables.ts';
 
 type Account = Selectable<AccountTable>;
@@ -43,12 +43,19 @@ function changedBudget(before: Budget, change: ProfileChange, rates: Rates): Bud
     const field = change.budgetMax === undefined ? 'budgetMin' : 'budgetMax';
     throw new Refusal('bad_request', `${field}: The maximum must not be below the minimum`);
   }
+  if (change.budgetMax !== undefined && toMinor(max, currency) === 0) {
+    throw new Refusal('bad_request', `budgetMax: This amount rounds to 0 ${currency}`);
+  }
   return { min, max, currency };
 }
 
 export async function readProfile(db: Db, userId: string): Promise<Profile> {
   return toProfile(
-    await db.selectFrom('account').selectAll().where('id', '=', userId).executeTakeFirstOrThrow(signedOut),
+    await db
+      .selectFrom('account')
+      .selectAll()
+      .where('id', '=', userId)
+      .executeTakeFirstOrThrow(accountDeleted),
   );
 }
 
@@ -60,7 +67,7 @@ export async function changeProfile(db: Db, userId: string, change: ProfileChang
       .select(['budgetMin', 'budgetMax', 'currency'])
       .where('id', '=', userId)
       .forNoKeyUpdate()
-      .executeTakeFirstOrThrow(signedOut);
+      .executeTakeFirstOrThrow(accountDeleted);
     const { min, max, currency } = changedBudget(budgetOf(before), change, rates);
     const after = await transaction
       .updateTable('account')

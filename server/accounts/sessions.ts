@@ -1,10 +1,13 @@
 import { hash, randomBytes } from 'node:crypto';
 import type { Db } from '../db/tables.ts';
-import { signedOut } from '../http/asRefusal.ts';
+import { Refusal } from '../errors.ts';
+import { accountDeleted } from '../http/asRefusal.ts';
 import type { Services } from '../services.ts';
 
 const DAY_MS = 86_400_000;
 export const SESSION_IDLE_MS = 180 * DAY_MS;
+
+const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in again.');
 
 function tokenHashOf(authorization: string | undefined): string {
   const token = /^Bearer (\S+)$/i.exec(authorization ?? '')?.[1];
@@ -32,8 +35,9 @@ export async function userOfSession(
     .select(['userId', 'usedAt'])
     .where('tokenHash', '=', tokenHash)
     .executeTakeFirst();
+  if (session?.userId === null) throw accountDeleted();
   const idleMs = session ? +now() - +session.usedAt : Infinity;
-  if (!session || idleMs > SESSION_IDLE_MS) throw signedOut();
+  if (!session?.userId || idleMs > SESSION_IDLE_MS) throw signedOut();
   if (idleMs > DAY_MS) {
     await db.updateTable('session').set({ usedAt: now() }).where('tokenHash', '=', tokenHash).execute();
   }

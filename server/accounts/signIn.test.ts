@@ -122,11 +122,10 @@ test('a session lasts while it is used, and lapses after 180 idle days', async (
   }
 });
 
-test('sign-in attempts are counted across servers, and a forwarded address is not believed by default', async (t) => {
+test('sign-in attempts are counted across servers', async (t) => {
   const second = await startServer(services, standIns);
   t.after(() => second.app.close());
-  const attempt = (n) =>
-    caller(n % 2 ? api.url : second.url)('POST', '/auth/apple', {}, { 'x-forwarded-for': `198.51.100.${n}` });
+  const attempt = (n) => caller(n % 2 ? api.url : second.url)('POST', '/auth/apple', {});
   const replies = await Promise.all(Array.from({ length: SIGN_INS_PER_MINUTE + 5 }, (_, n) => attempt(n)));
   const refused = replies.filter(({ status }) => status === 429);
   assert.equal(refused.length, 5);
@@ -136,24 +135,27 @@ test('sign-in attempts are counted across servers, and a forwarded address is no
   assert.equal((await signIn(await credential())).status, 200);
 });
 
-test('behind a proxy each client has its own count, which it cannot dodge', async (t) => {
-  const { app } = await startServer(
-    { ...services, settings: { ...services.settings, OUTFIT_PROXY_HOPS: 1 } },
-    standIns,
-  );
-  t.after(() => app.close());
-  const attempt = async (forwarded, remoteAddress = '10.0.0.2') =>
-    (
-      await app.inject({
-        method: 'POST',
-        url: '/auth/apple',
-        body: {},
-        remoteAddress,
-        headers: { 'x-forwarded-for': forwarded },
-      })
-    ).statusCode;
-  for (let n = 0; n < SIGN_INS_PER_MINUTE; n++) assert.equal(await attempt(`192.0.2.${n}, 93.184.0.1`), 400);
-  assert.equal(await attempt('93.184.0.1'), 429);
-  assert.equal(await attempt('93.184.0.2'), 400);
-  assert.equal(await attempt('93.184.0.3', '93.184.0.1'), 429, 'straight to the server, past the proxy');
-});
+for (const [setup, OUTFIT_PROXY_HOPS, proxies] of [
+  ['a private proxy, with no setting', undefined, ''],
+  ['two private proxies, with no setting', undefined, ', 172.16.0.9'],
+  ['a CDN and a proxy, with their count', 2, ', 93.184.9.9'],
+]) {
+  test(`behind ${setup}, each client has its own count, which it cannot dodge`, async (t) => {
+    services.advanceClock(61_000);
+    const { app } = await startServer(
+      { ...services, settings: { ...services.settings, OUTFIT_PROXY_HOPS } },
+      standIns,
+    );
+    t.after(() => app.close());
+    const attempt = async (forwarded, remoteAddress = '10.0.0.2') => {
+      const headers = { 'x-forwarded-for': forwarded + proxies };
+      return (await app.inject({ method: 'POST', url: '/auth/apple', body: {}, remoteAddress, headers }))
+        .statusCode;
+    };
+    for (let n = 0; n < SIGN_INS_PER_MINUTE; n++)
+      assert.equal(await attempt(`192.0.2.${n}, 93.184.0.1`), 400);
+    assert.equal(await attempt('93.184.0.1'), 429);
+    assert.equal(await attempt('93.184.0.2'), 400);
+    assert.equal(await attempt('93.184.0.3', '93.184.0.1'), 429, 'straight to the server, past the proxy');
+  });
+}

@@ -27,7 +27,8 @@ export interface AppleGrantTable {
 
 export interface SessionTable {
   tokenHash: string;
-  userId: string;
+  /** Null once the account is deleted. */
+  userId: string | null;
   /** Correct to within a day. */
   usedAt: Date;
 }

@@ -8,9 +8,7 @@ import { billingRoutes } from '../billing/billingRoutes.ts';
 import { createBilling } from '../billing/createBilling.ts';
 import { catalogueRoutes } from '../catalogue/catalogueRoutes.ts';
 import { linkRoutes } from '../links/linkRoutes.ts';
-import { collectionRoutes } from '../saved/collectionRoutes.ts';
-import { favouriteRoutes } from '../saved/favouriteRoutes.ts';
-import { signalRoutes } from '../saved/signalRoutes.ts';
+import { savedRoutes } from '../saved/savedRoutes.ts';
 import { scanRoutes } from '../scans/scanRoutes.ts';
 import type { Services } from '../services.ts';
 import type { OutsideSettings } from '../settings.ts';
@@ -30,12 +28,19 @@ export interface AppOptions {
 }
 
 const RECEIVE_TIMEOUT_MS = 60_000;
+const PRIVATE_RANGES = ['loopback', 'private', 'linkLocal', 'uniqueLocal', 'carrierGradeNat'];
 
-/** A peer with a public address is a client, not our proxy, so its X-Forwarded-For counts for nothing. */
-const trustHops =
-  (hops: number) =>
+const isPrivate = (address: string): boolean =>
+  ipaddr.isValid(address) && PRIVATE_RANGES.includes(ipaddr.process(address).range());
+
+/**
+ * Whether an address on a request's way here is a proxy of ours, whose X-Forwarded-For is believed. A private one is.
+ * A count of `hops` can add public ones in front, such as a CDN, but a public peer is always a client.
+ */
+const isOurProxy =
+  (hops: number | undefined) =>
   (address: string, hop: number): boolean =>
-    hop < hops && (hop > 0 || (ipaddr.isValid(address) && ipaddr.process(address).range() !== 'unicast'));
+    hops === undefined ? isPrivate(address) : hop < hops && (hop > 0 || isPrivate(address));
 
 function createServer({ log, settings, now }: Pick<Services, 'log' | 'settings' | 'now'>): App {
   const app = Fastify({
@@ -43,7 +48,7 @@ function createServer({ log, settings, now }: Pick<Services, 'log' | 'settings' 
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: RECEIVE_TIMEOUT_MS,
-    trustProxy: trustHops(settings.OUTFIT_PROXY_HOPS),
+    trustProxy: isOurProxy(settings.OUTFIT_PROXY_HOPS),
     // A request that arrives on an open connection during shutdown is answered like any other.
     return503OnClosing: false,
     frameworkErrors: (error, _request, reply) => void sendError(reply, error, now()),
@@ -82,9 +87,7 @@ export async function createApp(services: Services, { outside, isReady }: AppOpt
   pageRoutes(app);
   accountRoutes(app, services, createApple(outside, services.now));
   billingRoutes(app, billing, outside.REVENUECAT_WEBHOOK_AUTHORIZATION);
-  favouriteRoutes(app, services);
-  collectionRoutes(app, services);
-  signalRoutes(app, services);
+  await savedRoutes(app, services);
   await scanRoutes(app, services, billing);
   linkRoutes(app, services);
   await catalogueRoutes(app, services);

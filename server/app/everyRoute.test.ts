@@ -4,6 +4,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import * as fc from 'fast-check';
 import { ERROR_STATUS } from '../../core/api/errors.ts';
+import { startSession } from '../accounts/sessions.ts';
 import { saveOneOfEach } from '../saved/testing/saveOneOfEach.ts';
 import { drawnOutfit, photoForm, storedPhotos } from '../scans/testing/scanning.ts';
 import { caller, openTestApp } from './testing/openTestApp.ts';
@@ -13,6 +14,7 @@ const api = await openTestApp({ OUTFIT_QUEUE_LIMIT: '1000' });
 const { db } = api.services;
 after(() => api.close());
 
+const DAY_MS = 86_400_000;
 const PUBLIC = [
   'GET /delete-account',
   'GET /health',
@@ -70,6 +72,26 @@ test('without a valid token every route is a 401, except the public ones', async
   }
 });
 
+test('each session of a deleted account is told so on every route, for as long as it would have lasted', async () => {
+  const user = await api.signUp();
+  const secondPhone = caller(
+    api.url,
+    await startSession(db, user.userId, new Date(Date.now() - 170 * DAY_MS)),
+  );
+  await user.call('DELETE', '/account');
+  for (const { name, method, path } of privateRoutes) {
+    for (const call of [user.call, secondPhone]) {
+      const { status, body } = await call(method, fill(path, [randomUUID()])[0]);
+      assert.deepEqual([status, body.code], [401, 'account_deleted'], name);
+    }
+  }
+  const left = await db.selectFrom('session').select('usedAt').where('userId', 'is', null).execute();
+  assert.deepEqual(
+    left.map(({ usedAt }) => Date.now() - usedAt < DAY_MS),
+    [true, true],
+  );
+});
+
 test("with another user's ids no route reads or changes anything of theirs", async () => {
   const owner = await api.signUp();
   const { product, owned } = await saveOneOfEach(db, owner);
@@ -110,7 +132,8 @@ test("with another user's ids no route reads or changes anything of theirs", asy
         assertErrorShape(reply, what);
         const namesTheirs =
           (path !== route.path && !path.includes(ownCollection)) || body?.refId === owned.scan;
-        if (namesTheirs) assert.equal(reply.status, route.method === 'DELETE' ? 204 : 404, what);
+        if (namesTheirs && !path.startsWith('/products'))
+          assert.equal(reply.status, route.method === 'DELETE' ? 204 : 404, what);
         // An id that the stranger sent may come back, as the id of a row of the stranger's own.
         const secrets = [...ids, 'For my eyes'].filter((secret) => !what.includes(secret));
         const text = JSON.stringify(reply.body);

@@ -9,7 +9,7 @@ const OUTAGE_CODE =
 const OUTAGE_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Client .* not queryable)/;
 
-export const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in again.');
+export const accountDeleted = (): Refusal => new Refusal('account_deleted', 'This account has been deleted.');
 
 export const unavailable = (cause?: unknown): Refusal =>
   new Refusal('unavailable', 'The service is unavailable just now. Try again shortly.', { cause });
@@ -40,7 +40,7 @@ export function asRefusal(thrown: unknown): Refusal {
   if (statusCode === 415) return new Refusal('unsupported_media_type', 'Send the body as application/json.');
   if (statusCode < 500) return new Refusal('bad_request', message.slice(0, 200));
 
-  if (isAccountGone(error)) return signedOut();
+  if (isAccountGone(error)) return accountDeleted();
   // Another request changed a row that this one builds on, so a second try will do.
   if (code === FOREIGN_KEY_VIOLATION) return unavailable(thrown);
   const storeFailed = error.$fault === 'server' || error.name === 'TimeoutError';

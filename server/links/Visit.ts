@@ -20,11 +20,10 @@ const oembedSchema = z.object({ thumbnail_url: z.url() });
 
 const succeeded = ({ status }: Fetched): boolean => status >= 200 && status < 300;
 
-/** A dead end leaves other ways to try. Any other error is a fault of ours, or the end of the time. */
-function deadEnd(error: unknown): null {
-  if (error instanceof FetchFailure || error instanceof Refusal || error instanceof SyntaxError) return null;
-  throw error;
-}
+const isOutage = ({ status }: Fetched): boolean => status >= 500 || status === 408 || status === 429;
+
+const mayPass = ({ fault, networkCode }: FetchFailure): boolean =>
+  fault === 'timeout' || (fault === 'network' && networkCode !== 'ENOTFOUND');
 
 /** Where a link led. A post's address ends the journey, since its site has better ways to the picture. */
 export interface Arrival {
@@ -35,12 +34,16 @@ export interface Arrival {
 
 /** The requests made for one link. Each gives null at a dead end. */
 export class Visit {
+  /** A dead end was a site that is down or busy, so a later visit may succeed. */
+  metOutage = false;
   readonly #fetch: GuardedFetch;
   readonly #signal: AbortSignal;
+  readonly #userId: string | undefined;
 
-  constructor(fetch: GuardedFetch, signal: AbortSignal) {
+  constructor(fetch: GuardedFetch, signal: AbortSignal, userId?: string) {
     this.#fetch = fetch;
     this.#signal = signal;
+    this.#userId = userId;
   }
 
   /** Follows a link that may lead to a post, a page or a picture. */
@@ -78,7 +81,7 @@ export class Visit {
 
   async #decode({ url, body }: Fetched): Promise<Photo | null> {
     if (isLogoOrAvatar(url)) return null;
-    const photo = await normalisePhoto(await buffer(body));
+    const photo = await normalisePhoto(await buffer(body), { userId: this.#userId, signal: this.#signal });
     return Math.min(photo.width, photo.height) >= LEAST_EDGE ? photo : null;
   }
 
@@ -93,7 +96,18 @@ export class Visit {
       signal: this.#signal,
       ...limits,
     })
-      .then((reply) => read(reply).finally(() => reply.body.destroy()))
-      .catch(deadEnd);
+      .then((reply) => {
+        this.metOutage ||= isOutage(reply);
+        return read(reply).finally(() => reply.body.destroy());
+      })
+      .catch((error) => this.#deadEnd(error));
+  }
+
+  /** A dead end leaves other ways to try. Any other error is ours, the user's or the end of the time. */
+  #deadEnd(error: unknown): null {
+    const isBadPicture = error instanceof Refusal && error.code.startsWith('photo_');
+    if (error instanceof FetchFailure) this.metOutage ||= mayPass(error);
+    else if (!isBadPicture && !(error instanceof SyntaxError)) throw error;
+    return null;
   }
 }

@@ -18,6 +18,7 @@ const answers = {
   '/accounts/login/': page(ogImage('/look.jpg')),
   '/redirects-inward': redirect(notAllowed.url),
   '/shows-inward': page(ogImage(`${notAllowed.url}/a.jpg`)),
+  '/down': file('Later', 'text/html', 503),
   '/hangs': (response) => (hanging = response),
 };
 const site = await loopbackServer(({ url }, response) => answers[url](response));
@@ -75,6 +76,18 @@ test('a wall, or a port that is not allowed, is unreadable_url and costs no scan
   }
   assert.deepEqual(notAllowed.requests, []);
   assert.equal(await countedScans(api.services, user.userId), 0);
+});
+
+test('a site that is down is a 503 that costs no scan, and the same request works once it is back', async () => {
+  const user = await api.signUp();
+  const request = { id: randomUUID(), url: `${site.url}/down` };
+  for (const route of ['/scans', '/links/preview']) {
+    const { status, body, headers } = await user.call('POST', route, request);
+    assert.deepEqual([status, body.code, headers.has('retry-after')], [503, 'link_unavailable', true]);
+  }
+  assert.equal(await countedScans(api.services, user.userId), 0);
+  answers['/down'] = picture;
+  assert.deepEqual((await user.call('POST', '/scans', request)).body, { scanId: request.id });
 });
 
 test('a shopper who leaves while the link is read stops the reading and gets no scan', async () => {

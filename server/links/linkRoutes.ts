@@ -19,9 +19,9 @@ export function linkRoutes(app: App, services: Pick<Services, 'fetch'>): void {
         response: { 200: linkPreviewSchema },
       },
     },
-    async ({ body }, reply) => {
-      const { url, photo } = await readLink(services.fetch, body.url, hangUpSignal(reply));
-      const { jpeg, width, height } = await normalisePhoto(photo.jpeg, { longEdge: PREVIEW_EDGE });
+    async ({ userId, body }, reply) => {
+      const { url, photo } = await readLink(services.fetch, body.url, hangUpSignal(reply), userId);
+      const { jpeg, width, height } = await normalisePhoto(photo.jpeg, { longEdge: PREVIEW_EDGE, userId });
       return { url, image: `data:image/jpeg;base64,${jpeg.toString('base64')}`, width, height };
     },
   );

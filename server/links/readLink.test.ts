@@ -1,6 +1,7 @@
 // Every page here is written for the test and served on loopback. A picture is told from the others by its width.
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { createGuardedFetch } from '../outbound/guardedFetch.ts';
 import { drawnOutfit } from '../scans/testing/scanning.ts';
 import { readLink } from './readLink.ts';
 import { fakeWeb, file, ogImage, page } from './testing/fakeWeb.ts';
@@ -20,6 +21,8 @@ async function read(text, answers, signal = new AbortController().signal) {
   return [url, photo.width];
 }
 const unreadable = (text, answers) => assert.rejects(read(text, answers), { code: 'unreadable_url' }, text);
+
+const down = (text, answers) => assert.rejects(read(text, answers), { code: 'link_unavailable' }, text);
 
 describe('Instagram', () => {
   const post = 'https://www.instagram.com/p/Cx_1-a/';
@@ -240,7 +243,6 @@ describe('any other site', () => {
       file('%PDF-1.7', 'application/pdf'),
       file(Buffer.alloc(11 * 2 ** 20)),
       tiny,
-      (response) => response.destroy(),
     ];
     const site = {
       [picture]: best,
@@ -251,6 +253,31 @@ describe('any other site', () => {
     await unreadable('No link here', {});
   });
 
+  test('a site that is down or busy may be tried again, unless another way led to the picture', async () => {
+    const outages = [503, 500, 429].map((status) => file('Later', 'text/html', status));
+    for (const outage of [...outages, (response) => response.destroy()]) {
+      await down(look, { [look]: outage });
+      await down(look, { [look]: page(ogImage(picture)), [picture]: outage });
+      const site = {
+        [look]: page(ogImage('/cdn.jpg') + ogImage(picture)),
+        'https://blog.example/cdn.jpg': outage,
+      };
+      assert.deepEqual(await read(look, { ...site, [picture]: best }), [look, BEST]);
+    }
+  });
+
+  test('a name that does not exist is unreadable, and a name server that fails is not', async () => {
+    for (const [cause, code] of [
+      ['ENOTFOUND', 'unreadable_url'],
+      ['EAI_AGAIN', 'link_unavailable'],
+    ]) {
+      const fetch = createGuardedFetch([], () =>
+        Promise.reject(Object.assign(new Error(cause), { code: cause })),
+      );
+      await assert.rejects(readLink(fetch, look, new AbortController().signal), { code });
+    }
+  });
+
   test('a page that never ends is left once its picture is known', async () => {
     const endless = (response) =>
       response.writeHead(200, { 'content-type': 'text/html' }).write(`${ogImage(picture)}<body>`);
@@ -259,7 +286,7 @@ describe('any other site', () => {
 
   test('sites that hang are given up on after 10 s in all', async () => {
     const hanging = [1, 2, 3, 4].map((n) => `https://blog.example/${n}.jpg`);
-    await unreadable(look, {
+    await down(look, {
       [look]: page(hanging.map(ogImage).join('')),
       ...Object.fromEntries(hanging.map((url) => [url, () => {}])),
     });

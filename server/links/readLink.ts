@@ -49,18 +49,30 @@ async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<Link
 }
 
 /**
- * The picture behind a link, or behind shared text that holds one. Every dead end gives the same refusal,
- * which so tells nothing about the network behind the server.
+ * The picture behind a link, or behind shared text that holds one. A private address and a name that does not
+ * exist get the same refusal, which so tells nothing about the network behind the server. `userId` is whose turn its
+ * decoding takes.
  */
-export async function readLink(fetch: GuardedFetch, text: string, signal: AbortSignal): Promise<LinkedPhoto> {
+export async function readLink(
+  fetch: GuardedFetch,
+  text: string,
+  signal: AbortSignal,
+  userId?: string,
+): Promise<LinkedPhoto> {
   const link = URL.parse(findLink(text) ?? '');
   const timeout = AbortSignal.timeout(LINK_MS);
+  const visit = new Visit(fetch, AbortSignal.any([signal, timeout]), userId);
   try {
-    const found =
-      link && (await read(new Visit(fetch, AbortSignal.any([signal, timeout])), link, MAX_FORWARDS));
+    const found = link && (await read(visit, link, MAX_FORWARDS));
     if (found) return found;
   } catch (error) {
     if (!timeout.aborted) throw error;
+  }
+  if (timeout.aborted || visit.metOutage) {
+    throw new Refusal(
+      'link_unavailable',
+      "This link's site isn't answering. Try again in a moment, or use a photo.",
+    );
   }
   throw new Refusal('unreadable_url', "Couldn't read this post, try a photo instead.");
 }

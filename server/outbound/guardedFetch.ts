@@ -46,7 +46,7 @@ function explain(error: unknown, url: URL, limits: FetchLimits): unknown {
     return new FetchFailure('timeout', `${url.host} took over ${limits.timeoutMs / 1000} s`);
   }
   const code = (cause as NodeJS.ErrnoException | undefined)?.code ?? 'no reply';
-  return new FetchFailure('network', `The connection to ${url.host} failed (${code})`);
+  return new FetchFailure('network', `The connection to ${url.host} failed (${code})`, code);
 }
 
 async function* cappedBody(response: Response, url: URL, limits: FetchLimits): AsyncGenerator<Uint8Array> {

@@ -25,7 +25,7 @@ test('a name is unique for its user, whatever its case, spaces or Unicode form',
   const racing = await Promise.all([1, 2, 3].map(() => user.call('POST', '/collections', { name: ' Été ' })));
   assert.deepEqual(racing.map(({ status }) => status).sort(), [201, 409, 409]);
   const winter = await newCollection(user, 'Winter');
-  for (const name of ['Été', 'ÉTÉ  ', 'e\u0301te\u0301']) {
+  for (const name of ['Été', 'ÉTÉ  ', 'e\u0301te\u0301', '\u200BÉt\u00ADé']) {
     for (const [method, path] of [
       ['POST', '/collections'],
       ['PATCH', winter.path],
@@ -44,14 +44,32 @@ test('a name is unique for its user, whatever its case, spaces or Unicode form',
 
 test('a name has 1 to 40 visible characters', async () => {
   const user = await api.signUp();
-  for (const name of ['a', 'b'.repeat(40), '👨‍👩‍👧‍👦'.repeat(40), "'); drop table collection; --"]) {
+  for (const name of [
+    'a',
+    'b'.repeat(40),
+    '👨‍👩‍👧‍👦'.repeat(40),
+    'קיץ',
+    'لباس\u200Cها',
+    '❤️',
+    "'); drop table collection; --",
+  ]) {
     assert.equal((await user.call('POST', '/collections', { name })).body.name, name);
   }
-  for (const name of ['', '   ', 'b'.repeat(41), '👗'.repeat(41)]) {
+  const invisible = ['\u200B', '\u3164', '\u2800 \u200D', '\uFE0F', '\u{E0020}'];
+  const controlled = ['a\nb', 'a\x1b[2J', 'a\x9b', 'a\u202Eb', 'a\u2067b'];
+  for (const name of ['', '   ', 'b'.repeat(41), '👗'.repeat(41), ...invisible, ...controlled]) {
     const { status, body } = await user.call('POST', '/collections', { name });
     assert.equal(status, 400);
     assert.match(body.message, /^name: /);
   }
+});
+
+test('a stored name that would now be refused still opens, and can be changed', async () => {
+  const user = await api.signUp();
+  const old = await newCollection(user);
+  await db.updateTable('collection').set({ name: '\u202E' }).where('userId', '=', user.userId).execute();
+  assert.equal((await user.call('PATCH', old.path, { description: 'Two\nlines' })).body.name, '\u202E');
+  assert.equal((await user.call('PATCH', old.path, { name: 'Plain' })).body.name, 'Plain');
 });
 
 test('repeating a creation makes one collection, and does not undo a rename', async () => {
@@ -146,6 +164,7 @@ test('a cleared scan stays while any collection holds it, then goes with its pho
   assert.equal((await winter.entries())[0].scan.id, scanId);
   assert.equal((await user.call('GET', `/scans/${scanId}/photo`)).status, 200);
 
+  api.services.advanceClock(25 * 3_600_000);
   await user.call('DELETE', winter.path);
   assert.equal((await user.call('GET', `/scans/${scanId}`)).status, 404);
   assert.equal(await blobs.get(photoKey), null);

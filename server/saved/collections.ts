@@ -3,11 +3,14 @@ import { sql, type Selectable } from 'kysely';
 import type { Page, PageQuery } from '../../core/api/common.ts';
 import type { Collection, CollectionForm } from '../../core/api/saved.ts';
 import { nameKey } from '../../core/collectionName.ts';
+import { MAX_COLLECTIONS } from '../../core/limits.ts';
+import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import { productPictureUrl } from '../catalogue/productPicture.ts';
 import { Refusal } from '../errors.ts';
 import { readPage } from '../http/paging.ts';
 import { removeUnheldScans } from '../scans/clearHistory.ts';
 import type { Services } from '../services.ts';
+import { countOwn, limitReached } from './limits.ts';
 import type { CollectionTable } from './tables.ts';
 
 const coverKey = sql<string | null>`(
@@ -71,19 +74,25 @@ export async function createCollection(
   { id = randomUUID(), name, description }: CollectionForm & { id?: string },
 ): Promise<Collection> {
   const at = services.now();
-  await services.db
-    .insertInto('collection')
-    .values({
-      userId,
-      id,
-      name,
-      nameKey: nameKey(name),
-      description: description || null,
-      createdAt: at,
-      updatedAt: at,
-    })
-    .onConflict((conflict) => conflict.doNothing())
-    .execute();
+  await withAccountLocked(services.db, userId, async (transaction) => {
+    const added = await transaction
+      .insertInto('collection')
+      .values({
+        userId,
+        id,
+        name,
+        nameKey: nameKey(name),
+        description: description || null,
+        createdAt: at,
+        updatedAt: at,
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning('id')
+      .executeTakeFirst();
+    if (added && (await countOwn(transaction, 'collection', userId)) > MAX_COLLECTIONS) {
+      throw limitReached(MAX_COLLECTIONS, 'collections');
+    }
+  });
   // The id is there whether this is the first time or a repeat, so if it is absent the name was taken.
   return readCollection(services, userId, id, duplicateName);
 }

@@ -2,13 +2,16 @@ import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
 import type { Page, PageQuery } from '../../core/api/common.ts';
 import type { Entry, NewEntry } from '../../core/api/saved.ts';
+import { MAX_COLLECTION_ENTRIES } from '../../core/limits.ts';
+import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import { readPage } from '../http/paging.ts';
-import { removeUnheldScans } from '../scans/clearHistory.ts';
+import { keepForUndo } from '../scans/clearHistory.ts';
 import { scanSummaries, scanSummary } from '../scans/scanSummary.ts';
 import type { Services } from '../services.ts';
 import { noSuchCollection } from './collections.ts';
+import { limitReached } from './limits.ts';
 import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
 import type { CollectionEntryTable } from './tables.ts';
 
@@ -29,7 +32,7 @@ const entriesOf = (db: Db, key: CollectionKey) =>
 const collectionOf = (db: Db, { userId, collectionId }: CollectionKey) =>
   db
     .selectFrom('collection')
-    .select('id')
+    .select('entryCount')
     .where((eb) => eb.and({ userId, id: collectionId }));
 
 async function toEntries(db: Db, publicUrl: string, userId: string, rows: Row[]): Promise<Entry[]> {
@@ -81,7 +84,9 @@ export function addEntry(
 ): Promise<Entry> {
   return db.transaction().execute(async (transaction) => {
     // Every change to a collection's entries takes this lock first.
-    await collectionOf(transaction, key).forNoKeyUpdate().executeTakeFirstOrThrow(noSuchCollection);
+    const { entryCount } = await collectionOf(transaction, key)
+      .forNoKeyUpdate()
+      .executeTakeFirstOrThrow(noSuchCollection);
     const content =
       kind === 'scan'
         ? { scanId: (await scanSummary(transaction, key.userId, refId)).id }
@@ -92,6 +97,8 @@ export function addEntry(
       .onConflict((conflict) => conflict.doNothing())
       .returning('id')
       .executeTakeFirst();
+    if (added && entryCount >= MAX_COLLECTION_ENTRIES)
+      throw limitReached(MAX_COLLECTION_ENTRIES, 'items in a collection');
     if (added) await countChange(transaction, key, 1, now());
 
     const rows = await entriesOf(transaction, key).where('refId', '=', refId).execute();
@@ -103,19 +110,19 @@ export function addEntry(
 
 /** `id` is the entry's or its `refId`. */
 export async function removeEntry(
-  services: Pick<Services, 'db' | 'blobs' | 'log' | 'now'>,
+  { db, now }: Pick<Services, 'db' | 'now'>,
   key: CollectionKey,
   id: string,
 ): Promise<void> {
-  await services.db.transaction().execute(async (transaction) => {
+  await withAccountLocked(db, key.userId, async (transaction) => {
     await collectionOf(transaction, key).forNoKeyUpdate().execute();
     const removed = await transaction
       .deleteFrom('collectionEntry')
       .where((eb) => eb.and(key))
       .where((eb) => eb.or({ id, refId: id }))
-      .returning('id')
+      .returning('scanId')
       .execute();
-    if (removed.length > 0) await countChange(transaction, key, -removed.length, services.now());
+    if (removed.length > 0) await countChange(transaction, key, -removed.length, now());
+    for (const { scanId } of removed) if (scanId) await keepForUndo(transaction, scanId, now());
   });
-  await removeUnheldScans(services, key.userId);
 }

@@ -94,3 +94,13 @@ test('pages hold every row once, newest first, with tied times and while rows co
   assert.equal(pages.length, 3);
   assert.deepEqual(pages.flat(), all);
 });
+
+test('a product says whether it is still on offer', async () => {
+  const user = await api.signUp();
+  const ids = [await addProduct(db), await addProduct(db, { available: false }), randomUUID()];
+  const replies = await Promise.all(ids.map((id) => user.call('GET', `/products/${id}`)));
+  assert.deepEqual(
+    replies.map(({ body }) => body.available),
+    [true, false, false],
+  );
+});

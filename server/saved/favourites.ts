@@ -1,10 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { Page, PageQuery } from '../../core/api/common.ts';
 import type { Favourite, NewFavourite } from '../../core/api/saved.ts';
+import { MAX_FAVOURITES } from '../../core/limits.ts';
+import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import { readPage } from '../http/paging.ts';
 import type { Services } from '../services.ts';
+import { countOwn, limitReached } from './limits.ts';
 import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
 import type { FavouriteTable } from './tables.ts';
 
@@ -43,12 +46,24 @@ export async function addFavourite(
   userId: string,
   { id = randomUUID(), productMatchId: productId }: NewFavourite,
 ): Promise<Favourite> {
-  const added = await db
-    .insertInto('favourite')
-    .values({ userId, id, productId, ...(await takeSnapshot(db, userId, productId)), savedAt: now() })
-    .onConflict((conflict) => conflict.doNothing())
-    .returning(COLUMNS)
-    .executeTakeFirst();
+  const added = await withAccountLocked(db, userId, async (transaction) => {
+    const inserted = await transaction
+      .insertInto('favourite')
+      .values({
+        userId,
+        id,
+        productId,
+        ...(await takeSnapshot(transaction, userId, productId)),
+        savedAt: now(),
+      })
+      .onConflict((conflict) => conflict.doNothing())
+      .returning(COLUMNS)
+      .executeTakeFirst();
+    if (inserted && (await countOwn(transaction, 'favourite', userId)) > MAX_FAVOURITES) {
+      throw limitReached(MAX_FAVOURITES, 'favourites');
+    }
+    return inserted;
+  });
   const row =
     added ??
     (await db
@@ -61,11 +76,19 @@ export async function addFavourite(
   return toFavourite(row, publicUrl);
 }
 
-/** `id` is the favourite's or the product's. */
-export async function removeFavourite(db: Db, userId: string, id: string): Promise<void> {
-  await db
-    .deleteFrom('favourite')
-    .where('userId', '=', userId)
-    .where((eb) => eb.or({ id, productId: id }))
-    .execute();
+/** `id` is the favourite's or the product's. A heart that is taken back teaches nothing, so its saves go with it. */
+export function removeFavourite(db: Db, userId: string, id: string): Promise<void> {
+  return withAccountLocked(db, userId, async (transaction) => {
+    const removed = await transaction
+      .deleteFrom('favourite')
+      .where('userId', '=', userId)
+      .where((eb) => eb.or({ id, productId: id }))
+      .returning('productId')
+      .execute();
+    await transaction
+      .deleteFrom('signal')
+      .where((eb) => eb.and({ userId, event: 'save' }))
+      .where('productId', 'in', [id, ...removed.map(({ productId }) => productId)])
+      .execute();
+  });
 }

@@ -99,3 +99,33 @@ test('the last 200 signals count, by when they happened, and a dismissal outlast
   assert.deepEqual(signals, Array(200).fill({ event: 'click', tier: 'mid', category: 'top' }));
   assert.deepEqual(dismissed, [tops.designer]);
 });
+
+test('a heart that is taken back teaches nothing, by either of its ids', async () => {
+  const user = await api.signUp();
+  await signal(user, 'click', tops.mid);
+  for (let n = 0; n < 10; n++) {
+    const { id } = (await user.call('POST', '/favourites', { productMatchId: tops.mid })).body;
+    await signal(user, 'save', tops.mid);
+    await user.call('DELETE', `/favourites/${n % 2 ? id : tops.mid}`);
+  }
+  assert.deepEqual(
+    (await loadShopper(services, user.userId)).signals.map(({ event }) => event),
+    ['click'],
+  );
+});
+
+test('hidden products stay hidden after Clear history, count for nothing else, and can all be brought back', async () => {
+  const user = await api.signUp();
+  await signal(user, 'dismiss', tops.budget, { times: 10 });
+  await signal(user, 'dismiss', tops.designer);
+  await user.call('DELETE', '/scans');
+  await signal(user, 'click', tops.mid);
+  const scanId = await startScan(user);
+  assertScores(await matchesOf(user, scanId), { mid: [0.5, 0.5] });
+  assert.deepEqual((await user.call('GET', '/dismissals')).body, { count: 2 });
+
+  assert.equal((await user.call('DELETE', '/dismissals')).status, 204);
+  assert.equal((await matchesOf(user, scanId)).length, 3);
+  assert.deepEqual((await user.call('GET', '/dismissals')).body, { count: 0 });
+  assert.equal((await loadShopper(services, user.userId)).signals.length, 1);
+});

@@ -18,7 +18,8 @@ export interface SignalTable {
   tier: Tier;
   category: Category;
   event: SignalEvent;
-  at: Date;
+  /** Null for a dismissal from before Clear history, which hides its product and counts for nothing else. */
+  at: Date | null;
 }
 
 export interface FavouriteTable {

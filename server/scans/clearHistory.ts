@@ -1,9 +1,13 @@
 import { sql } from 'kysely';
+import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import type { Services } from '../services.ts';
 import { removeStrayPhotos } from './strayPhotos.ts';
 
 type Needs = Pick<Services, 'db' | 'blobs' | 'log' | 'now'>;
+
+/** Long enough for an Undo that waits in an offline phone's queue. */
+const UNDO_MS = 24 * 60 * 60 * 1000;
 
 /** Returns the photos that are now stray. */
 async function deleteUnheld(
@@ -12,6 +16,7 @@ async function deleteUnheld(
   now: Date,
 ): Promise<{ key: string }[]> {
   const unheld = sql`not listed
+    and (kept_until is null or kept_until <= ${now})
     and not exists (select from collection_entry where scan_id = scan.id)
     ${userId ? sql`and user_id = ${userId}` : sql``}`;
   // Locked first, so that the delete sees an entry that was being added meanwhile.
@@ -23,6 +28,15 @@ async function deleteUnheld(
   return rows;
 }
 
+/** For a scan that has just left a collection. */
+export async function keepForUndo(transaction: Db, scanId: string, now: Date): Promise<void> {
+  await transaction
+    .updateTable('scan')
+    .set({ keptUntil: new Date(now.getTime() + UNDO_MS) })
+    .where('id', '=', scanId)
+    .execute();
+}
+
 /** Removes the cleared scans that no collection holds any more, of one user or of all. Call it outside a transaction. */
 export async function removeUnheldScans(services: Needs, userId?: string): Promise<void> {
   const strays = await services.db
@@ -32,11 +46,18 @@ export async function removeUnheldScans(services: Needs, userId?: string): Promi
 }
 
 export async function clearHistory(services: Needs, userId: string): Promise<void> {
-  const strays = await services.db.transaction().execute(async (transaction) => {
-    // The account is locked before its rows, in the order that deleting it takes.
-    await transaction.selectFrom('account').select('id').where('id', '=', userId).forNoKeyUpdate().execute();
-    await transaction.deleteFrom('signal').where('userId', '=', userId).execute();
-    await transaction.updateTable('scan').set({ listed: false }).where('userId', '=', userId).execute();
+  const strays = await withAccountLocked(services.db, userId, async (transaction) => {
+    await transaction
+      .deleteFrom('signal')
+      .where('userId', '=', userId)
+      .where('event', '!=', 'dismiss')
+      .execute();
+    await transaction.updateTable('signal').set({ at: null }).where('userId', '=', userId).execute();
+    await transaction
+      .updateTable('scan')
+      .set({ listed: false, keptUntil: null })
+      .where('userId', '=', userId)
+      .execute();
     return deleteUnheld(transaction, userId, services.now());
   });
   await removeStrayPhotos(services, strays);

@@ -5,6 +5,7 @@ import { SCAN_DEADLINE_MS } from '../../core/limits.ts';
 import { caller, openTestApp, startServer } from '../app/testing/openTestApp.ts';
 import { RECIPE } from '../vision/recipe.ts';
 import { Announcements } from './Announcements.ts';
+import { removeUnheldScans } from './clearHistory.ts';
 import { claimScan, failScan, finishScan, showItems } from './scanState.ts';
 import { removeDuePhotos } from './strayPhotos.ts';
 import { endedScan, eventually, startScan, storedPhotos } from './testing/scanning.ts';
@@ -131,7 +132,7 @@ test(
   },
 );
 
-test('a cleared scan that collections hold leaves the list, still opens, and goes with its last entry', async () => {
+test('a cleared scan that collections hold leaves the list, still opens, and goes with its last collection', async () => {
   const user = await api.signUp();
   const id = await startScan(user);
   const collections = [];
@@ -148,8 +149,30 @@ test('a cleared scan that collections hold leaves the list, still opens, and goe
     [await statusOf(user, `/scans/${id}`), await statusOf(user, `/scans/${id}/photo`)],
     [200, 200],
   );
-  await user.call('DELETE', `${collections[1]}/entries/${id}`);
+  await user.call('DELETE', collections[1]);
   assert.equal(await statusOf(user, `/scans/${id}`), 404);
+  assert.equal(await storedPhotos(services, user.userId), 0);
+});
+
+test('removing a cleared scan from its collection can be undone for a day, or until history is cleared again', async () => {
+  const user = await api.signUp();
+  const entries = `/collections/${(await user.call('POST', '/collections', { name: 'Summer' })).body.id}/entries`;
+  const add = async (refId) => (await user.call('POST', entries, { kind: 'scan', refId })).status;
+  const remove = (refId) => user.call('DELETE', `${entries}/${refId}`);
+  const upkeepAfter = (hours) => (services.advanceClock(hours * 3_600_000), removeUnheldScans(services));
+  const [first, second] = [await startScan(user), await startScan(user)];
+  for (const id of [first, second]) await add(id);
+  await user.call('DELETE', '/scans');
+
+  await remove(first);
+  await upkeepAfter(23);
+  assert.deepEqual([await add(first), await statusOf(user, `/scans/${first}/photo`)], [201, 200]);
+  await remove(first);
+  await upkeepAfter(25);
+  assert.equal(await add(first), 404);
+
+  await remove(second);
+  await user.call('DELETE', '/scans');
   assert.equal(await storedPhotos(services, user.userId), 0);
 });
 

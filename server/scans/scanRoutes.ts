@@ -2,6 +2,7 @@ import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.t
 import { photoQuerySchema, scanQuerySchema, scanSchema, scanSummarySchema } from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
+import { inTurn } from '../http/inTurn.ts';
 import { readPage } from '../http/paging.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
@@ -51,11 +52,9 @@ function resultRoute(app: App, services: Services): void {
       },
     },
     async ({ userId, params: { id }, query }, reply) => {
-      const hungUp = hangUpSignal(reply);
-      const release = AbortSignal.any([hungUp, closing.signal]);
+      const release = AbortSignal.any([hangUpSignal(reply), closing.signal]);
       await waitForChange({ db: services.db, changes }, { userId, id }, query, release);
-      hungUp.throwIfAborted();
-      return readScan(services, { userId, id }, query);
+      return inTurn(reply, () => readScan(services, { userId, id }, query));
     },
   );
 }
@@ -95,8 +94,8 @@ function historyRoutes(app: App, services: Services): void {
         .executeTakeFirstOrThrow(noSuchScan);
       const full = await blobs.get(photoKey);
       if (!full) throw noSuchScan();
-      const jpeg =
-        query.size === 'thumb' ? (await normalisePhoto(full, { longEdge: THUMB_EDGE })).jpeg : full;
+      const thumb = { longEdge: THUMB_EDGE, userId, signal: hangUpSignal(reply) };
+      const jpeg = query.size === 'thumb' ? (await normalisePhoto(full, thumb)).jpeg : full;
       return reply.type('image/jpeg').send(jpeg);
     },
   );

@@ -27,6 +27,8 @@ export interface ScanTable {
   photoHeight: number;
   /** False once history is cleared. The scan then lasts as long as a collection holds it. */
   listed: Generated<boolean>;
+  /** A cleared scan that left its last collection stays until then, so that Undo can put it back. */
+  keptUntil: Date | null;
   /** The only attempt that may write to this scan. */
   attemptId: string;
   deadline: Date;

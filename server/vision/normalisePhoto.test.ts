@@ -127,3 +127,32 @@ test("a phone's HEIC is decoded off the main thread and loses its GPS tag", { sk
 test('a HEIC that is cut short is refused as damaged', { skip: needsData }, async () => {
   await assert.rejects(normalisePhoto(sample('outfit.heic').subarray(0, 9000)), { code: 'photo_damaged' });
 });
+
+test('Display P3 gives the same red from a HEIC as from a JPEG', { skip: needsData }, async () => {
+  for (const name of ['p3-red.heic', 'p3-red.jpg']) {
+    const { jpeg } = await normalisePhoto(readFileSync(dataPath('cases', name)));
+    const colour = [...(await sharp(jpeg).resize(1, 1).raw().toBuffer())];
+    assert.ok(
+      [200, 30, 43].every((level, channel) => Math.abs(colour[channel] - level) <= 4),
+      `${name}: ${colour}`,
+    );
+  }
+});
+
+test("one user's large pictures go one at a time, behind everyone else's, and the excess is refused", async () => {
+  const [big, small] = await Promise.all([
+    plain(2600, 2600).png({ progressive: true }).toBuffer(),
+    noisy().jpeg().toBuffer(),
+  ]);
+  const ended = [];
+  const decode = (bytes, userId, name) =>
+    normalisePhoto(bytes, { userId, longEdge: 100 }).then(
+      () => ended.push(name),
+      ({ code }) => code,
+    );
+  const flood = Array.from({ length: 12 }, () => decode(big, 'flooder', 'flood'));
+  await Promise.race(flood);
+  await Promise.all([decode(big, 'other', 'large'), decode(small, 'other', 'ordinary')]);
+  assert.ok((await Promise.all(flood)).includes('rate_limited'));
+  assert.ok(ended.indexOf('ordinary') <= 2 && ended.indexOf('large') <= 4, String(ended));
+});

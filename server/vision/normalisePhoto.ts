@@ -1,12 +1,30 @@
 import sharp, { type Metadata } from 'sharp';
 import { PHOTO_JPEG_QUALITY, PHOTO_LONG_EDGE } from '../../core/limits.ts';
 import { messageOf, Refusal } from '../errors.ts';
-import { decodeHeic } from './decodeHeic.ts';
+import { Turns } from '../Turns.ts';
+import { heicToJpeg } from './heicToJpeg.ts';
 import type { Photo } from './types.ts';
 
 const MAX_MEGAPIXELS = 64;
 /** sharp calls both AVIF and HEIC `heif`. */
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif']);
+
+/** Past this many bytes of pixels, a decode that cannot stream takes seconds and hundreds of megabytes. */
+const LARGE_BYTES = 24e6;
+
+// Together they fill Node's four threads. Large pictures go one at a time, and ordinary ones never wait for them.
+const ordinary = new Turns({ atOnce: 3, eachUser: 2, waiting: 200 });
+const large = new Turns({ atOnce: 1, eachUser: 1, waiting: 7 });
+
+// The cache would keep each finished decoder alive, with buffers that it does not count.
+sharp.cache(false);
+
+export interface PhotoOptions {
+  longEdge?: number;
+  /** Whose turn the decoding takes. */
+  userId?: string | undefined;
+  signal?: AbortSignal;
+}
 
 const notAnImage = (): Refusal =>
   new Refusal(
@@ -25,26 +43,16 @@ async function readHeader(bytes: Buffer): Promise<Metadata> {
   }
 }
 
-/** Turns a shopper's or a shop's picture into the one form that the rest of the server reads. */
-export async function normalisePhoto(
-  bytes: Buffer,
-  { longEdge = PHOTO_LONG_EDGE }: { longEdge?: number } = {},
-): Promise<Photo> {
-  if (bytes.length === 0) throw new Refusal('photo_empty', 'This file is empty.');
-  const { format, compression, width, height } = await readHeader(bytes);
-  if (!PHOTO_FORMATS.has(format)) throw notAnImage();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
-    throw new Refusal(
-      'photo_too_many_pixels',
-      `This photo is ${width} × ${height} pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`,
-    );
-  }
+function isLarge({ format, compression, isProgressive, width, height, channels, depth }: Metadata): boolean {
+  if (format === 'jpeg' && !isProgressive) return false;
+  return compression === 'hevc' || width * height * channels * (depth === 'uchar' ? 1 : 4) > LARGE_BYTES;
+}
 
+async function convert(bytes: Buffer, { compression, icc }: Metadata, longEdge: number): Promise<Photo> {
   try {
+    const readable = compression === 'hevc' ? await heicToJpeg(bytes, icc, longEdge) : bytes;
     // Cameras write JPEGs that draw warnings and still decode, so only errors and missing data are refused.
-    const image =
-      compression === 'hevc' ? await decodeHeic(bytes) : sharp(bytes, { failOn: 'error', autoOrient: true });
-    const { data, info } = await image
+    const { data, info } = await sharp(readable, { failOn: 'error', autoOrient: true })
       .flatten({ background: 'white' })
       .resize(longEdge, longEdge, { fit: 'inside', withoutEnlargement: true })
       .toColourspace('srgb')
@@ -55,4 +63,22 @@ export async function normalisePhoto(
   } catch (error) {
     throw damaged(error);
   }
+}
+
+/** Turns a shopper's or a shop's picture into the one form that the rest of the server reads. */
+export async function normalisePhoto(
+  bytes: Buffer,
+  { longEdge = PHOTO_LONG_EDGE, userId, signal }: PhotoOptions = {},
+): Promise<Photo> {
+  if (bytes.length === 0) throw new Refusal('photo_empty', 'This file is empty.');
+  const header = await readHeader(bytes);
+  const { format, width, height } = header;
+  if (!PHOTO_FORMATS.has(format)) throw notAnImage();
+  if (width * height > MAX_MEGAPIXELS * 1e6) {
+    throw new Refusal(
+      'photo_too_many_pixels',
+      `This photo is ${width} × ${height} pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+    );
+  }
+  return (isLarge(header) ? large : ordinary).take(userId, () => convert(bytes, header, longEdge), signal);
 }

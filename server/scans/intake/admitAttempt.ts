@@ -1,7 +1,7 @@
 import { fromKysely } from 'pg-boss';
 import { SCAN_DEADLINE_MS } from '../../../core/limits.ts';
 import type { Db } from '../../db/tables.ts';
-import { signedOut } from '../../http/asRefusal.ts';
+import { accountDeleted } from '../../http/asRefusal.ts';
 import type { Services } from '../../services.ts';
 import { requireAllowance } from './allowance.ts';
 import { SCAN_QUEUE, type ScanJob } from '../queues.ts';
@@ -14,7 +14,7 @@ export const deadlineFrom = (accepted: Date): Date => new Date(accepted.getTime(
 export async function requireConsentingAccount(db: Db, userId: string): Promise<void> {
   const account = db.selectFrom('account').select('consent').where('id', '=', userId);
   requireConsent(
-    await (db.isTransaction ? account.forNoKeyUpdate() : account).executeTakeFirstOrThrow(signedOut),
+    await (db.isTransaction ? account.forNoKeyUpdate() : account).executeTakeFirstOrThrow(accountDeleted),
   );
 }
 

@@ -3,7 +3,7 @@ import type { SourceType } from '../../../core/api/scans.ts';
 import type { Billing } from '../../billing/createBilling.ts';
 import type { Db } from '../../db/tables.ts';
 import { Refusal } from '../../errors.ts';
-import { signedOut } from '../../http/asRefusal.ts';
+import { accountDeleted } from '../../http/asRefusal.ts';
 import { readLink } from '../../links/readLink.ts';
 import type { Services } from '../../services.ts';
 import { userFolder } from '../../storage/types.ts';
@@ -71,7 +71,7 @@ async function leaveIfDeleted({ db, blobs }: Pick<Services, 'db' | 'blobs'>, use
   if (await db.selectFrom('account').select('id').where('id', '=', userId).executeTakeFirst()) return;
   // This can meet another such upload, which then removes the folder itself.
   await blobs.removeFolder(userFolder(userId)).catch(() => {});
-  throw signedOut();
+  throw accountDeleted();
 }
 
 /** The photo is stored before the scan is, so that an accepted scan always has its photo. */
@@ -118,12 +118,12 @@ export function createScanIntake(services: Services, billing: Pick<Billing, 'req
     if ('image' in request) {
       const scan = { id, userId, sourceType: request.sourceType, sourceUrl: null };
       await withPlaceInQueue(userId, async () =>
-        acceptScan(services, scan, await normalisePhoto(request.image), hungUp),
+        acceptScan(services, scan, await normalisePhoto(request.image, { userId, signal: hungUp }), hungUp),
       );
     } else {
       // A slow site holds no place, or one user's links could fill the queue.
       requireRoom(await queueRoom(services));
-      const { url, photo } = await readLink(fetch, request.url, hungUp);
+      const { url, photo } = await readLink(fetch, request.url, hungUp, userId);
       const scan = { id, userId, sourceType: 'share_url', sourceUrl: url } as const;
       await withPlaceInQueue(userId, () => acceptScan(services, scan, photo, hungUp));
     }
