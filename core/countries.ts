@@ -1,0 +1,23 @@
+// Hermes has no Intl.DisplayNames.
+import { countries, type TCountryCode } from 'countries-list';
+import * as z from 'zod';
+
+/** ISO 3166-1 alpha-2. */
+export const COUNTRIES: readonly string[] = Object.keys(countries);
+
+export const isCountry = (code: string): code is TCountryCode => Object.hasOwn(countries, code);
+
+export const countrySchema = z
+  .string()
+  .refine((code): boolean => isCountry(code), 'Use an ISO 3166 country code, such as US or GB');
+
+export const countryName = (code: string): string => (isCountry(code) ? countries[code].name : code);
+
+/** The region of a language tag: "GB" of "en-GB", and "TW" of "zh-Hant-TW". A region that was set apart wins. */
+export function countryOfLocale(tag: string): string | null {
+  const [, region = ''] =
+    /-u-(?:.*-)?rg-([a-z]{2})/.exec(tag) ??
+    /^[a-z]{2,3}(?:-[A-Z][a-z]{3})?-([A-Z]{2})(?:-|$)/.exec(tag) ??
+    [];
+  return isCountry(region.toUpperCase()) ? region.toUpperCase() : null;
+}
