@@ -1,5 +1,7 @@
 import * as z from 'zod';
+import { countrySchema } from '../countries.ts';
 import { ENTITLEMENT_STATUSES, PLANS } from '../entitlement.ts';
+import { sizesSchema } from '../sizes.ts';
 import { CATEGORIES, DEPARTMENTS, STYLES } from '../taxonomy.ts';
 import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
 
@@ -26,6 +28,15 @@ const settings = z.object({
   onboarded: z.boolean(),
   /** The shopper allows photos to go to Anthropic. */
   consent: z.boolean(),
+  // The server always sends these four, but a profile that an older app stored lacks them.
+  /** A change replaces them all. */
+  sizes: sizesSchema.optional(),
+  /** The app has made its one offer to set sizes. */
+  sizesOffered: z.boolean().optional(),
+  /** Where shops must ship to. */
+  country: countrySchema.nullable().optional(),
+  /** Leaves second-hand products out. */
+  newOnly: z.boolean().optional(),
 });
 
 /** GET /profile, and the reply of PATCH /profile. */

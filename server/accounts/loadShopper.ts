@@ -16,11 +16,11 @@ export async function loadShopper({ db }: Pick<Services, 'db'>, userId: string):
     .orderBy('id', 'desc')
     .limit(SIGNAL_WINDOW);
   const hidden = own.select('productId').distinct().where('event', '=', sql.lit('dismiss'));
-  const { style, department, signals, dismissed, ...band } = await db
+  const { budgetMin, budgetMax, currency, ...shopper } = await db
     .selectFrom('account')
-    .select(['style', 'department', 'budgetMin', 'budgetMax', 'currency'])
+    .select(['style', 'department', 'budgetMin', 'budgetMax', 'currency', 'sizes', 'country', 'newOnly'])
     .select([jsonArrayFrom(recent).as('signals'), sql<string[]>`to_json(array${hidden})`.as('dismissed')])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);
-  return { budget: budgetOf(band), style, department, signals, dismissed };
+  return { ...shopper, budget: budgetOf({ budgetMin, budgetMax, currency }) };
 }

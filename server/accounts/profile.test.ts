@@ -20,6 +20,20 @@ test('a change is stored, and what it leaves out stays', async () => {
   );
 });
 
+test('sizes, a country and the second-hand switch start unset, and can be set and cleared', async () => {
+  const user = await api.signUp();
+  const filtersAfter = async (change) => {
+    const { sizes, country, newOnly } = (await user.call('PATCH', '/profile', change)).body;
+    return { sizes, country, newOnly };
+  };
+  const unset = { sizes: {}, country: null, newOnly: false };
+  const sizes = { top: { system: 'letters', value: 'M' }, shoes: { system: 'EU', value: '39' } };
+  assert.deepEqual(await filtersAfter({}), unset);
+  await filtersAfter({ sizes, country: 'GB', newOnly: true });
+  assert.deepEqual(await filtersAfter({ style: 'designer' }), { sizes, country: 'GB', newOnly: true });
+  assert.deepEqual(await filtersAfter(unset), unset);
+});
+
 test('a new currency converts each end of the budget that is not sent with it', async () => {
   const user = await api.signUp();
   const { perEuro } = (await user.call('GET', '/rates')).body;
@@ -37,6 +51,8 @@ test('a change that cannot hold names its field and changes nothing', async () =
   for (const [change, field] of [
     [{ budgetMax: 30 }, 'budgetMax'],
     [{ budgetMin: 201 }, 'budgetMin'],
+    [{ country: 'UK' }, 'country'],
+    [{ sizes: { shoes: { system: 'letters', value: 'M' } } }, 'sizes'],
     [{ budgetMin: 0, budgetMax: 0 }, 'budgetMax'],
     [{ budgetMin: 0, budgetMax: 0.4, currency: 'JPY' }, 'budgetMax'],
     [{ budgetMin: -1 }, 'budgetMin'],

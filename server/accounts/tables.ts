@@ -1,5 +1,6 @@
 import type { Generated } from 'kysely';
 import type { EntitlementStatus, Plan } from '../../core/entitlement.ts';
+import type { Sizes } from '../../core/sizes.ts';
 import type { Category, Department, Style } from '../../core/taxonomy.ts';
 
 /** The budget is in minor units of `currency`. */
@@ -16,6 +17,10 @@ export interface AccountTable {
   department: Generated<Department>;
   onboarded: Generated<boolean>;
   consent: Generated<boolean>;
+  sizes: Generated<Sizes>;
+  sizesOffered: Generated<boolean>;
+  country: string | null;
+  newOnly: Generated<boolean>;
 }
 
 /** Kept only so that it can be revoked. It is of no use without the team's private key. */
