@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { SIGNAL_EVENTS } from '../ranking.ts';
+import { FITS } from '../sizes.ts';
 import { CATEGORIES, TIERS } from '../taxonomy.ts';
 import { idSchema, timeSchema } from './common.ts';
 
@@ -24,7 +25,7 @@ export const matchSchema = snapshotSchema.extend({
   /** The product's id, the same in every scan. */
   id: idSchema,
   sku: z.string(),
-  /** Shared by the colourways of one style, of which a list shows only the closest. */
+  /** Shared by the colourways of one product, of which a list shows only the closest. */
   styleId: idSchema,
   category: z.enum(CATEGORIES),
   displayPrice: displayPriceSchema,
@@ -33,6 +34,14 @@ export const matchSchema = snapshotSchema.extend({
   similarity: z.number(),
   /** The learned term of the score, so that the phone can rank for another style by itself. */
   preference: z.number(),
+  /** Null unless the shopper has a size for this category. The price and the link are then this size's. */
+  size: z
+    .object({ fit: z.enum(FITS), label: z.string().nullable() })
+    .nullable()
+    .optional(),
+  secondHand: z.boolean().optional(),
+  /** While it is on sale, the price before, in the shop's currency. */
+  regularPrice: z.number().nullable().optional(),
 });
 export type Match = z.infer<typeof matchSchema>;
 

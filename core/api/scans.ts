@@ -22,6 +22,9 @@ export type Box = z.infer<typeof boxSchema>;
 export const pointSchema = boxSchema.pick({ x: true, y: true });
 export type Point = z.infer<typeof pointSchema>;
 
+export const FILTERS = ['size', 'country', 'second_hand'] as const;
+export type Filter = (typeof FILTERS)[number];
+
 export const itemSchema = z.object({
   id: idSchema,
   index: z.number().int(),
@@ -36,6 +39,8 @@ export const itemSchema = z.object({
    * ("No matches in budget"), or null when nothing is alike at any price ("Nothing close yet").
    */
   nearestPrice: displayPriceSchema.nullable(),
+  /** For an item without matches: the fewest of the shopper's filters that hide one. Absent when none does. */
+  emptiedBy: z.array(z.enum(FILTERS)).optional(),
 });
 export type Item = z.infer<typeof itemSchema>;
 

@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { ColumnType, Generated } from 'kysely';
 import type { Kind } from '../../core/kinds.ts';
 import type { Rates } from '../../core/money.ts';
 import type { Category, Department, Tier } from '../../core/taxonomy.ts';
@@ -12,6 +12,8 @@ export interface ShopTable {
   currency: string | null;
   tier: Tier | null;
   site: string | null;
+  /** ISO 3166 codes. Null if it does not say. */
+  shipsTo: string[] | null;
   /** An import began to change products and has not finished. */
   importing: Generated<boolean>;
   attemptedAt: Date | null;
@@ -20,6 +22,17 @@ export interface ShopTable {
   error: string | null;
   /** How many pictures the last import could not get for a reason that may pass. */
   picturesToRetry: Generated<number>;
+}
+
+/** A size that is in stock. Amounts are minor units of its product's currency. */
+export interface StockedSize {
+  /** As the shop writes it. Empty if it states none. */
+  label: string;
+  /** Whom it fits, as `keysOfSizes` writes it. */
+  keys: string[];
+  price: number;
+  regularPrice: number;
+  productUrl: string;
 }
 
 /** One colourway. Amounts are minor units of `currency`. */
@@ -35,10 +48,13 @@ export interface ProductTable {
   department: Department;
   tier: Tier;
   currency: string;
-  /** What it costs now. Search and snapshots read only this. */
+  /** What it costs now, in its cheapest size. */
   price: number;
   /** In its shop's feed and in stock. */
   available: boolean;
+  /** Empty if its feed gave none. Written as JSON text. */
+  sizes: ColumnType<StockedSize[], string | undefined, string>;
+  secondHand: Generated<boolean>;
   productUrl: string;
   /** Names the small copy of its picture, which its vector is made from. */
   imageKey: string;

@@ -33,7 +33,7 @@ function release(version, padding, beforeProduct = () => {}) {
   const widened = (vector) => Float32Array.of(...Array(padding).fill(0), ...vector);
   return {
     ...models,
-    recipe: recipeWithFloor(-1, version),
+    recipe: recipeWithFloor(-1, version, padding + models.recipe.dimensions),
     async embedProduct(photo, facts) {
       await beforeProduct();
       return widened(await models.embedProduct(photo, facts));

@@ -12,6 +12,10 @@ export class Halfvec {
     this.#halves = new Float16Array(vector);
   }
 
+  get length(): number {
+    return this.#halves.length;
+  }
+
   /** What `pg` sends. Printing and parsing the numbers would take a tenth of a search's time. */
   toPostgres(): Buffer {
     const header = Uint16Array.of(this.#halves.length, 0);

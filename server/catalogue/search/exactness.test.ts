@@ -14,7 +14,7 @@ const services = await openTestServices();
 const { db } = services;
 after(() => services.close());
 
-const recipe = recipeWithFloor(0.35);
+const recipe = recipeWithFloor(0.35, 'test', 8);
 const oneOf = (values) => fc.constantFrom(...values);
 const uuid = (n) => `00000000-0000-4000-8000-${String(n).padStart(12, '0')}`;
 // In steps that half precision holds exactly, so that the database and the oracle see the same numbers.

@@ -1,65 +1,40 @@
-import type { Budget } from '../../../core/budget.ts';
-import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
-import { learnedPreference, rank, type Rankable } from '../../../core/ranking.ts';
-import type { Category, Tier } from '../../../core/taxonomy.ts';
-import type { Services } from '../../services.ts';
-import { productLink } from '../productLink.ts';
-import { productPictureUrl } from '../productPicture.ts';
-import { catalogueFacts } from './catalogueFacts.ts';
-import { closestProducts, type AlikeProduct } from './closestProducts.ts';
-import { nearestPrice } from './nearestPrice.ts';
-import { priceBands } from './priceBands.ts';
-import { similarityOf } from './similarity.ts';
+import type { Rates } from '../../../core/money.ts';
+import { MATCHES_PER_ITEM, rank } from '../../../core/ranking.ts';
+import type { Shelf } from './closestOnShelf.ts';
+import { explainEmpty } from './explainEmpty.ts';
+import { Search, type Hit, type Searching } from './Search.ts';
 import type { Found, ItemQuery, Shopper } from './types.ts';
 
+/** The closest colour of each group. */
+function closestColours(hits: readonly Hit[]): Hit[] {
+  const closestLast = hits.toSorted(
+    (a, b) => a.similarity - b.similarity || a.likeness - b.likeness || (a.id < b.id ? 1 : -1),
+  );
+  return [...new Map(closestLast.map((hit) => [hit.groupId, hit])).values()];
+}
+
+/** Where the colours of a few groups fill a search, it searches again without those groups. */
+async function closestGroups(search: Search, shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
+  const groups: Hit[] = [];
+  for (;;) {
+    const dismissed = [...shopper.dismissed, ...groups.map(({ id }) => id)];
+    const { hits, hasMore } = await search.closest(shelf, { ...shopper, dismissed });
+    groups.push(...closestColours(hits));
+    if (!hasMore || groups.length >= MATCHES_PER_ITEM) return groups;
+  }
+}
+
+/** An item's best twenty products, or why there are none. */
 export async function findMatches(
-  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
-  { version, probes }: ItemQuery,
-  { budget, signals, style, department, dismissed }: Shopper,
+  services: Searching,
+  query: ItemQuery,
+  shopper: Shopper,
   rates: Rates,
 ): Promise<Found> {
-  const facts = (await catalogueFacts(db)).find(({ recipe }) => recipe.version === version);
-  if (!facts) return { matches: [], nearestPrice: null };
-  const { currencies } = facts;
-  const { calibration } = facts.recipe;
-
-  const merits = (category: Category, tier: Tier, likeness: number): Omit<Rankable, 'id'> => ({
-    tier,
-    similarity: similarityOf(calibration[category], likeness),
-    preference: learnedPreference(signals, tier, category),
-  });
-  const shownPrice = ({ price: minor, currency }: AlikeProduct): DisplayPrice =>
-    displayPrice({ minor, currency }, budget.currency, rates)!;
-  async function closestWithin(range: Budget): Promise<AlikeProduct[]> {
-    const bands = priceBands(range, currencies, rates);
-    const searches = probes.map(({ category, vector }) => {
-      const { floor } = calibration[category];
-      return closestProducts(db, version, { category, vector, floor, bands, department, dismissed });
-    });
-    return (await Promise.all(searches)).flat();
-  }
-
-  const products = await closestWithin(budget);
-  if (products.length === 0) {
-    const pricesWithin = async (range: Budget): Promise<DisplayPrice[]> =>
-      (await closestWithin(range)).map(shownPrice);
-    return { matches: [], nearestPrice: await nearestPrice(budget, pricesWithin) };
-  }
-
-  const candidates = products.map((alike) => {
-    const { likeness, imageKey, groupId, price: minor, ...product } = alike;
-    return {
-      ...product,
-      styleId: groupId,
-      ...merits(product.category, product.tier, likeness),
-      price: toMajor({ minor, currency: product.currency }),
-      displayPrice: shownPrice(alike),
-      imageUrl: productPictureUrl(publicUrl, imageKey),
-      productUrl: productLink(publicUrl, product.productUrl),
-    };
-  });
-  // A group may come from two categories. The last of its colours is kept.
-  candidates.sort((a, b) => a.similarity - b.similarity);
-  const groups = new Map(candidates.map((candidate) => [candidate.styleId, candidate]));
-  return { matches: rank([...groups.values()], style), nearestPrice: null };
+  const search = await Search.open(services, query, rates);
+  if (!search) return { matches: [], nearestPrice: null };
+  const shelves = await Promise.all(search.shelves.map((shelf) => closestGroups(search, shelf, shopper)));
+  const best = rank(closestColours(shelves.flat()), shopper.style);
+  if (best.length === 0) return { matches: [], ...(await explainEmpty(search, shopper)) };
+  return { matches: await search.cards(best, shopper), nearestPrice: null };
 }

@@ -1,10 +1,11 @@
 import type { Match } from '../../../core/api/products.ts';
+import type { Filter } from '../../../core/api/scans.ts';
 import type { Budget } from '../../../core/budget.ts';
 import type { DisplayPrice } from '../../../core/money.ts';
 import type { Signal } from '../../../core/ranking.ts';
+import type { Sizes } from '../../../core/sizes.ts';
 import type { Department, Style } from '../../../core/taxonomy.ts';
-import type { Probe, Recipe } from '../../vision/types.ts';
-import type { PriceBand } from './priceBands.ts';
+import type { Probe } from '../../vision/types.ts';
 
 /** Who is searching. */
 export interface Shopper {
@@ -15,6 +16,10 @@ export interface Shopper {
   signals: readonly Signal[];
   /** Ids of the products marked "Not for me". */
   dismissed: readonly string[];
+  sizes?: Sizes;
+  /** An ISO 3166 code. Shops that say that they do not ship there are left out. */
+  country?: string | null;
+  newOnly?: boolean;
 }
 
 /** An item's probes, with the version of the recipe that made them. */
@@ -27,18 +32,6 @@ export interface Found {
   matches: Match[];
   /** With no matches: the price of the good match nearest to the budget, if there is one. */
   nearestPrice: DisplayPrice | null;
-}
-
-/** What a search needs to know of the catalogue under one recipe. */
-export interface CatalogueFacts {
-  recipe: Recipe;
-  currencies: string[];
-}
-
-/** One probe's search. */
-export interface Wish extends Probe {
-  floor: number;
-  bands: PriceBand[];
-  department: Department;
-  dismissed: readonly string[];
+  /** With no matches: the fewest filters that hide one, if any do. */
+  emptiedBy?: Filter[];
 }

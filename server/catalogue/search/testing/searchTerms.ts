@@ -14,8 +14,8 @@ export const PROBE = Float32Array.of(1, 0, 0);
 export const at = (likeness: number, turn = 0): Float32Array =>
   Float32Array.of(likeness, ...[Math.cos(turn), Math.sin(turn)].map((x) => x * Math.sqrt(1 - likeness ** 2)));
 
-/** Its similarity is the inner product itself. Search never reads the width. */
-export function recipeWithFloor(floor: number, version = 'test'): Recipe {
+/** Its similarity is the inner product itself. */
+export function recipeWithFloor(floor: number, version = 'test', dimensions = PROBE.length): Recipe {
   const calibration: Calibration = {
     floor,
     curve: [
@@ -24,7 +24,7 @@ export function recipeWithFloor(floor: number, version = 'test'): Recipe {
     ],
   };
   const entries = CATEGORIES.map((category) => [category, calibration]);
-  return { version, dimensions: 0, calibration: Object.fromEntries(entries) };
+  return { version, dimensions, calibration: Object.fromEntries(entries) };
 }
 
 export const shopperWith = (choices: Partial<Shopper> = {}): Shopper => ({

@@ -1,0 +1,128 @@
+import { sql } from 'kysely';
+import type { Match } from '../../../core/api/products.ts';
+import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
+import { learnedPreference, scoreOf, type Rankable } from '../../../core/ranking.ts';
+import { TIERS } from '../../../core/taxonomy.ts';
+import type { Services } from '../../services.ts';
+import type { Recipe } from '../../vision/types.ts';
+import { productLink } from '../productLink.ts';
+import { productPictureUrl } from '../productPicture.ts';
+import { CLOSEST, closestOnShelf, type Neighbour, type Shelf } from './closestOnShelf.ts';
+import { Halfvec } from './Halfvec.ts';
+import { offersOf, sizeFor } from './offersOf.ts';
+import { priceBands } from './priceBands.ts';
+import { priceIn, suits } from './rules.ts';
+import { similarityOf } from './similarity.ts';
+import type { ItemQuery, Shopper } from './types.ts';
+
+export type Searching = Pick<Services, 'db' | 'publicUrl'>;
+
+/** A product that was found, with all that ranks it. */
+export interface Hit extends Neighbour, Rankable {
+  score: number;
+  displayPrice: DisplayPrice;
+}
+
+interface Catalogue {
+  recipe: Recipe;
+  currencies: string[];
+  hasGraph: boolean;
+}
+
+/**
+ * The catalogue as one item sees it. Style fit and learned preference are the same for all products of a shelf, so
+ * the best products overall are among the closest of each shelf.
+ */
+export class Search {
+  readonly shelves: readonly Shelf[];
+  readonly #services: Searching;
+  readonly #catalogue: Catalogue;
+  readonly #rates: Rates;
+
+  constructor(services: Searching, catalogue: Catalogue, { version, probes }: ItemQuery, rates: Rates) {
+    this.#services = services;
+    this.#catalogue = catalogue;
+    this.#rates = rates;
+    this.shelves = probes.flatMap(({ category, vector }) => {
+      const probe = new Halfvec(vector);
+      return TIERS.map((tier) => ({ version, category, tier, probe, hasGraph: catalogue.hasGraph }));
+    });
+  }
+
+  /** Null if the item's recipe is not stored. */
+  static async open(services: Searching, query: ItemQuery, rates: Rates): Promise<Search | null> {
+    const catalogue = await services.db
+      .selectFrom('recipe')
+      .select([
+        'definition as recipe',
+        sql<string[]>`catalogue_currencies()`.as('currencies'),
+        sql<boolean>`keeps_graphs()`.as('hasGraph'),
+      ])
+      .where('version', '=', query.version)
+      .executeTakeFirst();
+    return catalogue ? new Search(services, catalogue, query, rates) : null;
+  }
+
+  /** A shelf's closest products above the floor. `hasMore` says that it may hold further ones. */
+  async closest(shelf: Shelf, shopper: Shopper): Promise<{ hits: Hit[]; hasMore: boolean }> {
+    const { recipe, currencies } = this.#catalogue;
+    const bands = priceBands(shopper.budget, currencies, this.#rates);
+    const neighbours = await closestOnShelf(this.#services.db, shelf, shopper, bands);
+    const alike = neighbours.filter(({ likeness }) => likeness >= recipe.calibration[shelf.category].floor);
+    return { hits: this.#score(alike, shelf, shopper), hasMore: alike.length === CLOSEST };
+  }
+
+  /** Those of the given products that suit the shopper, at any price and however unlike the item. */
+  async among(productIds: readonly string[], shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
+    const { version, category, tier, probe } = shelf;
+    const price = priceIn(sizeFor(shopper, category));
+    const { rows } = await sql<Neighbour>`
+      select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
+      from product_vector
+      where version = ${version} and category = ${category} and tier = ${tier}
+        and product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
+      this.#services.db,
+    );
+    return this.#score(rows, shelf, shopper);
+  }
+
+  /** Leaves out a product whose price changed since it was found, so that no card is over the budget. */
+  async cards(hits: readonly Hit[], shopper: Shopper): Promise<Match[]> {
+    const { db, publicUrl } = this.#services;
+    const offers = await offersOf(
+      db,
+      hits.map(({ id }) => id),
+      shopper,
+    );
+    return hits.flatMap(({ id, price, currency, displayPrice, score, similarity, preference }) => {
+      const offer = offers.get(id);
+      if (offer?.price !== price || offer.currency !== currency) return [];
+      const { groupId, imageKey, regularPrice, ...product } = offer;
+      return {
+        ...product,
+        styleId: groupId,
+        price: toMajor({ minor: price, currency }),
+        regularPrice:
+          regularPrice && regularPrice > price ? toMajor({ minor: regularPrice, currency }) : null,
+        imageUrl: productPictureUrl(publicUrl, imageKey),
+        productUrl: productLink(publicUrl, product.productUrl),
+        displayPrice,
+        score,
+        similarity,
+        preference,
+      };
+    });
+  }
+
+  #score(neighbours: readonly Neighbour[], { category, tier }: Shelf, shopper: Shopper): Hit[] {
+    const preference = learnedPreference(shopper.signals, tier, category);
+    return neighbours.flatMap((neighbour) => {
+      const { price: minor, currency, likeness } = neighbour;
+      const shown = displayPrice({ minor, currency }, shopper.budget.currency, this.#rates);
+      if (!shown) return [];
+      const similarity = similarityOf(this.#catalogue.recipe.calibration[category], likeness);
+      const score = scoreOf({ similarity, tier, preference }, shopper.style);
+      return { ...neighbour, tier, similarity, preference, score, displayPrice: shown };
+    });
+  }
+}

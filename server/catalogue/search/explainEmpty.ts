@@ -1,0 +1,69 @@
+import { FILTERS, type Filter } from '../../../core/api/scans.ts';
+import { MAX_BUDGET } from '../../../core/budget.ts';
+import { toMajor, type DisplayPrice } from '../../../core/money.ts';
+import { sizeFor } from './offersOf.ts';
+import type { Hit, Search } from './Search.ts';
+import type { Found, Shopper } from './types.ts';
+
+const LIFTED: Record<Filter, Partial<Shopper>> = {
+  size: { sizes: {} },
+  country: { country: null },
+  second_hand: { newOnly: false },
+};
+
+async function everyShelf(search: Search, shopper: Shopper): Promise<Hit[]> {
+  const shelves = await Promise.all(search.shelves.map((shelf) => search.closest(shelf, shopper)));
+  return shelves.flatMap(({ hits }) => hits);
+}
+
+/**
+ * The price of the good match nearest to the budget. A search gives only the closest products of its range, so the
+ * range narrows to leave out each nearest find, until nothing in it is alike.
+ */
+async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPrice | null> {
+  const { min, max, currency } = shopper.budget;
+  const gapTo = ({ amount }: DisplayPrice): number => Math.max(min - amount, amount - max);
+  const halfUnit = toMajor({ minor: 1, currency }) / 2;
+  let nearest: DisplayPrice | null = null;
+
+  for (let gap = MAX_BUDGET; gap > 0; gap = gapTo(nearest) - halfUnit) {
+    const hits = await everyShelf(search, {
+      ...shopper,
+      budget: { min: min - gap, max: max + gap, currency },
+    });
+    const [found] = hits.map(({ displayPrice }) => displayPrice).sort((a, b) => gapTo(a) - gapTo(b));
+    if (!found) break;
+    nearest = found;
+  }
+  return nearest;
+}
+
+/** Lifts all of the shopper's filters, then puts back each one that still leaves a match. */
+async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[]> {
+  const isSet: Record<Filter, unknown> = {
+    size: search.shelves.some(({ category }) => sizeFor(shopper, category)),
+    country: shopper.country,
+    second_hand: shopper.newOnly,
+  };
+  const matchesWithout = async (filters: Filter[]): Promise<boolean> => {
+    const lifted: Shopper = Object.assign({}, shopper, ...filters.map((filter) => LIFTED[filter]));
+    return filters.length > 0 && (await everyShelf(search, lifted)).length > 0;
+  };
+
+  let blamed = FILTERS.filter((filter) => isSet[filter]);
+  if (!(await matchesWithout(blamed))) return [];
+  for (const filter of blamed) {
+    const others = blamed.filter((other) => other !== filter);
+    if (await matchesWithout(others)) blamed = others;
+  }
+  return blamed;
+}
+
+/** What would give a shopper a match: another budget, fewer filters, either, or nothing. */
+export async function explainEmpty(search: Search, shopper: Shopper): Promise<Omit<Found, 'matches'>> {
+  const [price, blamed] = await Promise.all([nearestPrice(search, shopper), filtersToBlame(search, shopper)]);
+  // "Nothing close yet" would be untrue of a product that is both too dear and in another size.
+  const anyPrice = { ...shopper, budget: { ...shopper.budget, min: 0, max: MAX_BUDGET } };
+  const emptiedBy = price || blamed.length > 0 ? blamed : await filtersToBlame(search, anyPrice);
+  return { nearestPrice: price, ...(emptiedBy.length > 0 && { emptiedBy }) };
+}
