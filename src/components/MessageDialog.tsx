@@ -4,7 +4,7 @@ import { Dialog } from 'react-native-paper';
 import { radius, space, TOUCH } from '../utils/theme/scales';
 import { Action, type ActionProps } from './Action';
 import { ErrorText } from './ErrorText';
-import { Overlay } from './Overlay';
+import { Overlay, useCovered } from './Overlay';
 import { useSingleTap } from './TapGuard';
 import { Type } from './Type';
 
@@ -17,9 +17,17 @@ interface Props {
   onClose: () => void;
 }
 
-export function MessageDialog({ title, message, action, error, closeLabel, onClose }: Props): ReactElement {
+export function MessageDialog({
+  title,
+  message,
+  action,
+  error,
+  closeLabel,
+  onClose,
+}: Props): ReactElement | null {
   const maxHeight = useWindowDimensions().height * 0.8;
   const singleTap = useSingleTap();
+  if (useCovered()) return null;
   return (
     <Overlay>
       <Dialog

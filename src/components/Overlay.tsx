@@ -1,4 +1,14 @@
-import { createContext, useContext, useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import {
+  createContext,
+  useCallback,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 
@@ -17,17 +27,37 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   );
 }
 
+/** Another page has opened over the one that this overlay belongs to. It hides, and its form keeps what was typed. */
+export function useCovered(): boolean {
+  const navigation = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (notify: () => void) => {
+      const stops = [navigation?.addListener('focus', notify), navigation?.addListener('blur', notify)];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [navigation],
+  );
+  return useSyncExternalStore(subscribe, () => navigation?.isFocused() === false);
+}
+
 /**
  * Lifts a sheet or dialog above the navigators. Keep a form's state in the child: text that reaches a
  * field through the portal arrives a render late, and the caret jumps.
  */
 export function Overlay({ children }: { children: ReactNode }): ReactElement {
   const count = useContext(CountOverlay);
+  const navigation = useContext(NavigationContext);
+  const covered = useCovered();
   useEffect(() => {
+    if (covered) return;
     count(1);
     return () => count(-1);
-  }, [count]);
-  return <Portal>{children}</Portal>;
+  }, [count, covered]);
+  return (
+    <Portal>
+      <NavigationContext value={navigation}>{children}</NavigationContext>
+    </Portal>
+  );
 }
 
 const styles = StyleSheet.create({ host: { flex: 1 } });

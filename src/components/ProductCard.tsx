@@ -41,7 +41,7 @@ export const ProductCard = memo(function ProductCard({
 
   const open = () => {
     dispatch(logClick(id));
-    navigation.navigate('Browser', { url: productUrl, retailer, available });
+    navigation.navigate('Browser', { productId: id, url: productUrl, retailer, available });
   };
   const toggleHeart = () => {
     dispatch(toggleFavourite(product));

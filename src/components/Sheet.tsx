@@ -7,6 +7,7 @@ import { MOTION_MS, radius, space } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
 import { IconAction } from './IconAction';
 import { MessageDialog } from './MessageDialog';
+import { useCovered } from './Overlay';
 import { useSingleTap } from './TapGuard';
 import { Type } from './Type';
 
@@ -20,7 +21,7 @@ interface Props {
 }
 
 /** A bottom sheet. Render it, or the form that owns it, inside an Overlay. */
-export function Sheet({ title, onClose, unsaved = false, children, footer }: Props): ReactElement {
+export function Sheet({ title, onClose, unsaved = false, children, footer }: Props): ReactElement | null {
   const styles = useStyles();
   const singleTap = useSingleTap();
   const { top, bottom } = useSafeAreaInsets();
@@ -31,6 +32,7 @@ export function Sheet({ title, onClose, unsaved = false, children, footer }: Pro
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS })), [offset]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
+  if (useCovered()) return null;
   return (
     <Modal visible onDismiss={close} style={styles.screen} contentContainerStyle={styles.surface}>
       <KeyboardAvoidingView behavior="padding" style={styles.dock}>

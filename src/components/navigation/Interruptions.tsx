@@ -1,12 +1,10 @@
-import { useNavigation, useNavigationState } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { NavigationContext, useNavigation, useNavigationState } from '@react-navigation/native';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { selectNextShare, selectPrompt } from '../../utils/store/selectors';
 import { promptShown } from '../../utils/store/slices/app';
+import type { Share } from '../../utils/store/types';
 import { ConsentDialog } from '../ConsentDialog';
-
-/** A new share waits while one of these pages is on top. */
-const UNDISTURBED = ['ShareIntake', 'Analysing', 'Paywall'];
 
 /** Opens what the store asks for, over any page: the paywall, the consent dialog, and a share that has arrived. */
 export function Interruptions(): ReactElement | null {
@@ -20,11 +18,23 @@ export function Interruptions(): ReactElement | null {
     dispatch(promptShown());
   }, [prompt, navigation, dispatch]);
 
+  // A share that has just come shows at once. One that a newer share pushed aside waits for the tabs.
   const share = useAppSelector(selectNextShare);
-  const busy = useNavigationState(({ routes, index }) => UNDISTURBED.includes(routes[index]?.name ?? ''));
+  const shares = useAppSelector(({ app }) => app.shares);
+  const known = useRef<readonly Share[]>([]);
+  const onTabs = useNavigationState(({ routes, index }) => routes[index]?.name === 'Tabs');
   useEffect(() => {
-    if (share && !busy) navigation.navigate('ShareIntake', { share });
-  }, [share, busy, navigation]);
+    if (share && (onTabs || !known.current.includes(share))) {
+      dispatch(promptShown());
+      navigation.navigate('ShareIntake', { share });
+    }
+    known.current = shares;
+  }, [share, shares, onTabs, navigation, dispatch]);
 
-  return prompt === 'consent' ? <ConsentDialog onClose={() => dispatch(promptShown())} /> : null;
+  // The dialog belongs to no page, so that it shows over any.
+  return prompt === 'consent' ? (
+    <NavigationContext value={undefined}>
+      <ConsentDialog onClose={() => dispatch(promptShown())} />
+    </NavigationContext>
+  ) : null;
 }

@@ -14,7 +14,7 @@ export type StackRoutes = {
   ShareIntake: { share: Share };
   Analysing: { scanId: string };
   ScanResult: { scanId: string };
-  Browser: { url: string; retailer: string; available: boolean };
+  Browser: { productId: string; url: string; retailer: string; available: boolean };
   Collection: { collectionId: string };
 };
 

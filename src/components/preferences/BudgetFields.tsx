@@ -9,20 +9,20 @@ const ENDS = [
   ['budgetMax', 'Maximum'],
 ] as const;
 
-export function BudgetFields({ form, currency }: { form: BudgetForm; currency: string }): ReactElement {
+export function BudgetFields({ form }: { form: BudgetForm }): ReactElement {
   return (
     <View style={styles.ends}>
       {ENDS.map(([end, label]) => (
         <View key={end} style={styles.end}>
           <Field
             label={label}
-            unit={currency}
+            unit={form.currency}
             inputMode="decimal"
             returnKeyType="done"
             selectTextOnFocus
             value={form.text[end]}
             error={form.errors[end]}
-            onChangeText={(text) => form.edit({ [end]: text })}
+            onChangeText={(text) => form.edit(end, text)}
           />
         </View>
       ))}

@@ -1,33 +1,51 @@
-import mapValues from 'lodash/mapValues';
 import { useState } from 'react';
-import { profileChangeSchema } from '../../../core/api/account';
+import { profileChangeSchema, type Profile } from '../../../core/api/account';
+import { convertBudget } from '../../../core/budget';
 import { parseAmount } from '../../utils/format/money';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectRates } from '../../utils/store/selectors';
 
 type Ends<Value> = { budgetMin: Value; budgetMax: Value };
+type End = keyof Ends<unknown>;
+
+/** An amount as it was written, and the currency that stood beside it. */
+interface Written {
+  text: string;
+  currency: string;
+}
 
 export interface BudgetForm {
   text: Ends<string>;
+  currency: string;
   typed: boolean;
   errors: Partial<Ends<string>>;
-  edit: (change: Partial<Ends<string>>) => void;
-  /** Replaces the amounts that the shopper has not typed over. */
-  suggest: (amounts: Ends<number>) => void;
+  edit: (end: End, text: string) => void;
   /** The amounts if the server's rules accept them; otherwise null, and the errors show. */
   validate: () => Ends<number> | null;
 }
 
-export function useBudgetForm({ budgetMin, budgetMax }: Ends<number>): BudgetForm {
-  const [suggested, suggest] = useState({ budgetMin, budgetMax });
-  const [edits, setEdits] = useState<Partial<Ends<string>>>({});
+/** The profile's budget, for editing in `currency`. When that changes, the amounts are converted. */
+export function useBudgetForm(profile: Profile, currency = profile.currency): BudgetForm {
+  const rates = useAppSelector(selectRates);
+  const [edits, setEdits] = useState<Partial<Ends<Written>>>({});
   const [errors, setErrors] = useState<BudgetForm['errors']>({});
-  const text = { ...mapValues(suggested, String), ...edits };
+
+  function textOf(end: End): string {
+    const written = edits[end] ?? { text: String(profile[end]), currency: profile.currency };
+    const amount = parseAmount(written.text);
+    if (written.currency === currency || !rates || !amount) return written.text;
+    const band = convertBudget({ min: amount, max: amount, currency: written.currency }, currency, rates);
+    return band ? String(end === 'budgetMin' ? Math.floor(band.min) : Math.ceil(band.max)) : written.text;
+  }
+  const text = { budgetMin: textOf('budgetMin'), budgetMax: textOf('budgetMax') };
+
   return {
     text,
+    currency,
     typed: Object.keys(edits).length > 0,
     errors,
-    suggest,
-    edit(change) {
-      setEdits({ ...edits, ...change });
+    edit(end, typed) {
+      setEdits({ ...edits, [end]: { text: typed, currency } });
       setErrors({});
     },
     validate() {

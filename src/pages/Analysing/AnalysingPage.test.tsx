@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { launchCamera } from 'react-native-image-picker';
 import { phone } from '../../utils/testing/phone';
 import { happen, openApp, openResult, shownPrices, tap } from '../testing/openApp';
 
@@ -39,4 +40,38 @@ test('the daily limit says when the next scan is allowed', async () => {
   await tap('Upload photo');
   expect(screen.getByText('Daily limit reached')).toBeOnTheScreen();
   expect(screen.getByText(/Your next scan: (Today|Tomorrow), \d\d:\d\d/)).toBeOnTheScreen();
+});
+
+test('at the daily limit the photo waits, and Home starts no other scan until the limit has passed', async () => {
+  const server = await openApp({ status: 'trial' });
+  const mend = server.fail('POST /scans', 'daily_limit');
+  await tap('Take photo');
+  expect(screen.queryByRole('button', { name: 'Retry' })).toBeNull();
+  await tap('Back');
+  await tap('Take photo');
+  expect(screen.getByText(/Your next scan/)).toBeOnTheScreen();
+  expect(launchCamera).toHaveBeenCalledTimes(1);
+  await tap('OK');
+  expect(screen.queryByText('Failed')).toBeNull();
+
+  mend();
+  await happen(undefined, 3630_000);
+  expect(screen.getByTestId('scan-row')).toHaveTextContent(/2 items/);
+});
+
+test('a failed camera scan offers a retake', async () => {
+  phone.server.analysis = { status: 'failed', errorCode: 'analysis_failed' };
+  await openApp({ status: 'trial' });
+  await tap('Take photo');
+  await tap('Retake photo');
+  expect(launchCamera).toHaveBeenCalledTimes(2);
+});
+
+test('a Cancel that reaches the server after the scan is done leaves it done on both', async () => {
+  const server = await openApp({ status: 'trial' });
+  server.hold('GET /scans/:id');
+  await tap('Upload photo');
+  await tap('Cancel');
+  expect(server.account.scans[0].status).toBe('done');
+  expect(screen.getByTestId('scan-row')).toHaveTextContent(/2 items/);
 });

@@ -9,7 +9,7 @@ import { WholePhoto } from '../../components/plate/WholePhoto';
 import { TopBar } from '../../components/TopBar';
 import { useScanPicker } from '../../components/useScanPicker';
 import { useAppDispatch, useTask } from '../../utils/store/hooks';
-import { canRetry } from '../../utils/store/scanFailure';
+import { canRetry, meetsDailyLimit } from '../../utils/store/scanFailure';
 import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
 import { useScanResult } from '../../utils/store/useScanResult';
 import { FadeIn } from './FadeIn';
@@ -35,18 +35,21 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
   };
 
   const stopped = scan?.status === 'failed' || scan?.status === 'cancelled';
-  const retryable = !!scan && canRetry(scan);
+  const limited = !!scan && meetsDailyLimit(scan);
+  const retryable = !!scan && canRetry(scan) && !limited;
+  const source = scan?.sourceType === 'camera' ? 'camera' : 'upload';
   return (
     <Page
       footer={
-        (stopped || retryable) && (
+        (stopped || retryable) &&
+        !limited && (
           <>
             {retryable && <Action label="Retry" busy={retry.busy} onPress={() => retry.run(scanId)} />}
-            {stopped && !scan.resetAt && (
+            {stopped && (
               <Action
                 kind={retryable ? 'text' : 'main'}
-                label="Pick a photo"
-                onPress={() => pick('upload')}
+                label={source === 'camera' ? 'Retake photo' : 'Pick a photo'}
+                onPress={() => pick(source)}
               />
             )}
           </>

@@ -13,8 +13,8 @@ function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: st
     return {
       title: failure?.message ?? 'Pending',
       detail: waiting
-        ? 'This share starts by itself when the connection returns.'
-        : (adviceFor(failure) ?? 'This share is kept for later.'),
+        ? 'This scan starts by itself when the connection returns.'
+        : `${adviceFor(failure) ?? ''} This scan is kept, and starts by itself when it can.`.trim(),
     };
   }
   if (failure) {

@@ -41,10 +41,23 @@ test('a favourite that has left its shop says so before opening', async () => {
   const server = await openResult();
   await tap('Save shirt at 48');
   server.account.favourites[0].available = false;
+  server.gone.add(server.outfit[0].products[0].id);
   await openApp();
   await openTab('Saved');
   await tap(/shirt at 48/, 'link');
   expect(screen.getByText(GONE)).toBeOnTheScreen();
   await tap('Open anyway');
   expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+});
+
+test('a favourite that leaves its shop while the app is open says so too, and so does its card', async () => {
+  const server = await openResult();
+  await tap('Save shirt at 48');
+  await tap('Back');
+  await openTab('Saved');
+  server.gone.add(server.outfit[0].products[0].id);
+  await tap(/shirt at 48/, 'link');
+  expect(screen.getByText(GONE)).toBeOnTheScreen();
+  await tap('Keep browsing');
+  expect(screen.getByText('May be unavailable')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/Action';
 import { EmptyState } from '../../components/EmptyState';
@@ -9,13 +9,14 @@ import { TopBar } from '../../components/TopBar';
 import { Type } from '../../components/Type';
 import { WebPage } from '../../components/WebPage';
 import { siteOf } from '../../utils/format/labels';
-import { useAppSelector } from '../../utils/store/hooks';
+import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectOnline } from '../../utils/store/selectors';
+import { checkAvailable } from '../../utils/store/thunks/products';
 import { space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 
 export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactElement {
-  const { url, retailer, available } = route.params;
+  const { productId, url, retailer, available } = route.params;
   const styles = useStyles();
   const online = useAppSelector(selectOnline);
   const [state, setState] = useState<'open' | 'delisted' | 'failed' | 'offline'>(
@@ -25,6 +26,14 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
   const [progress, setProgress] = useState(0);
   // Without a connection, a page that fails says nothing about the product.
   const fail = useCallback(() => setState(online ? 'failed' : 'offline'), [online]);
+
+  // The page loads meanwhile, since most products are still there.
+  const { run: check } = useTask(checkAvailable);
+  useEffect(() => {
+    void check(productId).then((now) => {
+      if (now.ok && now.value !== available) setState(now.value ? 'open' : 'delisted');
+    });
+  }, [check, productId, available]);
 
   const offline = state === 'offline';
   return (

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { phone } from '../../utils/testing/phone';
 import { openApp, tap, type } from '../testing/openApp';
 
 const newcomer = { status: 'none', onboarded: false, consent: false } as const;
@@ -28,6 +29,7 @@ test('saves every choice and leads to the paywall', async () => {
 
 test.each([
   ['50', '20', 'The maximum must not be below the minimum'],
+  ['0', '0', /above 0|more than 0/],
   ['0', '', 'Enter an amount'],
   ['ten', '20', 'Enter an amount'],
 ])('a budget of "%s" to "%s" is refused beside the field', async (min, max, message) => {
@@ -48,12 +50,26 @@ test('a failed save keeps what was typed', async () => {
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('75');
 });
 
-test('another currency converts the suggested budget, but not a typed amount', async () => {
+test('another currency converts the budget, typed or suggested', async () => {
   await openApp({ ...newcomer, budgetMax: 110 });
-  await type('Minimum', '500');
+  await type('Minimum', '55');
   await tap(/^Currency/);
   await type('Search currencies', 'yen');
   await tap(/^JPY/, 'radio');
-  expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('500');
+  expect(screen.getByLabelText('Minimum')).toHaveDisplayValue('8500');
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('17000');
+});
+
+test.each([
+  ['japan', /^JPY/],
+  ['Japanese', /^JPY/],
+  ['korea', /^KRW/],
+  ['€', /^EUR/],
+])('a search for "%s" finds its currency', async (wanted, name) => {
+  phone.server.rates.perEuro.KRW = 1500;
+  await openApp(newcomer);
+  await tap(/^Currency/);
+  await type('Search currencies', wanted);
+  expect(screen.getByRole('radio', { name })).toBeOnTheScreen();
+  expect(screen.queryByRole('radio', { name: /^GBP/ })).toBeNull();
 });

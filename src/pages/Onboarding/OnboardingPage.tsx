@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
 import type { Profile } from '../../../core/api/account';
-import { convertBudget } from '../../../core/budget';
 import { Action } from '../../components/Action';
 import { ErrorText } from '../../components/ErrorText';
 import { Intro } from '../../components/Intro';
@@ -17,7 +16,7 @@ import { Section } from '../../components/Section';
 import { Segments } from '../../components/Segments';
 import { DEPARTMENT_LABELS } from '../../utils/format/labels';
 import { useAppSelector, useTask } from '../../utils/store/hooks';
-import { selectProfile, selectRates } from '../../utils/store/selectors';
+import { selectProfile } from '../../utils/store/selectors';
 import { updateProfile } from '../../utils/store/thunks/account';
 
 export function OnboardingPage(): ReactElement | null {
@@ -26,25 +25,12 @@ export function OnboardingPage(): ReactElement | null {
 }
 
 function OnboardingForm({ profile }: { profile: Profile }): ReactElement {
-  const rates = useAppSelector(selectRates);
   const update = useTask(updateProfile);
-  const budget = useBudgetForm(profile);
   const [choices, setChoices] = useState(profile);
   const [choosingCurrency, setChoosingCurrency] = useState(false);
   const { style, currency, department, preferredCategories, consent } = choices;
+  const budget = useBudgetForm(profile, currency);
   const choose = (change: Partial<Profile>) => setChoices({ ...choices, ...change });
-
-  const changeCurrency = (next: string) => {
-    choose({ currency: next });
-    // The suggested band follows the currency. Amounts that the shopper typed stay as typed.
-    if (!rates) return;
-    const band = convertBudget(
-      { min: profile.budgetMin, max: profile.budgetMax, currency: profile.currency },
-      next,
-      rates,
-    );
-    if (band) budget.suggest({ budgetMin: Math.floor(band.min), budgetMax: Math.ceil(band.max) });
-  };
 
   const save = () => {
     const amounts = budget.validate();
@@ -69,8 +55,8 @@ function OnboardingForm({ profile }: { profile: Profile }): ReactElement {
           <StyleList value={style} onChange={(next) => choose({ style: next })} />
         </Section>
         <Section title="Budget per item">
-          <BudgetFields form={budget} currency={currency} />
           <ValueRow title="Currency" value={currency} onPress={() => setChoosingCurrency(true)} />
+          <BudgetFields form={budget} />
         </Section>
         <Section title="Your photos">
           <ConsentSwitch
@@ -97,7 +83,7 @@ function OnboardingForm({ profile }: { profile: Profile }): ReactElement {
         <Overlay>
           <CurrencySheet
             value={currency}
-            onChange={changeCurrency}
+            onChange={(next) => choose({ currency: next })}
             onClose={() => setChoosingCurrency(false)}
           />
         </Overlay>

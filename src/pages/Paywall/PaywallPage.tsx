@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { TRIAL_DAYS, type Plan } from '../../../core/entitlement';
 import { Action } from '../../components/Action';
 import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
@@ -24,9 +24,13 @@ import { Benefits } from './Benefits';
 import { PlanCard } from './PlanCard';
 import { useOffers } from './useOffers';
 
+/** On a shorter screen the benefits would push the plans out of sight, so they follow them. */
+const ROOMY_HEIGHT = 740;
+
 export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
   const dispatch = useAppDispatch();
   const compact = useCompact();
+  const short = useWindowDimensions().height < ROOMY_HEIGHT;
   const notify = useNotice();
   const hasAccess = useAppSelector(selectHasAccess);
   const overTabs = useAppSelector(selectStage) === 'main';
@@ -91,7 +95,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
         <Type role="heading" variant={compact ? 'title' : 'display'}>
           {overTabs && !hadAccess ? 'Pick up where\nyou left off.' : 'Every look,\nin your budget.'}
         </Type>
-        <Benefits brief={compact} />
+        {!short && <Benefits brief={compact} />}
         {!offers && !failure && <Loading label="Loading the plans" />}
         <View role="radiogroup" aria-label="Plan" style={styles.plans}>
           {offers?.map((each) => (
@@ -103,6 +107,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
             />
           ))}
         </View>
+        {short && <Benefits brief={compact} />}
         <View style={styles.terms}>
           <Type variant="fine" tone="quiet" centred>
             Renews automatically until you cancel in your store account, at least 24 hours before a period

@@ -8,7 +8,7 @@ export function BudgetSheet({ profile, onClose }: { profile: Profile; onClose: (
   const form = useBudgetForm(profile);
   return (
     <ProfileFormSheet title="Budget per item" unsaved={form.typed} read={form.validate} onClose={onClose}>
-      <BudgetFields form={form} currency={profile.currency} />
+      <BudgetFields form={form} />
     </ProfileFormSheet>
   );
 }

@@ -15,7 +15,7 @@ export function ClearHistoryDialog({ onClose }: { onClose: () => void }): ReactE
   return (
     <MessageDialog
       title="Clear your history?"
-      message="This removes your scans, their photos and what the app has learned about your taste. Favourites, collections and the scans in them stay."
+      message="This removes your scans, their photos and what the app has learned about your taste. Favourites, collections and the scans in them stay, and hidden products stay hidden."
       action={{ kind: 'danger', label: 'Clear', busy, onPress: clear }}
       error={failure?.message}
       onClose={onClose}

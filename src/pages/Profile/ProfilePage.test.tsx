@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import moment from 'moment';
 import { phone } from '../../utils/testing/phone';
-import { happen, openApp, openTab, tap, type } from '../testing/openApp';
+import { happen, openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
 
 async function openProfile() {
   const server = await openApp({ status: 'trial' });
@@ -59,4 +59,58 @@ test('Delete account warns that billing goes on, then returns to Welcome', async
   await tap('Delete');
   expect(server.count('DELETE /account')).toBe(1);
   expect(screen.getByRole('button', { name: 'Continue with Apple' })).toBeOnTheScreen();
+});
+
+test.each(['before', 'after'])(
+  'a budget saved %s a slow change of currency arrives is converted',
+  async (order) => {
+    const server = await openProfile();
+    const release = server.hold('PATCH /profile');
+    await tap(/^Currency/);
+    await tap(/^JPY/, 'radio');
+    await tap(/^Budget/);
+    await type('Maximum', '110');
+    if (order === 'after') await happen(release);
+    await tap('Save');
+    await happen(release);
+    expect(server.account.profile).toMatchObject({ currency: 'JPY', budgetMax: 17000 });
+  },
+);
+
+test.each([
+  ['Delete account', 'Delete', 'DELETE /account'],
+  ['Clear history', 'Clear', 'DELETE /scans'],
+])('%s offers no Cancel once it is under way', async (row, action, route) => {
+  (await openProfile()).hold(route);
+  await tap(row);
+  expect(screen.getByRole('button', { name: 'Cancel' })).toBeOnTheScreen();
+  await tap(action);
+  expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+});
+
+test('a hidden product stays hidden after Clear history, until Profile brings it back', async () => {
+  await openResult();
+  await tap('Not for me: shirt at 24');
+  async function inProfile(row: string | RegExp, action: string) {
+    await tap('Back');
+    await openTab('Profile');
+    await tap(row);
+    await tap(action);
+    await openTab('Home');
+    await tap('Upload photo');
+  }
+  await inProfile('Clear history', 'Clear');
+  expect(shownPrices()).not.toContain('$24.00');
+  await inProfile(/^Hidden products\s*1/, 'Bring back');
+  expect(shownPrices()).toContain('$24.00');
+});
+
+test('notices take turns', async () => {
+  await openProfile();
+  await tap('Restore purchases');
+  await tap('Clear history');
+  await tap('Clear');
+  expect(screen.getByText('Your subscription is restored')).toBeOnTheScreen();
+  await happen(undefined, 5000);
+  expect(screen.getByText('History cleared')).toBeOnTheScreen();
 });

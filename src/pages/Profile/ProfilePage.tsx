@@ -11,6 +11,7 @@ import { selectProfile } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
 import { ClearHistoryDialog } from './ClearHistoryDialog';
 import { ConsentSetting } from './ConsentSetting';
+import { HiddenProducts } from './HiddenProducts';
 import { ShoppingSettings } from './ShoppingSettings';
 import { Subscription } from './Subscription';
 
@@ -35,6 +36,7 @@ export function ProfilePage(): ReactElement | null {
         <Section title="Privacy and account">
           <View>
             <ConsentSetting consent={profile.consent} />
+            <HiddenProducts />
             <Row title="Clear history" onPress={() => setConfirming('clear')} />
             <Row title="Sign out" busy={leaving.busy} onPress={() => leaving.run()} />
             <Row title="Delete account" tone="error" onPress={() => setConfirming('delete')} />

@@ -46,3 +46,27 @@ test('closing the sheet asks before typed text is lost', async () => {
   await tap('Discard');
   expect(screen.getByText('Create your first collection')).toBeOnTheScreen();
 });
+
+describe('unhearting in Favourites', () => {
+  async function unheart() {
+    const server = await openResult();
+    await tap('Save shirt at 24');
+    await tap('Back');
+    await openTab('Saved');
+    await tap('Unsave shirt at 24');
+    return server;
+  }
+
+  test('can be undone', async () => {
+    const server = await unheart();
+    await tap('Undo');
+    expect([shownPrices(), server.account.favourites.length]).toEqual([['$24.00'], 1]);
+  });
+
+  test('leaves no Undo for whoever signs in next', async () => {
+    await unheart();
+    await openTab('Profile');
+    await tap('Sign out');
+    expect(screen.queryByRole('button', { name: 'Undo' })).toBeNull();
+  });
+});

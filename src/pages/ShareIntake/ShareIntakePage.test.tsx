@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { phone } from '../../utils/testing/phone';
-import { happen, openApp, shownPrices, tap } from '../testing/openApp';
+import { happen, openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
 
 const sharePost = () => happen(() => phone.share({ text: 'Love this! https://www.pin.example/a1' }));
 
@@ -24,13 +24,42 @@ test('an unreadable post offers a photo instead', async () => {
   expect(phone.inbox).toEqual([]);
 });
 
-test('discarding one share shows the next', async () => {
+test('the newest share shows first, and discarding it shows the one before', async () => {
   await openApp({ status: 'trial' });
   await sharePost();
   await happen(() => phone.share({ imageUri: 'file:///inbox/photo.jpg' }));
-  await tap('Discard');
   expect(screen.getByRole('heading', { name: 'Shared photo' })).toBeOnTheScreen();
+  await tap('Discard');
+  expect(screen.getByRole('heading', { name: 'Shared post' })).toBeOnTheScreen();
   expect(phone.inbox).toHaveLength(1);
+});
+
+test('a good post takes the place of an unreadable one, which does not come back', async () => {
+  await openApp({ status: 'trial' });
+  await happen(() => phone.share({ text: 'no link here' }));
+  await sharePost();
+  await tap('Analyse');
+  await tap('Back');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+  expect(phone.inbox).toEqual([]);
+});
+
+test('a share shows over a failed scan', async () => {
+  phone.server.analysis = { status: 'failed', errorCode: 'analysis_failed' };
+  await openResult();
+  await sharePost();
+  expect(screen.getByLabelText('Preview of the shared post')).toBeOnTheScreen();
+});
+
+test('a share shows above a sheet, which comes back with what was typed', async () => {
+  await openApp({ status: 'trial' });
+  await openTab('Profile');
+  await tap(/^Budget/);
+  await type('Maximum', '75');
+  await sharePost();
+  expect(screen.queryByLabelText('Maximum')).toBeNull();
+  await tap('Discard');
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('75');
 });
 
 test('without access, Analyse opens the paywall, and the share starts after subscribing', async () => {

@@ -15,7 +15,12 @@ import { siteOf } from '../../utils/format/labels';
 import { useAppDispatch, useTask } from '../../utils/store/hooks';
 import { analyseShare, discardShare } from '../../utils/store/thunks/shares';
 
-export function ShareIntakePage({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
+/** A newer share takes this page over, and starts it afresh. */
+export function ShareIntakePage(props: PageProps<'ShareIntake'>): ReactElement {
+  return <Intake key={props.route.params.share.id} {...props} />;
+}
+
+function Intake({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
   const { id, link, text, imageUri } = route.params.share;
   const dispatch = useAppDispatch();
   const { preview, failure, load } = useLinkPreview(text);
@@ -36,6 +41,12 @@ export function ShareIntakePage({ navigation, route }: PageProps<'ShareIntake'>)
     [navigation, dispatch, id],
   );
 
+  // Nothing can come of an unreadable share, so it does not come back once something has taken its place.
+  const unreadable = failure?.code === 'unreadable_url' || failure?.code === 'no_link';
+  useEffect(() => {
+    if (unreadable) return () => void dispatch(discardShare(id));
+  }, [unreadable, dispatch, id]);
+
   const analyse = async () => {
     const result = await analysis.run(id);
     if (result.ok) showScan(result.value);
@@ -46,7 +57,6 @@ export function ShareIntakePage({ navigation, route }: PageProps<'ShareIntake'>)
 
   const picture = imageUri ?? preview?.image;
   const site = imageUri ? undefined : siteOf(preview?.url ?? link ?? '');
-  const unreadable = failure?.code === 'unreadable_url' || failure?.code === 'no_link';
   return (
     <Page
       footer={

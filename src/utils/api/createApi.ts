@@ -11,9 +11,10 @@ import {
   type Session,
 } from '../../../core/api/account';
 import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
-import type { NewSignal } from '../../../core/api/products';
+import { availabilitySchema, type NewSignal } from '../../../core/api/products';
 import {
   collectionSchema,
+  dismissalsSchema,
   entrySchema,
   favouriteSchema,
   type Collection,
@@ -51,25 +52,30 @@ export interface Api {
   previewLink(url: string): Promise<LinkPreview>;
   scanPhoto(id: string, sourceType: SourceType, image: Blob, signal: AbortSignal): Promise<unknown>;
   scanLink(id: string, url: string, signal: AbortSignal): Promise<unknown>;
-  scan(id: string, query: ScanQuery, signal: AbortSignal): Promise<Scan>;
+  scan(id: string, query: ScanQuery, signal?: AbortSignal): Promise<Scan>;
   scans(cursor?: string): Promise<Page<ScanSummary>>;
-  cancelScan(id: string): Promise<void>;
+  cancelScan(id: string): Promise<ScanSummary>;
   retryScan(id: string, signal: AbortSignal): Promise<ScanSummary>;
   clearHistory(): Promise<void>;
 
+  product(id: string): Promise<{ available: boolean }>;
   addSignal(signal: NewSignal): Promise<void>;
   removeSignal(id: string): Promise<void>;
+  dismissals(): Promise<{ count: number }>;
+  clearDismissals(): Promise<void>;
   favourites(): Promise<Favourite[]>;
   addFavourite(favourite: NewFavourite): Promise<void>;
   removeFavourite(productId: string): Promise<void>;
   collections(): Promise<Collection[]>;
   addCollection(id: string, form: CollectionForm): Promise<void>;
-  changeCollection(id: string, form: CollectionForm): Promise<void>;
+  changeCollection(id: string, form: CollectionForm): Promise<Collection>;
   removeCollection(id: string): Promise<void>;
   entries(collectionId: string): Promise<Entry[]>;
   addEntry(collectionId: string, entry: NewEntry): Promise<void>;
   removeEntry(collectionId: string, refId: string): Promise<void>;
 }
+
+const NOT_DELETED = 'Your account was not deleted, because your session had ended. Sign in and try again.';
 
 export const scanPhotoUrl = (scanId: string): string => `${config.serverUrl}/scans/${scanId}/photo`;
 
@@ -89,7 +95,7 @@ export function createApi(request: Request): Api {
   return {
     signIn: (body) => request('POST', '/auth/apple', { body, reply: sessionSchema }),
     signOut: (signal) => request('POST', '/auth/sign-out', { signal }),
-    deleteAccount: () => request('DELETE', '/account'),
+    deleteAccount: () => request('DELETE', '/account', { wording: { unauthorized: NOT_DELETED } }),
     profile: () => request('GET', '/profile', { reply: profileSchema }),
     changeProfile: (body) => request('PATCH', '/profile', { body, reply: profileSchema }),
     entitlement: () => request('GET', '/entitlement', { reply: entitlementSchema }),
@@ -108,18 +114,21 @@ export function createApi(request: Request): Api {
       request('POST', '/scans', { body: { id, url }, signal, reply: scanCreatedSchema }),
     scan: (id, query, signal) => request('GET', `/scans/${id}`, { query, signal, reply: scanSchema }),
     scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
-    cancelScan: (id) => request('POST', `/scans/${id}/cancel`),
+    cancelScan: (id) => request('POST', `/scans/${id}/cancel`, { reply: scanSummarySchema }),
     retryScan: (id, signal) => request('POST', `/scans/${id}/retry`, { signal, reply: scanSummarySchema }),
     clearHistory: () => request('DELETE', '/scans'),
 
+    product: (id) => request('GET', `/products/${id}`, { reply: availabilitySchema }),
     addSignal: (body) => request('POST', '/signals', { body }),
     removeSignal: (id) => request('DELETE', `/signals/${id}`),
+    dismissals: () => request('GET', '/dismissals', { reply: dismissalsSchema }),
+    clearDismissals: () => request('DELETE', '/dismissals'),
     favourites: () => everyPage('/favourites', favouriteSchema),
     addFavourite: (body) => request('POST', '/favourites', { body }),
     removeFavourite: (productId) => request('DELETE', `/favourites/${productId}`),
     collections: () => everyPage('/collections', collectionSchema),
     addCollection: (id, form) => request('POST', '/collections', { body: { id, ...form } }),
-    changeCollection: (id, body) => request('PATCH', `/collections/${id}`, { body }),
+    changeCollection: (id, body) => request('PATCH', `/collections/${id}`, { body, reply: collectionSchema }),
     removeCollection: (id) => request('DELETE', `/collections/${id}`),
     entries: (id) => everyPage(`/collections/${id}/entries`, entrySchema),
     addEntry: (id, body) => request('POST', `/collections/${id}/entries`, { body }),

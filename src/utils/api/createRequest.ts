@@ -12,11 +12,13 @@ export interface Connection {
 }
 
 export interface RequestOptions<T> {
-  /** Left out where the reply's body is of no use. */
+  /** Left out where the server answers 201 or 204, and the body is of no use. */
   reply?: z.ZodType<T>;
   query?: Record<string, string | number | undefined>;
   body?: object;
   signal?: AbortSignal;
+  /** Words for refusals, by code, that mean more here than they do elsewhere. */
+  wording?: Record<string, string>;
 }
 
 type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
@@ -70,7 +72,8 @@ async function exchange(url: string, init: RequestInit, signal?: AbortSignal): P
 /** The one way to the server. Whatever goes wrong is thrown as a FailureError. */
 export const createRequest =
   (connection: Connection): Request =>
-  async <T>(method: Method, path: string, { reply, query, body, signal }: RequestOptions<T> = {}) => {
+  async <T>(method: Method, path: string, options: RequestOptions<T> = {}) => {
+    const { reply, query, body, signal, wording } = options;
     if (signal?.aborted) throw new FailureError('cancelled');
     if (!connection.isOnline()) throw new FailureError('offline');
     const token = connection.token();
@@ -78,12 +81,14 @@ export const createRequest =
     // A reply to someone who has since signed out must not reach the next user's screens.
     if (signal?.aborted || connection.token() !== token) throw new FailureError('cancelled');
     if (!response.ok) {
-      const failure = refusalOf(response.status, text);
+      const refusal = refusalOf(response.status, text);
+      const failure = { ...refusal, message: wording?.[refusal.code] ?? refusal.message };
       connection.onRefusal(failure);
       throw new FailureError(failure);
     }
-    if (!reply) return undefined as T;
-    const value = decode(text, reply);
+    // A Wi-Fi sign-in page answers everything with 200, so that status alone proves nothing.
+    if (!reply && response.status !== 200) return undefined as T;
+    const value = reply ? decode(text, reply) : null;
     if (value === null) throw new FailureError('unreachable');
     return value;
   };

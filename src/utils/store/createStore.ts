@@ -20,9 +20,12 @@ export function createStore(): AppStore {
       }),
     ),
     session: null,
+    closing: Promise.resolve(),
     runs: new Map(),
     inTurn: pLimit(1),
     inboxTurn: pLimit(1),
+    profileTurn: pLimit(1),
+    setAside: new WeakMap(),
     picturesAsked: new Set(),
     persist: createCacheWriter(
       () => store.getState(),

@@ -44,6 +44,34 @@ export function applyEdit(saved: Saved, edit: Edit): Saved {
   }
 }
 
+/** What an edit changes, as a path: a collection's name and entries lie under the collection. */
+function subjectOf(edit: Edit): string {
+  switch (edit.type) {
+    case 'addFavourite':
+    case 'removeFavourite':
+      return `favourite/${heartedProduct(edit)}`;
+    case 'addSignal':
+      return `signal/${edit.signal.id}`;
+    case 'removeSignal':
+      return `signal/${edit.signalId}`;
+    case 'addCollection':
+    case 'removeCollection':
+      return `collection/${edit.collectionId}`;
+    case 'changeCollection':
+      return `collection/${edit.collectionId}/name`;
+    case 'addEntry':
+      return `collection/${edit.entry.collectionId}/${edit.entry.refId}`;
+    case 'removeEntry':
+      return `collection/${edit.collectionId}/${edit.refId}`;
+    default:
+      return `scan/${edit.scanId}/${edit.type}`;
+  }
+}
+
+/** Sending `edit` before `earlier` would change the outcome. */
+export const mustFollow = (edit: Edit, earlier: Edit): boolean =>
+  subjectOf(edit).startsWith(subjectOf(earlier));
+
 function heartedProduct(edit: Edit): string | null {
   if (edit.type === 'addFavourite') return edit.favourite.productMatchId;
   return edit.type === 'removeFavourite' ? edit.productId : null;

@@ -101,6 +101,35 @@ describe('hearts', () => {
     expect(selectNotice(store.getState()).message).toContain('Gone for good');
   });
 
+  test("an unheart that a Wi-Fi's sign-in page answers stays queued", async () => {
+    heart();
+    await settle();
+    const mend = server.fail('DELETE /favourites/:id', 'sign-in page');
+    heart();
+    await settle();
+    mend();
+    await store.dispatch(refreshSaved());
+    expect([onPhone(), onServer()]).toEqual([[], []]);
+  });
+
+  test('an edit that always meets a 500 is set aside with a notice, with those that depend on it; the rest go', async () => {
+    jest.useFakeTimers();
+    await launch();
+    const mend = server.fail('POST /collections', 'internal');
+    store.dispatch(addToCollection(await save({ name: 'Summer' }), { product: shirts[1] }));
+    heart();
+    await jest.advanceTimersByTimeAsync(600_000);
+    expect([onServer(), names()]).toEqual([[shirts[0].id], ['Summer']]);
+    expect(store.getState().app.notices).toEqual([
+      { message: expect.stringContaining('kept on this phone') },
+    ]);
+    expect(server.count('POST /collections')).toBeLessThan(10);
+
+    mend();
+    await launchApp();
+    expect([server.account.collections.length, server.account.entries.length]).toEqual([1, 1]);
+  });
+
   test("a saved product's picture is kept, and its shop never gets the token", async () => {
     heart();
     await settle();

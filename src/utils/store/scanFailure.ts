@@ -14,3 +14,7 @@ export function canRetry(scan: ScanRecord): boolean {
     code !== undefined && !code.startsWith('photo_') && code !== 'unreadable_url' && code !== 'not_found'
   );
 }
+
+/** The server has refused this scan until a time that is still to come, and would refuse any other. */
+export const meetsDailyLimit = ({ resetAt }: ScanRecord): boolean =>
+  resetAt !== undefined && Date.parse(resetAt) > Date.now();

@@ -52,8 +52,9 @@ export function selectStage(state: RootState): Stage {
   return selectStatus(state) === 'none' ? 'paywall' : 'main';
 }
 
+/** The newest. */
 export const selectNextShare = (state: RootState): Share | null =>
-  selectStage(state) === 'main' ? (state.app.shares[0] ?? null) : null;
+  selectStage(state) === 'main' ? (state.app.shares.at(-1) ?? null) : null;
 
 /** "Not for me" hides every colourway of a product, as it does on the server. */
 export const selectDismissedStyles = createSelector(

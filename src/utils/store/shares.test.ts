@@ -1,11 +1,11 @@
 import { launchApp, settle, storeSession } from '../testing/launchApp';
 import { phone } from '../testing/phone';
 import { wait } from '../testing/scanning';
-import { scanFailure } from './scanFailure';
+import { canRetry, scanFailure } from './scanFailure';
 import { selectNextShare, selectPrompt, selectRecentScans } from './selectors';
 import { signIn, updateProfile } from './thunks/account';
 import { purchase } from './thunks/billing';
-import { cancelScan } from './thunks/scans';
+import { cancelScan, retryScan } from './thunks/scans';
 import { analyseLink, analyseShare, discardShare, previewLink } from './thunks/shares';
 
 const LINK = 'https://pin.example/a1';
@@ -37,7 +37,7 @@ test('a link is found among the words, analysed once, and not shown again', asyn
   expect(nextShare().link).toBe(LINK);
   expect(await analyse()).toMatchObject({ queued: false });
   expect(server.account.scans).toMatchObject([{ sourceUrl: LINK, status: 'done' }]);
-  expect(phone.files.size).toBe(1);
+  expect(phone.pictures('scan')).toHaveLength(1);
 
   await launch();
   expect([nextShare(), phone.inbox]).toEqual([null, []]);
@@ -48,7 +48,7 @@ test('with both a picture and a link, a downscaled copy of the picture is scanne
   await share({ text: LINK, imageUri: PICTURE });
   await analyse();
   expect(server.account.scans).toMatchObject([{ sourceType: 'share_image' }]);
-  expect([...phone.files.values()]).toEqual([`${PICTURE}.resized.jpg`]);
+  expect(phone.pictures('scan')).toEqual([`${PICTURE}.resized.jpg`]);
 });
 
 test('one that arrives before the store has loaded is shown once it has', async () => {
@@ -203,4 +203,21 @@ test("an unreadable link fails in the specification's words, and text without on
     code: 'no_link',
   });
   expect(server.count('POST /links/preview')).toBe(0);
+});
+
+test('a pending share whose site is down keeps its link, and Retry scans it', async () => {
+  await launch({ status: 'trial' });
+  phone.setOnline(false);
+  await share();
+  const mend = server.fail('POST /scans', 'link_unavailable');
+  phone.setOnline(true);
+  await settle();
+  expect([scanFailure(scans()[0]).message, canRetry(scans()[0])]).toEqual([
+    expect.stringMatching(/site isn't answering/),
+    true,
+  ]);
+  mend();
+  await store.dispatch(retryScan(scans()[0].id));
+  await settle();
+  expect(scans()).toMatchObject([{ status: 'done', sourceUrl: LINK }]);
 });

@@ -36,7 +36,6 @@ export const startApp = (): Thunk<() => void> => (dispatch, getState) => {
   async function launch(): Promise<void> {
     setOnline(await network.isOnline());
     await dispatch(restoreSession());
-    await dispatch(readShareInbox());
   }
 
   const appState = AppState.addEventListener('change', (status) => {

@@ -14,6 +14,8 @@ export interface FakeScan extends ScanSummary {
   garments: (Garment & { id: string })[];
   /** The URI of the uploaded file. */
   upload?: string;
+  /** Out of the history, and kept for a collection. */
+  cleared?: boolean;
 }
 
 const WEEK_MS = 7 * 24 * 3600_000;
@@ -27,6 +29,7 @@ export class FakeAccount {
   collections: Collection[] = [];
   entries: Entry[] = [];
   signals: NewSignal[] = [];
+  deleted = false;
 
   constructor(status: EntitlementStatus, profile: Partial<Profile> = {}) {
     this.profile = profileOf(profile);

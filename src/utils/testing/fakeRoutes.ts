@@ -54,7 +54,7 @@ function savedProduct({ server, account }: Call, id: string) {
       garments.flatMap(({ products }) => products),
       id,
     ),
-    available: true,
+    available: !server.gone.has(id),
   };
 }
 
@@ -70,7 +70,7 @@ function requireFreeName({ collections }: FakeAccount, name: string, id?: string
 
 export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   'POST /auth/sign-out': ({ server }) => server.endSessions(),
-  'DELETE /account': ({ server }) => server.endSessions(),
+  'DELETE /account': ({ account }) => void (account.deleted = true),
   'GET /profile': ({ account }) => account.profile,
   'PATCH /profile': ({ server, account, body }) => {
     const change = profileChangeSchema.parse(body);
@@ -100,16 +100,26 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
     requireScanning(account);
     return { scanId: account.addScan({ id, ...source, ...server.analysis }, server.outfit).id };
   },
-  'GET /scans': ({ account, query }) => page(account.scans, query),
-  'DELETE /scans': ({ account }) => void Object.assign(account, { scans: [], signals: [] }),
+  'GET /scans': ({ account, query }) =>
+    page(
+      account.scans.filter(({ cleared }) => !cleared),
+      query,
+    ),
+  'DELETE /scans': ({ account }) => {
+    remove(account.scans, ({ id }) => !account.entries.some(({ refId }) => refId === id));
+    account.scans.forEach((scan) => (scan.cleared = true));
+    remove(account.signals, ({ event }) => event !== 'dismiss');
+  },
   'GET /scans/:id': async ({ server, account, ids, query }) => {
     const scan = find(account.scans, ids[0]);
     const { after = -1, ...filter } = scanQuerySchema.parse(query);
     if (scan.status === 'analysing' && scan.revision <= after) await server.nextScanChange();
     return account.answer(scan, filter, server.rates);
   },
-  'POST /scans/:id/cancel': ({ server, account, ids }) =>
-    server.changeScan(find(account.scans, ids[0]), { status: 'cancelled' }),
+  'POST /scans/:id/cancel': ({ server, account, ids }) => {
+    const scan = find(account.scans, ids[0]);
+    return scan.status === 'analysing' ? server.changeScan(scan, { status: 'cancelled' }) : scan;
+  },
   'POST /scans/:id/retry': ({ server, account, ids }) => {
     const scan = find(account.scans, ids[0]);
     if (scan.status === 'done') return scan;
@@ -117,11 +127,16 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
     return server.changeScan(scan, server.analysis);
   },
 
+  'GET /products/:id': ({ server, ids }) => ({ available: !server.gone.has(ids[0]) }),
   'POST /signals': ({ account, body }) => {
     const signal = newSignalSchema.parse(body);
     if (!account.signals.some(({ id }) => id === signal.id)) account.signals.push(signal);
   },
   'DELETE /signals/:id': ({ account, ids }) => void remove(account.signals, { id: ids[0] }),
+  'GET /dismissals': ({ account }) => ({
+    count: account.signals.filter(({ event }) => event === 'dismiss').length,
+  }),
+  'DELETE /dismissals': ({ account }) => void remove(account.signals, { event: 'dismiss' }),
 
   'GET /favourites': ({ account, query }) => page(account.favourites, query),
   'POST /favourites': (call) => {

@@ -8,8 +8,8 @@ import { sampleOutfit } from './samples';
 
 const ID = /[\da-f]{8}-[\da-f-]{27}/g;
 
-/** A refusal, or a connection that drops before the request arrives or before its reply does. */
-export type Fault = ErrorCode | 'request lost' | 'reply lost';
+/** A refusal, or a connection that drops before the request arrives or before its reply does, or a Wi-Fi's own page. */
+export type Fault = ErrorCode | 'request lost' | 'reply lost' | 'sign-in page';
 
 type NativeFormData = { getParts(): { fieldName: string; string?: string; uri?: string }[] };
 
@@ -32,6 +32,8 @@ export class FakeServer {
   /** How a new or retried scan stands when it is first read. Leave it 'analysing' and use `changeScan` to move it on. */
   analysis: Pick<FakeScan, 'status' | 'errorCode'> = { status: 'done', errorCode: null };
   rates: Rates = { date: '2027-01-04', perEuro: { EUR: 1, USD: 1.1, GBP: 0.85, JPY: 170 } };
+  /** The ids of products that have left their shops. */
+  gone = new Set<string>();
   /** Every request that arrived. */
   requests: string[] = [];
 
@@ -89,12 +91,13 @@ export class FakeServer {
     const route = `${method} ${url.pathname.replace(ID, ':id')}`;
     const fault = this.faults.get(route);
     if (fault === 'request lost') throw new TypeError('Network request failed');
+    if (fault === 'sign-in page') return reply(200, '<h1>Sign in to Wi-Fi</h1>');
     this.requests.push(route);
     let response;
     try {
       if (fault && fault !== 'reply lost') throw new Refusal(fault);
       const answer = await this.answer(route, url, token, body);
-      response = reply(answer === undefined ? 204 : 200, answer);
+      response = reply(answer === undefined ? 204 : route === 'POST /favourites' ? 201 : 200, answer);
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       const resetAt =
@@ -110,6 +113,7 @@ export class FakeServer {
     if (route === 'POST /auth/apple') return appleSignInSchema.parse(body) && this.openSession();
     const account = this.sessions.get(token);
     if (!account) throw new Refusal('unauthorized');
+    if (account.deleted) throw new Refusal('account_deleted');
     const [ids, query] = [url.pathname.match(ID) ?? [], Object.fromEntries(url.searchParams)];
     return fakeRoutes[route]({ server: this, account, ids, query, body });
   }

@@ -9,6 +9,7 @@ const bytes = (text: string) => Buffer.byteLength(text);
 /** As on Android: one transaction per call, a cap on the total, and a value over 2 MB cannot be read back. */
 export const asyncStorage = {
   async getItem(key) {
+    if (phone.refusesRead(key)) throw new Error('database is locked (code 5 SQLITE_BUSY)');
     const value = phone.storage.get(key) ?? null;
     if (value && bytes(value) > phone.storageLimits.value)
       throw new Error('Row too big to fit into CursorWindow');

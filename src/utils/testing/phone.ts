@@ -19,6 +19,7 @@ const factorySettings = () => ({
   keychain: null as { username: string; password: string } | null,
   storage: new Map<string, string>(),
   storageLimits: { value: 2 * MB, total: 64 * MB },
+  refusesRead: (() => false) as (key: string) => boolean,
   /** Where each durable file came from, by name. */
   files: new Map<string, string>(),
   inbox: [] as InboxShare[],
@@ -39,6 +40,9 @@ export const phone = {
   reset() {
     Object.assign(phone, factorySettings());
   },
+  /** Where the kept pictures of one kind came from. */
+  pictures: (kind: 'scan' | 'product'): string[] =>
+    [...phone.files].flatMap(([name, source]) => (name.includes(`_${kind}_`) ? source : [])),
   setOnline(online: boolean) {
     phone.online = online;
     phone.listeners.network.forEach((listener) => listener({ isConnected: online }));

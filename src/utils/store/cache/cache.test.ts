@@ -1,11 +1,12 @@
 import { CATEGORIES } from '../../../../core/taxonomy';
 import { newId } from '../../api/newId';
-import { launchApp, settle } from '../../testing/launchApp';
+import { launchApp, settle, storeSession } from '../../testing/launchApp';
 import { phone } from '../../testing/phone';
 import { garmentOf, productOf } from '../../testing/samples';
 import { openResult, scan } from '../../testing/scanning';
 import { selectFavourites } from '../savedSelectors';
 import { selectNotice, selectRecentScans, selectStage } from '../selectors';
+import { signIn } from '../thunks/account';
 import { toggleFavourite } from '../thunks/products';
 import { refreshEverything } from '../thunks/sync';
 import { readValue, writeValue } from './storage';
@@ -37,7 +38,7 @@ test('60 scans of 6 items and 20 matches all open offline after a restart, withi
   phone.setOnline(false);
   ({ store } = await launchApp());
   const scans = selectRecentScans(store.getState());
-  expect([scans.length, phone.files.size]).toEqual([60, 60]);
+  expect([scans.length, phone.pictures('scan').length]).toEqual([60, 60]);
   for (const { id } of scans) {
     const { result, close } = await openResult(store, id);
     expect(result.current.items.map(({ matches }) => matches.length)).toEqual(Array(6).fill(20));
@@ -61,7 +62,7 @@ test('only the newest 100 scans are kept', async () => {
   for (let count = 0; count < 105; count++) await scan(store);
   await store.dispatch(refreshEverything());
   const results = [...phone.storage.keys()].filter((key) => key.includes('result/'));
-  expect([results.length, phone.files.size]).toEqual([100, 100]);
+  expect([results.length, phone.pictures('scan').length]).toEqual([100, 100]);
 });
 
 test('a full store gives up what the server has, and keeps the unsynced edit', async () => {
@@ -110,3 +111,69 @@ test.each(['', 'x'])(
     expect(await readValue('user', 'name')).toBe('short');
   },
 );
+
+describe('unsent work that cannot be read at launch', () => {
+  async function heartOffline() {
+    const { store, server } = await launchApp({ status: 'trial' });
+    phone.setOnline(false);
+    store.dispatch(toggleFavourite(server.outfit[0].products[0]));
+    await settle();
+    phone.online = true;
+  }
+
+  test('is read again', async () => {
+    await heartOffline();
+    let reads = 0;
+    phone.refusesRead = (key) => key.includes('unsynced') && reads++ === 0;
+    expect((await launchApp()).server.account.favourites).toHaveLength(1);
+  });
+
+  test('is never overwritten, however long that lasts', async () => {
+    await heartOffline();
+    phone.refusesRead = (key) => key.includes('unsynced');
+    const { store, server } = await launchApp();
+    expect(selectNotice(store.getState()).message).toMatch(/Couldn't read the unsent work/);
+    phone.refusesRead = () => false;
+    await store.dispatch(signIn()).unwrap();
+    await settle();
+    expect(server.account.favourites).toHaveLength(1);
+  });
+});
+
+describe('on a phone that is new to the account', () => {
+  const prices = Array.from({ length: 8 }, (_, index) => 10 + index);
+  const outfit = (items: number) =>
+    CATEGORIES.slice(0, items).map((category) => garmentOf(category, 'piece', prices));
+
+  test("recent and collected scans open offline, with the pictures of each item's first six cards", async () => {
+    const { account } = storeSession({ status: 'trial' });
+    const scans = [account.addScan({}, outfit(2)), account.addScan({ cleared: true }, outfit(2))];
+    const at = new Date().toISOString();
+    const summer = { id: newId(), name: 'Summer', description: null, coverImageUrl: null, entryCount: 1 };
+    account.collections = [{ ...summer, createdAt: at, updatedAt: at }];
+    account.entries = [
+      { id: newId(), collectionId: summer.id, kind: 'scan', refId: scans[1].id, scan: scans[1], addedAt: at },
+    ];
+    await launchApp();
+
+    phone.setOnline(false);
+    const { store } = await launchApp();
+    const firstCards = [];
+    for (const { id } of scans) {
+      const { result, close } = await openResult(store, id);
+      firstCards.push(...result.current.items.flatMap(({ matches }) => matches.slice(0, 6)));
+      await close();
+    }
+    expect(firstCards).toHaveLength(24);
+    expect(phone.pictures('product').sort()).toEqual(firstCards.map(({ imageUrl }) => imageUrl).sort());
+  });
+
+  test("the cards' pictures stop at 1,200, and the newest scans have theirs", async () => {
+    const { account } = storeSession({ status: 'trial' });
+    for (let count = 0; count < 30; count++)
+      account.addScan({ createdAt: new Date(count * 1000).toISOString() }, outfit(8));
+    await launchApp();
+    expect(phone.pictures('product')).toHaveLength(1200);
+    expect(phone.pictures('product')).toContain(account.scans[0].garments[7].products[0].imageUrl);
+  });
+});

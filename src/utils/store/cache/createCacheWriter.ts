@@ -48,6 +48,7 @@ export function createCacheWriter(
       if (name !== 'unsynced') continue;
       if (safe && !stored) onFailure(failureOf('storage_full'));
       safe = stored;
+      if (!stored) written.delete(name);
     }
     return safe;
   }

@@ -3,10 +3,11 @@ import { createSelector } from '@reduxjs/toolkit';
 import uniq from 'lodash/uniq';
 import type { RootState } from '../reducer';
 import { selectSaved } from '../savedSelectors';
+import { canRetry } from '../scanFailure';
 import { selectRecentScans } from '../selectors';
 import type { AccountState } from '../slices/account';
 import type { Dismissal, Edit, Saved, ScanRecord } from '../types';
-import { readValue } from './storage';
+import { readOnlyCopy, readValue } from './storage';
 
 const RECENT_SCANS = 100;
 const COLLECTED_SCANS = 100;
@@ -22,9 +23,9 @@ export interface Sections {
 
 export const RESULT_PREFIX = 'result/';
 
-/** A scan that has yet to be sent, as against one that failed before it was. */
-const isUnsynced = ({ sent, status }: ScanRecord): boolean =>
-  !sent && (status === 'pending' || status === 'analysing');
+/** A scan that the server lacks and may yet take: the phone has the only copy of its photo or link. */
+const isUnsynced = (scan: ScanRecord): boolean =>
+  !scan.sent && (scan.status === 'analysing' || canRetry(scan));
 
 /** The scans that open offline: the newest, and those in collections. */
 export const selectKeptScans = createSelector(
@@ -69,6 +70,9 @@ export const SECTIONS: { [Name in keyof Sections]: (state: RootState) => Section
 };
 
 export async function readSections(userId: string): Promise<Partial<Sections>> {
-  const sections = Object.keys(SECTIONS).map(async (name) => [name, await readValue(userId, name)]);
+  const sections = Object.keys(SECTIONS).map(async (name) => [
+    name,
+    await (name === 'unsynced' ? readOnlyCopy : readValue)(userId, name),
+  ]);
   return Object.fromEntries(await Promise.all(sections));
 }

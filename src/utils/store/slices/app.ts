@@ -59,6 +59,7 @@ export const appSlice = createSlice({
         userId: null,
         prompt: null,
         notices: [],
+        shares: [],
       })),
 });
 

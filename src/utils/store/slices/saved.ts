@@ -6,7 +6,7 @@ import { sessionClosed, sessionOpened } from './session';
 /** Screens show `confirmed` with the outbox laid over it, so a refresh never undoes a waiting edit. */
 interface SavedState {
   confirmed: Saved;
-  /** Oldest first. Only the first can be in flight. */
+  /** Oldest first. */
   outbox: Edit[];
   dismissed: Dismissal[];
   status: LoadStatus;
@@ -43,6 +43,18 @@ export const savedSlice = createSlice({
         waiting === edit ? (instead ?? []) : waiting,
       );
     },
+    availabilityReceived(
+      { confirmed },
+      { payload }: PayloadAction<{ productId: string; available: boolean }>,
+    ) {
+      const { productId, available } = payload;
+      const { favourites, entries } = original(confirmed);
+      const favourite = confirmed.favourites[favourites.findIndex((row) => row.productMatchId === productId)];
+      if (favourite) favourite.available = available;
+      entries.forEach((row, index) => {
+        if (row.refId === productId) Object.assign(confirmed.entries[index]!, { available });
+      });
+    },
     dismissedChanged(state, { payload }: PayloadAction<Dismissal[]>) {
       state.dismissed = payload;
     },
@@ -58,5 +70,12 @@ export const savedSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { savedReceived, savedFailed, editQueued, editConfirmed, editRefused, dismissedChanged } =
-  savedSlice.actions;
+export const {
+  savedReceived,
+  savedFailed,
+  editQueued,
+  editConfirmed,
+  editRefused,
+  availabilityReceived,
+  dismissedChanged,
+} = savedSlice.actions;

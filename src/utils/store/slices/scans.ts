@@ -16,13 +16,16 @@ const initialState: ScansState = { byId: {}, nextCursor: null, status: 'loading'
 
 /**
  * The phone's own word (cancelled, timed out, being retried) stands until the server has newer news.
- * A scan that is being analysed is left to the run that follows it.
+ * A scan that is being analysed is left to the run that follows it. A cancel can come too late.
  */
 function merge({ byId }: ScansState, summary: ScanSummary, inHistory: boolean): void {
   const known = byId[summary.id];
+  const finished = summary.status === 'done' || summary.status === 'failed';
   if (
     known &&
-    (known.status === 'cancelled' || known.status === 'analysing' || known.revision >= summary.revision)
+    (known.status === 'cancelled'
+      ? !finished
+      : known.status === 'analysing' || known.revision >= summary.revision)
   ) {
     known.inHistory ||= inHistory;
     return;
@@ -41,6 +44,9 @@ export const scansSlice = createSlice({
     scanChanged(state, { payload }: PayloadAction<Partial<ScanRecord> & { id: string }>) {
       const scan = state.byId[payload.id];
       if (scan) Object.assign(scan, payload);
+    },
+    summaryReceived(state, { payload }: PayloadAction<ScanSummary>) {
+      merge(state, payload, false);
     },
     pageReceived(state, { payload }: PayloadAction<Page<ScanSummary>>) {
       for (const summary of payload.items) merge(state, summary, true);
@@ -71,4 +77,5 @@ export const scansSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { scanAdded, scanChanged, pageReceived, pageFailed, leftHistory } = scansSlice.actions;
+export const { scanAdded, scanChanged, summaryReceived, pageReceived, pageFailed, leftHistory } =
+  scansSlice.actions;

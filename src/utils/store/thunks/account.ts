@@ -1,10 +1,11 @@
 import type { ProfileChange } from '../../../../core/api/account';
-import { FailureError, toFailure } from '../../api/failure';
+import { convertBudget } from '../../../../core/budget';
+import { FailureError, failureOf, toFailure } from '../../api/failure';
 import { sessionVault } from '../../device/sessionVault';
 import { signInWithApple } from '../../device/signInWithApple';
-import { evictUsers, wipeUser } from '../cache/eviction';
+import type { RootState } from '../reducer';
 import { accountChanged } from '../slices/account';
-import { dismissedChanged } from '../slices/saved';
+import { noticed } from '../slices/app';
 import { leftHistory, pageReceived } from '../slices/scans';
 import { createTask } from '../thunk';
 import { trimCache } from './pictures';
@@ -21,13 +22,13 @@ export const signIn = createTask('account/signIn', async (_, { dispatch, getStat
   const session = await extra.api.signIn(credential).catch((cause: unknown) => {
     throw toFailure(cause).code === 'unauthorized' ? new FailureError('sign_in_failed', { cause }) : cause;
   });
+  await extra.closing;
   await sessionVault.write(session);
   await dispatch(openSession(session));
 });
 
 /** Works offline too. Edits that could not be sent wait for this user's next sign-in. */
-export const signOut = createTask('account/signOut', async (_, { dispatch, getState, extra }) => {
-  const { userId } = getState().app;
+export const signOut = createTask('account/signOut', async (_, { dispatch, extra }) => {
   const { session } = extra;
   const patience = new AbortController();
   await new Promise<void>((resolve) => {
@@ -40,29 +41,50 @@ export const signOut = createTask('account/signOut', async (_, { dispatch, getSt
   });
   patience.abort();
   // Someone else may have signed in during the wait.
-  if (extra.session && extra.session !== session) return;
-  await dispatch(closeSession());
-  await evictUsers((owner) => owner === userId);
+  if (extra.session === session) await dispatch(closeSession());
 });
 
-export const deleteAccount = createTask('account/delete', async (_, { dispatch, getState, extra }) => {
-  const { userId } = getState().app;
-  if (!userId) return;
+export const deleteAccount = createTask('account/delete', async (_, { dispatch, extra }) => {
+  const { api, session } = extra;
   try {
-    await extra.api.deleteAccount();
-  } catch (error) {
-    // A 401 may mean that an earlier try did arrive.
-    if (toFailure(error).code === 'unauthorized') await extra.persist().then(() => wipeUser(userId));
-    throw error;
+    await api.deleteAccount();
+  } catch (cause) {
+    const { code } = toFailure(cause);
+    if (code !== 'unreachable' && code !== 'timeout') throw cause;
+    // The request may have arrived. If it did, any other is refused with `account_deleted`, which wipes the phone.
+    await Promise.allSettled([api.profile()]);
+    if (extra.session === session) throw new FailureError('deletion_unconfirmed', { cause });
+    return;
   }
-  await dispatch(closeSession());
-  await wipeUser(userId);
+  const closed = dispatch(closeSession({ deleted: true }));
+  dispatch(noticed(failureOf('account_deleted').message));
+  await closed;
 });
+
+/** Amounts mean what the shopper saw when typing them, though the currency may have changed since. */
+function withCurrency(
+  change: ProfileChange,
+  seen: string | undefined,
+  { account }: RootState,
+): ProfileChange {
+  const { budgetMin: min, budgetMax: max } = change;
+  const { profile, rates } = account;
+  if (min === undefined || max === undefined || change.currency || !seen) return change;
+  const typed = { min, max, currency: seen };
+  const changed = profile && rates && profile.currency !== seen;
+  const budget = (changed && convertBudget(typed, profile.currency, rates)) || typed;
+  return { ...change, budgetMin: budget.min, budgetMax: budget.max, currency: budget.currency };
+}
 
 export const updateProfile = createTask(
   'account/updateProfile',
-  async (change: ProfileChange, { dispatch, extra }) => {
-    dispatch(accountChanged({ profile: await extra.api.changeProfile(change) }));
+  async (change: ProfileChange, { dispatch, getState, extra }) => {
+    const { api, session } = extra;
+    const seen = getState().account.profile?.currency;
+    await extra.profileTurn(async () => {
+      if (extra.session !== session) throw new FailureError('cancelled');
+      dispatch(accountChanged({ profile: await api.changeProfile(withCurrency(change, seen, getState())) }));
+    });
     dispatch(startWaitingScans());
   },
 );
@@ -71,10 +93,11 @@ export const clearHistory = createTask('account/clearHistory', async (_, { dispa
   // Waiting edits go first: a late signal would be learned again, and a scan must be in its collection to stay.
   const unsent = await dispatch(sendEdits());
   if (unsent) throw new FailureError(unsent);
+  if (getState().saved.outbox.some((edit) => edit.type === 'addEntry' && edit.entry.kind === 'scan'))
+    throw new FailureError('internal');
   await extra.api.clearHistory();
   dispatch(stopRuns());
   dispatch(leftHistory(Object.keys(getState().scans.byId)));
   dispatch(pageReceived({ items: [], nextCursor: null }));
-  dispatch(dismissedChanged([]));
   await dispatch(trimCache());
 });

@@ -1,5 +1,5 @@
 import type { SourceType } from '../../../../core/api/scans';
-import { FailureError } from '../../api/failure';
+import { FailureError, type Failure } from '../../api/failure';
 import { files } from '../../device/files';
 import { photos } from '../../device/photos';
 import { pictureName } from '../cache/pictureName';
@@ -12,12 +12,13 @@ export type ScanInput = { sourceType: Exclude<SourceType, 'share_url'>; uri: str
 
 /** Adds a pending scan to the history, with a durable copy of its photo. `waitsFor` is why it cannot start yet. */
 export const addScan =
-  (id: string, input: ScanInput, waitsFor: string | null = null): Thunk<Promise<void>> =>
+  (id: string, input: ScanInput, waitsFor: Failure | null = null): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     const record: ScanRecord = {
       id,
       status: 'pending',
-      errorCode: waitsFor,
+      errorCode: waitsFor?.code ?? null,
+      resetAt: waitsFor?.resetAt,
       sourceType: 'link' in input ? 'share_url' : input.sourceType,
       sourceUrl: 'link' in input ? input.link : null,
       createdAt: new Date().toISOString(),

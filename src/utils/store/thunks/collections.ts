@@ -34,7 +34,7 @@ export const saveCollection = createTask(
     if (getState().saved.outbox.length === 0 && extra.inTurn.activeCount === 0) {
       const { session } = extra;
       try {
-        await extra.inTurn(() => sendEdit(extra.api, edit));
+        await extra.inTurn(() => dispatch(sendEdit(edit)));
         dispatch(editConfirmed(edit));
         return collectionId;
       } catch (error) {

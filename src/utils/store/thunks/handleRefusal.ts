@@ -11,9 +11,9 @@ export const handleRefusal =
   ({ code, message }: Failure): Thunk =>
   (dispatch, getState, { session }) => {
     if (!session) return;
-    if (code === 'unauthorized') {
+    if (code === 'unauthorized' || code === 'account_deleted') {
       const { userId } = getState().app;
-      void dispatch(closeSession());
+      void dispatch(closeSession({ deleted: code === 'account_deleted' }));
       if (userId) dispatch(noticed(message));
     } else if (code === 'subscription_required') {
       dispatch(accessRefused());

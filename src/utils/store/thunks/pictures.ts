@@ -1,18 +1,26 @@
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
+import { withinBudget } from '../../../../core/budget';
+import { rank } from '../../../../core/ranking';
 import { scanPhotoUrl } from '../../api/createApi';
+import { mayPass, toFailure } from '../../api/failure';
 import { files } from '../../device/files';
 import { removePictures } from '../cache/eviction';
 import { pictureName, type PictureKind } from '../cache/pictureName';
 import { RESULT_PREFIX, selectKeptScans } from '../cache/sections';
-import { removeValues } from '../cache/storage';
+import { namesOfValues, readValue, removeValues } from '../cache/storage';
+import { itemsOf } from '../heldResult';
 import type { RootState } from '../reducer';
 import { selectSaved } from '../savedSelectors';
+import { selectDismissedStyles } from '../selectors';
 import { pictureKept, picturesDropped } from '../slices/pictures';
 import type { Thunk } from '../thunk';
-import type { Product } from '../types';
+import type { HeldResult, Product } from '../types';
+import { receiveResult } from './results';
 
 const PRODUCT_PICTURES = 1000;
+/** Those that a result shows before "Show more", for the newest fifty scans or so. */
+const CARD_PICTURES = { perItem: 6, inAll: 1200 };
 
 type Pictured = Pick<Product, 'id' | 'imageUrl'>;
 
@@ -57,15 +65,73 @@ function picturedProducts(state: RootState): Pictured[] {
   return uniqBy(orderBy(products, 'at', 'desc'), 'id').slice(0, PRODUCT_PICTURES);
 }
 
+/** The first cards of each item, as the result opens under the profile's budget and style. */
+function firstCards(result: HeldResult | undefined, state: RootState): Pictured[] {
+  const { profile } = state.account;
+  if (!result || !profile) return [];
+  const budget = { min: profile.budgetMin, max: profile.budgetMax, currency: profile.currency };
+  const dismissed = selectDismissedStyles(state);
+  return itemsOf(result).flatMap(({ matches }) => {
+    const shown = matches.filter(
+      (match) => withinBudget(match.displayPrice, budget) && !dismissed.has(match.styleId),
+    );
+    return rank(shown, profile.style).slice(0, CARD_PICTURES.perItem);
+  });
+}
+
+/** The first cards of the kept scans, newest first, as far as the bound allows. */
+async function picturedCards(userId: string, state: RootState): Promise<Pictured[]> {
+  const cards = new Map<string, Pictured>();
+  for (const { id } of selectKeptScans(state)) {
+    if (cards.size >= CARD_PICTURES.inAll) break;
+    const result = state.results[id] ?? (await readValue<HeldResult>(userId, RESULT_PREFIX + id));
+    for (const card of firstCards(result, state)) cards.set(card.id, card);
+  }
+  return [...cards.values()].slice(0, CARD_PICTURES.inAll);
+}
+
 /** One at a time, so that it never crowds out what the shopper is waiting for. */
-export const keepSavedPictures = (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
+const keepInTurn =
+  (steps: readonly Thunk<Promise<void>>[]): Thunk<Promise<void>> =>
+  async (dispatch, _, services) => {
+    const { session } = services;
+    for (const step of steps) if (services.session === session) await dispatch(step);
+  };
+
+export const keepCardPictures =
+  (scanId: string): Thunk<Promise<void>> =>
+  (dispatch, getState) =>
+    dispatch(keepInTurn(firstCards(getState().results[scanId], getState()).map(keepProductPicture)));
+
+/** Fetches the results that this phone has never held: those of another phone, or of an earlier session. */
+export const keepResults = (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
+  const { api, session } = services;
+  if (!session) return;
+  const stored = await namesOfValues(session.userId);
+  const isHeld = (id: string): boolean =>
+    stored.has(RESULT_PREFIX + id) || !!getState().results[id]?.answered.done;
+  for (const { id, status } of selectKeptScans(getState())) {
+    if (status !== 'done' || isHeld(id) || services.session !== session) continue;
+    try {
+      const scan = await api.scan(id, {});
+      if (!isHeld(id)) dispatch(receiveResult(scan));
+    } catch (error) {
+      if (mayPass(toFailure(error))) return;
+    }
+  }
+};
+
+export const keepPictures = (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
   const { session } = services;
   const state = getState();
-  const scanIds = selectKeptScans(state).flatMap(({ id, sent }) => (sent ? id : []));
-  for (const keep of [...picturedProducts(state).map(keepProductPicture), ...scanIds.map(keepScanPhoto)]) {
-    if (services.session !== session) return;
-    await dispatch(keep);
-  }
+  if (!session || !state.app.online) return;
+  const cards = await picturedCards(session.userId, state);
+  const steps = [
+    ...picturedProducts(state).map(keepProductPicture),
+    ...selectKeptScans(state).flatMap(({ id, sent }) => (sent ? keepScanPhoto(id) : [])),
+    ...cards.map(keepProductPicture),
+  ];
+  if (services.session === session) await dispatch(keepInTurn(steps));
 };
 
 /** Removes the results and pictures that have fallen outside the cache's bounds. */
@@ -73,15 +139,18 @@ export const trimCache =
   (): Thunk<Promise<void>> =>
   async (dispatch, getState, { persist }) => {
     await persist();
-    const state = getState();
-    const { userId } = state.app;
+    const { app, pictures: before } = getState();
+    const { userId } = app;
     if (!userId) return;
+    const cards = await picturedCards(userId, getState());
+    const state = getState();
+    if (state.app.userId !== userId) return;
     const scanIds = selectKeptScans(state).map(({ id }) => id);
     const kept = new Set([
       ...scanIds.flatMap((id) => [RESULT_PREFIX + id, pictureName(userId, 'scan', id)]),
-      ...picturedProducts(state).map(({ id }) => pictureName(userId, 'product', id)),
+      ...[...picturedProducts(state), ...cards].map(({ id }) => pictureName(userId, 'product', id)),
     ]);
-    const pictures = Object.keys(state.pictures).filter((name) => !kept.has(name));
+    const pictures = Object.keys(before).filter((name) => !kept.has(name));
     dispatch(picturesDropped(pictures));
     await removeValues(
       (owner, name) => owner === userId && name.startsWith(RESULT_PREFIX) && !kept.has(name),

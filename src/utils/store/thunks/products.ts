@@ -1,12 +1,13 @@
 import { snapshotSchema } from '../../../../core/api/products';
 import type { SignalEvent } from '../../../../core/ranking';
+import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
 import { selectIsFavourite } from '../savedSelectors';
-import { dismissedChanged } from '../slices/saved';
-import type { Thunk } from '../thunk';
+import { availabilityReceived, dismissedChanged } from '../slices/saved';
+import { createTask, type Thunk } from '../thunk';
 import type { Product } from '../types';
 import { keepProductPicture } from './pictures';
-import { makeEdit } from './sendEdits';
+import { makeEdit, sendEdits } from './sendEdits';
 
 /** Enough to cover the cached scans until the server, which remembers every dismissal, has answered for them. */
 const DISMISSALS_KEPT = 1000;
@@ -40,6 +41,13 @@ const sendSignal = (id: string, productMatchId: string, event: SignalEvent): Thu
 
 export const logClick = (productId: string): Thunk => sendSignal(newId(), productId, 'click');
 
+/** Whether the shop still has the product, which may have changed since the list was read. */
+export const checkAvailable = createTask('products/check', async (productId: string, { dispatch, extra }) => {
+  const { available } = await extra.api.product(productId);
+  dispatch(availabilityReceived({ productId, available }));
+  return available;
+});
+
 export const dismissProduct =
   (productId: string): Thunk =>
   (dispatch, getState) => {
@@ -63,3 +71,16 @@ export const undoDismiss =
     dispatch(dismissedChanged(dismissed.filter((dismissal) => dismissal !== undone)));
     dispatch(makeEdit({ type: 'removeSignal', signalId: undone.signalId }));
   };
+
+export const countHiddenProducts = createTask('products/countHidden', async (_, { dispatch, extra }) => {
+  await dispatch(sendEdits());
+  return (await extra.api.dismissals()).count;
+});
+
+export const restoreHiddenProducts = createTask('products/restoreHidden', async (_, { dispatch, extra }) => {
+  // A dismissal that arrived later would hide its product again.
+  const unsent = await dispatch(sendEdits());
+  if (unsent) throw new FailureError(unsent);
+  await extra.api.clearDismissals();
+  dispatch(dismissedChanged([]));
+});

@@ -5,15 +5,16 @@ import { FailureError, failureOf, mayPass, toFailure, type Failure } from '../..
 import { files } from '../../device/files';
 import { pictureName } from '../cache/pictureName';
 import type { RootState } from '../reducer';
+import { meetsDailyLimit } from '../scanFailure';
 import { grantsAccess, selectRecentScans, selectScan } from '../selectors';
 import { scanChanged } from '../slices/scans';
 import type { Thunk } from '../thunk';
 import type { ScanRecord } from '../types';
-import { keepScanPhoto } from './pictures';
+import { keepCardPictures, keepScanPhoto } from './pictures';
 import { receiveResult } from './results';
 
 const POLL_AGAIN_MS = 1000;
-const WAITED_OUT = ['subscription_required', 'consent_required', 'daily_limit'];
+const WAITED_OUT = ['subscription_required', 'consent_required'];
 
 /** The phone chose the id, so sending a scan that did arrive last time makes no second one. */
 async function send(
@@ -54,8 +55,9 @@ const follow =
     }
   };
 
-/** A share was not picked from the phone and may be hard to find again, so it waits where a photo would fail. */
+/** Any scan waits for the daily limit. A share may be hard to find again, so it also waits where a photo would fail. */
 function statusAfter(failure: Failure, { sent, sourceType }: ScanRecord): 'pending' | 'failed' {
+  if (failure.code === 'daily_limit' && !sent) return 'pending';
   const isShare = sourceType === 'share_image' || sourceType === 'share_url';
   const canWait = WAITED_OUT.includes(failure.code) || (mayPass(failure) && failure.code !== 'timeout');
   return isShare && !sent && canWait ? 'pending' : 'failed';
@@ -80,6 +82,7 @@ export const runScan =
       if (retry) await api.retryScan(id, run.signal);
       void dispatch(keepScanPhoto(id));
       await dispatch(follow(id, run.signal));
+      void dispatch(keepCardPictures(id));
     } catch (error) {
       const latest = selectScan(getState(), id);
       // Whoever stopped the run has also said what becomes of the scan.
@@ -107,11 +110,11 @@ export const stopRuns =
   };
 
 /** Goes by the server's entitlement alone, so that a share in the background does not meet 402 again and again. */
-function reasonToWait({ app, account }: RootState, { resetAt }: ScanRecord): string | null {
+function reasonToWait({ app, account }: RootState, scan: ScanRecord): string | null {
   if (!app.online) return 'offline';
   if (!grantsAccess(account.entitlement)) return 'subscription_required';
   if (!account.profile?.consent) return 'consent_required';
-  return resetAt && Date.parse(resetAt) > Date.now() ? 'daily_limit' : null;
+  return meetsDailyLimit(scan) ? 'daily_limit' : null;
 }
 
 /** Takes up the scans that a restart interrupted, and the shares that have nothing left to wait for. */

@@ -1,8 +1,9 @@
 import { hasAccess } from '../../../../core/entitlement';
-import { FailureError, type FailureCode } from '../../api/failure';
+import { FailureError, failureOf, type Failure } from '../../api/failure';
 import { newId } from '../../api/newId';
 import { photos } from '../../device/photos';
 import type { PhotoSource } from '../../device/types';
+import { meetsDailyLimit } from '../scanFailure';
 import { selectHasAccess, selectRecentScans, selectScan } from '../selectors';
 import { prompted } from '../slices/app';
 import { leftHistory, pageFailed, pageReceived, scanChanged } from '../slices/scans';
@@ -13,22 +14,23 @@ import { runScan, startWaitingScans, stopRun } from './runScan';
 import { makeEdit } from './sendEdits';
 
 /** Why a scan cannot start now, if there is a reason. Opens the paywall or the consent dialog where one would help. */
-export const findObstacle = (): Thunk<Promise<FailureCode | null>> => async (dispatch, getState) => {
+export const findObstacle = (): Thunk<Promise<Failure | null>> => async (dispatch, getState) => {
   const { app, account } = getState();
-  if (!app.online) return 'offline';
+  if (!app.online) return failureOf('offline');
   // A period that has ended by the clock has most often been renewed since it was read.
   if (!selectHasAccess(getState()) && hasAccess(account.entitlement?.status ?? 'none')) {
     await dispatch(refreshEntitlement());
   }
   if (!selectHasAccess(getState())) {
     dispatch(prompted('paywall'));
-    return 'subscription_required';
+    return failureOf('subscription_required');
   }
   if (!account.profile?.consent) {
     dispatch(prompted('consent'));
-    return 'consent_required';
+    return failureOf('consent_required');
   }
-  return null;
+  const resetAt = selectRecentScans(getState()).find((scan) => !scan.sent && meetsDailyLimit(scan))?.resetAt;
+  return resetAt ? { ...failureOf('daily_limit'), resetAt } : null;
 };
 
 const requireNoObstacle = (): Thunk<Promise<void>> => async (dispatch) => {
@@ -44,10 +46,12 @@ export type PhotoOutcome =
 /** Answers as soon as the scan has started. */
 export const scanPhoto = createTask(
   'scans/scanPhoto',
-  async (source: PhotoSource, { dispatch }): Promise<PhotoOutcome> => {
+  async (source: PhotoSource, { dispatch, extra }): Promise<PhotoOutcome> => {
+    const { session } = extra;
     await dispatch(requireNoObstacle());
     const picked = await photos.pick(source);
     if (typeof picked === 'string') return { outcome: picked };
+    if (extra.session !== session) throw new FailureError('unauthorized');
     const scanId = newId();
     await dispatch(addScan(scanId, { sourceType: source, uri: picked.uri }));
     void dispatch(runScan(scanId));

@@ -1,15 +1,19 @@
 import pickBy from 'lodash/pickBy';
 import type { Session } from '../../../../core/api/account';
+import { toFailure, type Failure } from '../../api/failure';
 import { billing } from '../../device/billing';
 import { files } from '../../device/files';
 import { sessionVault } from '../../device/sessionVault';
-import { evictUsers } from '../cache/eviction';
+import { evictUsers, wipeUser } from '../cache/eviction';
 import { ownerOfPicture } from '../cache/pictureName';
 import { readSections } from '../cache/sections';
+import { setSharesAside } from '../cache/shareOwners';
 import type { AccountState } from '../slices/account';
+import { noticed } from '../slices/app';
 import { sessionClosed, sessionOpened } from '../slices/session';
 import type { Thunk } from '../thunk';
 import { stopRuns } from './runScan';
+import { readShareInbox } from './shares';
 import { refreshEverything } from './sync';
 
 /** Shows what the cache holds at once. Only a user who is new to this phone has to wait for the server. */
@@ -38,25 +42,50 @@ export const openSession =
       services.session = null;
       throw error;
     }
-    void Promise.allSettled([evictUsers((owner) => owner !== userId), dispatch(refreshEverything())]);
+    void Promise.allSettled([
+      evictUsers((owner) => owner !== userId),
+      dispatch(readShareInbox()),
+      dispatch(refreshEverything()),
+    ]);
   };
 
 export const restoreSession = (): Thunk<Promise<void>> => async (dispatch) => {
+  // With an unreadable keychain, or with neither cache nor server, signing in is the way forward.
+  const session = await sessionVault.read().catch(() => null);
+  let failure: Failure | undefined;
   try {
-    const session = await sessionVault.read();
     if (session) return await dispatch(openSession(session));
-  } catch {
-    // With an unreadable keychain, or with neither cache nor server, signing in is the way forward.
+  } catch (error) {
+    failure = toFailure(error);
   }
+  if (session) await Promise.allSettled([setSharesAside(session.userId)]);
   dispatch(sessionClosed());
+  if (failure?.code === 'storage_unreadable') dispatch(noticed(failure.message));
 };
 
-/** Leaves the cache alone: after a 401 the same user is likely to be back. */
-export const closeSession = (): Thunk<Promise<void>> => async (dispatch, _, services) => {
-  services.session = null;
-  dispatch(sessionClosed());
-  dispatch(stopRuns());
-  // RevenueCat's log-out needs the network. The next log-in replaces the user either way.
-  billing.logOut().catch(() => undefined);
-  await Promise.allSettled([sessionVault.clear(), services.persist()]);
-};
+/** Leaves on the phone only the user's unsent work and shares, or nothing once the account is `deleted`. */
+export const closeSession =
+  ({ deleted = false } = {}): Thunk<Promise<unknown>> =>
+  (dispatch, _, services) => {
+    if (!services.session) return services.closing;
+    const { userId } = services.session;
+    services.session = null;
+    dispatch(sessionClosed());
+    dispatch(stopRuns());
+    // RevenueCat's log-out needs the network. The next log-in replaces the user either way.
+    billing.logOut().catch(() => undefined);
+
+    // A deleted account's token goes last: if the app is killed meanwhile, the next launch wipes again.
+    const steps = deleted
+      ? [services.persist, () => wipeUser(userId), sessionVault.clear]
+      : [
+          () => setSharesAside(userId),
+          sessionVault.clear,
+          services.persist,
+          () => evictUsers((owner) => owner === userId),
+        ];
+    services.closing = (async () => {
+      for (const step of steps) await Promise.allSettled([step()]);
+    })();
+    return services.closing;
+  };

@@ -3,6 +3,8 @@ import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
 import type { InboxShare } from '../../device/NativeOutfitFiles';
 import { shareInbox } from '../../device/shareInbox';
+import { formatMoment } from '../../format/dates';
+import { sharesOf } from '../cache/shareOwners';
 import type { RootState } from '../reducer';
 import { selectRecentScans, selectScan, selectStage } from '../selectors';
 import { noticed, shareArrived, shareSettled } from '../slices/app';
@@ -36,12 +38,16 @@ function linkIn(text: string): string {
 
 const startOrQueue =
   (scanId: string, input: ScanInput): Thunk<Promise<ShareOutcome>> =>
-  async (dispatch) => {
+  async (dispatch, getState) => {
+    const { userId } = getState().app;
     const obstacle = await dispatch(findObstacle());
+    if (getState().app.userId !== userId) throw new FailureError('unauthorized');
     await dispatch(addScan(scanId, input, obstacle));
     if (!obstacle) void dispatch(runScan(scanId));
-    if (obstacle === 'offline')
+    if (obstacle?.code === 'offline')
       dispatch(noticed("You're offline. This scan will start when you're back online."));
+    if (obstacle?.resetAt)
+      dispatch(noticed(`${obstacle.message}. This scan waits until ${formatMoment(obstacle.resetAt)}.`));
     return { scanId, queued: obstacle !== null };
   };
 
@@ -76,18 +82,21 @@ const receiveShare =
     const state = getState();
     if (state.app.shares.some(({ id }) => id === share.id)) return;
     if (isRepeat(share, state)) return (await persist()) && shareInbox.remove(share.id);
-    const show = (): unknown => dispatch(shareArrived(share));
+    const show = (): unknown => getState().app.userId === state.app.userId && dispatch(shareArrived(share));
     // One that cannot be queued is shown, and the intake then says what is wrong with it.
     return !state.app.online && selectStage(state) === 'main'
       ? dispatch(takeShare(share)).catch(show)
       : show();
   };
 
-/** A share stays in the native inbox, whoever is signed in, until it is analysed, queued or discarded. */
+/** A share stays in the native inbox, where only its owner finds it, until it is analysed, queued or discarded. */
 export const readShareInbox = createTask('shares/read', (_, { dispatch, getState, extra }) =>
   extra.inboxTurn(async () => {
-    if (!getState().app.started) return;
-    for (const share of await shareInbox.list()) await dispatch(receiveShare(shareOf(share)));
+    const { userId } = getState().app;
+    if (!userId) return;
+    for (const share of await sharesOf(userId)) {
+      if (getState().app.userId === userId) await dispatch(receiveShare(shareOf(share)));
+    }
   }),
 );
 

@@ -4,7 +4,7 @@ import { accountChanged } from '../slices/account';
 import { savedFailed, savedReceived } from '../slices/saved';
 import { createTask, type Thunk } from '../thunk';
 import { refreshEntitlement } from './billing';
-import { keepSavedPictures, trimCache } from './pictures';
+import { keepPictures, keepResults, trimCache } from './pictures';
 import { startWaitingScans } from './runScan';
 import { refreshScans } from './scans';
 import { sendEdits } from './sendEdits';
@@ -54,6 +54,7 @@ export const refreshEverything = createTask('sync/everything', async (_, { dispa
   if (!getState().app.userId) return;
   extra.picturesAsked.clear();
   await Promise.all([dispatch(refreshAccountAndScans()), dispatch(refreshRates()), dispatch(refreshSaved())]);
+  await dispatch(keepResults());
   await dispatch(trimCache());
-  await dispatch(keepSavedPictures());
+  await dispatch(keepPictures());
 });

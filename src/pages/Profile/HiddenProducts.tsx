@@ -1,0 +1,57 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { MessageDialog } from '../../components/MessageDialog';
+import { useNotice } from '../../components/Notices';
+import { ValueRow } from '../../components/preferences/ValueRow';
+import { useTask } from '../../utils/store/hooks';
+import { countHiddenProducts, restoreHiddenProducts } from '../../utils/store/thunks/products';
+
+/** How many products "Not for me" has hidden, and the way to bring them back. */
+export function HiddenProducts(): ReactElement {
+  const notify = useNotice();
+  const { run: countHidden } = useTask(countHiddenProducts);
+  const restoring = useTask(restoreHiddenProducts);
+  /** Unknown while the server cannot be asked. */
+  const [count, setCount] = useState<number>();
+  const [open, setOpen] = useState(false);
+  useFocusEffect(
+    useCallback(() => {
+      void countHidden().then((result) => setCount(result.ok ? result.value : undefined));
+    }, [countHidden]),
+  );
+
+  const close = () => {
+    setOpen(false);
+    restoring.reset();
+  };
+  const restore = async () => {
+    if (!(await restoring.run()).ok) return;
+    setCount(0);
+    close();
+    notify({ message: 'Hidden products can show again' });
+  };
+
+  const none = count === 0;
+  return (
+    <>
+      <ValueRow
+        title="Hidden products"
+        value={none ? 'None' : String(count ?? '')}
+        onPress={() => setOpen(true)}
+      />
+      {open && (
+        <MessageDialog
+          title={none ? 'Nothing is hidden' : 'Bring back hidden products?'}
+          message={
+            none
+              ? '“Not for me” hides a product from all your scans. You can bring it back here.'
+              : 'Everything that you marked “Not for me” can show in your scans again.'
+          }
+          action={none ? undefined : { label: 'Bring back', busy: restoring.busy, onPress: restore }}
+          error={restoring.failure?.message}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
