@@ -52,6 +52,12 @@ test('only the wanted spans are fetched, once, with progress', async (t) => {
   assert.match(store.onProgress.mock.calls.at(-1).arguments[0], /tiny\.safetensors.*100%/);
 });
 
+test('a damaged download is fetched again', async (t) => {
+  const store = await storeOn(t, withRanges);
+  writeFileSync(await downloadModelFile(file, store), Buffer.from(kept).fill(0, 5000, 5100));
+  assert.deepEqual(readFileSync(await downloadModelFile(file, store)), kept);
+});
+
 test('a mirror that ignores ranges gives the same file', async (t) => {
   const store = await storeOn(t, (_, response) => response.end(whole));
   assert.deepEqual(readFileSync(await downloadModelFile(file, store)), kept);

@@ -1,4 +1,5 @@
 import { createHash } from 'node:crypto';
+import { createReadStream } from 'node:fs';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { messageOf } from '../../errors.ts';
@@ -43,10 +44,16 @@ async function* checkedBytes(
   if (hash.digest('hex') !== file.sha256) throw new Error('its SHA-256 is not the expected one');
 }
 
-/** Returns the file's path in the models folder, downloading it first if it is not there. */
+async function sha256Of(path: string): Promise<string> {
+  const hash = createHash('sha256');
+  for await (const chunk of createReadStream(path, { highWaterMark: 1 << 20 })) hash.update(chunk);
+  return hash.digest('hex');
+}
+
+/** Returns the file's path in the models folder, downloading it first if it is not there or is damaged. */
 export function downloadModelFile(file: ModelFile, store: ModelStore): Promise<string> {
   const url = `${store.hubUrl.replace(/\/$/, '')}/${file.path}`;
-  return ensureFile(join(store.modelsDir, file.name), async (draft) => {
+  async function download(draft: string): Promise<void> {
     try {
       await writeFile(draft, checkedBytes(url, file, store.onProgress), { flush: true });
     } catch (cause) {
@@ -55,5 +62,10 @@ export function downloadModelFile(file: ModelFile, store: ModelStore): Promise<s
         { cause },
       );
     }
-  });
+  }
+  return ensureFile(
+    join(store.modelsDir, file.name),
+    download,
+    async (path) => (await sha256Of(path)) === file.sha256,
+  );
 }

@@ -15,11 +15,15 @@ export async function removeAbandonedDrafts(folder: string): Promise<void> {
 }
 
 /**
- * Makes a file unless it exists. It appears whole or not at all, so processes that start together need no
+ * Makes a file unless a sound one exists. It appears whole or not at all, so processes that start together need no
  * lock: each writes a draft of its own, and the drafts are equal.
  */
-export async function ensureFile(path: string, write: (draft: string) => Promise<void>): Promise<string> {
-  if (existsSync(path)) return path;
+export async function ensureFile(
+  path: string,
+  write: (draft: string) => Promise<void>,
+  isSound: (path: string) => boolean | Promise<boolean> = () => true,
+): Promise<string> {
+  if (existsSync(path) && (await isSound(path))) return path;
   await mkdir(dirname(path), { recursive: true });
   const draft = `${path}.${randomUUID()}.part`;
   try {

@@ -6,6 +6,7 @@ import { downloadModelFile, type ModelStore } from './downloadModelFile.ts';
 import { ensureFile, removeAbandonedDrafts } from './ensureFile.ts';
 import type { ModelFile } from './modelFiles.ts';
 import type { Model } from './passes.ts';
+import { isSealed, sealed } from './seal.ts';
 
 export interface ModelSpec {
   /** Names the cached graph, so it must change whenever the weights or `build` do. */
@@ -16,15 +17,18 @@ export interface ModelSpec {
   build(graph: Graph, weights: Weights): void;
 }
 
-/** Writes the model's ONNX graph into the models folder on first use. */
+export const modelPath = ({ name }: ModelSpec, modelsDir: string): string => join(modelsDir, `${name}.onnx`);
+
+/** Writes the model's ONNX graph into the models folder on first use, and again if it is found damaged. */
 export async function prepareModel(spec: ModelSpec, store: ModelStore): Promise<Model> {
-  const path = await ensureFile(join(store.modelsDir, `${spec.name}.onnx`), async (draft) => {
+  async function write(draft: string): Promise<void> {
     await removeAbandonedDrafts(store.modelsDir);
     const source = await downloadModelFile(spec.weights, store);
     store.onProgress(`Preparing the model ${spec.name}`);
     const graph = new Graph();
     spec.build(graph, new Weights(await readFile(source)));
-    await writeFile(draft, graph.toOnnx(spec.name), { flush: true });
-  });
+    await writeFile(draft, sealed(graph.toOnnx(spec.name)), { flush: true });
+  }
+  const path = await ensureFile(modelPath(spec, store.modelsDir), write, isSealed);
   return { path, isLight: spec.isLight ?? false };
 }
