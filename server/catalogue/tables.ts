@@ -78,6 +78,7 @@ declare module '../db/tables.ts' {
     product: ProductTable;
     /** Every stored picture, so that those which nothing shows any more can be found. */
     picture: { key: string; storedAt: Date };
-    exchangeRates: Rates & { single: Generated<boolean> };
+    /** `lastRead` is the latest table as it came, with the rates that were not believed. */
+    exchangeRates: Rates & { single: Generated<boolean>; lastRead: Rates | null };
   }
 }

@@ -9,4 +9,6 @@ alter table session
 alter table signal alter at drop not null;
 
 alter table scan add kept_until timestamptz;
+
+alter table exchange_rates add last_read jsonb;
 `;
