@@ -83,7 +83,7 @@ export async function createApp(services: Services, { outside, isReady }: AppOpt
   await publishOpenApi(app);
 
   const billing = createBilling(services, outside);
-  statusRoutes(app, services.db, isReady);
+  statusRoutes(app, services, isReady);
   pageRoutes(app);
   accountRoutes(app, services, createApple(outside, services.now));
   billingRoutes(app, billing, outside.REVENUECAT_WEBHOOK_AUTHORIZATION);

@@ -1,4 +1,3 @@
-import { join } from 'node:path';
 import type { Logger } from 'pino';
 import { ACCOUNT_QUEUES } from '../accounts/queues.ts';
 import { CATALOGUE_QUEUES } from '../catalogue/queues.ts';
@@ -8,13 +7,11 @@ import { createGuardedFetch } from '../outbound/guardedFetch.ts';
 import { SCAN_QUEUES } from '../scans/queues.ts';
 import type { Services } from '../services.ts';
 import type { Settings } from '../settings.ts';
-import { diskStore } from '../storage/diskStore.ts';
+import { openStore } from '../storage/openStore.ts';
 
 export async function openServices(settings: Settings, log: Logger): Promise<Services> {
-  const { DATABASE_URL, OUTFIT_HOME, S3_BUCKET } = settings;
-  const blobs = S3_BUCKET
-    ? (await import('../storage/s3Store.ts')).s3Store(S3_BUCKET, settings.S3_ENDPOINT)
-    : await diskStore(join(OUTFIT_HOME, 'photos'));
+  const { DATABASE_URL, OUTFIT_HOME } = settings;
+  const blobs = await openStore(settings);
   const engine = DATABASE_URL ? postgresEngine(DATABASE_URL, log) : await embeddedEngine(OUTFIT_HOME);
   const database = await openDatabase(engine, [...SCAN_QUEUES, ...ACCOUNT_QUEUES, ...CATALOGUE_QUEUES], log);
   return {

@@ -2,11 +2,15 @@ import { sql } from 'kysely';
 import * as z from 'zod';
 import { ratesSchema } from '../../core/api/account.ts';
 import { currentRates } from '../catalogue/rates/currentRates.ts';
-import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import type { App } from '../http/App.ts';
+import type { Services } from '../services.ts';
 
-export function statusRoutes(app: App, db: Db, isReady: () => boolean | Promise<boolean>): void {
+export function statusRoutes(
+  app: App,
+  { db, blobs }: Pick<Services, 'db' | 'blobs'>,
+  isReady: () => boolean | Promise<boolean>,
+): void {
   app.get(
     '/health',
     {
@@ -14,7 +18,7 @@ export function statusRoutes(app: App, db: Db, isReady: () => boolean | Promise<
       schema: { summary: 'Whether scans can run', response: { 200: z.object({ status: z.literal('ok') }) } },
     },
     async () => {
-      await sql`select 1`.execute(db);
+      await Promise.all([sql`select 1`.execute(db), blobs.check()]);
       if (!(await isReady())) throw new Refusal('unavailable', 'Scans cannot run yet. Try again shortly.');
       return { status: 'ok' as const };
     },

@@ -1,5 +1,6 @@
 import type { FastifyError } from 'fastify';
 import { Refusal } from '../errors.ts';
+import { StoreFailure } from '../storage/types.ts';
 
 const FOREIGN_KEY_VIOLATION = '23503';
 // The network's errors, then PostgreSQL's: connection, resources, shutdown or start-up, and deadlock.
@@ -14,7 +15,7 @@ export const accountDeleted = (): Refusal => new Refusal('account_deleted', 'Thi
 export const unavailable = (cause?: unknown): Refusal =>
   new Refusal('unavailable', 'The service is unavailable just now. Try again shortly.', { cause });
 
-type Thrown = Partial<FastifyError> & { constraint?: string; $fault?: string };
+type Thrown = Partial<FastifyError> & { constraint?: string };
 
 /** A write failed because its user's account was deleted after the request began. */
 export const isAccountGone = ({ code, constraint = '' }: Thrown): boolean =>
@@ -43,7 +44,7 @@ export function asRefusal(thrown: unknown): Refusal {
   if (isAccountGone(error)) return accountDeleted();
   // Another request changed a row that this one builds on, so a second try will do.
   if (code === FOREIGN_KEY_VIOLATION) return unavailable(thrown);
-  const storeFailed = error.$fault === 'server' || error.name === 'TimeoutError';
-  if (storeFailed || OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message)) return unavailable(thrown);
+  if (thrown instanceof StoreFailure || OUTAGE_CODE.test(code) || OUTAGE_MESSAGE.test(message))
+    return unavailable(thrown);
   return new Refusal('internal', 'Something went wrong on our side.', { cause: thrown });
 }

@@ -1,11 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { access, mkdir, readdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rename, rm, statfs, writeFile } from 'node:fs/promises';
 import { dirname, join, resolve, sep } from 'node:path';
 import type { BlobStore } from './types.ts';
 
-export async function diskStore(root: string): Promise<BlobStore> {
-  const drafts = join(root, 'drafts');
-  await mkdir(drafts, { recursive: true, mode: 0o700 });
+/** With less than this the next few uploads would fail. */
+const LEAST_FREE_BYTES = 10e6;
+
+const draftsIn = (root: string): string => join(root, 'drafts');
+
+export async function makeStoreFolder(root: string): Promise<void> {
+  await mkdir(draftsIn(root), { recursive: true, mode: 0o700 });
+}
+
+/** A folder that vanishes is not made anew, since it may be a volume that will come back with its photos. */
+export function diskStore(root: string): BlobStore {
+  const drafts = draftsIn(root);
+
+  /** A file is known to be absent only while the store itself is there. */
+  async function requireAbsent(error: NodeJS.ErrnoException): Promise<void> {
+    if (error.code !== 'ENOENT') throw error;
+    await access(drafts);
+  }
 
   /** A process that is killed while it writes leaves a draft, which must go when its photo does. */
   async function removeDrafts(keyPrefix: string): Promise<void> {
@@ -24,23 +39,26 @@ export async function diskStore(root: string): Promise<BlobStore> {
     async put(key, bytes) {
       const path = pathOf(key);
       const draft = join(drafts, `${encodeURIComponent(key)}.${randomUUID()}`);
-      await mkdir(dirname(path), { recursive: true, mode: 0o700 });
-      await writeFile(draft, bytes, { flush: true });
-      await rename(draft, path);
-    },
-    async get(key) {
       try {
-        return await readFile(pathOf(key));
+        await writeFile(draft, bytes, { flush: true });
+        await mkdir(dirname(path), { recursive: true, mode: 0o700 });
+        await rename(draft, path);
       } catch (error) {
-        if ((error as NodeJS.ErrnoException).code === 'ENOENT') return null;
+        await rm(draft, { force: true });
         throw error;
       }
     },
-    has: (key) =>
+    get: async (key) => readFile(pathOf(key)).catch((error) => requireAbsent(error).then(() => null)),
+    has: async (key) =>
       access(pathOf(key)).then(
         () => true,
-        (error) => (error.code === 'ENOENT' ? false : Promise.reject(error)),
+        (error) => requireAbsent(error).then(() => false),
       ),
+    async check() {
+      await access(drafts, constants.W_OK);
+      const { bavail, bsize } = await statfs(drafts);
+      if (bavail * bsize < LEAST_FREE_BYTES) throw new Error(`The disk of ${root} is full`);
+    },
     async remove(key) {
       await removeDrafts(key);
       await rm(pathOf(key), { force: true });

@@ -1,6 +1,7 @@
 import {
   DeleteObjectCommand,
   GetObjectCommand,
+  HeadBucketCommand,
   HeadObjectCommand,
   NoSuchKey,
   NotFound,
@@ -18,6 +19,9 @@ export function s3Store(Bucket: string, endpoint: string | undefined): BlobStore
   const client = new S3Client({
     endpoint,
     forcePathStyle: endpoint !== undefined,
+    // By default the SDK adds a CRC32 to every upload, which several other stores refuse.
+    requestChecksumCalculation: 'WHEN_REQUIRED',
+    responseChecksumValidation: 'WHEN_REQUIRED',
     requestHandler: { connectionTimeout: 3000, socketTimeout: 10_000 },
   });
 
@@ -43,6 +47,13 @@ export function s3Store(Bucket: string, endpoint: string | undefined): BlobStore
         () => true,
         (error) => (error instanceof NotFound ? false : Promise.reject(error)),
       ),
+    async check() {
+      // The reply to a HEAD has no body, so the SDK's own message says nothing.
+      await client.send(new HeadBucketCommand({ Bucket })).catch((error) => {
+        const status = error.$metadata?.httpStatusCode;
+        throw status ? new Error(`The bucket ${Bucket} answered ${status}`) : error;
+      });
+    },
     remove,
     async removeFolder(folder) {
       for await (const { Contents = [] } of paginateListObjectsV2(

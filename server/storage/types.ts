@@ -8,7 +8,12 @@ export interface BlobStore {
   remove(key: string): Promise<void>;
   /** Removes every key under `folder/`. */
   removeFolder(folder: string): Promise<void>;
+  /** Fails unless the store can be reached and has room. It writes nothing. */
+  check(): Promise<void>;
 }
+
+/** The store is gone, full, locked or down. Its message is for the operator. */
+export class StoreFailure extends Error {}
 
 /** Everything stored for one user lies under this folder, so that deleting the account is one call. */
 export const userFolder = (userId: string): string => `users/${userId}`;
