@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Command } from 'commander';
+import { escapeControls } from '../../core/controlCharacters.ts';
 import { FolderInUse } from '../db/lockFolder.ts';
 import { messageOf } from '../errors.ts';
 import { createGuardedFetch } from '../outbound/guardedFetch.ts';
@@ -17,8 +18,8 @@ import { stopSignal } from './stopSignal.ts';
 const LOCK_POLL_MS = 250;
 const args = process.argv.slice(2);
 const signal = stopSignal();
-const print = (line: string): void => void process.stdout.write(`${line}\n`);
-const note = (line: string): void => void process.stderr.write(`${line}\n`);
+const print = (line: string): void => void process.stdout.write(`${escapeControls(line)}\n`);
+const note = (line: string): void => void process.stderr.write(`${escapeControls(line)}\n`);
 
 // Each loads its code when called, so that a short command does not wait for the HTTP server's.
 function addServers(program: Command): void {

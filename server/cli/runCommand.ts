@@ -1,4 +1,5 @@
 import { Command, CommanderError } from 'commander';
+import { escapeControls } from '../../core/controlCharacters.ts';
 import { FolderInUse } from '../db/lockFolder.ts';
 import { messageOf } from '../errors.ts';
 import type { CommandContext } from './CommandContext.ts';
@@ -11,10 +12,17 @@ import { shopsCommand } from './shopsCommand.ts';
  */
 export async function runCommand(
   args: readonly string[],
-  context: Omit<CommandContext, 'fail'>,
+  given: Omit<CommandContext, 'fail'>,
   addCommands: (program: Command) => void = () => {},
 ): Promise<number> {
   let exitCode = 0;
+  // What commands show comes from feeds, pages and file names.
+  const context: CommandContext = {
+    ...given,
+    print: (line) => given.print(escapeControls(line)),
+    note: (line) => given.note(escapeControls(line)),
+    fail: () => void (exitCode = 1),
+  };
   const program = new Command('outfit')
     .description('Finds lookalikes to buy, within a budget, for each garment in an outfit photo.')
     .exitOverride()
@@ -23,8 +31,7 @@ export async function runCommand(
       writeErr: (text) => context.note(text.trimEnd()),
     });
   addCommands(program);
-  for (const add of [scanCommand, shopsCommand])
-    add(program, { ...context, fail: () => void (exitCode = 1) });
+  for (const add of [scanCommand, shopsCommand]) add(program, context);
 
   try {
     await program.parseAsync(args, { from: 'user' });

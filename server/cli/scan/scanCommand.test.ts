@@ -1,8 +1,10 @@
 import assert from 'node:assert/strict';
-import { writeFile } from 'node:fs/promises';
+import { randomBytes } from 'node:crypto';
+import { truncate, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { after, beforeEach, test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
+import sharp from 'sharp';
 import { scanSchema } from '../../../core/api/scans.ts';
 import { PHOTO_MAX_BYTES } from '../../../core/limits.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
@@ -14,6 +16,7 @@ import { openTestVision } from '../../testing/openTestVision.ts';
 import { dataPath, needsData } from '../../testing/sharedData.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import { runCommand } from '../runCommand.ts';
+import { MAX_FILE_BYTES } from './scanInput.ts';
 
 const outfit = await drawnOutfit();
 const site = await loopbackServer(({ url }, response) =>
@@ -33,9 +36,10 @@ const files = {
   'a.jpg': outfit,
   'wide.jpg': await drawnOutfit(500),
   'empty.jpg': '',
-  'big.jpg': Buffer.concat([outfit], PHOTO_MAX_BYTES + 1),
+  'big.jpg': outfit,
 };
 for (const [name, bytes] of Object.entries(files)) await writeFile(join(cwd, name), bytes);
+await truncate(join(cwd, 'big.jpg'), MAX_FILE_BYTES + 1);
 
 async function scan(args, { signal = new AbortController().signal, ...overrides } = {}) {
   const [out, notes] = [[], []];
@@ -82,7 +86,18 @@ test('inputs overlap, each gets its line in order, and one that cannot be read m
     ['done', 'not_found', 'photo_not_an_image', 'photo_empty', 'photo_too_large', 'unreadable_url', 'done'],
   );
   assert.deepEqual([code, scans[0].photo.width, scans[6].sourceUrl], [1, 500, `${site.url}/look`]);
-  assert.match(notes, /big\.jpg: This photo is over 4 MB/);
+  assert.match(notes, /big\.jpg: This file is over 100 MB/);
+});
+
+test("a camera's JPEG is scanned, although it is larger than an upload may be", async () => {
+  claude.reply = () => [];
+  const grain = { width: 4000, height: 3000, channels: 3 };
+  const { size } = await sharp(randomBytes(4000 * 3000 * 3), { raw: grain })
+    .jpeg({ quality: 75 })
+    .toFile(join(cwd, 'camera.jpg'));
+  assert.ok(size > PHOTO_MAX_BYTES);
+  const { scans } = await scan(['camera.jpg', '--json']);
+  assert.partialDeepStrictEqual(scans, [{ status: 'done', photo: { width: 1600, height: 1200 } }]);
 });
 
 test("a detector's failure is a failed line, with its cause on stderr", async () => {

@@ -3,7 +3,7 @@ import { createReadStream, existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Scan } from '../../../core/api/scans.ts';
-import { PHOTO_MAX_BYTES, SCAN_DEADLINE_MS } from '../../../core/limits.ts';
+import { SCAN_DEADLINE_MS } from '../../../core/limits.ts';
 import type { Rates } from '../../../core/money.ts';
 import { findLink } from '../../../core/sharedText.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
@@ -14,7 +14,9 @@ import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Detector, Photo, Vision } from '../../vision/types.ts';
 import { analysePhoto, failureOf } from '../../scans/worker/analysePhoto.ts';
 import { matchItems } from '../../scans/reading/matchItems.ts';
-import { photoTooLarge } from '../../scans/intake/photoTooLarge.ts';
+
+/** The API's limit is on what a phone sends after downscaling. A file here is as the camera wrote it. */
+export const MAX_FILE_BYTES = 100 * 2 ** 20;
 
 export interface InputScanner {
   services: Pick<Services, 'db' | 'publicUrl' | 'fetch' | 'now'>;
@@ -35,13 +37,18 @@ export interface InputResult {
 
 async function readPhotoFile(path: string): Promise<Photo> {
   // One byte past the limit is enough to refuse a file of any size.
-  const bytes = await buffer(createReadStream(path, { end: PHOTO_MAX_BYTES })).catch((error) => {
+  const bytes = await buffer(createReadStream(path, { end: MAX_FILE_BYTES })).catch((error) => {
     if (error.code === 'ENOENT') throw new Refusal('not_found', 'There is no such file.');
     if (error.code === 'EISDIR')
       throw new Refusal('photo_not_an_image', 'This is a folder. Name the photos in it.');
     throw new Refusal('bad_request', `This file cannot be read (${error.code}).`);
   });
-  if (bytes.length > PHOTO_MAX_BYTES) throw photoTooLarge();
+  if (bytes.length > MAX_FILE_BYTES) {
+    throw new Refusal(
+      'photo_too_large',
+      `This file is over ${MAX_FILE_BYTES / 2 ** 20} MB. Save it as a JPEG.`,
+    );
+  }
   return normalisePhoto(bytes);
 }
 

@@ -1,10 +1,15 @@
 import type {} from '@fastify/multipart';
 import type { FastifyRequest } from 'fastify';
-import { PHOTO_MAX_BYTES } from '../../../core/limits.ts';
+import { PHOTO_LONG_EDGE, PHOTO_MAX_BYTES } from '../../../core/limits.ts';
 import { messageOf, Refusal } from '../../errors.ts';
-import { photoTooLarge } from './photoTooLarge.ts';
 
 const LIMITS = { fileSize: PHOTO_MAX_BYTES, files: 1, fields: 8, fieldSize: 1024, parts: 9 };
+
+const photoTooLarge = (): Refusal =>
+  new Refusal(
+    'photo_too_large',
+    `This photo is over ${PHOTO_MAX_BYTES / 2 ** 20} MB. Save it as a JPEG of at most ${PHOTO_LONG_EDGE} pixels a side.`,
+  );
 
 /** The parts of a multipart body by name, in any order, with the file as a Buffer. */
 export async function readUpload(request: FastifyRequest): Promise<Record<string, unknown>> {
