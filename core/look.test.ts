@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { frontier, planLooks } from './look.ts';
+import { frontier, nameOfLook, planLooks } from './look.ts';
 import { displayPrice, toMajor, toMinor } from './money.ts';
 import { CATEGORIES } from './taxonomy.ts';
 
@@ -149,4 +149,14 @@ test('the frontier holds the best close product at every price', () => {
     frontier(candidates).map(({ id }) => id),
     ['plain', 'fine'],
   );
+});
+
+test('a look is named after its first two different clothes', () => {
+  const named = (...items) => nameOfLook(items.map(([category, description]) => ({ category, description })));
+  const [hat, coat] = [
+    ['accessory', 'red hat'],
+    ['outerwear', 'black coat'],
+  ];
+  assert.equal(named(hat, coat, coat, ['bottom', 'Blue jeans']), 'Black coat and blue jeans');
+  assert.deepEqual([named(hat), named()], ['Red hat', undefined]);
 });

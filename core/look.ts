@@ -6,6 +6,7 @@ import type { Category } from './taxonomy.ts';
 export const LOOSE_SIMILARITY = 0.45;
 
 const EXTRAS: readonly Category[] = ['bag', 'accessory', 'jewellery'];
+const weightOf = (category: Category): number => (EXTRAS.includes(category) ? 1 : 2);
 
 export interface Candidate {
   id: string;
@@ -73,7 +74,7 @@ function withPick<T extends Candidate>(
   match: T,
 ): Basket<T>[] {
   const price = toMinor(match.displayPrice.amount, match.displayPrice.currency);
-  const gain = (EXTRAS.includes(category) ? 1 : 2) * Math.round((1 + match.score) * 1e4);
+  const gain = weightOf(category) * Math.round((1 + match.score) * 1e4);
   const merged: Basket<T>[] = [];
   let [next, best] = [0, -1];
   const keep = (basket: Basket<T>): void => {
@@ -157,3 +158,14 @@ export const priceOfLook = ({ total, currency, approximate }: Look<unknown>): Di
   currency,
   approximate,
 });
+
+/** "Black jacket and blue jeans": the first two pieces, with clothes before extras. */
+export function nameOfLook(
+  items: readonly { category: Category; description: string }[],
+): string | undefined {
+  const main = [2, 1].flatMap((weight) => items.filter(({ category }) => weightOf(category) === weight));
+  const [first, second] = new Set(main.map(({ description }) => description));
+  if (!first) return undefined;
+  const rest = second ? ` and ${second.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase())}` : '';
+  return first.charAt(0).toUpperCase() + first.slice(1) + rest;
+}

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { SHARED_TEXT_LENGTH } from '../limits.ts';
 import { CATEGORIES, STYLES } from '../taxonomy.ts';
 import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
+import { choicesSchema, lookSchema } from './look.ts';
 import { displayPriceSchema, matchSchema } from './products.ts';
 
 export const PHOTO_SOURCES = ['camera', 'upload', 'share_image'] as const;
@@ -41,6 +42,8 @@ export const itemSchema = z.object({
   nearestPrice: displayPriceSchema.nullable(),
   /** For an item without matches: the fewest of the shopper's filters that hide one. Absent when none does. */
   emptiedBy: z.array(z.enum(FILTERS)).optional(),
+  /** Under a total: its best product at every price, cheapest first. The look for any other total is among these. */
+  options: z.array(matchSchema).optional(),
 });
 export type Item = z.infer<typeof itemSchema>;
 
@@ -56,6 +59,10 @@ export const scanSummarySchema = z.object({
   itemCount: z.number().int(),
   /** Rises with every change of status or items. */
   revision: z.number().int(),
+  /** After its main pieces. Absent while it has none. */
+  name: z.string().optional(),
+  /** Absent until some are stored. */
+  choices: choicesSchema.optional(),
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 
@@ -64,18 +71,23 @@ export const scanSchema = scanSummarySchema.extend({
   budget: z.object({ min: z.number(), max: z.number(), currency: z.string() }),
   style: z.enum(STYLES),
   items: z.array(itemSchema),
+  look: lookSchema.optional(),
+  /** Some of the shops' products cannot be searched yet, so a later reading may find more. */
+  stillReading: z.boolean().optional(),
 });
 export type Scan = z.infer<typeof scanSchema>;
 
 export const MAX_WAIT_SECONDS = 25;
 
-/** The query of GET /scans/:id. What is left out comes from the profile, which stays as it is. */
+/** The query of GET /scans/:id. What is left out comes from the scan's choices, then the profile. Neither changes. */
 export const scanQuerySchema = z
   .object({
     min: z.coerce.number().pipe(amountSchema),
     max: z.coerce.number().pipe(amountSchema),
     currency: currencySchema,
     style: z.enum(STYLES),
+    /** The most that the whole look may cost. */
+    total: z.coerce.number('Give an amount such as 150').pipe(amountSchema),
     /** Hold the reply of an unfinished scan until its revision is past this one, for at most `wait` seconds. */
     after: z.coerce.number().int().min(0),
     wait: z.coerce.number().min(0).max(MAX_WAIT_SECONDS),

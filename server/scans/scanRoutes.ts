@@ -1,4 +1,5 @@
 import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
+import { choicesSchema, newChoicesSchema } from '../../core/api/look.ts';
 import { photoQuerySchema, scanQuerySchema, scanSchema, scanSummarySchema } from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
@@ -17,6 +18,7 @@ import { retryScan } from './intake/retryScan.ts';
 import { cancelScan, failOverdueScans, isScan } from './scanState.ts';
 import { noSuchScan, scanSummary, SUMMARY_COLUMNS, toSummary } from './scanSummary.ts';
 import { waitForChange } from './reading/waitForChange.ts';
+import { storeChoices } from './storeChoices.ts';
 
 const THUMB_EDGE = 400;
 const SWEEP_MS = 1000;
@@ -56,6 +58,20 @@ function resultRoute(app: App, services: Services): void {
       await waitForChange({ db: services.db, changes }, { userId, id }, query, release);
       return inTurn(reply, () => readScan(services, { userId, id }, query));
     },
+  );
+
+  app.put(
+    '/scans/:id/choices',
+    {
+      schema: {
+        summary: "Remember a scan's budget, style, total, picks and skips",
+        params: idParamsSchema,
+        body: newChoicesSchema,
+        response: { 200: choicesSchema },
+      },
+    },
+    ({ userId, params: { id }, body }, reply) =>
+      inTurn(reply, () => storeChoices(services, { userId, id }, body)),
   );
 }
 

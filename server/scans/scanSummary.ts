@@ -1,10 +1,11 @@
-import { sql, type Selectable } from 'kysely';
+import type { Selectable } from 'kysely';
 import type { ScanSummary } from '../../core/api/scans.ts';
+import { nameOfLook } from '../../core/look.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import type { ScanTable } from './tables.ts';
 
-const COLUMNS = [
+export const SUMMARY_COLUMNS = [
   'id',
   'status',
   'errorCode',
@@ -14,11 +15,11 @@ const COLUMNS = [
   'photoWidth',
   'photoHeight',
   'revision',
+  'items',
+  'choices',
 ] as const;
 
-export const SUMMARY_COLUMNS = [...COLUMNS, sql<number>`jsonb_array_length(items)`.as('itemCount')] as const;
-
-type SummaryRow = Pick<Selectable<ScanTable>, (typeof COLUMNS)[number]> & { itemCount: number };
+type SummaryRow = Pick<Selectable<ScanTable>, (typeof SUMMARY_COLUMNS)[number]>;
 
 export const toSummary = (row: SummaryRow): ScanSummary => ({
   id: row.id,
@@ -28,8 +29,10 @@ export const toSummary = (row: SummaryRow): ScanSummary => ({
   sourceUrl: row.sourceUrl,
   createdAt: row.createdAt.toISOString(),
   photo: { width: row.photoWidth, height: row.photoHeight },
-  itemCount: row.itemCount,
+  itemCount: row.items.length,
   revision: row.revision,
+  name: nameOfLook(row.items),
+  choices: row.choices ?? undefined,
 });
 
 /** Another user's scan gets the same answer as one that never was. */

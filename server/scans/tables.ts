@@ -1,4 +1,5 @@
 import type { ColumnType, Generated } from 'kysely';
+import type { Choices } from '../../core/api/look.ts';
 import type { ScanFailure, ScanStatus, SourceType } from '../../core/api/scans.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import type { Sighting } from '../vision/types.ts';
@@ -41,6 +42,7 @@ export interface ScanTable {
   recipeVersion: string | null;
   /** Once the scan is done: each item's probes, in the order of `items`. */
   probes: Json<StoredProbe[][] | null>;
+  choices: Json<Choices | null>;
 }
 
 /** The ledger behind the daily limit. It says nothing of the scan, so it can outlive a cleared history. */

@@ -1,0 +1,74 @@
+import type { Choices, ScanLook } from '../../../core/api/look.ts';
+import type { Match } from '../../../core/api/products.ts';
+import type { Item } from '../../../core/api/scans.ts';
+import { planLooks } from '../../../core/look.ts';
+import type { Rates } from '../../../core/money.ts';
+import { findMatches } from '../../catalogue/search/findMatches.ts';
+import { findOptions, matchesOf } from '../../catalogue/search/findOptions.ts';
+import type { Searching } from '../../catalogue/search/Search.ts';
+import type { Shopper } from '../../catalogue/search/types.ts';
+import type { StoredItem } from '../tables.ts';
+import type { Analysis } from '../worker/analysePhoto.ts';
+
+/** The shopper's say in the look. Picks and skips of items that the scan no longer has are passed over. */
+export type Wishes = Pick<Choices, 'picks' | 'skips'> & { limit: number | null };
+
+export interface Shopped {
+  items: Item[];
+  look: ScanLook;
+}
+
+const toItem = ({ id, category, colour, description, box }: StoredItem, index: number): Item => ({
+  id,
+  index,
+  category,
+  colour,
+  description,
+  box,
+  matches: [],
+  nearestPrice: null,
+});
+
+/** `fixed` holds today's card for each item's fixed pick, in the order of `items`. */
+function fit(items: Item[], fixed: (Match | undefined)[], wishes: Wishes, currency: string): Shopped {
+  const pieces = items.map(({ id, category, matches, options = [] }, index) => ({
+    itemId: id,
+    category,
+    candidates: [...options, ...matches],
+    fixed: fixed[index],
+    skipped: wishes.skips.includes(id),
+  }));
+  const lost = wishes.picks.filter((pick) =>
+    pieces.some(({ itemId, fixed, skipped }) => itemId === pick.itemId && !fixed && !skipped),
+  );
+  return { items, look: { ...planLooks(pieces, currency)(wishes.limit), lost } };
+}
+
+/** The items of a scan that has not been searched. */
+export const unshopped = (items: StoredItem[], limit: number | null, currency: string): Shopped =>
+  fit(items.map(toItem), [], { limit, picks: [], skips: [] }, currency);
+
+/** Searches for each item's lookalikes and fits the look, with no model call. */
+export async function shopLook(
+  services: Searching,
+  { items, version, probes }: Analysis,
+  { shopper, rates, wishes }: { shopper: Shopper; rates: Rates; wishes: Wishes },
+): Promise<Shopped> {
+  const searches = items.map(async (stored, index) => {
+    const query = { version, probes: probes[index]! };
+    const picked = wishes.picks.find(({ itemId }) => itemId === stored.id);
+    const [found, options, [fixed]] = await Promise.all([
+      findMatches(services, query, shopper, rates),
+      wishes.limit === null ? undefined : findOptions(services, query, shopper, rates),
+      matchesOf(services, query, picked ? [picked.productId] : [], shopper, rates),
+    ]);
+    return { item: { ...toItem(stored, index), ...found, options }, fixed };
+  });
+  const found = await Promise.all(searches);
+  return fit(
+    found.map(({ item }) => item),
+    found.map(({ fixed }) => fixed),
+    wishes,
+    shopper.budget.currency,
+  );
+}
