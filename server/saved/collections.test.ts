@@ -117,6 +117,16 @@ test('a collection holds products and scans once each, and its cover is the prod
   });
 });
 
+test('a collection of scans has the photo of the one added last as its cover', async () => {
+  const user = await api.signUp();
+  const summer = await newCollection(user);
+  assert.equal((await summer.read()).coverImageUrl, null);
+  const scans = [(await postPhoto(user)).body.scanId, (await postPhoto(user)).body.scanId];
+  for (const scanId of scans) await summer.add('scan', scanId);
+  const { pathname, search } = new URL((await summer.read()).coverImageUrl);
+  assert.equal(pathname + search, `/scans/${scans[1]}/photo?size=thumb`);
+});
+
 test('the count is right after adds and removals that race', async () => {
   const user = await api.signUp();
   const summer = await newCollection(user);

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { sql, type Selectable } from 'kysely';
+import { sql, type RawBuilder, type Selectable } from 'kysely';
 import type { Page, PageQuery } from '../../core/api/common.ts';
 import type { Collection, CollectionForm } from '../../core/api/saved.ts';
+import { coverOf } from '../../core/collectionCover.ts';
 import { nameKey } from '../../core/collectionName.ts';
 import { MAX_COLLECTIONS } from '../../core/limits.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
@@ -13,9 +14,13 @@ import type { Services } from '../services.ts';
 import { countOwn, limitReached } from './limits.ts';
 import type { CollectionTable } from './tables.ts';
 
-const coverKey = sql<string | null>`(
-  select image_key from collection_entry entry
-  where entry.user_id = collection.user_id and entry.collection_id = collection.id and image_key is not null
+type Candidate = { kind: 'product'; imageKey: string } | { kind: 'scan'; refId: string };
+
+const newestEntry = (condition: RawBuilder<unknown>): RawBuilder<Candidate | null> => sql`(
+  select jsonb_build_object(
+    'kind', case when scan_id is null then 'product' else 'scan' end, 'refId', ref_id, 'imageKey', image_key
+  ) from collection_entry entry
+  where entry.user_id = collection.user_id and entry.collection_id = collection.id and ${condition}
   order by added_at desc, entry.id desc limit 1
 )`;
 const COLUMNS = [
@@ -25,16 +30,27 @@ const COLUMNS = [
   'entryCount',
   'createdAt',
   'updatedAt',
-  coverKey.as('coverKey'),
+  // Only these two can be the cover, and each is one step along an index.
+  newestEntry(sql`true`).as('newest'),
+  newestEntry(sql`image_key is not null`).as('newestProduct'),
 ] as const;
 
-type Row = Omit<Selectable<CollectionTable>, 'userId' | 'nameKey'> & { coverKey: string | null };
+type Row = Omit<Selectable<CollectionTable>, 'userId' | 'nameKey'> &
+  Record<'newest' | 'newestProduct', Candidate | null>;
+
+function coverUrl({ newest, newestProduct }: Row, publicUrl: string): string | null {
+  const cover = coverOf([newest, newestProduct].filter((entry) => entry !== null));
+  if (!cover) return null;
+  return cover.kind === 'product'
+    ? productPictureUrl(publicUrl, cover.imageKey)
+    : `${publicUrl}/scans/${cover.refId}/photo?size=thumb`;
+}
 
 const toCollection = (row: Row, publicUrl: string): Collection => ({
   id: row.id,
   name: row.name,
   description: row.description,
-  coverImageUrl: row.coverKey && productPictureUrl(publicUrl, row.coverKey),
+  coverImageUrl: coverUrl(row, publicUrl),
   entryCount: row.entryCount,
   createdAt: row.createdAt.toISOString(),
   updatedAt: row.updatedAt.toISOString(),

@@ -9,9 +9,9 @@ export function CollectionCover({
 }: Pick<CollectionView, 'cover'> & { width: number }): ReactElement {
   if (!cover) return <Picture uri={undefined} width={width} />;
   return cover.kind === 'scan' ? (
-    <ScanCover scanId={cover.scanId} width={width} />
+    <ScanCover scanId={cover.refId} width={width} />
   ) : (
-    <ProductCover product={cover.product} width={width} />
+    <ProductCover product={{ ...cover.snapshot, id: cover.refId }} width={width} />
   );
 }
 

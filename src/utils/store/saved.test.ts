@@ -184,7 +184,7 @@ describe('collections', () => {
 
     ({ store } = await launchApp());
     expect(selectCollections(store.getState())).toMatchObject([
-      { name: 'High summer', description: null, entryCount: 2, cover: { product: { id: shirts[1].id } } },
+      { name: 'High summer', description: null, entryCount: 2, cover: { refId: shirts[1].id } },
     ]);
     phone.setOnline(true);
     await settle();

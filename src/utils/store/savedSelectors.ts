@@ -2,6 +2,7 @@ import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import type { Snapshot } from '../../../core/api/products';
 import type { Entry } from '../../../core/api/saved';
+import { coverOf } from '../../../core/collectionCover';
 import { applyEdit } from './edits';
 import type { RootState } from './reducer';
 import { priceIn } from './resultView';
@@ -56,14 +57,6 @@ const selectEntriesByCollection = createSelector(
   [(state: RootState) => selectSaved(state).entries],
   (entries): Partial<Record<string, Entry[]>> => groupBy(entries, 'collectionId'),
 );
-
-function coverOf(entries: readonly Entry[]): CollectionView['cover'] {
-  const entry = entries.find(({ kind }) => kind === 'product') ?? entries[0];
-  if (!entry) return null;
-  return entry.kind === 'product'
-    ? { kind: 'product', product: { ...entry.snapshot, id: entry.refId } }
-    : { kind: 'scan', scanId: entry.refId };
-}
 
 export const selectCollections = createSelector(
   [(state: RootState) => selectSaved(state).collections, selectEntriesByCollection],

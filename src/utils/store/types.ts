@@ -20,7 +20,7 @@ export interface CollectionView {
   name: string;
   description: string | null;
   entryCount: number;
-  cover: { kind: 'product'; product: Product } | { kind: 'scan'; scanId: string } | null;
+  cover: Entry | undefined;
 }
 
 export interface ScanRecord extends Omit<ScanSummary, 'photo'> {
