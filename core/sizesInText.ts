@@ -33,10 +33,12 @@ const AGE =
   /\b\d+ ?(Y|YRS?|YEARS?|ANS?|ANOS?|ANNI|J|JAHRE?|JAAR|MO|MTHS?|MONTHS?|MOIS|MESES|MESI|MONATE?)\b|\b\d+ ?- ?\d+ ?M\b|\b(KIDS?|CHILD|YOUTH|TODDLER|INFANT|BABY|NEWBORN|AGE|Y(XS|S|M|L|XL))\b/;
 /** On shoes and trousers the same letters are widths and lengths. */
 const SHORT_AGE = /^([2-5]T|(3|6|9|12|18|24|36) ?M|([2-9]|1[0-6]) ?A)$/;
+/** The comma of "36,5" is a decimal one, and that of "4,5,6" is not. */
+const SEPARATOR = /[;|]|,(?!5(?!\d|,\d))/;
 const SMALLEST_ADULT_EU_SHOE = 33;
 
 const LETTER = String.raw`(?:X{0,5}[SL]|[2-5]X[SL]|M)`;
-const LETTER_RUN = new RegExp(String.raw`(?:^|[ (/])(${LETTER}(?: ?[-/] ?${LETTER})*)(?![\w'])`);
+const LETTER_RUN = new RegExp(String.raw`(?:^|[ (/])(${LETTER}(?:(?: ?[-/] ?| )${LETTER})*)(?![\w'])`);
 const NUMBERS = String.raw`\d+(?:\.\d+)?(?: ?[-/] ?\d+(?:\.\d+)?(?![\d.]))?`;
 const SYSTEM = 'USA?|UK|EUR?|DE|FR|IT|AU|BR|CN|JP|MEX';
 const SYSTEM_FIRST = new RegExp(String.raw`\b(${SYSTEM})[ :.-]*(${NUMBERS})`, 'g');
@@ -74,7 +76,7 @@ function lettersIn(text: string): Size[] {
   // In "32 L" the letter is a length.
   if (!run || /\d $/.test(short.slice(0, run.index + 1))) return [];
   const places = run[1]!
-    .split(/ ?[-/] ?/)
+    .split(/[-/ ]+/)
     .map((letter) => letter.replace('2X', 'XX').replace(/^X{3,}/, (xs) => `${xs.length}X`))
     .map((letter) => LETTERS.indexOf(letter));
   if (places.includes(-1)) return [];
@@ -125,19 +127,25 @@ function sizesIn(text: string, context: SizeContext): Size[] {
   return category === 'shoes' ? named : [...lettersIn(text), ...named];
 }
 
-/** Reads a size as shops write it. Null if it is a child's. */
-export function readShopSize(label: string, context: SizeContext): ShopSize | null {
+/** Null if it is a child's. */
+function adultSizesIn(written: string, context: SizeContext): Size[] | null {
   const { category } = context;
-  const text = normalised(label);
-  if (ONE_SIZE.test(text)) return { label, keys: [ONE_SIZE_KEY] };
+  const text = normalised(written);
   const sizes = isSized(category) ? sizesIn(text, context) : [];
   const isChilds =
     category === 'shoes'
       ? sizes.some(({ system, value }) => system === 'EU' && +value < SMALLEST_ADULT_EU_SHOE)
       : category !== 'bottom' && isSized(category) && SHORT_AGE.test(text);
   // "7-8 M" is a shoe of medium width.
-  if (isChilds || (AGE.test(text) && !(category === 'shoes' && /\d ?M$/.test(text)))) return null;
-  return { label, keys: keysOfSizes(sizes) };
+  return isChilds || (AGE.test(text) && !(category === 'shoes' && /\d ?M$/.test(text))) ? null : sizes;
+}
+
+/** Reads a size as shops write it, or the list of them that some give in one row. Null if it is a child's. */
+export function readShopSize(label: string, context: SizeContext): ShopSize | null {
+  if (ONE_SIZE.test(normalised(label))) return { label, keys: [ONE_SIZE_KEY] };
+  const listed = label.split(SEPARATOR).filter((written, index) => index === 0 || written.trim());
+  const adult = listed.map((written) => adultSizesIn(written, context)).filter((sizes) => sizes !== null);
+  return adult.length > 0 ? { label, keys: keysOfSizes(adult.flat()) } : null;
 }
 
 /** Reads `top=M`, `shoes=EU39` or `bottom=W30`. Otherwise it returns what to tell the user. */

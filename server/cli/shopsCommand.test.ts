@@ -79,6 +79,9 @@ for (const [args, message] of [
   [['add', 'x.csv', '--name', ' '], /1 to 60/],
   [['check', 'x.csv', '--currency', 'dollars'], /ISO 4217/],
   [['check', 'ftp://shop.example/feed'], /http\(s\)/],
+  [['check', 'x.csv', '--column', 'name=Titel'], /one of id, title/],
+  [['check', 'x.csv', '--header', 'Bearer s3cret'], /^(?!.*s3cret).*on one line/s],
+  [['add', 'x.csv', '--name', 'A', '--ships-to', 'US,Canada'], /two-letter/],
   [['refresh', 'Nobody'], /no shop called/],
   [['remove', 'Nobody'], /no shop called/],
 ]) {

@@ -1,9 +1,11 @@
 import { resolve } from 'node:path';
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { isCountry } from '../../core/countries.ts';
 import { isCurrency } from '../../core/money.ts';
 import { TIERS, type Tier } from '../../core/taxonomy.ts';
 import { describeShops } from '../catalogue/describeShops.ts';
-import { isAddress } from '../catalogue/feed/FeedSource.ts';
+import { MAPPABLE } from '../catalogue/feed/FeedRow.ts';
+import { isAddress, type FeedSource } from '../catalogue/feed/FeedSource.ts';
 import { UnknownSite } from '../catalogue/feed/shopifyRows.ts';
 import type { ImportRun } from '../catalogue/importing/applyFeed.ts';
 import { describeReport, describeSkips } from '../catalogue/importing/describeReport.ts';
@@ -18,6 +20,8 @@ import type { CommandContext } from './CommandContext.ts';
 interface FeedOptions {
   currency?: string;
   site?: string;
+  column?: Record<string, string>;
+  header?: string[];
 }
 
 const NAME_LENGTH = 60;
@@ -40,7 +44,41 @@ function parseSite(value: string): string {
   throw new InvalidArgumentError('Use an address such as https://shop.example.');
 }
 
-const locate = (feed: string, cwd: string): string => (isAddress(feed) ? feed : resolve(cwd, feed));
+function parseCountries(value: string): string[] {
+  const codes = value.split(',').map((code) => code.trim().toUpperCase().replace(/^UK$/, 'GB'));
+  if (codes.every(isCountry)) return [...new Set(codes)];
+  throw new InvalidArgumentError('Use the two-letter codes of countries, such as US,CA.');
+}
+
+function addColumn(value: string, earlier: Record<string, string> = {}): Record<string, string> {
+  const [, name = '', heading] = /^\s*(\w+)\s*=\s*(\S.*)$/.exec(value) ?? [];
+  const wanted = name.toLowerCase().replace(/^image$/, 'image_link');
+  if (heading && Object.hasOwn(MAPPABLE, wanted)) return { ...earlier, [wanted]: heading };
+  throw new InvalidArgumentError(
+    `Use FIELD=HEADING, where FIELD is one of ${Object.keys(MAPPABLE).join(', ')}.`,
+  );
+}
+
+/** Not left to Commander, whose refusal would repeat the secret. */
+function parseHeader(header: string): [string, string] {
+  const [, name, value] = /^([\w-]+):\s*([!-~][ -~]*)$/.exec(header.trim()) ?? [];
+  if (name && value) return [name.toLowerCase(), value];
+  throw new Refusal(
+    'bad_request',
+    'Write a header on one line, as in --header "Authorization: Bearer TOKEN".',
+  );
+}
+
+function sourceOf(feed: string, cwd: string, { currency, site, column, header }: FeedOptions): FeedSource {
+  const source = isAddress(feed) ? feed : resolve(cwd, feed);
+  return {
+    source,
+    currency,
+    site,
+    columns: column,
+    headers: header && Object.fromEntries(header.map(parseHeader)),
+  };
+}
 
 async function importRun(context: CommandContext): Promise<ImportRun> {
   const { signal, note } = context;
@@ -56,9 +94,22 @@ async function shopNamed(db: Db, name: string): Promise<Shop> {
 async function add(
   context: CommandContext,
   feed: string,
-  { force, ...options }: FeedOptions & { name: string; tier?: Tier; force?: boolean },
+  {
+    name,
+    tier,
+    shipsTo,
+    force,
+    ...options
+  }: FeedOptions & { name: string; tier?: Tier; shipsTo?: string[]; force?: boolean },
 ): Promise<void> {
-  const shop = { ...options, id: shopIdOf(options.name), source: locate(feed, context.cwd), sample: false };
+  const shop = {
+    ...sourceOf(feed, context.cwd, options),
+    id: shopIdOf(name),
+    name,
+    tier,
+    shipsTo,
+    sample: false,
+  };
   context.print(describeReport(shop.name, await addShop(await importRun(context), shop, force)));
 }
 
@@ -67,7 +118,7 @@ async function check(
   feed: string,
   { json, ...options }: FeedOptions & { json?: boolean },
 ): Promise<void> {
-  const source = { ...options, source: locate(feed, cwd) };
+  const source = sourceOf(feed, cwd, options);
   const access = { fetch, signal, onProgress: note };
   using spool = await spoolFeed(source, access).catch((error) => {
     if (!(error instanceof UnknownSite)) throw error;
@@ -121,15 +172,26 @@ export function shopsCommand(program: Command, context: CommandContext): void {
     shops
       .command(name)
       .description(description)
-      .argument('<feed>', "a Google or Awin feed's file or URL, or a Shopify shop's /products.json")
+      .argument('<feed>', "a product feed's file or URL, or a Shopify shop's /products.json")
       .option('--currency <code>', 'the currency of prices that name none', parseCurrency)
-      .option('--site <url>', "the shop's address, for a saved Shopify file", parseSite);
+      .option('--site <url>', "the shop's address, for a saved Shopify file", parseSite)
+      .option(
+        '--column <field=heading>',
+        "a table's own name for a field, such as title=Produktname (repeatable)",
+        addColumn,
+      )
+      .option(
+        '--header <header>',
+        'sent only to the host of the feed, such as "Authorization: Bearer TOKEN" (repeatable)',
+        (header, earlier: string[] = []) => [...earlier, header],
+      );
 
   feedCommand('add', 'import a feed, and return when it is searchable')
     .requiredOption('--name <name>', 'the name that shoppers see', parseName)
     .addOption(
       new Option('--tier <tier>', 'one tier for all its products, whatever they cost').choices(TIERS),
     )
+    .option('--ships-to <countries>', 'the only countries that it ships to, such as US,CA', parseCountries)
     .addOption(force)
     .action((feed, options) => add(context, feed, options));
   feedCommand('check', 'read a feed without storing it or fetching pictures')

@@ -10,6 +10,8 @@ export interface FetchLimits {
   timeoutMs: number;
   signal?: AbortSignal;
   headers?: Record<string, string>;
+  /** Headers for the first address's origin alone: a redirect to any other goes without them. */
+  credentials?: Record<string, string> | null;
   /** Return false to stop before a redirect's target. The reply is then the redirect, with that target as `url`. */
   follow?: (target: URL) => boolean;
 }
@@ -81,11 +83,16 @@ export function createGuardedFetch(
       finished.abort();
     };
     const signal = limits.signal ? AbortSignal.any([finished.signal, limits.signal]) : finished.signal;
-    const headers = { 'user-agent': USER_AGENT, ...limits.headers };
 
     try {
       let url = webAddress(address);
+      const { origin } = url;
       for (let hops = 0; hops <= MAX_HOPS; hops++) {
+        const headers = {
+          'user-agent': USER_AGENT,
+          ...limits.headers,
+          ...(url.origin === origin && limits.credentials),
+        };
         const response = await fetch(url, { dispatcher, signal, headers, redirect: 'manual' }).catch(
           (error) => {
             throw explain(error, url, limits);

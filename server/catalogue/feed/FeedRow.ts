@@ -1,33 +1,52 @@
 /**
- * What Google and Awin call each field, less case and punctuation. Where a row fills several, the first wins:
- * so the tracked link beats the shop's own, and the shop's picture beats the network's thumbnail.
+ * What each field is called, less case and punctuation: by Google and Meta, then by Awin, Impact and Tradedoubler.
+ * Where a row fills several, the first wins: so the tracked link beats the shop's own, and the shop's picture
+ * beats the network's thumbnail.
  */
-export const COLUMNS = {
-  id: ['id', 'merchantproductid', 'awproductid', 'offerid', 'sku'],
-  group: ['itemgroupid', 'parentproductid'],
-  title: ['title', 'productname'],
-  link: ['awdeeplink', 'link', 'merchantdeeplink'],
-  page: ['merchantdeeplink', 'link'],
-  image: ['imagelink', 'merchantimageurl', 'largeimage', 'imageurl', 'awimageurl'],
-  price: ['price', 'searchprice', 'storeprice', 'displayprice'],
-  formerPrice: ['productpriceold', 'rrpprice'],
+const COLUMNS = {
+  id: [
+    'id',
+    'merchantproductid',
+    'awproductid',
+    'offerid',
+    'sku',
+    'uniquemerchantsku',
+    'catalogitemid',
+    'tdproductid',
+    'retailerid',
+    'productid',
+  ],
+  group: ['itemgroupid', 'parentproductid', 'parentsku'],
+  title: ['title', 'productname', 'name'],
+  link: ['awdeeplink', 'link', 'merchantdeeplink', 'producturl', 'url'],
+  page: ['merchantdeeplink', 'link', 'advertiserproducturl', 'sourceproducturl', 'producturl', 'url'],
+  image: ['imagelink', 'merchantimageurl', 'largeimage', 'imageurl', 'awimageurl', 'productimage'],
+  price: ['price', 'searchprice', 'storeprice', 'displayprice', 'currentprice'],
+  formerPrice: ['productpriceold', 'rrpprice', 'originalprice', 'previousprice'],
   salePrice: ['saleprice'],
   saleDates: ['salepriceeffectivedate'],
   currency: ['currency'],
-  stock: ['availability', 'instock', 'stockstatus'],
-  forSale: ['isforsale'],
-  brand: ['brand', 'brandname'],
-  colour: ['color', 'colour'],
+  stock: ['availability', 'instock', 'stockstatus', 'stockavailability'],
+  forSale: ['isforsale', 'status', 'visibility'],
+  brand: ['brand', 'brandname', 'manufacturer'],
+  colour: ['color', 'colour', 'colors'],
   pattern: ['pattern', 'fashionpattern'],
   size: ['size', 'fashionsize'],
   sizeSystem: ['sizesystem'],
   condition: ['condition'],
   gender: ['gender', 'fashionsuitablefor'],
-  ageGroup: ['agegroup'],
-  productType: ['producttype', 'merchantproductcategorypath', 'fashioncategory'],
+  ageGroup: ['agegroup', 'agerange'],
+  productType: [
+    'producttype',
+    'merchantproductcategorypath',
+    'fashioncategory',
+    'merchantcategoryname',
+    'categories',
+  ],
   taxonomy: ['googleproductcategory', 'merchantcategory'],
+  category: ['category'],
   tags: ['tags'],
-  networkCategory: ['categoryname'],
+  networkCategory: ['categoryname', 'tdcategoryname', 'fbproductcategory'],
 } as const;
 
 export type Field = keyof typeof COLUMNS;
@@ -37,16 +56,60 @@ export type Fields = Partial<Record<Field, string>>;
 /** `row` counts as a spreadsheet does in CSV and TSV, lines in JSON Lines, and items elsewhere. */
 export type FeedRow = { row: number; fields: Fields } | { row: number; fault: string };
 
-export const KNOWN_COLUMNS: ReadonlySet<string> = new Set(Object.values(COLUMNS).flat());
-const FIELDS = Object.entries(COLUMNS) as [Field, readonly string[]][];
+/** The fields that an operator can map to a column, by the names of Google's attributes. */
+export const MAPPABLE: Record<string, Field> = {
+  id: 'id',
+  title: 'title',
+  link: 'link',
+  image_link: 'image',
+  price: 'price',
+  sale_price: 'salePrice',
+  sale_price_effective_date: 'saleDates',
+  currency: 'currency',
+  availability: 'stock',
+  item_group_id: 'group',
+  brand: 'brand',
+  color: 'colour',
+  size: 'size',
+  size_system: 'sizeSystem',
+  condition: 'condition',
+  gender: 'gender',
+  age_group: 'ageGroup',
+  product_type: 'productType',
+  google_product_category: 'taxonomy',
+};
 
-export const columnName = (heading: string): string => heading.toLowerCase().replace(/^\s*g:|[^a-z0-9]/g, '');
+export const columnName = (heading: string): string =>
+  heading
+    .normalize()
+    .toLowerCase()
+    .replace(/^\s*g:|[^\p{L}\p{N}]/gu, '');
+
+/** Each field with the `columnName`s that may hold it. */
+export type Columns = readonly (readonly [Field, readonly string[]])[];
+
+/** `mapped` gives headings for some of MAPPABLE, which then replace the usual ones. */
+export function columnsWith(mapped: Record<string, string> = {}): Columns {
+  const own = Object.entries(mapped).map(([name, heading]) => [MAPPABLE[name], [columnName(heading)]]);
+  const columns = { ...COLUMNS, ...Object.fromEntries(own) };
+  if (mapped.link) columns.page = columns.link;
+  return Object.entries(columns) as [Field, string[]][];
+}
 
 /** Takes a row's values by their `columnName`. */
-export function toFields(valueOf: (column: string) => string | undefined): Fields {
+export function toFields(columns: Columns, valueOf: (column: string) => string | undefined): Fields {
   const fields: Fields = {};
-  for (const [field, columns] of FIELDS) {
-    for (const column of columns) fields[field] ??= valueOf(column)?.trim() || undefined;
+  for (const [field, names] of columns) {
+    for (const name of names) fields[field] ??= valueOf(name)?.trim() || undefined;
   }
   return fields;
+}
+
+/** What reading a feed's rows takes, besides its text. */
+export interface Reading {
+  columns: Columns;
+  /** The headings that the operator has named. */
+  mapped: string[];
+  /** The shop's address, which Shopify's files do not hold. */
+  site: string | undefined;
 }

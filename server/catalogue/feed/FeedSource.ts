@@ -10,6 +10,10 @@ export interface FeedSource {
   currency?: string | null;
   /** The shop's address, for a saved Shopify file. */
   site?: string | null;
+  /** Headings by the names of MAPPABLE, for a table that has its own. */
+  columns?: Record<string, string> | null;
+  /** Secrets for the feed's own host. They are never shown. */
+  headers?: Record<string, string> | null;
 }
 
 export interface FeedAccess {

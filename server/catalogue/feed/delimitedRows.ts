@@ -1,9 +1,9 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { cutOff, FeedError, rowTooLong, tooManyRows } from './FeedError.ts';
-import { toFields, type FeedRow } from './FeedRow.ts';
-import { findHeader, readHeader } from './findHeader.ts';
+import type { FeedRow, Reading } from './FeedRow.ts';
 import { FEED_MAX_ROWS, ROW_MAX_CHARACTERS } from './limits.ts';
+import { findHeader, type Table } from './tableHeader.ts';
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 
@@ -14,8 +14,12 @@ function explain(error: unknown, row: number): unknown {
 }
 
 /** CSV and TSV. `head` is how `text` begins. */
-export async function* delimitedRows(text: AsyncIterable<string>, head: string): AsyncGenerator<FeedRow> {
-  const { line, offset, delimiter } = findHeader(head);
+export async function* delimitedRows(
+  text: AsyncIterable<string>,
+  head: string,
+  reading: Reading,
+): AsyncGenerator<FeedRow> {
+  const { line, offset, delimiter, open } = findHeader(head, reading);
   let endsWithBreak = false;
   // Counted here, since the parser's own limit leaves out the separators.
   let sinceLastRow = 0;
@@ -37,39 +41,43 @@ export async function* delimitedRows(text: AsyncIterable<string>, head: string):
     relax_column_count: true,
   });
 
-  let positions: Map<string, number> | undefined;
-  let width = 0;
+  let table: Table | undefined;
   let row = line - 1;
   let lastIsShort = false;
   try {
     for await (const cells of pipeline(fromHeader(), parser, () => {}) as AsyncIterable<string[]>) {
       sinceLastRow = 0;
       if (++row - line > FEED_MAX_ROWS) throw tooManyRows();
-      if (!positions) {
-        positions = readHeader(cells);
-        width = cells.findLastIndex((cell) => !isBlank(cell)) + 1;
+      if (!table) {
+        table = open(cells, reading);
         continue;
       }
       if (cells.every(isBlank)) continue;
+      const { width } = table;
       lastIsShort = cells.length < width;
-      const fields = toFields((column) => cells[positions!.get(column) ?? cells.length]);
+      const read = table.read(cells, row);
       if (!cells.slice(width).every(isBlank)) {
         yield {
           row,
           fault: 'more cells than the header has; put quotes around a value that holds the separator',
         };
       } else if (
-        Object.values(fields).some((value) => value?.includes('\n') && value.split(delimiter).length >= width)
+        read &&
+        'fields' in read &&
+        Object.values(read.fields).some(
+          (value) => value?.includes('\n') && value.split(delimiter).length >= width,
+        )
       ) {
         throw new FeedError(
           `Row ${row} opens a quotation that swallows the rows below it. Close or remove it.`,
         );
-      } else {
-        yield { row, fields };
+      } else if (read) {
+        yield read;
       }
     }
   } catch (error) {
     throw explain(error, line + parser.info.records);
   }
-  if (lastIsShort && !endsWithBreak) throw cutOff(`in the middle of row ${row}`);
+  if (table?.end) table.end();
+  else if (lastIsShort && !endsWithBreak) throw cutOff(`in the middle of row ${row}`);
 }

@@ -3,13 +3,32 @@ import { createGunzip } from 'node:zlib';
 import { DecodeStream } from 'encoding-sniffer';
 import { cutOff, FeedError, feedTooLarge } from './FeedError.ts';
 import { FEED_MAX_BYTES } from './limits.ts';
-import { peek } from './peek.ts';
 
 const GZIP = '1f8b';
 const ZIP = '504b0304';
 
 /** A pipeline's errors reach whoever reads its last stream. */
 const leaveToReader = (): void => {};
+
+/** Reads until `length` is reached, and returns those chunks with a stream that still starts at the beginning. */
+export async function peek<Chunk extends { length: number }>(
+  stream: AsyncIterable<Chunk>,
+  length: number,
+): Promise<{ head: Chunk[]; whole: AsyncIterable<Chunk> }> {
+  const iterator = stream[Symbol.asyncIterator]();
+  const head: Chunk[] = [];
+  for (let seen = 0; seen < length;) {
+    const next = await iterator.next();
+    if (next.done) break;
+    head.push(next.value);
+    seen += next.value.length;
+  }
+  async function* whole(): AsyncGenerator<Chunk> {
+    yield* head;
+    yield* { [Symbol.asyncIterator]: () => iterator };
+  }
+  return { head, whole: whole() };
+}
 
 async function* capped(chunks: AsyncIterable<Buffer>): AsyncGenerator<Buffer> {
   let bytes = 0;

@@ -1,6 +1,6 @@
 import { JSONParser } from '@streamparser/json';
 import { cutOff, FeedError, rowTooLong } from './FeedError.ts';
-import type { FeedRow } from './FeedRow.ts';
+import type { FeedRow, Reading } from './FeedRow.ts';
 import { ROW_MAX_CHARACTERS } from './limits.ts';
 import { recordRows } from './recordRows.ts';
 
@@ -8,7 +8,7 @@ import { recordRows } from './recordRows.ts';
 export async function* jsonRows(
   text: AsyncIterable<string>,
   path: '$.*' | '$.products.*',
-  site: string | undefined,
+  reading: Reading,
 ): AsyncGenerator<FeedRow> {
   const records: unknown[] = [];
   const parser = new JSONParser({ paths: [path], keepStack: false });
@@ -23,7 +23,7 @@ export async function* jsonRows(
     }
     sinceLastRecord = records.length > 0 ? 0 : sinceLastRecord + chunk.length;
     if (sinceLastRecord > ROW_MAX_CHARACTERS) throw rowTooLong(row + 1);
-    for (const record of records.splice(0)) yield* recordRows(record, ++row, site);
+    for (const record of records.splice(0)) yield* recordRows(record, ++row, reading);
   }
   if (!parser.isEnded) throw cutOff(`after ${row} products, before its closing bracket`);
 }
@@ -37,10 +37,7 @@ export function parseJson(text: string): unknown {
   }
 }
 
-export async function* jsonLinesRows(
-  text: AsyncIterable<string>,
-  site: string | undefined,
-): AsyncGenerator<FeedRow> {
+export async function* jsonLinesRows(text: AsyncIterable<string>, reading: Reading): AsyncGenerator<FeedRow> {
   let row = 0;
   let rest = '';
   for await (const chunk of text) {
@@ -48,12 +45,12 @@ export async function* jsonLinesRows(
     rest = lines.pop()!;
     for (const line of lines) {
       row++;
-      if (line.trim()) yield* recordRows(parseJson(line), row, site);
+      if (line.trim()) yield* recordRows(parseJson(line), row, reading);
     }
     if (rest.length > ROW_MAX_CHARACTERS) throw rowTooLong(row + 1);
   }
   if (!rest.trim()) return;
   const last = parseJson(rest);
   if (last === undefined) throw cutOff(`in the middle of row ${row + 1}`);
-  yield* recordRows(last, row + 1, site);
+  yield* recordRows(last, row + 1, reading);
 }

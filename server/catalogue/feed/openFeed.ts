@@ -3,13 +3,12 @@ import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
 import { delimitedRows } from './delimitedRows.ts';
 import { FeedError, feedTooLarge } from './FeedError.ts';
-import type { FeedRow } from './FeedRow.ts';
+import { columnsWith, type FeedRow, type Reading } from './FeedRow.ts';
 import { sourceUrl, type FeedAccess, type FeedSource, type OpenFeed } from './FeedSource.ts';
-import { feedText } from './feedText.ts';
+import { feedText, peek } from './feedText.ts';
 import { jsonLinesRows, jsonRows } from './jsonRows.ts';
 import { FEED_MAX_BYTES, FEED_TIMEOUT_MS } from './limits.ts';
 import { openStorefront } from './openStorefront.ts';
-import { peek } from './peek.ts';
 import { politeFetch } from './politeFetch.ts';
 import { xmlRows } from './xmlRows.ts';
 
@@ -23,26 +22,31 @@ async function openFile(path: string, signal: AbortSignal): Promise<Readable> {
   return createReadStream(path, { signal });
 }
 
-async function download(address: URL, { fetch, signal }: FeedAccess): Promise<{ url: URL; body: Readable }> {
-  const limits = { maxBytes: FEED_MAX_BYTES, timeoutMs: FEED_TIMEOUT_MS, signal };
+async function download(
+  address: URL,
+  { headers }: FeedSource,
+  { fetch, signal }: FeedAccess,
+): Promise<{ url: URL; body: Readable }> {
+  const limits = { maxBytes: FEED_MAX_BYTES, timeoutMs: FEED_TIMEOUT_MS, signal, credentials: headers };
   const reply = await politeFetch(fetch, address, limits, 2);
   if (reply.status === 200) return reply;
   reply.body.destroy();
-  throw new FeedError(`${reply.url.host} answered ${reply.status} instead of sending the feed.`);
+  const advice = reply.status === 401 ? ' Check its token, which is given with --header.' : '';
+  throw new FeedError(`${reply.url.host} answered ${reply.status} instead of sending the feed.${advice}`);
 }
 
 /** Tells the format from the content, since feed addresses seldom have a telling name or type. */
-async function* rowsOf(bytes: Readable, site: string | undefined): AsyncGenerator<FeedRow> {
+async function* rowsOf(bytes: Readable, reading: Reading): AsyncGenerator<FeedRow> {
   try {
     const { head: chunks, whole: text } = await peek(feedText(bytes), HEAD_CHARACTERS);
     const head = chunks.join('');
     const start = head.trimStart();
     if (start === '') throw new FeedError('The feed is empty.');
-    if (start.startsWith('<')) yield* xmlRows(text);
-    else if (/^\[\s*[{\]]/.test(start)) yield* jsonRows(text, '$.*', site);
-    else if (!start.startsWith('{')) yield* delimitedRows(text, head);
-    else if (/"products"\s*:\s*\[/.test(start)) yield* jsonRows(text, '$.products.*', site);
-    else yield* jsonLinesRows(text, site);
+    if (start.startsWith('<')) yield* xmlRows(text, reading);
+    else if (/^\[\s*[{\]]/.test(start)) yield* jsonRows(text, '$.*', reading);
+    else if (!start.startsWith('{')) yield* delimitedRows(text, head, reading);
+    else if (/"products"\s*:\s*\[/.test(start)) yield* jsonRows(text, '$.products.*', reading);
+    else yield* jsonLinesRows(text, reading);
   } finally {
     bytes.destroy();
   }
@@ -52,11 +56,12 @@ async function* rowsOf(bytes: Readable, site: string | undefined): AsyncGenerato
 export async function openFeed(feed: FeedSource, access: FeedAccess): Promise<OpenFeed> {
   const address = sourceUrl(feed.source);
   const currency = feed.currency ?? undefined;
+  const reading = { columns: columnsWith(feed.columns ?? {}), mapped: Object.values(feed.columns ?? {}) };
   if (address.protocol === 'file:') {
     const bytes = await openFile(feed.source, access.signal);
-    return { base: address, currency, rows: rowsOf(bytes, feed.site ?? undefined) };
+    return { base: address, currency, rows: rowsOf(bytes, { ...reading, site: feed.site ?? undefined }) };
   }
-  if (address.pathname.endsWith('/products.json')) return openStorefront(address, currency, access);
-  const { url, body } = await download(address, access);
-  return { base: url, currency, rows: rowsOf(body, feed.site ?? url.origin) };
+  if (address.pathname.endsWith('/products.json')) return openStorefront(address, feed, access);
+  const { url, body } = await download(address, feed, access);
+  return { base: url, currency, rows: rowsOf(body, { ...reading, site: feed.site ?? url.origin }) };
 }

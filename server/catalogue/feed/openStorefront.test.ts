@@ -43,6 +43,10 @@ async function storefront(t, count, intercept = () => null) {
       (page - 1) * limit,
       page * limit,
     );
+    // As a shop with several markets does for a caller from Japan.
+    if (!['GBP', 'CAD'].includes(searchParams.get('currency'))) {
+      for (const variant of products.flatMap(({ variants }) => variants)) variant.price *= 190;
+    }
     const usual = {
       '/meta.json': [200, '{"currency":"GBP"}'],
       '/products.json': [200, JSON.stringify({ products })],
@@ -61,6 +65,7 @@ test("reads every page, in the shop's currency, with a link and a picture for ea
   const { server, read } = await storefront(t, 260);
   const { offers } = await read('USD');
   assert.equal(offers.length, 520);
+  assert.ok(offers.every(({ regularPrice }) => regularPrice <= 9000));
   assert.deepEqual(
     offers.slice(0, 2).map((o) => [o.link, o.image, o.currency, o.regularPrice, o.salePrice, o.department]),
     [

@@ -4,8 +4,8 @@ import robotsModule from 'robots-parser';
 import * as z from 'zod';
 import { isCurrency } from '../../../core/money.ts';
 import { FeedError } from './FeedError.ts';
-import type { FeedRow } from './FeedRow.ts';
-import type { FeedAccess, OpenFeed } from './FeedSource.ts';
+import { columnsWith, type FeedRow } from './FeedRow.ts';
+import type { FeedAccess, FeedSource, OpenFeed } from './FeedSource.ts';
 import { parseJson } from './jsonRows.ts';
 import { politeFetch } from './politeFetch.ts';
 import { recordRows } from './recordRows.ts';
@@ -28,7 +28,7 @@ const metaSchema = z.object({ currency: z.string().refine(isCurrency) });
 /** Reads a Shopify shop's `/products.json`, page by page. */
 export async function openStorefront(
   address: URL,
-  fallbackCurrency: string | undefined,
+  feed: FeedSource,
   { fetch, signal }: FeedAccess,
 ): Promise<OpenFeed> {
   /** The body, or null if the shop has no such file. */
@@ -36,7 +36,7 @@ export async function openStorefront(
     const { status, body } = await politeFetch(
       fetch,
       url,
-      { maxBytes: 50e6, timeoutMs: 60_000, signal },
+      { maxBytes: 50e6, timeoutMs: 60_000, signal, credentials: feed.headers },
       RETRIES,
     );
     if (status === 200) return text(body);
@@ -51,12 +51,14 @@ export async function openStorefront(
 
   const metaUrl = new URL('/meta.json', address);
   const meta = robots.isDisallowed(metaUrl.href, ROBOT) ? null : await get(metaUrl);
-  const currency = metaSchema.safeParse(parseJson(meta ?? '')).data?.currency ?? fallbackCurrency;
+  const currency = metaSchema.safeParse(parseJson(meta ?? '')).data?.currency ?? feed.currency ?? undefined;
 
   async function readPage(page: number): Promise<unknown[]> {
     const url = new URL(address);
     url.searchParams.set('limit', String(PAGE_SIZE));
     url.searchParams.set('page', String(page));
+    // Unless it is asked for one, a shop with several markets answers in the currency of the caller's country.
+    if (currency) url.searchParams.set('currency', currency);
     if (robots.isDisallowed(url.href, ROBOT)) {
       throw new FeedError(
         `The robots.txt of ${url.host} forbids reading its products. Ask the shop for a feed.`,
@@ -71,6 +73,7 @@ export async function openStorefront(
   }
 
   async function* rows(): AsyncGenerator<FeedRow> {
+    const reading = { columns: columnsWith(), mapped: [], site: address.origin };
     let row = 0;
     let previousStart = '';
     for (let page = 1; page <= MAX_PRODUCTS / PAGE_SIZE; page++) {
@@ -79,7 +82,7 @@ export async function openStorefront(
       // A saved copy on a plain web server answers every page alike.
       if (records.length === 0 || start === previousStart) return;
       previousStart = start;
-      for (const record of records) yield* recordRows(record, ++row, address.origin);
+      for (const record of records) yield* recordRows(record, ++row, reading);
       if (page * PAGE_SIZE === MAX_PRODUCTS && records.length < PAGE_SIZE) return;
     }
     throw new FeedError(

@@ -3,7 +3,7 @@ import { FeedError } from './FeedError.ts';
 import type { FeedRow, Fields } from './FeedRow.ts';
 
 const text = z
-  .union([z.string(), z.number()])
+  .union([z.string(), z.number(), z.boolean()])
   .nullish()
   .transform((value) => String(value ?? '').trim() || undefined);
 const image = z.object({ id: text, src: text, variant_ids: z.array(text).nullish() });
@@ -16,11 +16,11 @@ const variantSchema = z.object({
   option2: text,
   option3: text,
   featured_image: image.nullish(),
-  available: z.boolean().optional(),
+  available: text,
   // An export from the shop's admin has these in place of `available`.
   inventory_management: text,
   inventory_policy: text,
-  inventory_quantity: z.number().nullish(),
+  inventory_quantity: text,
 });
 
 const productSchema = z.object({
@@ -31,8 +31,10 @@ const productSchema = z.object({
   product_type: text,
   status: text,
   tags: z.union([z.array(z.string()).transform((tags) => tags.join(', ')), text]).optional(),
-  options: z.array(z.object({ name: z.string() })).default([]),
-  images: z.array(image).default([]),
+  options: z
+    .array(z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]))
+    .nullish(),
+  images: z.array(image).nullish(),
   variants: z.array(variantSchema),
 });
 
@@ -44,41 +46,60 @@ export class UnknownSite extends FeedError {
   }
 }
 
-function inStock(variant: z.infer<typeof variantSchema>): boolean {
-  const isCounted = variant.inventory_management && variant.inventory_policy !== 'continue';
-  return variant.available ?? (!isCounted || (variant.inventory_quantity ?? 1) > 0);
+const COLOUR = /colou?r|farbe|couleur|kleur/i;
+const SIZE = /size|gr(ö|oe?)(ß|ss)e|taille|pointure|talla|taglia|maat|waist/i;
+
+/** A variant's colour and size, from the names of its product's options and its own values of them. */
+export function optionFields(names: string[], values: (string | undefined)[]): Fields {
+  const [colour, size] = [COLOUR, SIZE].map((wanted) => names.findIndex((name) => wanted.test(name))) as [
+    number,
+    number,
+  ];
+  const isWaist = /waist/i.test(names[size] ?? '') && /^\d\d$/.test(values[size] ?? '');
+  return {
+    colour: size === 0 && names.length === 1 ? 'one colour' : values[colour],
+    size: isWaist ? `W${values[size]}` : values[size],
+    sizeSystem: /\b(US|UK|EU|FR|IT|AU)\b/i.exec(names[size] ?? '')?.[0],
+  };
 }
 
-/** One row for each variant. `site` is the shop's address, which Shopify's JSON does not hold. */
-export function shopifyRows(record: unknown, row: number, site: string | undefined): FeedRow[] {
+export function variantInStock(tracker?: string, policy = 'deny', quantity = '1'): boolean {
+  return !tracker || /^(continue|true)$/i.test(policy) || !(Number(quantity) <= 0);
+}
+
+export function productLink(site: string | undefined, handle: string | undefined): string | undefined {
   if (!site) throw new UnknownSite();
+  return handle && new URL(`/products/${encodeURIComponent(handle)}`, site).href;
+}
+
+/** One row for each variant. */
+export function shopifyRows(record: unknown, row: number, site: string | undefined): FeedRow[] {
   const { data: product, error } = productSchema.safeParse(record);
   if (error)
     return [{ row, fault: `the field ${String(error.issues[0]?.path[0])} is not as Shopify writes it` }];
   if (product.variants.length === 0) return [{ row, fault: 'no variants' }];
 
-  const optionNamed = (name: RegExp): number => product.options.findIndex((option) => name.test(option.name));
-  const [colour, size] = [optionNamed(/colou?r|farbe|couleur/i), optionNamed(/size|größe|taille/i)];
-  const hasOnlySizes = size === 0 && product.options.length === 1;
+  const images = product.images ?? [];
   const pictures = new Map(
-    product.images.flatMap(({ src, variant_ids }) => (variant_ids ?? []).map((id) => [id, src])),
+    images.flatMap(({ src, variant_ids }) => (variant_ids ?? []).map((id) => [id, src])),
   );
+  const page = productLink(site, product.handle);
 
   return product.variants.map((variant) => {
-    const options = [variant.option1, variant.option2, variant.option3];
-    const path = product.handle && `/products/${encodeURIComponent(product.handle)}?variant=${variant.id}`;
+    const inStock =
+      variant.available ??
+      variantInStock(variant.inventory_management, variant.inventory_policy, variant.inventory_quantity);
     const fields: Fields = {
       id: variant.id,
       group: product.id,
       title: product.title,
-      link: path && new URL(path, site).href,
-      image: variant.featured_image?.src ?? pictures.get(variant.id) ?? product.images[0]?.src,
+      link: page && `${page}?variant=${variant.id}`,
+      image: variant.featured_image?.src ?? pictures.get(variant.id) ?? images[0]?.src,
       price: variant.price,
       formerPrice: variant.compare_at_price,
-      stock: String(inStock(variant) && (product.status ?? 'active') === 'active'),
+      stock: String((product.status ?? 'active') === 'active' && inStock),
       brand: product.vendor,
-      colour: hasOnlySizes ? 'one colour' : options[colour],
-      size: options[size],
+      ...optionFields(product.options ?? [], [variant.option1, variant.option2, variant.option3]),
       productType: product.product_type,
       tags: product.tags,
     };

@@ -1,9 +1,11 @@
 import { Parser } from 'htmlparser2';
 import { cutOff, FeedError, rowTooLong } from './FeedError.ts';
-import { columnName, toFields, type FeedRow } from './FeedRow.ts';
+import { columnName, toFields, type FeedRow, type Reading } from './FeedRow.ts';
 import { ROW_MAX_CHARACTERS } from './limits.ts';
+import { rakutenXmlFields } from './rakuten.ts';
 
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0/;
+const RAKUTEN_ROOT = 'merchandiser';
 const MAX_DEPTH = 100;
 
 interface Item {
@@ -13,12 +15,12 @@ interface Item {
   plain: Map<string, string>;
 }
 
-/** RSS and Atom. The parser is a forgiving one, so that a stray `&` costs a shop nothing. */
-export async function* xmlRows(text: AsyncIterable<string>): AsyncGenerator<FeedRow> {
+/** RSS, Atom, and the networks' lists of `<product>`. The parser is a forgiving one, so that a stray `&` costs a shop nothing. */
+export async function* xmlRows(text: AsyncIterable<string>, { columns }: Reading): AsyncGenerator<FeedRow> {
   const googlePrefixes = new Set(['g']);
   const rows: FeedRow[] = [];
   let row = 0;
-  let depth = 0;
+  const path: string[] = [];
   let item: Item | null = null;
   let value = '';
   let sinceLastItem = 0;
@@ -26,7 +28,11 @@ export async function* xmlRows(text: AsyncIterable<string>): AsyncGenerator<Feed
   function endItem(): void {
     if (!item) return;
     const { google, plain } = item;
-    rows.push({ row: ++row, fields: toFields((column) => google.get(column) ?? plain.get(column)) });
+    const fields =
+      path[0] === RAKUTEN_ROOT
+        ? rakutenXmlFields(plain)
+        : toFields(columns, (column) => google.get(column) ?? plain.get(column));
+    rows.push({ row: ++row, fields });
     item = null;
     sinceLastItem = 0;
   }
@@ -39,35 +45,46 @@ export async function* xmlRows(text: AsyncIterable<string>): AsyncGenerator<Feed
     if (value.trim() && !values.has(column)) values.set(column, value);
   }
 
+  /** Rakuten keeps its values in attributes and in nested elements. */
+  function keepByPath({ depth, plain }: Item, text: string, ...below: string[]): void {
+    plain.set([...path.slice(depth), ...below].map(columnName).join('/'), text);
+  }
+
   const parser = new Parser(
     {
       onopentag(tag, attributes) {
-        if (depth === 0 && row === 0 && /^(html|head|body|h1|div|p)$/.test(tag)) {
+        if (path.length === 0 && row === 0 && /^(html|head|body|h1|div|p)$/.test(tag)) {
           throw new FeedError(
             "This is a web page (HTML), not a feed. A Shopify shop's feed is at /products.json.",
           );
         }
-        if (++depth > MAX_DEPTH) throw new FeedError(`The XML is nested over ${MAX_DEPTH} levels deep.`);
+        const depth = path.push(tag);
+        if (depth > MAX_DEPTH) throw new FeedError(`The XML is nested over ${MAX_DEPTH} levels deep.`);
         for (const [name, address] of Object.entries(attributes)) {
           if (name.startsWith('xmlns:') && GOOGLE_NAMESPACE.test(address)) {
             googlePrefixes.add(name.slice('xmlns:'.length).toLowerCase());
           }
         }
-        if (/^(\w+:)?(item|entry)$/.test(tag)) {
+        if (/^(\w+:)?(item|entry)$/.test(tag) || (tag === 'product' && !item)) {
           endItem();
           item = { depth, google: new Map(), plain: new Map() };
         } else if (depth - 1 === item?.depth) {
           const isAtomLink = tag === 'link' && (attributes.rel ?? 'alternate') === 'alternate';
           value = (isAtomLink && attributes.href) || '';
         }
+        if (item && path[0] === RAKUTEN_ROOT) {
+          value = '';
+          for (const [name, text] of Object.entries(attributes)) keepByPath(item, text, name);
+        }
       },
       ontext(piece) {
         if (item) value += piece;
       },
       onclosetag(tag) {
-        if (depth === item?.depth) endItem();
-        else if (depth - 1 === item?.depth) endField(item, tag);
-        depth--;
+        if (path.length === item?.depth) endItem();
+        else if (item && path[0] === RAKUTEN_ROOT) keepByPath(item, value);
+        else if (path.length - 1 === item?.depth) endField(item, tag);
+        path.pop();
       },
     },
     { xmlMode: true, lowerCaseTags: true },
@@ -79,5 +96,5 @@ export async function* xmlRows(text: AsyncIterable<string>): AsyncGenerator<Feed
     if (sinceLastItem > ROW_MAX_CHARACTERS) throw rowTooLong(row + 1);
     yield* rows.splice(0);
   }
-  if (depth > 0) throw cutOff(`after ${row} items, before its closing tag`);
+  if (path.length > 0) throw cutOff(`after ${row} items, before its closing tag`);
 }

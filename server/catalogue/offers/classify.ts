@@ -1,7 +1,7 @@
 import { CATEGORY_OF_KIND, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import { taxonomySense } from './googleTaxonomy.ts';
-import { groupOf, LEFT_OUT, termsIn, type LeftOut, type Sense, type Term } from './lexicon.ts';
+import { groupOf, LEFT_OUT, termsIn, type LeftOut, type Mention, type Sense } from './lexicon.ts';
 import { Skip } from './Skip.ts';
 
 export interface Wording {
@@ -12,65 +12,150 @@ export interface Wording {
   tags: string;
 }
 
-/** These make any garment of a title underwear: "Bikini Top", "Pyjama Shorts". */
-const UNDERWEAR = /\b(bikinis?|tankinis?|swim|p[ya]jamas?|pjs?)\b/i;
+/** Where the shop has filed a product. */
+interface Shelf {
+  senses: Sense[];
+  /** It may hold what it does not name, as "Bags & Accessories" does, and so overrules no title. */
+  isOpen: boolean;
+}
+
+/** These make any garment of a title underwear: "Bikini Top". */
+const SWIMWEAR = /\b(bikinis?|tankinis?|swim)\b/i;
+/** So do these, unless the shop files it as that garment: there are silk "Pyjama Shirts" for the day. */
+const PYJAMAS = /\b(p[ya]jamas?|pjs?)\b/i;
 /** Whole names of shelves, so that "Garden Party" is not one. */
 const NOT_FOR_PEOPLE =
-  /^((pet|dog|doll|toy|costume)s?( (supplies|clothing|accessories|coats))?|kitchen|garden|beauty)$/i;
-/** What follows one of these describes the garment: "Dress with Belt". */
-const CLAUSE_BREAK = /\s[-–—/]\s|[,|(:]|\s(?:with|in|for|by)\s/i;
+  /^((pet|dog|doll|toy)s?( (supplies|clothing|accessories|coats))?|kitchen|garden|beauty)$/i;
+const FANCY_DRESS = /^(costumes?( accessories)?|déguisements|kostüme|disfraces)$/i;
+const OPEN_SHELF = /acces+o|complementos|\b(suits?|sets?|more|ords?)\b/i;
+const FRENCH = /v[êe]tements?|\b(femmes?|hommes?|avec|manches|longues?|courtes?|soir[ée]e)\b|\sà\s|\bété/i;
+/** What follows comes with the garment: "Dress with Belt". */
+const WITH = /\s(?:with|mit|met)\s/i;
+/** What follows one of these describes the garment: "Shirt, Short Sleeve". */
+const CLAUSE_BREAK = /\s[-–—/]\s|[,|(:]|\s(?:in|for|by|aus|für|voor)\s/i;
+const AND = /&|,|\/|\s(?:and|und|et|y|e)\s/i;
 /** Kinds whose name also closes the name of a finer one: "Jogger Pants", "Blazer Jacket". */
 const GENERAL: ReadonlySet<Sense> = new Set(['shirt', 'trousers', 'jacket']);
+const GARMENTS: ReadonlySet<Sense> = new Set(['top', 'bottom', 'dress', 'outerwear']);
 
 const isKind = (sense: Sense): sense is Kind => sense in CATEGORY_OF_KIND;
 const isLeftOut = (sense: Sense): sense is LeftOut => sense in LEFT_OUT;
-const isAllLeftOut = (shelf: Sense[]): shelf is LeftOut[] => shelf.length > 0 && shelf.every(isLeftOut);
+const isAllLeftOut = (senses: Sense[]): senses is LeftOut[] => senses.length > 0 && senses.every(isLeftOut);
 
-const senseAmong = ({ senses }: Term, shelf: Sense[]): Sense | undefined =>
+const senseAmong = ({ senses }: Mention, shelf: Sense[]): Sense | undefined =>
   senses.find((sense) => shelf.some((shelved) => groupOf(shelved) === groupOf(sense)));
 
-function senseOfName(name: string, parent: Sense[]): Sense | undefined {
-  if (UNDERWEAR.test(name)) return 'underwear';
-  if (NOT_FOR_PEOPLE.test(name.trim())) return 'other';
-  const term = termsIn(name).at(-1);
-  return term && (senseAmong(term, parent) ?? term.senses[0]);
+/** English and German name a thing last ("Dress Shirt"), and French, Spanish and Italian first ("Robe chemise"). */
+function headOf(terms: Mention[]): Mention | undefined {
+  const [first] = terms;
+  const isEnglish = (term: Mention): boolean => term.firm && !term.leads && !(first!.firm && term.borrowed);
+  const leads = first?.leads && (first.firm || first.opens) && !terms.some(isEnglish);
+  return leads ? first : terms.findLast((term) => !term.leads || term.firm);
+}
+
+function sensesOfName(name: string, parent: Sense[], isFrench: boolean): Sense[] {
+  if (SWIMWEAR.test(name) || PYJAMAS.test(name)) return ['underwear'];
+  if (NOT_FOR_PEOPLE.test(name) || (FANCY_DRESS.test(name) && !(isFrench && /^c/i.test(name))))
+    return ['other'];
+  // With nothing to tell the language by, the title has to say which these are.
+  if (/^robes?$/i.test(name) && !isFrench && parent.length === 0) return ['underwear', 'dress'];
+  const terms = termsIn(name, isFrench);
+  // Dutch "en" joins two names, and French "en" describes one.
+  if (/\sen\s/.test(name) && !terms[0]?.leads) {
+    return name.split(/\sen\s/).flatMap((part) => sensesOfName(part, parent, isFrench));
+  }
+  const head = headOf(terms);
+  return head ? [senseAmong(head, parent) ?? head.senses[0]!] : [];
 }
 
 /** What a path such as "Women > Tops > Bras & Tanks" may hold: the senses of its last telling level. */
-function shelfOf(path: string): Sense[] {
-  let shelf: Sense[] = [];
+function shelfOf(path: string, isFrench: boolean): Shelf {
+  let shelf: Shelf = { senses: [], isOpen: true };
   for (const level of path.split(/>|\s\/\s/)) {
-    const senses = level.split(/&|,|\/|\band\b/).flatMap((name) => senseOfName(name, shelf) ?? []);
-    if (senses.length > 0) shelf = senses;
+    const senses = level.split(AND).flatMap((name) => sensesOfName(name.trim(), shelf.senses, isFrench));
+    if (senses.length > 0) shelf = { senses, isOpen: OPEN_SHELF.test(level) };
+    else if (OPEN_SHELF.test(level)) shelf.isOpen = true;
     // "Swimwear > Tops" is still swimwear.
-    if (isAllLeftOut(shelf)) break;
+    if (isAllLeftOut(shelf.senses)) break;
   }
   return shelf;
 }
 
-function findShelf({ productType, taxonomy, tags }: Wording): Sense[] {
-  const typed = shelfOf(productType);
+function findShelf({ productType, taxonomy, tags }: Wording, isFrench: boolean): Shelf {
+  const typed = shelfOf(productType, isFrench);
   const official = taxonomySense(taxonomy);
-  const filed = official ? [official] : shelfOf(taxonomy);
+  const filed = official ? { senses: [official], isOpen: false } : shelfOf(taxonomy, isFrench);
   // "Shorts" does not say that they are for sleeping, or for babies; Google's category does.
-  if (typed.length > 0) return isAllLeftOut(filed) && !filed.includes('other') ? filed : typed;
+  if (typed.senses.length > 0)
+    return isAllLeftOut(filed.senses) && !filed.senses.includes('other') ? filed : typed;
+  if (filed.senses.length > 0) return filed;
   // Tags are too loose to rule a product out: a sundress may be tagged "swim".
-  return filed.length > 0 ? filed : shelfOf(tags).filter((sense) => !isLeftOut(sense));
+  return { senses: shelfOf(tags, isFrench).senses.filter((sense) => !isLeftOut(sense)), isOpen: true };
 }
 
-/** English names a thing last ("Shirt Dress", "Dress Shirt"), so each clause is read from its end. */
-function senseOfTitle(clauses: Term[][], shelf: Sense[]): Sense | undefined {
-  const shelved = (term: Term): Sense | undefined => senseAmong(term, shelf);
-  const heads = clauses.flatMap((terms) => terms.findLast((term) => term.firm || shelved(term)) ?? []);
-  const head = heads.find(shelved) ?? heads[0];
-  if (head) return shelved(head) ?? head.senses[0];
-  return shelf.length === 0 ? clauses.find((terms) => terms.length > 0)?.at(-1)?.senses[0] : undefined;
+const SHELVES_KEPT = 2000;
+const shelves = new Map<string, Shelf>();
+
+/** A feed repeats a few filings over all its rows. */
+function keptShelf(wording: Wording, isFrench: boolean): Shelf {
+  const key = `${isFrench}\n${wording.productType}\n${wording.taxonomy}\n${wording.tags}`;
+  if (shelves.size >= SHELVES_KEPT) shelves.clear();
+  if (!shelves.has(key)) shelves.set(key, findShelf(wording, isFrench));
+  return shelves.get(key)!;
 }
 
-function findKind(category: Category, named: Sense | undefined, terms: Term[], shelf: Sense[]): Kind | null {
+/** What the title alone says, with the filing to choose among a word's senses. */
+function senseOfTitle(
+  clauses: Mention[][],
+  shelf: Sense[],
+): { sense: Sense; neverWorn?: boolean } | undefined {
+  const shelved = (term: Mention): Sense | undefined => senseAmong(term, shelf);
+  const isTelling = (term: Mention): boolean =>
+    term.firm || !!shelved(term) || (!!term.leads && term.opens && shelf.length === 0);
+  const heads = clauses.flatMap((terms) => {
+    const telling = terms.filter(isTelling);
+    return headOf(telling) ?? telling.filter(shelved);
+  });
+  const head =
+    heads.find(shelved) ?? heads[0] ?? (shelf.length === 0 ? clauses.map(headOf).find(Boolean) : undefined);
+  return head && { sense: shelved(head) ?? head.senses[0]!, neverWorn: head.neverWorn };
+}
+
+/** Shops blur the lines among garments, and among small things. They do not file a jacket under Shoes. */
+function mayOverrule(named: Sense, shelved: Sense): boolean {
+  const [title, filing] = [groupOf(named), groupOf(shelved)];
+  if (filing === 'shoes' || filing === 'bag') return false;
+  return !GARMENTS.has(filing) || GARMENTS.has(title) || title === 'underwear';
+}
+
+/** Undefined leaves it to the filing. */
+function senseNamed(title: string, clauses: Mention[][], { senses, isOpen }: Shelf): Sense | undefined {
+  const named = senseOfTitle(clauses, senses);
+  if (named?.neverWorn) return named.sense;
+  const isOnShelf = named && senses.some((sense) => groupOf(sense) === groupOf(named.sense));
+  const wearable = isOpen ? [] : senses.filter((sense) => !isLeftOut(sense));
+  const alsoNamed = clauses.flat().flatMap((term) => senseAmong(term, wearable) ?? []);
+
+  const isWornAsUnderwear = SWIMWEAR.test(title) || (PYJAMAS.test(title) && alsoNamed.length === 0);
+  const isCarriedOrShoes = wearable.length > 0 && !wearable.some((sense) => mayOverrule('underwear', sense));
+  if (isWornAsUnderwear && !isCarriedOrShoes) return 'underwear';
+  if (!named || isOnShelf || wearable.length === 0) return named?.sense;
+  return (
+    alsoNamed[0] ?? (wearable.some((sense) => mayOverrule(named.sense, sense)) ? named.sense : undefined)
+  );
+}
+
+function findKind(
+  category: Category,
+  named: Sense | undefined,
+  terms: Mention[],
+  shelf: Sense[],
+): Kind | null {
   if (named && isKind(named) && !GENERAL.has(named)) return named;
   const isFiner = (sense: Sense): sense is Kind => isKind(sense) && groupOf(sense) === category;
-  const inTitle = terms.map(({ senses }) => senses[0]!).filter(isFiner);
+  const inTitle = terms
+    .flatMap(({ senses, leads, firm }) => (leads && !firm ? [] : senses[0]!))
+    .filter(isFiner);
   const finer = inTitle.findLast((kind) => !GENERAL.has(kind));
   if (finer) return finer;
   const [shelved, ...others] = new Set(shelf.filter((sense) => groupOf(sense) === category));
@@ -85,25 +170,29 @@ function findKind(category: Category, named: Sense | undefined, terms: Term[], s
   return named && isKind(named) ? named : null;
 }
 
-/** The title decides where it is plain; the shop's filing settles vague titles and words with two senses. */
+/** The shop's filing decides, unless the title plainly names something else that a shop might file there. */
 export function classify(wording: Wording): { category: Category; kind: Kind | null } | Skip {
-  const { title, brand } = wording;
-  const shelf = findShelf(wording);
-  const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], title);
-  if (UNDERWEAR.test(title)) return leftOut('underwear');
-  if (isAllLeftOut(shelf)) return leftOut(shelf[0]!);
-
   // A brand may be named after a garment: "Pepe Jeans".
-  const clauses = (brand ? title.replace(brand, ' ') : title).split(CLAUSE_BREAK).map(termsIn);
-  const named = senseOfTitle(clauses, shelf);
+  const title = wording.brand ? wording.title.replace(wording.brand, ' ') : wording.title;
+  const isFrench = FRENCH.test(`${title} ${wording.productType} ${wording.taxonomy}`);
+  const shelf = keptShelf(wording, isFrench);
+  const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], wording.title);
+  if (isAllLeftOut(shelf.senses)) return leftOut(shelf.senses[0]!);
+
+  const clauses =
+    title
+      .split(WITH)
+      .map((part) => part.split(CLAUSE_BREAK).map((clause) => termsIn(clause, isFrench)))
+      .find((part) => part.some((terms) => terms.length > 0)) ?? [];
+  const named = senseNamed(title, clauses, shelf);
   const [group, ...rivals] = new Set(
-    (named ? [named] : shelf.filter((sense) => !isLeftOut(sense))).map(groupOf),
+    (named ? [named] : shelf.senses.filter((sense) => !isLeftOut(sense))).map(groupOf),
   );
   if (!group || rivals.length > 0)
-    return new Skip('neither the title nor the category names a garment', title);
+    return new Skip('neither the title nor the category names a garment', wording.title);
   if (isLeftOut(group)) return leftOut(group);
 
-  const kind = findKind(group, named, clauses.flat(), shelf);
+  const kind = findKind(group, named, clauses.flat(), shelf.senses);
   const isLongSleeved =
     group === 'top' && (kind ?? 't-shirt') === 't-shirt' && /\blong[- ]sleeve/i.test(title);
   return { category: group, kind: isLongSleeved ? 'long-sleeve top' : kind };

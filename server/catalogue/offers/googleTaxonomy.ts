@@ -1,4 +1,4 @@
-import type { Sense } from './lexicon.ts';
+import { folded, type Sense } from './lexicon.ts';
 
 /** Ids of Google's product taxonomy (2021-09-21): Apparel & Accessories, and the bags of Luggage & Bags. */
 const IDS: Partial<Record<Sense, number[]>> = {
@@ -53,8 +53,24 @@ const SENSE_OF_ID = new Map(
   ),
 );
 
-const OTHER_ROOTS =
-  /^(animals & pet|arts & entertainment|baby & toddler|business & industrial|cameras & optics|electronics|food, bev|furniture|hardware|health & beauty|home & garden|mature|media|office supplies|religious & ceremonial|software|sporting goods|toys & games|vehicles & parts)\b/i;
+/** How the roots outside clothing and bags begin, in English, German, French, Spanish, Italian and Dutch. */
+const OTHER_ROOTS = new RegExp(
+  `^(${[
+    'animals & pet|arts & entertainment|baby & toddler|business & industrial|cameras & optics|electronics|food, bev',
+    'furniture|hardware|health & beauty|home & garden|mature|media|office supplies|religious & ceremonial|software',
+    'sporting goods|toys & games|vehicles & parts',
+    'tiere &|kunst & unter|baby & kleinkind|wirtschaft &|kameras &|elektronik|nahrungsmittel|mobel|heimwerker',
+    'gesundheit &|heim & garten|fur erwachsene|medien|burobedarf|religion &|sportartikel|spielzeug|fahrzeuge &',
+    'animaux et|arts et loisirs|bebes et|entreprise et|appareils (photo|electro)|alimenta|meubles|quincaillerie',
+    'sante et beaute|maison et jardin|fournitures de bureau|logiciels|equipements sportifs|jeux et jouets|vehicules et',
+    'productos para (mascotas|adultos)|arte y ocio|bebes y|economia e|camaras y|electronica|mobiliario|bricola',
+    'salud y belleza|casa y jardin|material de oficina|equipamiento deportivo|juegos y juguetes|vehiculos y',
+    'articoli (per animali|per adulti|sportivi)|arte e intra|fotocamere e|elettronica|arredamento',
+    'salute e bellezza|casa e giardino|giochi e|veicoli e',
+    "dieren|kunst en enter|baby en peuter|camera's en|elektronica|meubelen|bouwmaterialen|gezondheid en|huis en tuin",
+    'volwassenen > ero|kantoorartikelen|speelgoed en|voertuigen en',
+  ].join('|')})`,
+);
 
 /**
  * What a Google category says by its id, or by a root outside clothing. Undefined where it says neither:
@@ -62,6 +78,6 @@ const OTHER_ROOTS =
  */
 export function taxonomySense(category: string): Sense | undefined {
   const id = Number(/^\d+(?=$|\.0$| - )/.exec(category)?.[0]);
-  if (!id) return OTHER_ROOTS.test(category) ? 'other' : undefined;
+  if (!id) return OTHER_ROOTS.test(folded(category)) ? 'other' : undefined;
   return BROAD.has(id) ? undefined : (SENSE_OF_ID.get(id) ?? 'other');
 }

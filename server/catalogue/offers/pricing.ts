@@ -25,8 +25,12 @@ function readMoment(text: string, isEnd: boolean): number {
 
 function readSaleDates(text: string): Pick<Pricing, 'saleStartsAt' | 'saleEndsAt'> | Skip {
   const [start = '', end = '', ...extra] = text.split('/');
-  const [saleStartsAt, saleEndsAt] = [readMoment(start, false), readMoment(end, true)];
-  if (extra.length === 0 && saleStartsAt <= saleEndsAt) return { saleStartsAt, saleEndsAt };
+  // Meta's WooCommerce plugin leaves out either end that the shop has not set, and keeps the slash.
+  const isOpen = (moment: string): boolean => text.includes('/') && moment.trim() === '';
+  const saleStartsAt = isOpen(start) ? null : readMoment(start, false);
+  const saleEndsAt = isOpen(end) ? null : readMoment(end, true);
+  if (extra.length === 0 && (saleStartsAt ?? -Infinity) <= (saleEndsAt ?? Infinity))
+    return { saleStartsAt, saleEndsAt };
   return new Skip('the sale dates are not of the form 2027-01-31T09:00Z/2027-02-14T18:00Z', text);
 }
 
@@ -53,7 +57,7 @@ export function readPricing(fields: Fields, shopCurrency: string | undefined): P
     return dates instanceof Skip ? dates : { ...plain, salePrice: sale.minor, ...dates };
   }
 
-  // Awin and Shopify give today's price and, beside it, the one before. That one only sets the tier.
+  // The networks and Shopify give today's price and, beside it, the one before. That one only sets the tier.
   const former = fields.formerPrice ? readPrice(fields.formerPrice, currency, currency) : null;
   const isReduced = former && !(former instanceof Skip) && former.minor > minor;
   return isReduced ? { ...plain, regularPrice: former.minor, salePrice: minor } : plain;

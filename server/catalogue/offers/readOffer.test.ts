@@ -51,6 +51,66 @@ for (const [title, productType, category, kind, more] of [
   ['Wool Coat', 'Dresses', 'outerwear', 'coat', { tags: 'gift card, swim' }],
   ['Linen Dress', '', 'dress', 'dress', { tags: 'beach, swim, summer' }],
   ['Floral Playsuit', 'Swimwear & Beachwear, Playsuits', 'dress', 'jumpsuit'],
+  // The filing stands where the title also names it, and across shoes, bags and garments.
+  ['Coat Wool Belt', 'Coats', 'outerwear', 'coat'],
+  ['Jacket Jeans', 'Jackets', 'outerwear', 'jacket'],
+  ['Dress Print Bandana', 'Dresses', 'dress', 'dress'],
+  ['Skirt Silk Lingerie', 'Skirts', 'bottom', 'skirt'],
+  ['Coat Blanket', 'Coats', 'outerwear', 'coat'],
+  ['Silk Pyjama Shirt', 'Shirts', 'top', 'shirt'],
+  ['Glove Heel', 'Shoes', 'shoes', 'heels'],
+  ['Speed Sock', 'Sneakers', 'shoes', 'sneakers'],
+  ['Pillow Tabby', 'Bags', 'bag', null],
+  ['Silk Scarf Print', 'Tops', 'top', null],
+  ["Blazer Mid Trainer '77", '', 'shoes', 'sneakers', { taxonomy: '187' }],
+  ['Blazer Low', 'Shoes', 'shoes', null, { taxonomy: '187' }],
+  ['Top-Sider Original', '', 'shoes', null, { taxonomy: '187' }],
+  ['Leather Belt', 'Bags & Accessories', 'accessory', 'belt'],
+  ['Cable Sweater Dress', 'Sweaters', 'dress', 'dress'],
+  ['Suit Wool Trousers', 'Suits', 'bottom', 'trousers'],
+  ['Ribbed Baby Tee', 'Tops > Baby Tees', 'top', 't-shirt', { gender: 'female' }],
+  ['Canvas Slip-ons', '', 'shoes', null],
+  ['Leather Derbies', '', 'shoes', null],
+  ['Oxford Button-Down', '', 'top', 'shirt'],
+  ['Linen Bermuda', '', 'bottom', 'shorts'],
+  ['Leather Pouch', '', 'bag', 'clutch'],
+  ['Wool Suit', '', 'outerwear', 'blazer'],
+  ['Linen Co-ord Set', '', 'dress', 'dress'],
+  ['Basket Bag', '', 'bag', null],
+  ['Pull-On Jeans', '', 'bottom', 'jeans'],
+  ['Bijou Dress', '', 'dress', 'dress'],
+  ['Fitness Jackshirt', 'Jackets', 'outerwear', 'jacket'],
+  ['Tank with Belt', '', 'top', 'tank top'],
+  ['Mono Logo Tee', '', 'top', 't-shirt'],
+  // Other languages.
+  ['Veste en jeans', '', 'outerwear', 'jacket', { taxonomy: '5598' }],
+  ['Veste en jean', 'Vestes en jean', 'outerwear', 'jacket'],
+  ['Robe longue', '', 'dress', 'dress', { taxonomy: 'Vêtements et accessoires > Vêtements > Robes' }],
+  ['Camille', '', 'dress', 'dress', { taxonomy: 'Vêtements et accessoires > Vêtements > Robes' }],
+  ['Robe T-shirt', '', 'dress', 'dress'],
+  ['Robe fleurie', 'Robes', 'dress', 'dress'],
+  ['Pull col roulé', '', 'top', 'sweater'],
+  ['Costume en laine', 'Homme > Costumes', 'outerwear', 'blazer'],
+  ['Sac à dos en toile', '', 'bag', 'backpack'],
+  ["Boucles d'oreilles dorées", '', 'jewellery', 'earrings'],
+  ['Sommerkleid', '', 'dress', 'dress', { taxonomy: 'Bekleidung & Accessoires > Bekleidung > Kleider' }],
+  ['Jeansjacke mit Gürtel', '', 'outerwear', 'jacket'],
+  ['Lederhandschuhe', '', 'accessory', 'gloves'],
+  ['Strickpullover', '', 'top', 'sweater'],
+  [
+    'Lotte',
+    '',
+    'outerwear',
+    null,
+    { taxonomy: 'Bekleidung & Accessoires > Bekleidung > Überbekleidung > Mäntel & Jacken' },
+  ],
+  ['Chaqueta vaquera con cinturón', '', 'outerwear', 'jacket'],
+  ['Faro', '', 'top', 'shirt', { taxonomy: 'Ropa y accesorios > Prendas de vestir > Camisas' }],
+  ['Collar de perlas', '', 'jewellery', 'necklace'],
+  ['Gonna di jeans', '', 'bottom', 'skirt'],
+  ['Lucia', '', 'dress', 'dress', { taxonomy: 'Abbigliamento e accessori > Abbigliamento > Abiti' }],
+  ['Zomerjurk met riem', '', 'dress', 'dress'],
+  ['Sanne', '', 'bottom', 'trousers', { taxonomy: 'Kleding en accessoires > Kleding > Lange broeken' }],
 ]) {
   test(`"${title}" under "${productType}" is ${category}, ${kind}`, () => {
     const read = offer({ title, productType, ...more });
@@ -65,6 +125,19 @@ for (const [fields, reason] of [
   [{ title: 'Satin Shorts', productType: 'Shorts', taxonomy: '2580' }, /underwear/],
   [{ title: 'Sheer Tights' }, /underwear/],
   [{ title: 'Boxer Shorts' }, /underwear/],
+  [{ title: 'Waffle Robe', productType: 'Robes' }, /underwear/],
+  [{ title: 'Robe de chambre', productType: 'Femme' }, /underwear/],
+  [{ title: 'Herrenbadehose' }, /underwear/],
+  [{ title: 'Pyjama Shorts' }, /underwear/],
+  [{ title: 'Boot Socks', productType: 'Boots' }, /underwear/],
+  [{ title: 'Sneaker Cleaner', productType: 'Shoes' }, /not clothing/],
+  [{ title: 'Wool Blanket' }, /not clothing/],
+  [{ title: 'Mantel Clock', taxonomy: 'Heim & Garten > Dekoration' }, /not clothing/],
+  [{ title: 'Peter Pan Collar' }, /names a garment/],
+  [{ tags: 'summer, children sizes 110-140' }, /children/],
+  [{ title: 'Kinderjacke' }, /children/],
+  [{ taxonomy: 'Abbigliamento e accessori > Abbigliamento > Abbigliamento per bambini' }, /children/],
+  [{ size: '12Y' }, /children/],
   [{ ageGroup: 'kids' }, /children/],
   [{ title: "Girls' Party Dress" }, /children/],
   [{ productType: 'Boys > Shirts' }, /children/],
@@ -87,6 +160,42 @@ for (const [fields, reason] of [
 ]) {
   test(`${JSON.stringify(fields)} is skipped`, () => assert.match(offer(fields).reason ?? 'kept', reason));
 }
+
+test('a sale may leave out either of its dates', () => {
+  const sale = (saleDates) => {
+    const { salePrice, currency, saleStartsAt, saleEndsAt } = offer({
+      price: '49.9EUR',
+      salePrice: '39.9EUR',
+      saleDates,
+    });
+    return [salePrice, currency, saleStartsAt, saleEndsAt];
+  };
+  assert.deepEqual(sale('/'), [3990, 'EUR', null, null]);
+  assert.deepEqual(sale('/2020-01-01T00:00Z'), [3990, 'EUR', null, Date.UTC(2020, 0, 1)]);
+  assert.deepEqual(sale('2020-01-01/'), [3990, 'EUR', Date.UTC(2020, 0, 1), null]);
+});
+
+test('a size in the title is taken out of it, and kept as the size', () => {
+  for (const [title, bare, size] of [
+    ['Camiseta Faro - Talla S', 'Camiseta Faro', 'S'],
+    ['Sommerkleid (Größe 38)', 'Sommerkleid', '38'],
+    ['Jeans - Size W30 - Blue', 'Jeans - Blue', 'W30'],
+    ['Dress Plus Size 18', 'Dress Plus Size 18', ''],
+    ['Jean taille haute', 'Jean taille haute', ''],
+  ]) {
+    const read = offer({ title });
+    assert.deepEqual([read.title, read.size.label], [bare, size]);
+  }
+});
+
+test("a row's size and condition are carried", () => {
+  const { size, secondHand } = offer({ size: '38', sizeSystem: 'EU', condition: 'used_like_new' });
+  assert.deepEqual([size.label, size.keys[0], secondHand], ['38', 'EU:38', true]);
+  assert.deepEqual(
+    ['new', 'Unused', undefined].map((condition) => offer({ condition }).secondHand),
+    [false, false, false],
+  );
+});
 
 test('a title becomes one line of plain text', () => {
   assert.equal(offer({ title: 'HeatTech&trade;  <b>Tee</b>\n\0Q&amp;amp;A' }).title, 'HeatTech™ Tee Q&A');

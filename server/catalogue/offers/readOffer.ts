@@ -31,8 +31,9 @@ export interface Offer extends Pricing {
 }
 
 const IN_STOCK =
-  /^(1|y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder)$/;
-const SOLD_OUT = /^(0|n|no|false|outofstock|soldout|unavailable|notavailable|discontinued)$/;
+  /^(1|y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder|[1-9]\d*|ja|oui|s[ií]|auflager|lieferbar|verfügbar|enstock|disponib(i)?le|opvoorraad)$/;
+const SOLD_OUT =
+  /^(0|n|no|false|outofstock|soldout|unavailable|notavailable|discontinued|archived|draft|hidden|staging|markassold|nein|non|nee|nichtauflager|nichtlieferbar|ausverkauft|(en)?rupturedestock|épuisé|agotado|esaurito|uitverkocht|nietopvoorraad)$/;
 const SECOND_HAND =
   /\bused|refurbished|second.?hand|pre.?(owned|loved)|gebraucht|occasion|usad[oa]|usato|tweedehands/i;
 /** What a spreadsheet makes of a long number. Different ids then look the same. */
@@ -47,7 +48,16 @@ function readStock(text = 'yes'): boolean | Skip {
     : new Skip('the availability is not one such as in_stock or out_of_stock', text);
 }
 
-/** "Bootcut Jeans - Size 8" is "Bootcut Jeans" once its sizes are merged. */
+const LABELLED_SIZE =
+  /(?:\s[-–/|(]|,)?\s?(?<![\p{L}\d]|plus |one )(?:size|talla|taille|taglia|größe|grösse|gr\.|maat):?\s((?:[A-Z]{1,2} ?)?\d[\d.,/-]*[A-Z]{0,2}|[2-5]?X*[SML](?:[/-]X*[SML])?)\)?(?=$|\s[-–/|]\s|,\s)/iu;
+
+/** "Bootcut Jeans - Size 8" is "Bootcut Jeans" once its sizes are merged. Some feeds state the size nowhere else. */
+function splitSize(title: string, stated: string): { title: string; size: string } {
+  const labelled = LABELLED_SIZE.exec(title);
+  if (!labelled?.index) return { title: withoutSize(title, stated), size: stated };
+  return { title: title.replace(LABELLED_SIZE, ''), size: stated || labelled[1]! };
+}
+
 function withoutSize(title: string, size: string): string {
   const bare = title.replace(/\)$/, '');
   if (!size || !bare.toLowerCase().endsWith(size.toLowerCase())) return title;
@@ -58,7 +68,7 @@ function withoutSize(title: string, size: string): string {
 
 function variantKeys(
   fields: Fields,
-  offer: Pick<Offer, 'sku' | 'title' | 'image'>,
+  offer: Pick<Offer, 'sku' | 'title' | 'image' | 'size'>,
 ): Pick<Offer, 'colourway' | 'group'> {
   const look = cleanText(`${fields.colour ?? ''} ${fields.pattern ?? ''}`).toLowerCase();
   if (fields.group) {
@@ -67,7 +77,7 @@ function variantKeys(
   }
   // With no group, a title alone proves nothing: a second-hand shop has hundreds of "Blue shirt".
   const { sku, title, image } = offer;
-  const colourway = fields.size ? `sized ${title}\n${look}\n${image}` : `sku ${sku}`;
+  const colourway = offer.size.label ? `sized ${title}\n${look}\n${image}` : `sku ${sku}`;
   const page = fields.page?.split(/[?#]/)[0];
   return { colourway, group: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
 }
@@ -75,7 +85,7 @@ function variantKeys(
 export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
   const text = (value: string | undefined): string => (value ? cleanText(value) : '');
   const sku = text(fields.id);
-  const title = withoutSize(text(fields.title), text(fields.size));
+  const { title, size: sizeText } = splitSize(text(fields.title), text(fields.size));
   if (!sku) return new Skip('no id');
   if (!title) return new Skip('no title');
   const rounded = [sku, fields.group].find((id) => id && ROUNDED_ID.test(id));
@@ -88,7 +98,8 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     title,
     brand: text(fields.brand),
     productType: text(fields.productType),
-    taxonomy: text(fields.taxonomy),
+    // A number in a plain `category` column is the shop's own, not Google's.
+    taxonomy: text(fields.taxonomy ?? fields.category?.replace(/^\d+\b/, '')),
     tags: text(fields.tags ?? fields.networkCategory),
   };
   if (isForChildren(wording, text(fields.ageGroup), text(fields.gender)))
@@ -103,12 +114,12 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     wording.taxonomy,
     text(fields.tags),
   ]);
-  const size = readShopSize(text(fields.size), {
+  const size = readShopSize(sizeText, {
     category: garment.category,
     department,
     system: fields.sizeSystem,
   });
-  if (!size) return new Skip(LEFT_OUT.children, `${title}, size ${fields.size}`);
+  if (!size) return new Skip(LEFT_OUT.children, `${title}, size ${sizeText}`);
   const pricing = readPricing(fields, feed.currency);
   if (pricing instanceof Skip) return pricing;
   const link = readProductAddress(fields.link);
@@ -120,7 +131,7 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
 
   return {
     sku,
-    ...variantKeys(fields, { sku, title, image }),
+    ...variantKeys(fields, { sku, title, image, size }),
     title,
     ...garment,
     department,
