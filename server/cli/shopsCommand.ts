@@ -1,5 +1,6 @@
 import { resolve } from 'node:path';
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import { hasControls } from '../../core/controlCharacters.ts';
 import { isCountry } from '../../core/countries.ts';
 import { isCurrency } from '../../core/money.ts';
 import { TIERS, type Tier } from '../../core/taxonomy.ts';
@@ -29,7 +30,7 @@ const NO_SHOPS = 'There are no shops. Add one with: outfit shops add <file or UR
 
 function parseName(value: string): string {
   const name = value.trim();
-  if (name && name.length <= NAME_LENGTH && !/\p{Cc}/u.test(name)) return name;
+  if (name && name.length <= NAME_LENGTH && !hasControls(name)) return name;
   throw new InvalidArgumentError(`Use 1 to ${NAME_LENGTH} characters, on one line.`);
 }
 

@@ -1,14 +1,18 @@
 import { stripVTControlCharacters } from 'node:util';
 import { decodeHTMLStrict } from 'entities';
+import { withoutControls } from '../../../core/controlCharacters.ts';
 
 const MAX_LENGTH = 300;
 
 /** Plain text on one line, from a value that may hold HTML entities, tags or control characters. */
 export function cleanText(value: string): string {
   // Twice, since exports often escape what was already escaped.
-  return decodeHTMLStrict(decodeHTMLStrict(stripVTControlCharacters(value.slice(0, 4 * MAX_LENGTH))))
+  const decoded = decodeHTMLStrict(
+    decodeHTMLStrict(stripVTControlCharacters(value.slice(0, 4 * MAX_LENGTH))),
+  );
+  return withoutControls(decoded)
     .replace(/<\/?[a-z][^<>]*>/gi, ' ')
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/\s+/g, ' ')
     .trim()
     .slice(0, MAX_LENGTH)
     .toWellFormed()

@@ -198,7 +198,10 @@ test("a row's size and condition are carried", () => {
 });
 
 test('a title becomes one line of plain text', () => {
-  assert.equal(offer({ title: 'HeatTech&trade;  <b>Tee</b>\n\0Q&amp;amp;A' }).title, 'HeatTech™ Tee Q&A');
+  assert.equal(
+    offer({ title: 'HeatTech&trade;  <b>Tee</b>\n\0\u202eQ&amp;amp;A' }).title,
+    'HeatTech™ Tee Q&A',
+  );
 });
 
 test("an affiliate's link is kept to the letter", () => {
