@@ -1,17 +1,26 @@
-import type { Selectable } from 'kysely';
 import type { Db } from '../db/tables.ts';
 import { describeSource } from './feed/FeedSource.ts';
 import { counted } from './importing/describeReport.ts';
-import type { ShopTable } from './tables.ts';
+import { FAILING_DAYS, type StoredShop } from './shops.ts';
 
 const minuteOf = (time: Date): string => `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC`;
 
-function describeState({ importing, refreshedAt, picturesToRetry, error }: Selectable<ShopTable>): string[] {
+function describeState({
+  importing,
+  refreshedAt,
+  picturesToRetry,
+  error,
+  failingSince,
+}: StoredShop): string[] {
   const lines = [];
   if (refreshedAt) lines.push(`Refreshed ${minuteOf(refreshedAt)}`);
   if (importing) lines.push('An import is under way, or was interrupted and will resume');
   if (picturesToRetry > 0) lines.push(`${counted(picturesToRetry, 'picture')} will be tried again`);
   if (error) lines.push(`The last refresh failed: ${error.split('\n')[0]}`);
+  if (failingSince)
+    lines.push(
+      `Failing since ${minuteOf(failingSince)}. After ${FAILING_DAYS} days its products stop matching`,
+    );
   return lines;
 }
 

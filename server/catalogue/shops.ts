@@ -13,7 +13,11 @@ export interface Shop extends FeedSource {
   sample: boolean;
   /** Overrides the tier that each product's price would give. */
   tier?: Tier | null;
+  /** ISO 3166 codes. Without them it ships everywhere. */
+  shipsTo?: string[] | null;
 }
+
+export type StoredShop = Selectable<ShopTable>;
 
 export class ShopRemoved extends Refusal {
   constructor() {
@@ -23,11 +27,13 @@ export class ShopRemoved extends Refusal {
 
 const SHOP_NAMESPACE = '4c0f7a52-6f0b-4b6e-9d53-0d1c5b8e7a31';
 const REMOVAL_BATCH = 200;
+/** Prices that have gone unconfirmed for longer are not shown. */
+export const FAILING_DAYS = 3;
 
 /** A name stands for one shop in any case of letters, and a shop that is added again gets its old product ids. */
 export const shopIdOf = (name: string): string => uuid(name.trim().normalize().toLowerCase(), SHOP_NAMESPACE);
 
-export const findShop = (db: Db, shopId: string): Promise<Selectable<ShopTable> | undefined> =>
+export const findShop = (db: Db, shopId: string): Promise<StoredShop | undefined> =>
   db.selectFrom('shop').selectAll().where('id', '=', shopId).executeTakeFirst();
 
 export async function hasOwnShop(db: Db): Promise<boolean> {
@@ -54,6 +60,30 @@ export async function removeShop(db: Db, shopId: string, now: Date): Promise<voi
       await transaction.deleteFrom('shop').where('id', '=', shopId).execute();
       return true;
     });
+  }
+}
+
+/** Stops matching the products of shops whose feeds keep failing. The next good feed brings them back. */
+export async function suspendFailingShops(db: Db, now: Date): Promise<void> {
+  // An import clears `failingSince` before it writes, and this lock makes it wait for the batch in hand.
+  const failing = db
+    .selectFrom('shop')
+    .select('id')
+    .where('failingSince', '<=', new Date(now.getTime() - FAILING_DAYS * 86_400_000))
+    .forShare();
+  const batch = db
+    .selectFrom('product')
+    .select('id')
+    .where('shopId', 'in', failing)
+    .where('available', '=', true)
+    .limit(REMOVAL_BATCH);
+  for (; ; await breathe()) {
+    const { numUpdatedRows } = await db
+      .updateTable('product')
+      .set({ available: false, goneAt: now })
+      .where('id', 'in', batch)
+      .executeTakeFirstOrThrow();
+    if (numUpdatedRows < REMOVAL_BATCH) return;
   }
 }
 

@@ -12,6 +12,9 @@ export interface ShopTable {
   currency: string | null;
   tier: Tier | null;
   site: string | null;
+  columns: Record<string, string> | null;
+  /** Never shown. */
+  headers: Record<string, string> | null;
   /** ISO 3166 codes. Null if it does not say. */
   shipsTo: string[] | null;
   /** An import began to change products and has not finished. */
@@ -20,6 +23,11 @@ export interface ShopTable {
   refreshedAt: Date | null;
   /** Why the last attempt failed. */
   error: string | null;
+  /** The first of the failures since its feed was last read. */
+  failingSince: Date | null;
+  /** Since when its feed has dropped over half of its products, and how many it dropped last. */
+  shrunkAt: Date | null;
+  shrunkBy: number | null;
   /** How many pictures the last import could not get for a reason that may pass. */
   picturesToRetry: Generated<number>;
 }

@@ -1,27 +1,28 @@
 import { workAccountJobs } from '../accounts/workAccountJobs.ts';
 import { createRevenueCat } from '../billing/createRevenueCat.ts';
 import { workCatalogue } from '../catalogue/workCatalogue.ts';
-import { reembedProducts, type Reembedding } from '../reembed/reembedProducts.ts';
-import { upkeepVectors } from '../reembed/upkeepVectors.ts';
+import { untilBestPlaced, upkeepVectors, type Reembedding } from '../reembed/upkeepVectors.ts';
 import { workScans } from '../scans/worker/workScans.ts';
 import type { Services } from '../services.ts';
 import type { OutsideSettings } from '../settings.ts';
 import type { Vision } from '../vision/types.ts';
 
 /**
- * Takes jobs of every kind until the services close, and returns once that includes scans. After a change of recipe
- * that is when the whole catalogue has its new vectors. `signal` interrupts whatever runs for long.
+ * Takes jobs of every kind until the services close, and returns once that includes scans, which after a change
+ * of recipe are left to the old workers while those have more of the catalogue. `signal` interrupts whatever runs for
+ * long, and the function that is returned waits for that.
  */
 export async function startWork(
   services: Services,
   vision: Vision,
   outside: OutsideSettings,
   { signal, onProgress }: Pick<Reembedding, 'signal' | 'onProgress'>,
-): Promise<void> {
+): Promise<() => Promise<unknown>> {
   await workCatalogue(services, vision, signal);
   await workAccountJobs(services, outside, createRevenueCat(outside));
   const reembedding = { services, vision, signal, onProgress };
-  await reembedProducts(reembedding);
+  const finished = await upkeepVectors(reembedding);
+  await untilBestPlaced(reembedding);
   await workScans(services, vision);
-  upkeepVectors(reembedding);
+  return finished;
 }

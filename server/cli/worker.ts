@@ -15,8 +15,12 @@ export async function worker(environment: Environment, stop: AbortSignal): Promi
     it.close(),
   );
   const services = opened.adopt(await openServices(settings, log), (it) => it.close());
-  await startWork(services, vision, settings, { signal: stop, onProgress: (message) => log.info(message) });
+  const finished = await startWork(services, vision, settings, {
+    signal: stop,
+    onProgress: (message) => log.info(message),
+  });
   log.info('Ready');
   await untilAborted(stop);
   log.info('Finishing the jobs in hand');
+  await finished();
 }

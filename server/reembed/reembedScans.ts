@@ -1,45 +1,97 @@
 import { sql } from 'kysely';
+import type { Embedding } from '../catalogue/embedding/embedDue.ts';
+import { Halfvec, readHalfvec } from '../catalogue/search/Halfvec.ts';
+import type { Db } from '../db/tables.ts';
+import { packProbe, unpackProbe } from '../scans/storedProbes.ts';
 import { analysePhoto } from '../scans/worker/analysePhoto.ts';
-import { packProbe } from '../scans/storedProbes.ts';
-import type { Reembedding } from './reembedProducts.ts';
+import type { Probe, Recipe } from '../vision/types.ts';
+
+interface Move {
+  from: string;
+  to: Recipe;
+}
 
 const BATCH = 200;
 
-/** Returns false if the scan's photo is lost. Its items stay as they are, so no detector is called. */
+/**
+ * Carries a probe over with no photo: its closest product stands in for it, shortened to the likeness that the two
+ * had, so that the scan still finds that product and its like, and claims no closer match than before.
+ */
+async function carriedOver(db: Db, { category, vector }: Probe, { from, to }: Move): Promise<Probe> {
+  const { rows } = await sql<{ bytes: Uint8Array; likeness: number }>`
+    select halfvec_send(newer.embedding) as bytes, inner_product(older.embedding, ${new Halfvec(vector)}::halfvec) as likeness
+    from product_vector older
+    join product_vector newer on newer.product_id = older.product_id and newer.version = ${to.version}
+    join product on product.id = older.product_id
+    where older.version = ${from} and product.category = ${category}
+    order by likeness desc limit 1
+  `.execute(db);
+  const [closest] = rows;
+  if (!closest) return { category, vector: new Float32Array(to.dimensions) };
+  return { category, vector: readHalfvec(closest.bytes).map((value) => value * closest.likeness) };
+}
+
+/** Returns false if the scan stays behind. Its items stay as they are, so no detector is called. */
 async function reembed(
-  { services, vision, signal }: Reembedding,
+  { services, vision, signal }: Embedding,
   id: string,
-  from: string,
+  move: Move,
+  keepsLost: boolean,
 ): Promise<boolean> {
   const { db, blobs } = services;
   const scan = await db
     .selectFrom('scan')
-    .select(['items', 'photoKey', 'photoWidth as width', 'photoHeight as height'])
+    .select(['items', 'probes', 'revision', 'photoKey', 'photoWidth as width', 'photoHeight as height'])
     .where('id', '=', id)
-    .where('recipeVersion', '=', from)
+    .where('recipeVersion', '=', move.from)
     .executeTakeFirst();
   if (!scan) return true;
-  const { items, photoKey, ...size } = scan;
-  const jpeg = await blobs.get(photoKey);
-  if (!jpeg) return false;
-  const { version, probes } = await analysePhoto(
-    { jpeg, ...size },
-    { vision, signal, detector: async () => items },
-  );
+  const { items, revision, width, height } = scan;
+  const jpeg = await blobs.get(scan.photoKey);
+  const analysis =
+    jpeg &&
+    (await analysePhoto({ jpeg, width, height }, { vision, signal, detector: async () => items }).catch(
+      (error) => {
+        // A photo that no longer decodes is as good as lost.
+        if (signal.aborted) throw error;
+        return null;
+      },
+    ));
+  if (!analysis && keepsLost) return false;
+  const probes =
+    analysis?.probes ??
+    (await Promise.all(
+      scan.probes!.map((ofItem) =>
+        Promise.all(ofItem.map((probe) => carriedOver(db, unpackProbe(probe), move))),
+      ),
+    ));
+  // One that was edited meanwhile comes up again in a later batch.
   await db
     .updateTable('scan')
-    .set({ recipeVersion: version, probes: JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe))) })
+    .set({
+      recipeVersion: move.to.version,
+      probes: JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe))),
+    })
     .where('id', '=', id)
+    .where('revision', '=', revision)
     .execute();
   return true;
 }
 
-/** Moves the scans of the version `from` to this release's, one at a time, so that new scans keep most of the cores. */
-export async function reembedScans(run: Reembedding, from: string): Promise<void> {
-  const { db, log } = run.services;
+/**
+ * Moves the scans of the version `from` to this release's, one at a time, so that new scans keep most of the cores.
+ * With `keepsLost`, those whose photos are lost stay behind, in case the photos come back.
+ */
+export async function reembedScans(
+  run: Embedding,
+  from: string,
+  { keepsLost }: { keepsLost: boolean },
+): Promise<void> {
+  const move = { from, to: run.vision.recipe };
   const lost: string[] = [];
   for (;;) {
-    const batch = await db
+    // At random, so that several workers share them.
+    const batch = await run.services.db
       .selectFrom('scan')
       .select('id')
       .where('recipeVersion', '=', from)
@@ -47,12 +99,10 @@ export async function reembedScans(run: Reembedding, from: string): Promise<void
       .orderBy(sql`random()`)
       .limit(BATCH)
       .execute();
-    if (batch.length === 0) break;
+    if (batch.length === 0) return;
     for (const { id } of batch) {
       run.signal.throwIfAborted();
-      if (!(await reembed(run, id, from))) lost.push(id);
+      if (!(await reembed(run, id, move, keepsLost))) lost.push(id);
     }
   }
-  if (lost.length > 0)
-    log.warn(`${lost.length} scans have lost their photos, so they keep the vectors of ${from}.`);
 }

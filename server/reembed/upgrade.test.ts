@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { embedDue } from '../catalogue/embedding/embedDue.ts';
+import { isStillReading, retryLost } from '../catalogue/embedding/vectorsDue.ts';
 import { productPictureBlob } from '../catalogue/productPicture.ts';
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
@@ -12,18 +14,17 @@ import { drawnOutfit, endedScan, eventually, startScan } from '../scans/testing/
 import { workScans } from '../scans/worker/workScans.ts';
 import { openTestVision } from '../testing/openTestVision.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
-import { markInUse } from './recipes.ts';
-import { reembedProducts } from './reembedProducts.ts';
-import { tendVectors } from './upkeepVectors.ts';
+import { embedIfNobodyDoes, markInUse, tendVectors } from './upkeepVectors.ts';
 
 const MINUTE = 60_000;
 const claude = await startClaudeStandIn();
 const [api, models] = await Promise.all([openTestApp(claude.environment), openTestVision()]);
 const { services } = api;
 const { db, blobs } = services;
-const stop = new AbortController();
+const [stop, upgrading] = [new AbortController(), new AbortController()];
 after(async () => {
   stop.abort();
+  upgrading.abort();
   await api.close();
   await Promise.all([models.close(), claude.close()]);
 });
@@ -71,35 +72,51 @@ const topsOf = async (scanId) => (await endedScan(user, scanId)).items[0].matche
 const tops = [await addTop(old, 0), await addTop(old, 90), await addTop(old, 180)].sort();
 let oldScan;
 
-test('while a new release embeds the catalogue, the old one takes the scans and finds everything', async () => {
+let started;
+
+test('while a new release embeds the catalogue, the old workers take the scans and find everything', async () => {
   await workScans(services, old);
-  const started = startWork(services, next, api.standIns.outside, {
-    signal: stop.signal,
+  const marking = setInterval(() => markInUse(db, old.recipe, services.now()), 1000);
+  await markInUse(db, old.recipe, services.now());
+  started = startWork(services, next, api.standIns.outside, {
+    signal: upgrading.signal,
     onProgress: () => {},
   });
   await eventually(async () => (await vectorsOf('next')) === 1);
   oldScan = await startScan(user);
   assert.deepEqual(await topsOf(oldScan), tops);
   assert.equal((await scanRow(oldScan)).recipeVersion, 'old');
+  clearInterval(marking);
+});
 
-  // With the old worker gone too soon, a scan waits. It is never answered from a part of the catalogue.
+test('with no old worker, scans search what is ready and say that the shops are still being read', async () => {
   await services.boss.offWork(SCAN_QUEUE, { wait: true });
-  const waiting = await startScan(user);
+  services.advanceClock(MINUTE);
+  const finished = await started;
+  const scanId = await startScan(user);
+  assert.equal((await topsOf(scanId)).length, 1);
+  assert.deepEqual([await isStillReading(db, 'next'), await isStillReading(db, 'old')], [true, false]);
+  // A scan from before keeps the whole catalogue meanwhile.
+  await tendVectors(runOf(next));
   assert.deepEqual(await topsOf(oldScan), tops);
-  assert.equal((await scanRow(waiting)).status, 'pending');
 
   mayEmbed = Infinity;
-  await started;
-  assert.deepEqual(await topsOf(waiting), tops);
-  assert.equal((await scanRow(waiting)).recipeVersion, 'next');
+  await eventually(async () => !(await isStillReading(db, 'next')));
+  assert.deepEqual(await topsOf(scanId), tops);
+  upgrading.abort();
+  await finished();
 });
 
 test("while both run, each embeds what the other imports, and neither takes the other's scans", async () => {
   tops.push(await addTop(next, 45), await addTop(old, 270));
   tops.sort();
-  services.advanceClock(10 * MINUTE);
-  for (const { recipe } of [old, next]) await markInUse(db, recipe, services.now());
-  for (const vision of [old, next]) await tendVectors(runOf(vision));
+  for (const { recipe } of [old, next])
+    await markInUse(db, recipe, new Date(services.now().getTime() + MINUTE));
+  for (const vision of [old, next]) {
+    await tendVectors(runOf(vision));
+    await embedDue(runOf(vision));
+    await tendVectors(runOf(vision));
+  }
 
   assert.deepEqual([await vectorsOf('old'), await vectorsOf('next')], [5, 5]);
   assert.equal((await scanRow(oldScan)).recipeVersion, 'old');
@@ -122,18 +139,37 @@ test('once the old release has stopped, its scans move with no detector, and a d
   assert.deepEqual(await topsOf(oldScan), tops);
 });
 
-test('a scan whose photo is lost keeps its vectors, and a store with no pictures stops the upgrade', async () => {
-  const third = runOf(release('third', 2));
-  const emptyStore = { ...services, blobs: { get: async () => null } };
-  await assert.rejects(
-    reembedProducts({ ...third, services: emptyStore }),
-    /5 of 5 products are not in the store/,
-  );
+const third = runOf(release('third', 2));
 
+test('a store with no pictures moves no scan, until they are back', async () => {
+  const emptyStore = { ...third, services: { ...services, blobs: { get: async () => null } } };
+  await embedIfNobodyDoes(emptyStore);
+  await assert.rejects(tendVectors(emptyStore), /5 of 5 products are not in the store/);
+  assert.equal((await scanRow(oldScan)).recipeVersion, 'next');
+
+  await retryLost(db);
+  await embedIfNobodyDoes(third);
+  assert.equal(await vectorsOf('third'), 5);
+});
+
+test('a scan whose photo is lost holds its old vectors for a day only, and still finds its matches', async () => {
+  const best = async () => {
+    const { matches } = (await endedScan(user, oldScan)).items[0];
+    return matches.toSorted((a, b) => b.similarity - a.similarity)[0];
+  };
+  const before = await best();
   await blobs.remove((await scanRow(oldScan)).photoKey);
-  services.advanceClock(48 * 60 * MINUTE);
-  await tendVectors(third);
+  await markInUse(db, next.recipe, services.now());
+  services.advanceClock(10 * MINUTE);
   await tendVectors(third);
   assert.equal((await scanRow(oldScan)).recipeVersion, 'next');
+
+  services.advanceClock(24 * 60 * MINUTE);
+  await tendVectors(third);
+  await tendVectors(third);
+  assert.deepEqual(await db.selectFrom('recipe').select('version').execute(), [{ version: 'third' }]);
   assert.deepEqual(await topsOf(oldScan), tops);
+  const after = await best();
+  assert.equal(after.id, before.id);
+  assert.ok(Math.abs(after.similarity - before.similarity) < 0.01);
 });

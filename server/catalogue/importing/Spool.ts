@@ -3,6 +3,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { cleanText } from '../offers/cleanText.ts';
 import type { Offer } from '../offers/readOffer.ts';
 import type { Skip } from '../offers/Skip.ts';
+import type { OfferedSize } from '../pricesAt.ts';
 
 /** A colourway, as its cheapest size in stock. */
 export interface Listing {
@@ -28,14 +29,17 @@ const SCHEMA = /* sql */ `
   begin;
   create table listing (id text not null unique, row integer, in_stock integer, price integer, offer text);
   create table sku (sku text primary key, listing_id text not null) without rowid;
+  create table size (listing_id text, label text, currency text, price integer, size text);
+  create index size_of_listing on size (listing_id);
   create table skipped (row integer, reason text, value text);
-  -- The shop's stored products, each with the listing that it has become, and the listings that need a picture.
+  -- The shop's stored products, each with the listing that it has become, and the order of the pictures.
   create table stored (id text, sku text, available integer, listing_id text unique, product text);
-  create table pending (turn integer, change text);
-  create index pending_order on pending (turn);
+  create table turn (turn integer, listing_id text, primary key (turn, listing_id)) without rowid;
   create index skipped_order on skipped (row);
 `;
 const ROWS_BETWEEN_BREATHS = 100;
+/** Far more than any waist and length chart has. */
+const MOST_SIZES = 200;
 const EXAMPLES = 3;
 const EXAMPLE_LENGTH = 80;
 
@@ -83,7 +87,28 @@ export class Spool implements Disposable {
        where (excluded.in_stock, -excluded.price) > (in_stock, -price)`,
       ...[id, row, Number(offer.inStock), price, JSON.stringify(offer)],
     );
+    if (offer.inStock && offer.size.label) {
+      const { size, currency, link: productUrl, regularPrice, salePrice, saleStartsAt, saleEndsAt } = offer;
+      const sized: OfferedSize = { ...size, productUrl, regularPrice, salePrice, saleStartsAt, saleEndsAt };
+      this.run(
+        'insert into size values (?, ?, ?, ?, ?)',
+        id,
+        size.label,
+        currency,
+        price,
+        JSON.stringify(sized),
+      );
+    }
     return true;
+  }
+
+  /** Those in stock, each at its lowest price. None if the feed names no size. */
+  sizesOf({ id, offer }: Listing): OfferedSize[] {
+    const sql = `select size, min(price) as price from size where listing_id = ? and currency = ?
+      group by label order by price, label limit ${MOST_SIZES}`;
+    return this.#prepared(sql)
+      .all(id, offer.currency)
+      .map(({ size }) => JSON.parse(size as string));
   }
 
   skip(row: number, { reason, value: text }: Skip): void {
@@ -100,8 +125,20 @@ export class Spool implements Disposable {
   }
 
   /** What can be bought, in the feed's order. */
-  async *listings(): AsyncGenerator<Listing> {
-    const sql = 'select id, row, offer from listing where in_stock order by rowid';
+  listings(): AsyncGenerator<Listing> {
+    return this.#listings('listing where in_stock order by rowid');
+  }
+
+  giveTurn(listingId: string, turn: number): void {
+    this.run('insert into turn values (?, ?)', turn, listingId);
+  }
+
+  listingsInTurn(): AsyncGenerator<Listing> {
+    return this.#listings('turn cross join listing on id = listing_id order by turn');
+  }
+
+  async *#listings(from: string): AsyncGenerator<Listing> {
+    const sql = `select id, row, offer from ${from}`;
     for await (const { id, row, offer } of this.each<{ id: string; row: number; offer: string }>(sql)) {
       yield { id, row, offer: JSON.parse(offer) };
     }

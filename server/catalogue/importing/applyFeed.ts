@@ -1,12 +1,16 @@
+import { sql } from 'kysely';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
+import { requireRoom } from '../../storage/requireRoom.ts';
 import type { Vision } from '../../vision/types.ts';
+import { embedDue } from '../embedding/embedDue.ts';
+import { adoptRecipe, countOf, dueRows, hasAny, retryLost } from '../embedding/vectorsDue.ts';
 import { Skip } from '../offers/Skip.ts';
+import { productPictureBlob } from '../productPicture.ts';
 import type { Shop } from '../shops.ts';
-import { goneProducts, storedFor, type StoredProduct } from './matchStored.ts';
-import { PictureEmbedder, type Embedded } from './PictureEmbedder.ts';
+import { goneProducts, storedFor, type KnownProduct } from './matchStored.ts';
 import { PictureLoader, pictureVersion, UNREACHABLE } from './PictureLoader.ts';
-import { productRow } from './productRow.ts';
+import { fingerprint, productRow, type ProductRow } from './productRow.ts';
 import { ProductWriter } from './ProductWriter.ts';
 import type { Listing, Spool } from './Spool.ts';
 
@@ -16,6 +20,8 @@ export interface ImportRun {
   vision: () => Promise<Vision>;
   signal: AbortSignal;
   onProgress: (message: string) => void;
+  /** Return once the pictures are stored, and leave their vectors to the workers. */
+  leavesVectors?: boolean;
 }
 
 export interface Tally {
@@ -23,7 +29,7 @@ export interface Tally {
   changed: number;
   unchanged: number;
   gone: number;
-  /** Pictures that the models ran on. */
+  /** Pictures that were new to the models, in whichever process they ran. */
   embedded: number;
   /** Products whose new picture failed, and that keep the one before. */
   keptPictures: number;
@@ -31,22 +37,16 @@ export interface Tally {
   picturesToRetry: number;
 }
 
-interface Change extends Listing {
-  stored: StoredProduct | null;
-  imageVersion: string;
-}
+type Picture = Pick<KnownProduct, 'imageKey' | 'imageVersion'>;
 
-interface Picture extends Embedded {
-  imageVersion: string;
-}
-
-/** Downloads in flight, beyond those that wait for the models. */
-const DOWNLOADS = 6;
+const DOWNLOADS = 12;
 const PROGRESS_MS = 10_000;
+/** Colourways that share a picture lie close together in a feed. */
+const REMEMBERED_ADDRESSES = 256;
 
 /** Brings a shop's products in line with its spooled feed, once `matchStored` has paired the two. */
 export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promise<Tally> {
-  const { services, onProgress } = run;
+  const { db, blobs, fetch, now, settings } = run.services;
   const tally: Tally = {
     added: 0,
     changed: 0,
@@ -56,111 +56,147 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     keptPictures: 0,
     picturesToRetry: 0,
   };
-  const writer = new ProductWriter(services, shop);
   const failed = new AbortController();
+  const fail = (error: unknown): void => failed.abort(error);
   const signal = AbortSignal.any([run.signal, failed.signal]);
+  const writer = new ProductWriter(run.services, shop);
+  const loader = new PictureLoader(shop.source, { fetch, signal });
+  const fetched = new Map<string, Promise<string | Skip>>();
+  const progress = { total: 0, stored: 0, isStored: false };
+  let models: Promise<void> | undefined;
+  let embedding: Promise<void> | undefined;
 
-  function count(stored: StoredProduct | null, digest: string): void {
-    if (!stored?.available) tally.added++;
-    else if (stored.digest === digest) tally.unchanged++;
-    else tally.changed++;
-  }
+  const rowOf = (listing: Listing, stored: KnownProduct | null, picture: Picture): ProductRow =>
+    productRow(shop, stored?.id ?? listing.id, listing.offer, spool.sizesOf(listing), picture, now());
 
-  /** Stock and prices go first, since pictures may take hours. Returns how many listings need one. */
-  async function applyFacts(): Promise<number> {
+  /** Stock and prices go first, under the pictures that they have, since new pictures may take hours. */
+  async function applyFacts(): Promise<void> {
     for await (const { id } of goneProducts(spool)) {
       await writer.withdraw(id);
       tally.gone++;
     }
     // Categories take turns, so that each has products from the start.
     const turns = new Map<Category, number>();
-    let pending = 0;
     for await (const listing of spool.listings()) {
+      const { id, offer } = listing;
       signal.throwIfAborted();
-      const { offer } = listing;
-      const stored = storedFor(spool, listing.id);
-      const imageVersion = await pictureVersion(offer.image);
-      const keepsVector =
-        stored?.imageVersion === imageVersion &&
-        stored.category === offer.category &&
-        stored.kind === offer.kind;
-      if (keepsVector && stored.available) {
-        const row = productRow(shop, stored.id, offer, stored, services.now());
-        if (row.digest !== stored.digest) await writer.put(row);
-        count(stored, row.digest);
-      } else {
-        const turn = turns.get(offer.category) ?? 0;
-        turns.set(offer.category, turn + 1);
-        spool.run(
-          'insert into pending values (?, ?)',
-          turn,
-          JSON.stringify({ ...listing, stored, imageVersion }),
-        );
-        pending++;
+      const stored = storedFor(spool, id);
+      if (stored) {
+        const row = rowOf(listing, stored, stored);
+        if (!stored.available || row.digest !== stored.digest) await writer.put(row);
+        if (row.category !== stored.category || row.kind !== stored.kind) tally.embedded++;
       }
+      const turn = turns.get(offer.category) ?? 0;
+      turns.set(offer.category, turn + 1);
+      spool.giveTurn(id, turn);
+      progress.total++;
     }
     await writer.flush();
-    return pending;
+  }
+
+  /** Returns the stored picture's key. */
+  async function storePicture(address: string): Promise<string | Skip> {
+    await requireRoom(settings);
+    const photo = await loader.load(address);
+    if (photo instanceof Skip) return photo;
+    const key = fingerprint(photo.jpeg);
+    // Noted first, so that a file is pruned even if its product is never written.
+    const { isNew } = await db
+      .insertInto('picture')
+      .values({ key, storedAt: now() })
+      .onConflict((conflict) => conflict.column('key').doUpdateSet({ storedAt: now() }))
+      .returning(sql<boolean>`xmax = 0`.as('isNew'))
+      .executeTakeFirstOrThrow();
+    await blobs.put(productPictureBlob(key), photo.jpeg);
+    if (isNew) tally.embedded++;
+    return key;
   }
 
   async function choosePicture(
-    { offer, stored, imageVersion }: Change,
-    embedder: PictureEmbedder,
-  ): Promise<Picture | Skip> {
-    async function storedPicture(): Promise<Picture | null> {
-      const embedded = stored && (await embedder.fromStore(stored.imageKey, offer));
-      return embedded && { ...embedded, imageVersion: stored.imageVersion };
-    }
-    const current = stored?.imageVersion === imageVersion ? await storedPicture() : null;
-    if (current) return current;
-    const fresh = await embedder.fromAddress(offer.image, offer);
-    if (!(fresh instanceof Skip)) return { ...fresh, imageVersion };
+    { offer, row }: Listing,
+    stored: KnownProduct | null,
+  ): Promise<Picture | null> {
+    const imageVersion = await pictureVersion(offer.image);
+    const old = stored && (await blobs.has(productPictureBlob(stored.imageKey))) ? stored : null;
+    if (old?.imageVersion === imageVersion) return old;
 
-    if (fresh.reason === UNREACHABLE) tally.picturesToRetry++;
+    const fetching = fetched.get(offer.image) ?? storePicture(offer.image);
+    fetched.set(offer.image, fetching);
+    if (fetched.size > REMEMBERED_ADDRESSES) fetched.delete(fetched.keys().next().value!);
+    const imageKey = await fetching;
+    if (!(imageKey instanceof Skip)) return { imageKey, imageVersion };
+
+    if (imageKey.reason === UNREACHABLE) tally.picturesToRetry++;
     // The old picture keeps its version, so the next refresh tries the new one again.
-    const old = await storedPicture();
     if (old) tally.keptPictures++;
-    return old ?? fresh;
+    else spool.skip(row, imageKey);
+    return old;
   }
 
-  async function applyPicture(change: Change, embedder: PictureEmbedder, { recipe }: Vision): Promise<void> {
-    const { id, row, offer, stored } = change;
-    const picture = await choosePicture(change, embedder);
-    if (picture instanceof Skip) return spool.skip(row, picture);
-    const product = productRow(shop, stored?.id ?? id, offer, picture, services.now());
-    await writer.put(product, { recipe, vector: picture.vector });
-    count(stored, product.digest);
+  async function applyPicture(listing: Listing): Promise<void> {
+    const stored = storedFor(spool, listing.id);
+    const picture = await choosePicture(listing, stored);
+    if (!picture) return;
+    const row = rowOf(listing, stored, picture);
+    if (picture !== stored) {
+      await openModels();
+      await writer.put(row);
+    }
+    if (!stored?.available) tally.added++;
+    else if (stored.digest === row.digest) tally.unchanged++;
+    else tally.changed++;
   }
 
-  async function applyPictures(total: number): Promise<void> {
-    const vision = await run.vision();
-    const loader = new PictureLoader(shop.source, { fetch: services.fetch, signal });
-    const embedder = new PictureEmbedder(services, vision, loader, signal);
-    const queue = spool.each<{ change: string }>('select change from pending order by turn');
-    let done = 0;
-    const report = (): void => onProgress(`${shop.name}: ${done} of ${total} pictures`);
-    report();
-    const reporting = setInterval(report, PROGRESS_MS);
-
+  async function applyPictures(): Promise<void> {
+    const queue = spool.listingsInTurn();
     async function work(): Promise<void> {
-      for await (const { change } of queue) {
+      for await (const listing of queue) {
         signal.throwIfAborted();
-        await applyPicture(JSON.parse(change), embedder, vision);
-        done++;
+        await applyPicture(listing);
+        progress.stored++;
       }
     }
-    const workers = Array.from({ length: 2 * vision.lanes + DOWNLOADS }, () =>
-      work().catch((error) => failed.abort(error)),
-    );
-    await Promise.all(workers);
-    clearInterval(reporting);
+    await Promise.all(Array.from({ length: DOWNLOADS }, () => work().catch(fail)));
     // Also on a stop, so that finished work is not done again.
     await writer.flush();
     signal.throwIfAborted();
-    tally.embedded = embedder.passes;
+    await retryLost(db, shop.id);
+    // An interrupted import may have left nothing to store but something to embed.
+    if (await hasAny(db.selectFrom('vectorDue').where('shopId', '=', shop.id))) await openModels();
+    progress.isStored = true;
   }
 
-  const pending = await applyFacts();
-  if (pending > 0) await applyPictures(pending);
+  /** Products are queued for the recipes that the database knows, so this comes before the first new picture. */
+  function openModels(): Promise<void> {
+    return (models ??= run.vision().then(async (vision) => {
+      await adoptRecipe(db, vision.recipe, now());
+      if (!run.leavesVectors) embedding = embedShop(vision).catch(fail);
+    }));
+  }
+
+  /** Works beside any workers, until the last of the shop's products is searchable. */
+  async function embedShop(vision: Vision): Promise<void> {
+    const due = dueRows(db, vision.recipe.version, shop.id);
+    async function report(): Promise<void> {
+      const ready = Math.max(0, progress.stored - (await countOf(due)));
+      run.onProgress(`${shop.name}: ${ready} of ${progress.total} pictures`);
+    }
+    async function isFinished(): Promise<boolean> {
+      const { isStored } = progress;
+      // The models are idle, so nothing waits for a fuller batch.
+      await writer.flush();
+      return isStored && !(await hasAny(due));
+    }
+    await report();
+    const reporting = setInterval(() => report().catch(fail), PROGRESS_MS);
+    await embedDue({ ...run, vision, signal }, { shopId: shop.id, isFinished }).finally(() =>
+      clearInterval(reporting),
+    );
+  }
+
+  await applyFacts();
+  await applyPictures().catch(fail);
+  await embedding;
+  signal.throwIfAborted();
   return tally;
 }

@@ -1,10 +1,20 @@
+import { sql } from 'kysely';
+import type { Db } from '../../db/tables.ts';
 import { messageOf } from '../../errors.ts';
 import { FeedError } from '../feed/FeedError.ts';
 import { tidySearch } from '../search/tidySearch.ts';
-import { findShop, removeSampleShops, removeShop, ShopRemoved, type Shop } from '../shops.ts';
+import {
+  findShop,
+  removeSampleShops,
+  removeShop,
+  ShopRemoved,
+  suspendFailingShops,
+  type Shop,
+  type StoredShop,
+} from '../shops.ts';
 import { applyFeed, type ImportRun, type Tally } from './applyFeed.ts';
 import { describeSkips } from './describeReport.ts';
-import { matchStored } from './matchStored.ts';
+import { matchStored, type Losses } from './matchStored.ts';
 import type { SkipCount, Spool } from './Spool.ts';
 import { spoolFeed } from './spoolFeed.ts';
 import { BUSY, tryShopLock, withShopLock } from './withShopLock.ts';
@@ -14,6 +24,12 @@ export interface ImportReport extends Tally {
   skipped: SkipCount[];
 }
 
+/** A daily refresh comes a little early, and a second try by hand confirms nothing. */
+const NEXT_DAY_MS = 20 * 3_600_000;
+/** As a share of the shop's products. */
+const AGREEMENT = 0.05;
+const NOT_SHRUNK = { shrunkAt: null, shrunkBy: null };
+
 const readFeed = ({ services, signal, onProgress }: ImportRun, shop: Shop): Promise<Spool> =>
   spoolFeed(shop, { fetch: services.fetch, signal, shopId: shop.id, now: services.now(), onProgress });
 
@@ -22,26 +38,44 @@ const nothingUsable = (spool: Spool): FeedError =>
     ['The feed has no product that can be shown.', ...describeSkips(spool.skipCounts())].join('\n'),
   );
 
+/** The feed would drop over half of its shop's products. */
+class FeedShrank extends FeedError {
+  readonly shrinkage: Pick<StoredShop, 'shrunkAt' | 'shrunkBy'>;
+
+  constructor(message: string, shrinkage: FeedShrank['shrinkage']) {
+    super(message);
+    this.shrinkage = shrinkage;
+  }
+}
+
+/** A file that is cut off is seldom cut at the same place on the next day, so a loss that repeats is believed. */
+function refuseShrinking(shop: StoredShop, { live, dropped }: Losses, spool: Spool, now: Date): void {
+  if (dropped <= live / 2) return;
+  const agrees = shop.shrunkBy !== null && Math.abs(dropped - shop.shrunkBy) <= live * AGREEMENT;
+  const shrunkAt = agrees ? shop.shrunkAt! : now;
+  if (now.getTime() - shrunkAt.getTime() >= NEXT_DAY_MS) return;
+  const refusal = `This feed would drop ${dropped} of the ${live} products of ${shop.name}, so nothing was changed. If that is right, use --force.`;
+  throw new FeedShrank([refusal, ...describeSkips(spool.skipCounts())].join('\n'), {
+    shrunkAt,
+    shrunkBy: dropped,
+  });
+}
+
 /** The caller holds the shop's lock. Nothing is written before the feed has passed every check. */
 async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: boolean): Promise<ImportReport> {
   const { db, now } = run.services;
-  const { live, dropped } = await matchStored(db, shop.id, spool);
-  if (dropped > live / 2 && !force) {
-    const refusal = `This feed would drop ${dropped} of the ${live} products of ${shop.name}, so nothing was changed. If that is right, use --force.`;
-    throw new FeedError([refusal, ...describeSkips(spool.skipCounts())].join('\n'));
-  }
+  const before = await findShop(db, shop.id);
+  const losses = await matchStored(db, shop.id, spool);
+  if (before && !force) refuseShrinking(before, losses, spool, now());
 
-  const wasInterrupted = (await findShop(db, shop.id))?.importing;
   const { id, name, source, sample, currency = null, tier = null, site = null } = shop;
+  const { shipsTo = null, headers = null, columns = null } = shop;
   const begun = {
-    name,
-    source,
-    sample,
-    currency,
-    tier,
-    site,
-    importing: true,
+    ...{ name, source, sample, currency, tier, site, shipsTo, headers, columns },
+    ...NOT_SHRUNK,
     error: null,
+    failingSince: null,
+    importing: true,
     attemptedAt: now(),
   };
   await db
@@ -51,7 +85,7 @@ async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: bool
     .execute();
   const tally = await applyFeed(run, shop, spool);
   // An interrupted import may have written everything and not got this far.
-  if (wasInterrupted || tally.added + tally.changed + tally.gone > 0) await tidySearch(db);
+  if (before?.importing || tally.added + tally.changed + tally.gone > 0) await tidySearch(db);
   await db
     .updateTable('shop')
     .set({ importing: false, refreshedAt: now(), error: null, picturesToRetry: tally.picturesToRetry })
@@ -78,6 +112,20 @@ export async function addShop(run: ImportRun, shop: Shop, force = false): Promis
   });
 }
 
+async function noteFailure(db: Db, shopId: string, error: unknown, now: Date): Promise<void> {
+  await db
+    .updateTable('shop')
+    .set({
+      error: messageOf(error),
+      attemptedAt: now,
+      failingSince: sql`coalesce(failing_since, ${now})`,
+      ...(error instanceof FeedShrank ? error.shrinkage : NOT_SHRUNK),
+    })
+    .where('id', '=', shopId)
+    .execute();
+  await suspendFailingShops(db, now);
+}
+
 async function refreshLocked(run: ImportRun, shopId: string, force: boolean): Promise<ImportReport> {
   const { db, now } = run.services;
   // Read under the lock, since the import before may have changed its settings.
@@ -87,14 +135,11 @@ async function refreshLocked(run: ImportRun, shopId: string, force: boolean): Pr
     using spool = await readFeed(run, shop);
     // A removal does not wait for the lock, and must not be undone by an import that was still reading.
     if (!(await findShop(db, shopId))) throw new ShopRemoved();
+    if (spool.isEmpty && !force) throw nothingUsable(spool);
     return await importSpool(run, shop, spool, force);
   } catch (error) {
     if (run.signal.aborted) throw error;
-    await db
-      .updateTable('shop')
-      .set({ error: messageOf(error), attemptedAt: now() })
-      .where('id', '=', shopId)
-      .execute();
+    await noteFailure(db, shopId, error, now());
     throw error;
   }
 }

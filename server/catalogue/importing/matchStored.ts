@@ -6,22 +6,22 @@ import type { ProductTable } from '../tables.ts';
 import type { Spool } from './Spool.ts';
 
 const STORED = ['id', 'sku', 'available', 'category', 'kind', 'imageKey', 'imageVersion', 'digest'] as const;
-export type StoredProduct = Pick<Selectable<ProductTable>, (typeof STORED)[number]>;
+/** What an import needs to know of a product that an earlier one stored. */
+export type KnownProduct = Pick<Selectable<ProductTable>, (typeof STORED)[number]>;
+
+/** How many products were on offer, and how many of those the feed no longer lists. */
+export interface Losses {
+  live: number;
+  dropped: number;
+}
 
 const PAGE = 200;
 
-/**
- * Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku.
- * Returns how many were on offer, and how many of those the feed no longer lists.
- */
-export async function matchStored(
-  db: Db,
-  shopId: string,
-  spool: Spool,
-): Promise<{ live: number; dropped: number }> {
+/** Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku. */
+export async function matchStored(db: Db, shopId: string, spool: Spool): Promise<Losses> {
   let live = 0;
   for (let after: string | undefined = NIL; after; await breathe()) {
-    const page: StoredProduct[] = await db
+    const page: KnownProduct[] = await db
       .selectFrom('product')
       .select(STORED)
       .where('shopId', '=', shopId)
@@ -52,7 +52,7 @@ export async function matchStored(
   return { live, dropped };
 }
 
-export function storedFor(spool: Spool, listingId: string): StoredProduct | null {
+export function storedFor(spool: Spool, listingId: string): KnownProduct | null {
   const row = spool.get<{ product: string }>('select product from stored where listing_id = ?', listingId);
   return row ? JSON.parse(row.product) : null;
 }

@@ -64,7 +64,10 @@ export function readPricing(fields: Fields, shopCurrency: string | undefined): P
 }
 
 /** What it costs at `time`, and when that next changes. */
-export function priceAt(pricing: Pricing, time: number): { price: number; repriceAt: number | null } {
+export function priceAt(
+  pricing: Omit<Pricing, 'currency'>,
+  time: number,
+): { price: number; repriceAt: number | null } {
   const { regularPrice, salePrice, saleStartsAt, saleEndsAt } = pricing;
   if (salePrice === null || time >= (saleEndsAt ?? Infinity)) return { price: regularPrice, repriceAt: null };
   if (time < (saleStartsAt ?? -Infinity)) return { price: regularPrice, repriceAt: saleStartsAt };

@@ -1,29 +1,38 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
+import { pricesAt, type OfferedSize } from '../pricesAt.ts';
 
-const BATCH = 200;
+const BATCH = 50;
 
-/** Starts and ends the sales that are due. It is `priceAt`, for products that are already stored. */
-export async function applySales(db: Db, now: Date): Promise<void> {
-  const isOver = sql`sale_ends_at <= ${now}`;
-  const due = db
+/** Returns how many products it repriced. */
+async function repriceBatch(transaction: Db, now: Date): Promise<number> {
+  const due = await transaction
     .selectFrom('product')
-    .select('id')
+    .select(['id', 'regularPrice', 'salePrice', 'saleStartsAt', 'saleEndsAt', 'productUrl', 'sizes'])
     .where('repriceAt', '<=', now)
     .limit(BATCH)
-    .forUpdate()
-    .skipLocked();
-  for (;;) {
-    const { numUpdatedRows } = await db
+    .forNoKeyUpdate()
+    .skipLocked()
+    .execute();
+  for (const { id, sizes, ...product } of due) {
+    const whole = {
+      ...product,
+      regularPrice: product.regularPrice!,
+      saleStartsAt: product.saleStartsAt?.getTime() ?? null,
+      saleEndsAt: product.saleEndsAt?.getTime() ?? null,
+    };
+    await transaction
       .updateTable('product')
-      .set({
-        price: sql`case when ${isOver} then regular_price else sale_price end`,
-        repriceAt: sql`case when ${isOver} then null else sale_ends_at end`,
-      })
-      .where('id', 'in', due)
-      .executeTakeFirstOrThrow();
-    if (numUpdatedRows < BATCH) return;
+      .set(pricesAt(whole, sizes as unknown as OfferedSize[], now))
+      .where('id', '=', id)
+      .execute();
+  }
+  return due.length;
+}
+
+/** Starts and ends the sales that are due. */
+export async function applySales(db: Db, now: Date): Promise<void> {
+  while ((await db.transaction().execute((transaction) => repriceBatch(transaction, now))) === BATCH) {
     await breathe();
   }
 }

@@ -16,6 +16,16 @@ async function pruneProducts(db: Db, before: Date, signal: AbortSignal): Promise
     .selectFrom('product')
     .select('id')
     .where('goneAt', '<', before)
+    // "Find similar" searches with a saved product's vector.
+    .where(({ not, exists, selectFrom, or }) =>
+      not(
+        or(
+          (['favourite', 'collectionEntry'] as const).map((table) =>
+            exists(selectFrom(table).select('productId').whereRef('productId', '=', 'product.id')),
+          ),
+        ),
+      ),
+    )
     .limit(BATCH)
     .forUpdate()
     .skipLocked();
@@ -61,7 +71,7 @@ async function prunePictures(db: Db, blobs: BlobStore, before: Date, signal: Abo
   }
 }
 
-/** Forgets products that have long been gone, and the pictures that nothing shows any more. */
+/** Forgets products that have long been gone and that nobody has saved, and the pictures that nothing shows any more. */
 export async function pruneCatalogue(
   { db, blobs, now }: Pick<Services, 'db' | 'blobs' | 'now'>,
   signal: AbortSignal,

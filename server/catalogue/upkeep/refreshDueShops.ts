@@ -2,7 +2,7 @@ import { messageOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import type { Vision } from '../../vision/types.ts';
 import { refreshShopIfIdle } from '../importing/importShop.ts';
-import { findShop } from '../shops.ts';
+import { findShop, suspendFailingShops } from '../shops.ts';
 
 /** Checked hourly, so a little under a day keeps each shop to the same hour. */
 const REFRESH_AFTER_MS = 23.5 * 3_600_000;
@@ -19,7 +19,10 @@ export async function refreshDueShops(
     vision: async () => vision,
     signal,
     onProgress: (message: string) => log.debug(message),
+    // Or one shop's new pictures would hold up the next shop's prices.
+    leavesVectors: true,
   };
+  await suspendFailingShops(db, now());
   const shops = await db
     .selectFrom('shop')
     .select('id')

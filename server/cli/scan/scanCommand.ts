@@ -37,12 +37,12 @@ async function scan(
   if (options.min > (options.max ?? Infinity))
     throw new Refusal('bad_request', '--max must not be below --min.');
   const services = await context.services();
-  const [vision, { scanInputs }, { reembedProducts }] = await Promise.all([
+  const [vision, { scanInputs }, { embedIfNobodyDoes }] = await Promise.all([
     context.vision(),
     import('./scanInputs.ts'),
-    import('../../reembed/reembedProducts.ts'),
+    import('../../reembed/upkeepVectors.ts'),
   ]);
-  await reembedProducts({ services, vision, signal: context.signal, onProgress: context.note });
+  await embedIfNobodyDoes({ services, vision, signal: context.signal, onProgress: context.note });
   if (!(await hasProducts(services.db))) {
     context.note(
       'The catalogue is empty, so nothing can match. Add a shop: outfit shops add <feed> --name NAME',
