@@ -1,54 +1,64 @@
 import { withinBudget } from '../../../../core/budget.ts';
-import { displayPrice, type Rates } from '../../../../core/money.ts';
-import { learnedPreference, rank } from '../../../../core/ranking.ts';
+import { displayPrice, type DisplayPrice, type Rates } from '../../../../core/money.ts';
+import { learnedPreference, rank, scoreOf, type Rankable } from '../../../../core/ranking.ts';
+import { FITS, fitOf, isSized } from '../../../../core/sizes.ts';
 import { dot } from '../../../vision/likeness/vectors.ts';
 import type { Probe, Recipe } from '../../../vision/types.ts';
-import type { Shopper } from '../types.ts';
 import { similarityOf } from '../similarity.ts';
+import type { Shopper } from '../types.ts';
 import type { StockedProduct } from './stockProducts.ts';
 
-export interface ExactResult {
-  matches: { id: string; score: number }[];
-  /** The shown price of every product that would match under some budget. */
-  prices: number[];
+export interface PlainCatalogue {
+  products: readonly StockedProduct[];
+  /** By the shop's id. */
+  shipsTo: Record<string, string[] | null>;
+  recipe: Recipe;
+  rates: Rates;
 }
 
-/** The rules of search, written plainly over products in memory, for the fast search to be checked against. */
+type Alike = Rankable & { groupId: string; likeness: number; score: number; displayPrice: DisplayPrice };
+
+export interface ExactResult {
+  matches: Alike[];
+  /** Every product that passes, in every colour. */
+  affordable: Alike[];
+  /** The same at any price. */
+  alike: Alike[];
+}
+
+function priceFor({ sizes: own }: Shopper, { category, sizes, price }: StockedProduct): number | null {
+  const size = isSized(category) && own?.[category];
+  if (!size || !sizes?.length) return price;
+  const byFit = FITS.map((fit) => sizes.filter(({ keys }) => fitOf(keys, size) === fit));
+  const surest = byFit.find((fitting) => fitting.length > 0);
+  return surest ? Math.min(...surest.map((stocked) => stocked.price)) : null;
+}
+
+/** The rules of search, written plainly over products in memory, for the database to be checked against. */
 export function exactMatches(
-  products: readonly StockedProduct[],
-  recipe: Recipe,
+  { products, shipsTo, recipe, rates }: PlainCatalogue,
   probes: readonly Probe[],
   shopper: Shopper,
-  rates: Rates,
 ): ExactResult {
-  const hidden = new Set(
-    products.filter(({ id }) => shopper.dismissed.includes(id)).map(({ groupId }) => groupId),
-  );
-  const alike = products.flatMap(
-    ({ id, groupId, category, tier, department, available, price, currency, vector }) => {
-      const probe = probes.find((each) => each.category === category);
-      const fits = shopper.department === 'all' || department === 'all' || department === shopper.department;
-      if (!probe || !available || !fits || hidden.has(groupId)) return [];
-      const shown = displayPrice({ minor: price, currency }, shopper.budget.currency, rates);
-      const [likeness, calibration] = [dot(probe.vector, vector), recipe.calibration[category]];
-      if (!shown || likeness < calibration.floor) return [];
-      const preference = learnedPreference(shopper.signals, tier, category);
-      return {
-        id,
-        groupId,
-        tier,
-        shown,
-        likeness,
-        preference,
-        similarity: similarityOf(calibration, likeness),
-      };
-    },
-  );
-  const affordable = alike.filter(({ shown }) => withinBudget(shown, shopper.budget));
+  const dismissed = new Set(shopper.dismissed);
+  const hidden = new Set(products.filter(({ id }) => dismissed.has(id)).map(({ groupId }) => groupId));
+  const alike = products.flatMap((product): Alike[] => {
+    const { id, groupId, category, tier, department, currency } = product;
+    const probe = probes.find((each) => each.category === category);
+    const minor = priceFor(shopper, product);
+    if (!probe || !product.available || minor === null || hidden.has(groupId)) return [];
+    if (shopper.department !== 'all' && department !== 'all' && department !== shopper.department) return [];
+    if (shopper.newOnly && product.secondHand) return [];
+    if (shopper.country && shipsTo[product.shopId ?? '']?.includes(shopper.country) === false) return [];
+    const shown = displayPrice({ minor, currency }, shopper.budget.currency, rates);
+    const [likeness, calibration] = [dot(probe.vector, product.vector), recipe.calibration[category]];
+    if (!shown || likeness < calibration.floor) return [];
+    const preference = learnedPreference(shopper.signals, tier, category);
+    const merits = { tier, preference, similarity: similarityOf(calibration, likeness) };
+    return [{ id, groupId, likeness, ...merits, score: scoreOf(merits, shopper.style), displayPrice: shown }];
+  });
+  const affordable = alike.filter((product) => withinBudget(product.displayPrice, shopper.budget));
   affordable.sort((a, b) => a.likeness - b.likeness);
   const groups = new Map(affordable.map((product) => [product.groupId, product]));
-  return {
-    matches: rank([...groups.values()], shopper.style),
-    prices: alike.map(({ shown }) => shown.amount),
-  };
+  return { matches: rank([...groups.values()], shopper.style), affordable, alike };
 }
