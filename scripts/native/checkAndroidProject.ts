@@ -4,6 +4,7 @@ import { captures } from './captures.ts';
 import type { Checkout } from './Checkout.ts';
 
 const MAIN = 'android/app/src/main';
+const CONFIG = 'src/utils/api/config.ts';
 const GRADLE = 'android/app/build.gradle';
 
 type Named = { name: string };
@@ -11,7 +12,7 @@ type IntentFilter = { action: Named[]; data?: { mimeType: string }[] };
 type Activity = Named & { launchMode?: string; exported?: string; 'intent-filter'?: IntentFilter[] };
 type Manifest = {
   'uses-permission': Named[];
-  application: Named & { allowBackup?: string; activity: Activity[] };
+  application: Named & { allowBackup?: string; usesCleartextTraffic?: string; activity: Activity[] };
 };
 
 const manifestParser = new XMLParser({
@@ -55,6 +56,12 @@ function checkManifest(checkout: Checkout): void {
     'The app must ask for the camera and the internet, and nothing else',
   );
   assert.ok(application.allowBackup === 'false', 'Backups would copy private photos and history');
+
+  assert.ok(application.usesCleartextTraffic === 'true', 'The web view would refuse http:// product links');
+  assert.ok(
+    checkout.capture(CONFIG, /serverUrl: '(.+?)'/).startsWith('https://'),
+    `serverUrl in ${CONFIG} must be https: Android would send the session token in the clear`,
+  );
 }
 
 function checkResources(checkout: Checkout): void {

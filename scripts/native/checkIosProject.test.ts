@@ -8,6 +8,7 @@ testCheck(checkIosProject, [
     replace(PBXPROJ, /^.*isa = PBXFileReference.*SharedContent.*\n/m, ''),
     /does not define/,
   ],
+  ['no http:// in the web view', replace(INFO_PLIST, 'InWebContent', 'ForMedia'), /refuse http/],
   ['a missing source file', remove('ios/Shared/ShareInbox.swift'), /ShareInbox.swift, which does not exist/],
   [
     'a source file in no target',

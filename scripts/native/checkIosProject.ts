@@ -60,6 +60,13 @@ function checkUsageStrings(checkout: Checkout, app: XcodeTarget): void {
   }
 }
 
+function checkTransport(checkout: Checkout, app: XcodeTarget): void {
+  const plist = checkout.plist(`ios/${app.setting('INFOPLIST_FILE')}`);
+  const allows = (plist.NSAppTransportSecurity ?? {}) as Record<string, boolean>;
+  assert.ok(allows.NSAllowsArbitraryLoadsInWebContent, 'The web view would refuse http:// product links');
+  assert.ok(!allows.NSAllowsArbitraryLoads, 'Only the web view may load http:// addresses');
+}
+
 export function checkIosProject(checkout: Checkout): void {
   const { app, extension } = readXcodeTargets(checkout);
   checkFiles(checkout, app);
@@ -67,6 +74,7 @@ export function checkIosProject(checkout: Checkout): void {
   checkNames(checkout, app, [ICON_FONT]);
   checkNames(checkout, extension, []);
   checkUsageStrings(checkout, app);
+  checkTransport(checkout, app);
   assert.ok(app.dependencies.includes(extension.name), 'The app does not build the share extension');
   assert.ok(app.embedded.includes(`${extension.name}.appex`), 'The app does not embed the share extension');
   assert.ok(

@@ -12,6 +12,8 @@ interface Props {
   title: string;
   message?: string;
   action?: ActionProps;
+  /** Another way forward, under the main one. */
+  alternative?: ActionProps;
   error?: string;
   closeLabel?: string;
   onClose: () => void;
@@ -21,6 +23,7 @@ export function MessageDialog({
   title,
   message,
   action,
+  alternative,
   error,
   closeLabel,
   onClose,
@@ -44,6 +47,7 @@ export function MessageDialog({
           <ErrorText message={error} />
           <View style={styles.actions}>
             {action && <Action {...action} />}
+            {alternative && <Action kind="outline" {...alternative} />}
             {/* What is under way cannot be called back. The gap keeps the dialog's size. */}
             {action?.busy ? (
               <View style={styles.gap} />

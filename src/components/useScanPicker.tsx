@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { openSettings } from '../utils/device/settings';
+import type { PhotoSource } from '../utils/device/types';
 import { useTask } from '../utils/store/hooks';
 import { scanPhoto } from '../utils/store/thunks/scans';
 import { FailureDialog } from './FailureDialog';
@@ -16,7 +17,7 @@ const DENIED = {
   upload: {
     title: 'Photo access is off',
     message:
-      'To upload an outfit, allow this app to see your photos in Settings. Only the one you pick is sent.',
+      'You can allow this app to see your photos in Settings, or choose one photo without that. Only the one you pick is sent.',
   },
 };
 
@@ -32,11 +33,11 @@ export function useScanPicker(): ScanPicker {
   const scan = useTask(scanPhoto);
   const [denied, setDenied] = useState<Source>();
 
-  const pick = async (source: Source) => {
+  const pick = async (source: PhotoSource) => {
     if (scan.busy) return false;
     const result = await scan.run(source);
     if (!result.ok) return false;
-    if (result.value.outcome === 'denied') setDenied(source);
+    if (result.value.outcome === 'denied') setDenied(source === 'camera' ? 'camera' : 'upload');
     if (result.value.outcome !== 'started') return false;
     showScan(result.value);
     return true;
@@ -47,10 +48,15 @@ export function useScanPicker(): ScanPicker {
     close();
     openSettings();
   };
+  const pickAnyway = () => {
+    close();
+    return pick('picker');
+  };
   const dialog = denied ? (
     <MessageDialog
       {...DENIED[denied]}
       action={{ label: 'Open Settings', onPress: settings }}
+      alternative={denied === 'upload' ? { label: 'Choose a photo', onPress: pickAnyway } : undefined}
       closeLabel="Not now"
       onClose={close}
     />

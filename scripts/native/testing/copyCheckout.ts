@@ -12,6 +12,7 @@ const COPIED = [
   'ios/{Podfile,.xcode.env}',
   '{app,package}.json',
   '*.config.cjs',
+  'src/utils/api/config.ts',
   'src/utils/device/NativeOutfitFiles.ts',
 ];
 

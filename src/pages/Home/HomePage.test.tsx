@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import ImageResizer from '@bam.tech/react-native-image-resizer';
+import { Linking, Platform } from 'react-native';
 import { storeSession } from '../../utils/testing/launchApp';
 import { phone } from '../../utils/testing/phone';
 import { happen, openApp, tap } from '../testing/openApp';
@@ -48,4 +49,43 @@ test('without consent a scan asks for it first', async () => {
   expect(server.count('POST /scans')).toBe(0);
   await tap('Allow');
   expect(server.account.profile.consent).toBe(true);
+});
+
+test("without photo access iOS explains, and offers Settings and the picker; Android's picker just opens", async () => {
+  phone.permission = 'blocked';
+  const server = await openApp({ status: 'trial' });
+  await tap('Upload photo');
+  if (Platform.OS === 'ios') {
+    expect(screen.getByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+    await tap('Choose a photo');
+  }
+  expect(server.account.scans).toMatchObject([{ sourceType: 'upload', status: 'done' }]);
+});
+
+// iOS hands over a HEIC's own bytes under a .jpg name. Android converts it, or passes it on if that fails.
+test.each([
+  { uri: 'file:///tmp/A1.jpg', type: 'image/jpg' },
+  { uri: 'file:///cache/rn_image_picker_lib_temp_1.heic', type: 'image/heic' },
+])('a picked HEIC that calls itself $type is sent as a small JPEG, never as it is', async (asset) => {
+  phone.picked = { assets: [{ ...asset, width: 6048, height: 8064, fileSize: 5_200_000 }] };
+  const server = await openApp({ status: 'trial' });
+  await tap('Upload photo');
+  const [{ upload }] = server.account.scans;
+  expect(jest.mocked(ImageResizer.createResizedImage).mock.calls[0].slice(0, 4)).toEqual([
+    asset.uri,
+    1600,
+    1600,
+    'JPEG',
+  ]);
+  expect(phone.files.get(upload.replace('file:///app/files/', ''))).toBe(`${asset.uri}.resized.jpg`);
+});
+
+test('a HEIC that the phone cannot decode is refused with a reason, and costs no scan', async () => {
+  jest
+    .mocked(ImageResizer.createResizedImage)
+    .mockRejectedValueOnce(new Error('Unable to load source image from path'));
+  const server = await openApp({ status: 'trial' });
+  await tap('Upload photo');
+  expect(screen.getByText(/isn't a photo we can read/)).toBeOnTheScreen();
+  expect(server.count('POST /scans')).toBe(0);
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
+import { FakeAccount } from '../../utils/testing/FakeAccount';
 import { phone } from '../../utils/testing/phone';
-import { openApp, tap } from '../testing/openApp';
+import { happen, openApp, openTab, tap } from '../testing/openApp';
 
 test('a newcomer cannot close it, and the trial leads Home', async () => {
   const server = await openApp({ status: 'none' });
@@ -39,4 +40,72 @@ test('an unreachable store offers Retry', async () => {
   phone.storeError = null;
   await tap('Retry');
   expect(screen.getAllByRole('radio')).toHaveLength(2);
+});
+
+test.each([
+  [{ unit: 'DAY', value: 3 }, '3-day', '3 days'],
+  [{ unit: 'WEEK', value: 2 }, '14-day', '14 days'],
+  [{ unit: 'MONTH', value: 1 }, '1-month', '1 month'],
+])("a free period of %j is shown as the store's offer has it", async (period, onCard, inTerms) => {
+  phone.freePeriod = period;
+  await openApp({ status: 'none' });
+  expect(screen.getAllByText(`${onCard} free trial`)).toHaveLength(2);
+  expect(screen.getByText(`Free for ${inTerms}, then $39.99 a year`)).toBeOnTheScreen();
+});
+
+test('a cancelled purchase shows no error, and leaves the trial on offer', async () => {
+  const server = await openApp({ status: 'none' });
+  phone.purchaseError = '1';
+  await tap('Start trial');
+  expect([screen.queryByRole('alert'), server.account.entitlement.status]).toEqual([null, 'none']);
+  phone.purchaseError = null;
+  await tap('Start trial');
+  expect(server.account.entitlement.status).toBe('trial');
+});
+
+test('a pending purchase says so, and leads Home once it is approved', async () => {
+  await openApp({ status: 'none' });
+  phone.purchaseError = '20';
+  await tap('Start trial');
+  expect(screen.getByText('Your purchase is waiting for approval')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: 'Take photo' })).toBeNull();
+  await happen(phone.approvePurchase);
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+describe('a second account on the same store account', () => {
+  async function switchAccount() {
+    const server = await openApp({ status: 'none' });
+    await tap('Start trial');
+    await openTab('Profile');
+    await tap('Sign out');
+    const [first, second] = [server.account, (server.account = new FakeAccount('none'))];
+    await tap('Continue with Apple');
+    return { first, second };
+  }
+
+  test('gets no second trial', async () => {
+    const { first, second } = await switchAccount();
+    expect(screen.queryByText(/free trial/)).toBeNull();
+    first.setStatus('expired');
+    await tap('Subscribe');
+    expect(second.entitlement.status).toBe('active');
+  });
+
+  test('is told to restore, and Restore moves the subscription to it', async () => {
+    const { first, second } = await switchAccount();
+    await tap('Subscribe');
+    expect(screen.getByRole('alert')).toHaveTextContent(/Tap Restore/);
+    await tap('Restore');
+    expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+    expect([first.entitlement.status, second.entitlement.status]).toEqual(['none', 'trial']);
+  });
+
+  test('is told whose the subscription is, where the project keeps it with the first', async () => {
+    phone.restoreBehaviour = 'keep';
+    const { first } = await switchAccount();
+    await tap('Restore');
+    expect(screen.getByText(/belongs to another account/)).toBeOnTheScreen();
+    expect(first.entitlement.status).toBe('trial');
+  });
 });

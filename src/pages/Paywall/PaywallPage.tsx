@@ -1,6 +1,6 @@
 import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { TRIAL_DAYS, type Plan } from '../../../core/entitlement';
+import type { Plan } from '../../../core/entitlement';
 import { Action } from '../../components/Action';
 import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { ErrorText } from '../../components/ErrorText';
@@ -13,7 +13,7 @@ import { Page, PageBody } from '../../components/Page';
 import { TextLink } from '../../components/TextLink';
 import { Type } from '../../components/Type';
 import { useRestore } from '../../components/useRestore';
-import { PLAN_LABELS } from '../../utils/format/labels';
+import { countOf, PLAN_LABELS } from '../../utils/format/labels';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectHasAccess, selectStage } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
@@ -64,11 +64,11 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
               variant="small"
               centred
               style={styles.price}
-            >{`${offer.trialEligible ? `Free for ${TRIAL_DAYS} days, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}`}</Type>
+            >{`${offer.trial ? `Free for ${countOf(offer.trial.count, offer.trial.unit)}, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}`}</Type>
           )}
           {offer && (
             <Action
-              label={offer.trialEligible ? 'Start trial' : 'Subscribe'}
+              label={offer.trial ? 'Start trial' : 'Subscribe'}
               busy={buying.busy}
               onPress={() => buy(offer.plan)}
             />

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TRIAL_DAYS } from '../../../core/entitlement';
 import { Icon } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
@@ -29,7 +28,9 @@ export function PlanCard({ offer, chosen, onPress }: Props): ReactElement {
       <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} size={24} colour={chosen ? accent : edge} />
       <View style={styles.plan}>
         <Type variant="heading">{name}</Type>
-        {offer.trialEligible && <Type variant="small" tone="quiet">{`${TRIAL_DAYS}-day free trial`}</Type>}
+        {offer.trial && (
+          <Type variant="small" tone="quiet">{`${offer.trial.count}-${offer.trial.unit} free trial`}</Type>
+        )}
       </View>
       <View style={styles.price}>
         <Type variant="price">{offer.price}</Type>

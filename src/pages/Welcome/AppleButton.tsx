@@ -7,6 +7,7 @@ import { apple, dark } from '../../utils/theme/palette';
 import { radius, space } from '../../utils/theme/scales';
 import { usePalette } from '../../utils/theme/themedStyles';
 
+/** For Android and the browser, which have no button of Apple's own. */
 export function AppleButton({ busy, onPress }: { busy: boolean; onPress: () => void }): ReactElement {
   const [backgroundColor, color] =
     usePalette() === dark ? [apple.white, apple.black] : [apple.black, apple.white];

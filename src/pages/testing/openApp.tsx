@@ -3,11 +3,6 @@ import { Provider } from 'react-redux';
 import { Screens } from '../../App';
 import { launchApp, settle, type User } from '../../utils/testing/launchApp';
 
-jest.mock('react-native-webview', () => {
-  const { createElement } = jest.requireActual('react');
-  return { WebView: (props) => createElement('WebView', { ...props, testID: 'web-view' }) };
-});
-
 // The libraries' animations run on timers that would outlive a test.
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask'] }));
 afterEach(() => jest.useRealTimers());

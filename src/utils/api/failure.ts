@@ -43,6 +43,8 @@ const MESSAGES = {
   sign_in_failed: "Couldn't sign in with Apple. Please try again.",
   store_unreachable: "Couldn't reach the store. Please try again.",
   purchase_not_allowed: "Purchases aren't allowed on this device",
+  receipt_in_use:
+    'This subscription belongs to another account. Sign in with the Apple Account that bought it.',
   already_subscribed: 'This store account already has a subscription. Tap Restore.',
 };
 export type FailureCode = keyof typeof MESSAGES;

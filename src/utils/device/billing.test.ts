@@ -29,11 +29,11 @@ test('nothing is bought while the SDK may still be logged in as someone else', a
 
 test('both plans offer the trial until it has been used', async () => {
   expect(await billing.offers('ann')).toEqual([
-    { plan: 'weekly', price: '$4.99', trialEligible: true },
-    { plan: 'yearly', price: '$39.99', trialEligible: true },
+    { plan: 'weekly', price: '$4.99', trial: { count: 7, unit: 'day' } },
+    { plan: 'yearly', price: '$39.99', trial: { count: 7, unit: 'day' } },
   ]);
   phone.server.account.setStatus('expired');
-  expect(await billing.offers('ann')).toMatchObject([{ trialEligible: false }, { trialEligible: false }]);
+  expect(await billing.offers('ann')).toMatchObject([{ trial: null }, { trial: null }]);
 });
 
 test('a project without a current offering is a failure, not an empty paywall', async () => {

@@ -9,14 +9,14 @@ import { PLANS, type Plan } from '../../../core/entitlement';
 import { config } from '../api/config';
 import { FailureError, type FailureCode } from '../api/failure';
 import { subscriptionOf } from './subscriptionOf';
-import type { Billing } from './types';
+import type { Billing, Period } from './types';
 
 const { PURCHASES_ERROR_CODE: CODE, INTRO_ELIGIBILITY_STATUS: ELIGIBILITY } = Purchases;
 
 const FAILURES: Partial<Record<string, FailureCode>> = {
   [CODE.PURCHASE_NOT_ALLOWED_ERROR]: 'purchase_not_allowed',
   [CODE.PRODUCT_ALREADY_PURCHASED_ERROR]: 'already_subscribed',
-  [CODE.RECEIPT_ALREADY_IN_USE_ERROR]: 'already_subscribed',
+  [CODE.RECEIPT_ALREADY_IN_USE_ERROR]: 'receipt_in_use',
 };
 
 const SUBSCRIPTIONS_PAGE =
@@ -56,18 +56,27 @@ async function packagesOnSale(): Promise<{ plan: Plan; item: PurchasesPackage }[
   return onSale;
 }
 
-async function hasFreeTrial({
+function periodOf(unit: string, count: number): Period | null {
+  if (unit === 'DAY' || unit === 'WEEK') return { count: unit === 'WEEK' ? 7 * count : count, unit: 'day' };
+  if (unit === 'MONTH') return { count, unit: 'month' };
+  return unit === 'YEAR' ? { count, unit: 'year' } : null;
+}
+
+async function freeTrialOf({
   identifier,
   introPrice,
   defaultOption,
-}: PurchasesStoreProduct): Promise<boolean> {
+}: PurchasesStoreProduct): Promise<Period | null> {
   // Android always answers "unknown", but Google Play lists only the offers that this account may take.
-  if (Platform.OS === 'android') return Boolean(defaultOption?.freePhase);
+  if (Platform.OS === 'android') {
+    if (!defaultOption?.freePhase) return null;
+    const { billingPeriod, billingCycleCount } = defaultOption.freePhase;
+    return periodOf(billingPeriod.unit, billingPeriod.value * (billingCycleCount || 1));
+  }
+  if (introPrice?.price !== 0) return null;
   const eligibility = await Purchases.checkTrialOrIntroductoryPriceEligibility([identifier]);
-  return (
-    introPrice?.price === 0 &&
-    eligibility[identifier]?.status === ELIGIBILITY.INTRO_ELIGIBILITY_STATUS_ELIGIBLE
-  );
+  if (eligibility[identifier]?.status !== ELIGIBILITY.INTRO_ELIGIBILITY_STATUS_ELIGIBLE) return null;
+  return periodOf(introPrice.periodUnit, introPrice.periodNumberOfUnits * introPrice.cycles);
 }
 
 export const billing: Billing = {
@@ -79,7 +88,7 @@ export const billing: Billing = {
         (await packagesOnSale()).map(async ({ plan, item: { product } }) => ({
           plan,
           price: product.priceString,
-          trialEligible: await hasFreeTrial(product),
+          trial: await freeTrialOf(product),
         })),
       ),
     ),

@@ -1,6 +1,6 @@
 /// <reference lib="dom" />
 import { demoCustomerSchema, type DemoCustomer } from '../../../core/api/demo';
-import { hasAccess } from '../../../core/entitlement';
+import { hasAccess, TRIAL_DAYS } from '../../../core/entitlement';
 import { demoRequest } from './demoRequest.web';
 import type { Billing, Subscription } from './types';
 
@@ -27,7 +27,7 @@ export const billing: Billing = {
     return offers.map(({ plan, price, currency }) => ({
       plan,
       price: price.toLocaleString(undefined, { style: 'currency', currency }),
-      trialEligible,
+      trial: trialEligible ? { count: TRIAL_DAYS, unit: 'day' } : null,
     }));
   },
 

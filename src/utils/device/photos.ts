@@ -9,8 +9,8 @@ import type { Photos, PhotoSource } from './types';
 /** Android's photo picker needs no permission, and Google Play forbids asking for one. */
 const PERMISSION =
   Platform.OS === 'ios'
-    ? { camera: PERMISSIONS.IOS.CAMERA, upload: PERMISSIONS.IOS.PHOTO_LIBRARY }
-    : { camera: PERMISSIONS.ANDROID.CAMERA, upload: null };
+    ? { camera: PERMISSIONS.IOS.CAMERA, upload: PERMISSIONS.IOS.PHOTO_LIBRARY, picker: null }
+    : { camera: PERMISSIONS.ANDROID.CAMERA, upload: null, picker: null };
 
 async function isDenied(source: PhotoSource): Promise<boolean> {
   const permission = PERMISSION[source];

@@ -5,6 +5,7 @@ import type { Photos, PhotoSource } from './types';
 
 /** A browser has no photo-library permission, so `?deny=photos` stands in for refusing it. */
 async function isDenied(source: PhotoSource): Promise<boolean> {
+  if (source === 'picker') return false;
   if (source === 'upload') return new URLSearchParams(location.search).get('deny') === 'photos';
   return (await navigator.permissions.query({ name: 'camera' })).state === 'denied';
 }

@@ -18,7 +18,12 @@ test('iOS uses the system sheet with a nonce, and Android the web flow under the
     ios: [appleOnIos.performRequest, { requestedOperation: 1, nonceEnabled: true }],
     android: [
       appleOnAndroid.configure,
-      { clientId: config.appleServicesId, redirectUri: config.appleReturnUrl, responseType: 'ALL' },
+      {
+        clientId: config.appleServicesId,
+        redirectUri: config.appleReturnUrl,
+        responseType: 'ALL',
+        fullScreen: false,
+      },
     ],
   });
   expect(call).toHaveBeenCalledWith(expect.objectContaining(options));

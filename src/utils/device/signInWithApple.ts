@@ -3,7 +3,7 @@ import { Platform } from 'react-native';
 import { appleSignInSchema } from '../../../core/api/account';
 import { config } from '../api/config';
 import { FailureError } from '../api/failure';
-import type { SignInWithApple } from './types';
+import type { OnAppleRevoked, SignInWithApple } from './types';
 
 // On both platforms the library invents a nonce, sends Apple its hash and hands back the raw value.
 
@@ -17,6 +17,8 @@ async function askOnAndroid(): Promise<unknown> {
     responseType: appleAuthAndroid.ResponseType.ALL,
     // The app uses neither name nor email, but this flow has no empty scope.
     scope: appleAuthAndroid.Scope.EMAIL,
+    // By default Apple's page fills the screen, and lies under the status bar.
+    fullScreen: false,
   });
   const { id_token, code, nonce } = await appleAuthAndroid.signIn();
   return { identityToken: id_token, authorizationCode: code, nonce };
@@ -37,3 +39,7 @@ export const signInWithApple: SignInWithApple = async () => {
     throw new FailureError('sign_in_failed', { cause });
   }
 };
+
+/** Only iOS tells the app. Apple also tells the server, which ends the sessions of every phone. */
+export const onAppleRevoked: OnAppleRevoked = (listener) =>
+  Platform.OS === 'ios' ? appleAuth.onCredentialRevoked(listener) : () => undefined;

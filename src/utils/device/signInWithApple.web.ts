@@ -1,7 +1,7 @@
 /// <reference lib="dom" />
 import { demoCredentialSchema } from '../../../core/api/demo';
 import { demoRequest } from './demoRequest.web';
-import type { SignInWithApple } from './types';
+import type { OnAppleRevoked, SignInWithApple } from './types';
 
 const ACCOUNT_KEY = 'outfit.demoAppleId';
 
@@ -16,3 +16,5 @@ export const signInWithApple: SignInWithApple = async () => {
   });
   return { ...credential, nonce };
 };
+
+export const onAppleRevoked: OnAppleRevoked = () => () => undefined;

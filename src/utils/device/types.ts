@@ -8,6 +8,9 @@ export type Unsubscribe = () => void;
 /** Null when the shopper closes Apple's sheet. */
 export type SignInWithApple = () => Promise<AppleSignIn | null>;
 
+/** The shopper stopped using Apple's sign-in for this app, or signed out of their Apple Account. */
+export type OnAppleRevoked = (listener: () => void) => Unsubscribe;
+
 export interface SessionVault {
   read(): Promise<Session | null>;
   write(session: Session): Promise<void>;
@@ -17,11 +20,17 @@ export interface SessionVault {
 /** The entitlement as the store's receipts give it. */
 export type Subscription = Pick<Entitlement, 'status' | 'plan' | 'expiresAt'>;
 
+export interface Period {
+  count: number;
+  unit: 'day' | 'month' | 'year';
+}
+
 export interface Offer {
   plan: Plan;
   /** As the store words it, in the store's currency. */
   price: string;
-  trialEligible: boolean;
+  /** The free period that this store account would get. */
+  trial: Period | null;
 }
 
 export interface Billing {
@@ -35,7 +44,8 @@ export interface Billing {
   onChange(listener: (userId: string, subscription: Subscription) => void): Unsubscribe;
 }
 
-export type PhotoSource = 'camera' | 'upload';
+/** `upload` asks for access to the library first. `picker` is the same picker, which works without. */
+export type PhotoSource = 'camera' | 'upload' | 'picker';
 
 export interface Photo {
   uri: string;
@@ -44,7 +54,6 @@ export interface Photo {
 }
 
 export interface Photos {
-  /** Asks for permission first. */
   pick(source: PhotoSource): Promise<{ uri: string } | 'cancelled' | 'denied'>;
   /** An upright JPEG within the upload's limits, in a temporary place. */
   downscale(uri: string): Promise<Photo>;

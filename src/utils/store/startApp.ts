@@ -2,8 +2,10 @@ import { AppState } from 'react-native';
 import { billing } from '../device/billing';
 import { network } from '../device/network';
 import { shareInbox } from '../device/shareInbox';
+import { onAppleRevoked } from '../device/signInWithApple';
 import { networkChanged } from './slices/app';
 import type { Thunk } from './thunk';
+import { signOut } from './thunks/account';
 import { subscriptionReported } from './thunks/billing';
 import { startWaitingScans } from './thunks/runScan';
 import { sendEdits } from './thunks/sendEdits';
@@ -49,6 +51,7 @@ export const startApp = (): Thunk<() => void> => (dispatch, getState) => {
     network.onChange(setOnline),
     shareInbox.onShare(() => void dispatch(readShareInbox())),
     billing.onChange((userId, subscription) => void dispatch(subscriptionReported(userId, subscription))),
+    onAppleRevoked(() => void (getState().app.userId && dispatch(signOut()))),
     () => appState.remove(),
     () => clearInterval(timer),
   ];

@@ -37,6 +37,7 @@ export class FakeServer {
   /** Every request that arrived. */
   requests: string[] = [];
 
+  private accounts = new Map<string, FakeAccount>();
   private sessions = new Map<string, FakeAccount>();
   private faults = new Map<string, Fault>();
   private holds = new Map<string, Promise<void>>();
@@ -60,9 +61,12 @@ export class FakeServer {
 
   openSession(): Session {
     const sessionToken = newId();
+    this.accounts.set(this.account.profile.id, this.account);
     this.sessions.set(sessionToken, this.account);
     return { userId: this.account.profile.id, sessionToken };
   }
+
+  accountOf = (userId: string) => this.accounts.get(userId);
 
   endSessions = () => this.sessions.clear();
 

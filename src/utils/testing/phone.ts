@@ -2,6 +2,7 @@ import type { ImagePickerResponse } from 'react-native-image-picker';
 import type { PermissionStatus } from 'react-native-permissions';
 import { newId } from '../api/newId';
 import type { InboxShare } from '../device/NativeOutfitFiles';
+import type { FakeAccount } from './FakeAccount';
 import { FakeServer } from './fakeServer';
 
 const MB = 1024 * 1024;
@@ -16,6 +17,14 @@ const factorySettings = () => ({
   /** A RevenueCat error code for every call to the store, or for purchases alone. */
   storeError: null as string | null,
   purchaseError: null as string | null,
+  /** The free period of both plans, as the store's console has it. */
+  freePeriod: { unit: 'WEEK', value: 1 },
+  /** The app's account that holds the purchase made with this phone's store account. */
+  receiptHolder: null as FakeAccount | null,
+  /** The RevenueCat project's setting for a receipt that another account holds. */
+  restoreBehaviour: 'transfer' as 'transfer' | 'keep',
+  /** Completes the purchase that waits for approval. */
+  approvePurchase: () => {},
   keychain: null as { username: string; password: string } | null,
   storage: new Map<string, string>(),
   storageLimits: { value: 2 * MB, total: 64 * MB },

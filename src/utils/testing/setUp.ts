@@ -16,6 +16,10 @@ jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
+// Only the native half, so that the library's own handling of its events runs.
+jest.mock('react-native-webview/lib/NativeRNCWebViewModule', () => ({
+  shouldStartLoadWithLockIdentifier: jest.fn(),
+}));
 jest.mock('../device/NativeOutfitFiles', () => mockStandIns().outfitFiles);
 
 if (Platform.OS === 'ios') NativeModules.RNAppleAuthModule = appleOnIos;

@@ -8,6 +8,7 @@
     <uses-feature android:name="android.hardware.camera" android:required="false" />
     <uses-feature android:name="android.hardware.camera.autofocus" android:required="false" />
 
+    <!-- Cleartext is for shops' and affiliates' http:// links. Android cannot allow it in the web view alone. -->
     <application
       android:name=".MainApplication"
       android:label="@string/app_name"
@@ -15,7 +16,7 @@
       android:allowBackup="false"
       android:dataExtractionRules="@xml/data_extraction_rules"
       android:theme="@style/AppTheme"
-      android:usesCleartextTraffic="${usesCleartextTraffic}"
+      android:usesCleartextTraffic="true"
       android:supportsRtl="true">
       <activity
         android:name=".MainActivity"

@@ -53,7 +53,9 @@ export const scanPhoto = createTask(
     if (typeof picked === 'string') return { outcome: picked };
     if (extra.session !== session) throw new FailureError('unauthorized');
     const scanId = newId();
-    await dispatch(addScan(scanId, { sourceType: source, uri: picked.uri }));
+    await dispatch(
+      addScan(scanId, { sourceType: source === 'camera' ? 'camera' : 'upload', uri: picked.uri }),
+    );
     void dispatch(runScan(scanId));
     return { outcome: 'started', scanId };
   },
