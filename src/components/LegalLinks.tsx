@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
-import { PRIVACY_URL, TERMS_URL } from '../utils/api/legalPages';
+import { config } from '../utils/api/config';
 import { space } from '../utils/theme/scales';
 import { TextLink } from './TextLink';
 
 export function LegalLinks({ children }: { children?: ReactElement }): ReactElement {
   return (
     <View style={styles.row}>
-      <TextLink label="Terms" onPress={() => Linking.openURL(TERMS_URL)} />
-      <TextLink label="Privacy" onPress={() => Linking.openURL(PRIVACY_URL)} />
+      <TextLink label="Terms" onPress={() => Linking.openURL(`${config.serverUrl}/terms`)} />
+      <TextLink label="Privacy" onPress={() => Linking.openURL(`${config.serverUrl}/privacy`)} />
       {children}
     </View>
   );

@@ -1,5 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Action } from '../../components/Action';
 import { FailureDialog } from '../../components/FailureDialog';
 import type { PageProps } from '../../components/navigation/routes';
@@ -12,7 +14,7 @@ import { useAppDispatch, useTask } from '../../utils/store/hooks';
 import { canRetry, meetsDailyLimit } from '../../utils/store/scanFailure';
 import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
 import { useScanResult } from '../../utils/store/useScanResult';
-import { FadeIn } from './FadeIn';
+import { MOTION_MS } from '../../utils/theme/scales';
 import { ScanProgress } from './ScanProgress';
 import { Sweep } from './Sweep';
 
@@ -79,4 +81,12 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
       <FailureDialog failure={retry.failure} onClose={retry.reset} />
     </Page>
   );
+}
+
+/** A layer over its parent that fades in when it appears. */
+function FadeIn({ children }: { children: ReactNode }): ReactElement {
+  const opacity = useSharedValue(0);
+  useEffect(() => opacity.set(withTiming(1, { duration: MOTION_MS })), [opacity]);
+  const fading = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  return <Animated.View style={[StyleSheet.absoluteFill, fading]}>{children}</Animated.View>;
 }

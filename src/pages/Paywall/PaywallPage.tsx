@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plan } from '../../../core/entitlement';
 import { Action } from '../../components/Action';
@@ -13,19 +13,30 @@ import { Page, PageBody } from '../../components/Page';
 import { TextLink } from '../../components/TextLink';
 import { Type } from '../../components/Type';
 import { useRestore } from '../../components/useRestore';
+import type { Failure } from '../../utils/api/failure';
+import type { Offer } from '../../utils/device/types';
 import { countOf, PLAN_LABELS } from '../../utils/format/labels';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectHasAccess, selectStage } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
-import { purchase } from '../../utils/store/thunks/billing';
+import { loadOffers, purchase } from '../../utils/store/thunks/billing';
 import { space } from '../../utils/theme/scales';
 import { useCompact } from '../../utils/theme/useCompact';
 import { Benefits } from './Benefits';
 import { PlanCard } from './PlanCard';
-import { useOffers } from './useOffers';
 
 /** On a shorter screen the benefits would push the plans out of sight, so they follow them. */
 const ROOMY_HEIGHT = 740;
+
+function useOffers(): { offers: Offer[] | undefined; failure: Failure | null; reload: () => void } {
+  const { run, failure } = useTask(loadOffers);
+  const [offers, setOffers] = useState<Offer[]>();
+  const reload = useCallback(() => {
+    run().then((result) => result.ok && setOffers(result.value));
+  }, [run]);
+  useEffect(reload, [reload]);
+  return { offers, failure, reload };
+}
 
 export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
   const dispatch = useAppDispatch();

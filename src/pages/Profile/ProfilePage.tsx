@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Page, PageBody } from '../../components/Page';
+import { ConsentSwitch } from '../../components/preferences/ConsentSwitch';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Type } from '../../components/Type';
@@ -10,10 +11,10 @@ import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectProfile } from '../../utils/store/selectors';
 import { signOut } from '../../utils/store/thunks/account';
 import { ClearHistoryDialog } from './ClearHistoryDialog';
-import { ConsentSetting } from './ConsentSetting';
 import { HiddenProducts } from './HiddenProducts';
 import { ShoppingSettings } from './ShoppingSettings';
 import { Subscription } from './Subscription';
+import { useSaveProfile } from './useSaveProfile';
 
 export function ProfilePage(): ReactElement | null {
   const leaving = useTask(signOut);
@@ -47,5 +48,16 @@ export function ProfilePage(): ReactElement | null {
       {confirming === 'clear' && <ClearHistoryDialog onClose={close} />}
       {confirming === 'delete' && <DeleteAccountDialog onClose={close} />}
     </Page>
+  );
+}
+
+function ConsentSetting({ consent }: { consent: boolean }): ReactElement {
+  const save = useSaveProfile();
+  return (
+    <ConsentSwitch
+      value={consent}
+      detail="Each photo you scan is sent to Anthropic's AI model, Claude. Scanning needs this."
+      onChange={(next) => save({ consent: next })}
+    />
   );
 }

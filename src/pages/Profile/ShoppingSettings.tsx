@@ -3,15 +3,17 @@ import { View } from 'react-native';
 import type { Profile, ProfileChange } from '../../../core/api/account';
 import { DEPARTMENTS } from '../../../core/taxonomy';
 import { Overlay } from '../../components/Overlay';
+import { BudgetFields } from '../../components/preferences/BudgetFields';
 import { CurrencySheet } from '../../components/preferences/CurrencySheet';
 import { StyleList } from '../../components/preferences/StyleList';
+import { useBudgetForm } from '../../components/preferences/useBudgetForm';
 import { ValueRow } from '../../components/preferences/ValueRow';
 import { RadioList } from '../../components/RadioList';
 import { Sheet } from '../../components/Sheet';
 import { CATEGORY_LABELS, DEPARTMENT_LABELS, STYLE_LABELS } from '../../utils/format/labels';
 import { formatBudget } from '../../utils/format/money';
-import { BudgetSheet } from './BudgetSheet';
 import { CategoriesSheet } from './CategoriesSheet';
+import { ProfileFormSheet } from './ProfileFormSheet';
 import { useSaveProfile } from './useSaveProfile';
 
 export function ShoppingSettings({ profile }: { profile: Profile }): ReactElement {
@@ -74,5 +76,14 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
       ))}
       {sheet && <Overlay>{sheet}</Overlay>}
     </View>
+  );
+}
+
+function BudgetSheet({ profile, onClose }: { profile: Profile; onClose: () => void }): ReactElement {
+  const form = useBudgetForm(profile);
+  return (
+    <ProfileFormSheet title="Budget per item" unsaved={form.typed} read={form.validate} onClose={onClose}>
+      <BudgetFields form={form} />
+    </ProfileFormSheet>
   );
 }
