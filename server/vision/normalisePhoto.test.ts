@@ -78,12 +78,23 @@ test('a JPEG with stray bytes between its segments is read', async () => {
   assert.equal(photo.width, 200);
 });
 
-test('a picture 30,000 px square is refused from its header', async () => {
-  const png = await plain(8, 8).png().toBuffer();
-  png.writeUInt32BE(30_000, 16);
-  png.writeUInt32BE(30_000, 20);
-  png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
-  await assert.rejects(normalisePhoto(png), { code: 'photo_too_many_pixels', message: /30000 × 30000/ });
+test('a picture whose decoding would take gigabytes is refused from its header', async () => {
+  for (const [width, height] of [
+    [30_000, 30_000],
+    [1_000_000, 64],
+  ]) {
+    const png = await plain(8, 8).png().toBuffer();
+    png.writeUInt32BE(width, 16);
+    png.writeUInt32BE(height, 20);
+    png.writeUInt32BE(crc32(png.subarray(12, 29)), 29);
+    await assert.rejects(normalisePhoto(png), {
+      code: 'photo_too_many_pixels',
+      message: RegExp(`${width} × ${height}`),
+    });
+  }
+  const avif = await noisy().avif().toBuffer();
+  for (const offset of [8, 12]) avif.writeUInt32BE(8000, avif.indexOf('ispe') + offset);
+  await assert.rejects(normalisePhoto(avif), { code: 'photo_too_many_pixels', message: /24 megapixels/ });
 });
 
 test('a corrupted file gives a photo or a refusal, never another error', async () => {

@@ -5,7 +5,9 @@ import { Turns } from '../Turns.ts';
 import { heicToJpeg } from './heicToJpeg.ts';
 import type { Photo } from './types.ts';
 
-const MAX_MEGAPIXELS = 64;
+/** Each keeps one decode under about 800 MB. HEIC and AVIF take several times the memory of the others. */
+const MAX_MEGAPIXELS = { hevc: 50, av1: 24, other: 64 };
+const MAX_EDGE = 32_000;
 /** sharp calls both AVIF and HEIC `heif`. */
 const PHOTO_FORMATS = new Set(['jpeg', 'png', 'webp', 'gif', 'tiff', 'heif']);
 
@@ -72,12 +74,13 @@ export async function normalisePhoto(
 ): Promise<Photo> {
   if (bytes.length === 0) throw new Refusal('photo_empty', 'This file is empty.');
   const header = await readHeader(bytes);
-  const { format, width, height } = header;
+  const { format, compression, width, height } = header;
   if (!PHOTO_FORMATS.has(format)) throw notAnImage();
-  if (width * height > MAX_MEGAPIXELS * 1e6) {
+  const megapixels = MAX_MEGAPIXELS[compression ?? 'other'];
+  if (width * height > megapixels * 1e6 || Math.max(width, height) > MAX_EDGE) {
     throw new Refusal(
       'photo_too_many_pixels',
-      `This photo is ${width} × ${height} pixels. The limit is ${MAX_MEGAPIXELS} megapixels.`,
+      `This photo is ${width} × ${height} pixels. The limit is ${megapixels} megapixels, and ${MAX_EDGE} a side.`,
     );
   }
   return (isLarge(header) ? large : ordinary).take(userId, () => convert(bytes, header, longEdge), signal);
