@@ -1,11 +1,12 @@
-import type { Box } from '../../core/api/scans.ts';
+import type { Box, Point } from '../../core/api/scans.ts';
+import { areaOf, overlapOf } from '../../core/boxes.ts';
 import { describePiece } from '../../core/colours.ts';
 import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import { agreedBox } from './agreedBox.ts';
-import { findItems, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
+import { findItems, findPointed, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
 import { garmentMask, locateGarment } from './detection/garmentMask.ts';
-import { segmentOutfit } from './detection/segment.ts';
+import { deepestPoint } from './detection/Mask.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
 import { wornItems, type Candidate } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
@@ -16,7 +17,7 @@ import { rivalKind } from './likeness/rivalKind.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
-import type { Probe, Sighting } from './types.ts';
+import type { Probe, Sighting, Target } from './types.ts';
 
 /** An item whose box has a smaller share of its photo is too small to be read without cropping. */
 const SUBJECT_AREA = 0.06;
@@ -25,9 +26,9 @@ const CLOSE_UP_AREA = 0.6;
 /** The detector knows a hat from a belt by where it is worn, which a crop does not show. */
 const NAMED_BY_PLACE: Category[] = ['accessory', 'jewellery'];
 
-const areaOf = ({ w, h }: Box): number => w * h;
+const SAME_ITEM = 0.5;
 
-/** A shopper's photo, segmented. */
+/** One person of a shopper's photo, or its only item, segmented. */
 export class Outfit {
   readonly #examiner: Examiner;
   readonly #likeness: Likeness;
@@ -35,16 +36,13 @@ export class Outfit {
   readonly #worn: Candidate[];
   readonly #isShopLike: boolean;
 
-  constructor(examiner: Examiner, likeness: Likeness, segmentation: Segmentation) {
+  constructor(examiner: Examiner, likeness: Likeness, segmentation: Segmentation, isAlone: boolean) {
     this.#examiner = examiner;
     this.#likeness = likeness;
     this.#segmentation = segmentation;
     this.#worn = wornItems(segmentation);
-    this.#isShopLike = segmentation.scene === 'unworn' || hasPlainBackdrop(examiner.picture, segmentation);
-  }
-
-  static async read(examiner: Examiner, likeness: Likeness): Promise<Outfit> {
-    return new Outfit(examiner, likeness, await segmentOutfit(examiner.segment, examiner.picture));
+    this.#isShopLike =
+      isAlone && (segmentation.scene === 'unworn' || hasPlainBackdrop(examiner.picture, segmentation));
   }
 
   async detect(): Promise<Sighting[]> {
@@ -58,6 +56,19 @@ export class Outfit {
     const isSpeck = areaOf(guess) < SUBJECT_AREA && !this.#wears(KINDS[category]);
     const box = isSpeck ? WHOLE_PICTURE : guess;
     return this.#describe({ category, box, kind: nameItem(category, await this.#judge.item(category, box)) });
+  }
+
+  async detectAt(target: Target): Promise<Sighting | null> {
+    const item = await findPointed(this.#segmentation, target, this.#judge);
+    return item ? this.#describe(item) : null;
+  }
+
+  hasItemIn(box: Box): boolean {
+    return this.#worn.some((item) => overlapOf(item.box, box) >= SAME_ITEM);
+  }
+
+  anchorOf({ category, box }: Pick<Sighting, 'category' | 'box'>): Point {
+    return deepestPoint(garmentMask(this.#segmentation, category, box));
   }
 
   async probes(sighting: Sighting): Promise<Probe[]> {
@@ -102,6 +113,13 @@ export class Outfit {
       ? item.kind
       : this.#likeness.kindChances(category, traits.embedding).likeliest();
     const colour = this.#likeness.colourName(traits);
-    return { category, kind, box, colour, description: describePiece(colour, kind) };
+    return {
+      category,
+      kind,
+      box,
+      anchor: this.anchorOf(item),
+      colour,
+      description: describePiece(colour, kind),
+    };
   }
 }

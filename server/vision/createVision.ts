@@ -1,7 +1,7 @@
 import { Examiner } from './Examiner.ts';
 import { Likeness } from './likeness/Likeness.ts';
 import { prepareModels, type Models } from './models.ts';
-import { Outfit } from './Outfit.ts';
+import { PhotoReading } from './PhotoReading.ts';
 import { Picture } from './Picture.ts';
 import { productTraits } from './productTraits.ts';
 import { RECIPE } from './recipe.ts';
@@ -18,9 +18,8 @@ export function visionOn(runner: Runner, models: Models): Vision {
     lanes: runner.lanes,
     open(photo, signal) {
       const urgently: RunPass = (model, inputs) => runner.run(model, inputs, { urgent: true, signal });
-      const reading = Picture.decode(photo).then((picture) =>
-        Outfit.read(new Examiner(picture, models, urgently), likeness),
-      );
+      const examine = (picture: Picture): Examiner => new Examiner(picture, models, urgently);
+      const reading = Picture.decode(photo).then((picture) => PhotoReading.open(picture, examine, likeness));
       // When a remote detector fails or finds nothing, no call below awaits it.
       reading.catch(() => {});
       return {
@@ -28,6 +27,10 @@ export function visionOn(runner: Runner, models: Models): Vision {
         signal,
         detect: async () => (await reading).detect(),
         detectAs: async (category) => (await reading).detectAs(category),
+        people: async () => (await reading).people(),
+        detectPerson: async (box) => (await reading).detectPerson(box),
+        detectAt: async (target) => (await reading).detectAt(target),
+        anchorOf: async (sighting) => (await reading).anchorOf(sighting),
         probes: async (sighting) => (await reading).probes(sighting),
       };
     },

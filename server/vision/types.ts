@@ -1,4 +1,4 @@
-import type { Box } from '../../core/api/scans.ts';
+import type { Box, Point } from '../../core/api/scans.ts';
 import type { Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
 
@@ -18,6 +18,8 @@ export interface Sighting {
   colour: string;
   description: string;
   box: Box;
+  /** A point well inside what shows of the piece itself, where its number can lie. */
+  anchor?: Point;
   /** Who said so, where it is not our own reading. Claude's word is evidence, and a shopper's is obeyed. */
   statedBy?: Partial<Record<'kind' | 'colour' | 'box', Speaker>>;
 }
@@ -28,14 +30,25 @@ export interface Probe {
   vector: Float32Array;
 }
 
+/** What a shopper points at, with a tap or a dragged box. */
+export type Target = { point: Point } | { box: Box };
+
 /** One photo under analysis. Each model pass is made once and shared by the calls below. */
 export interface PhotoView {
   photo: Photo;
   signal: AbortSignal;
-  /** The local detector. */
+  /** The local detector: the most prominent person's outfit, or the pieces that nobody wears. */
   detect(): Promise<Sighting[]>;
   /** The photo is known to show one item of this category. */
   detectAs(category: Category): Promise<Sighting>;
+  /** Everyone who is large enough to shop, starting with the one whom `detect` reads. A collage has nobody. */
+  people(): Promise<Box[]>;
+  /** The outfit of the person whose box is most like this one. */
+  detectPerson(box: Box): Promise<Sighting[]>;
+  /** On anyone, or in a collage. Null if nothing worn is there. */
+  detectAt(target: Target): Promise<Sighting | null>;
+  /** For a box that the local detector did not draw. */
+  anchorOf(sighting: Sighting): Promise<Point>;
   /** Takes a sighting from any detector. The first probe is in the sighting's own category. */
   probes(sighting: Sighting): Promise<Probe[]>;
 }

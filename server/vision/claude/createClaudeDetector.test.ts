@@ -25,11 +25,14 @@ const detect = (options = {}, signal = new AbortController().signal) =>
     baseUrl: claude.url,
     model: 'claude-sonnet-5-6',
     ...options,
-  })({ photo, signal, detect: async () => [] });
+  })({ photo, signal, detect: async () => [], anchorOf: async () => anchor });
 const statedBy = { kind: 'claude', colour: 'claude', box: 'claude' };
+const anchor = { x: 0.5, y: 0.4 };
 
 test('the photo is sent as it is, and pixel corners come back as fractions', async () => {
-  assert.deepEqual(await detect(), [{ ...blazer, statedBy, box: { x: 0.25, y: 0.25, w: 0.5, h: 0.25 } }]);
+  assert.deepEqual(await detect(), [
+    { ...blazer, statedBy, anchor, box: { x: 0.25, y: 0.25, w: 0.5, h: 0.25 } },
+  ]);
   assert.deepEqual(
     claude.requests.map(({ image, model }) => [image, model]),
     [[photo.jpeg, 'claude-sonnet-5-6']],
@@ -50,7 +53,7 @@ test('an untidy reply is mended', async () => {
     { ...blazer, box: { x1: 1300, y1: 0, x2: 1400, y2: 90 } },
   ];
   const [first, second, ...rest] = await detect();
-  assert.deepEqual(first, { ...blazer, statedBy, box: { x: 0.5, y: 0, w: 0.5, h: 0.5 } });
+  assert.deepEqual(first, { ...blazer, statedBy, anchor, box: { x: 0.5, y: 0, w: 0.5, h: 0.5 } });
   assert.deepEqual([second.category, second.kind, rest], ['accessory', null, []]);
 
   claude.reply = () => Array(40).fill(blazer);

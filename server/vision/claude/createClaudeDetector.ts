@@ -59,6 +59,10 @@ export function createClaudeDetector({ apiKey, baseUrl, model, beforeRequest }: 
       .finally(() => (isWaiting = false));
     if (message.stop_reason !== 'end_turn') throw new Error(`Claude stopped early: ${message.stop_reason}`);
     const text = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
-    return readOutfitReply(text, view.photo);
+    const anchored = readOutfitReply(text, view.photo).map(async (sighting) => ({
+      ...sighting,
+      anchor: await view.anchorOf(sighting),
+    }));
+    return Promise.all(anchored);
   };
 }

@@ -10,7 +10,9 @@ const MAX_TOKENS = 4000;
 
 const INSTRUCTIONS = `You list the clothes and accessories in a photo, so that a shopper can find similar ones to buy.
 
-- With several people, take only the most prominent one. Clothes that nobody wears count too.
+- With several people, take only the most prominent one, and nothing that the others wear or carry.
+- Clothes that nobody wears count too. In a collage, a flat lay or a grid of product photos, each piece is an item with a box of its own, even where pieces touch or are of one kind. Of a shop's photo in a grid, take only the product that it shows.
+- Name what is carried for what it is: sandals in a hand are sandals, not a bag. Phones, cups and books are not items.
 - List each visible item once, from head to foot, and at most ${MAX_ITEMS}. A pair of shoes, gloves or earrings is one item with one box.
 - Leave out underwear, socks and tights, and anything too hidden to shop for.
 - With no clothing or accessory in the photo, return an empty list.

@@ -1,4 +1,5 @@
-import type { Box } from '../../../core/api/scans.ts';
+import type { Box, Point } from '../../../core/api/scans.ts';
+import { centreOf } from '../../../core/boxes.ts';
 
 /** A weight from 0 to 1 for each cell of a grid that covers `region` of a photo, by row. */
 export interface Mask {
@@ -70,4 +71,58 @@ export function peakOf({ weights }: Mask): number {
   let peak = 0;
   for (let cell = 0; cell < weights.length; cell++) peak = Math.max(peak, weights[cell]!);
   return peak;
+}
+
+export function weightAt({ region, width, height, weights }: Mask, x: number, y: number): number {
+  const column = Math.floor(((x - region.x) / region.w) * width);
+  const row = Math.floor(((y - region.y) / region.h) * height);
+  return column >= 0 && column < width && row >= 0 && row < height ? weights[row * width + column]! : 0;
+}
+
+/** Clears the cells whose middles lie outside the box. */
+export function within(mask: Mask, box: Box): Mask {
+  const { region, width, height } = mask;
+  const weights = new Float32Array(mask.weights.length);
+  for (let row = 0; row < height; row++) {
+    const y = region.y + (region.h * (row + 0.5)) / height;
+    if (y < box.y || y > box.y + box.h) continue;
+    for (let column = 0, cell = row * width; column < width; column++, cell++) {
+      const x = region.x + (region.w * (column + 0.5)) / width;
+      if (x >= box.x && x <= box.x + box.w) weights[cell] = mask.weights[cell]!;
+    }
+  }
+  return { ...mask, weights };
+}
+
+export const weightIn = (mask: Mask, box: Box): number => totalWeight(within(mask, box));
+
+/** The cells within `reach` cells of a point, nearest first. */
+export function cellsNear({ region, width, height }: Mask, point: Point, reach: number): number[] {
+  const column = ((point.x - region.x) / region.w) * width - 0.5;
+  const row = ((point.y - region.y) / region.h) * height - 0.5;
+  const distance = (cell: number): number =>
+    Math.hypot((cell % width) - column, Math.floor(cell / width) - row);
+  return Array.from({ length: width * height }, (_, cell) => cell)
+    .filter((cell) => distance(cell) <= reach)
+    .sort((a, b) => distance(a) - distance(b));
+}
+
+/** The point of a mask that is furthest from its edges. */
+export function deepestPoint(mask: Mask): Point {
+  const { width, height, weights } = mask;
+  const depths = weights.map((weight) => (weight > 0.5 ? Infinity : 0));
+  const depthAt = (column: number, row: number): number =>
+    column >= 0 && column < width && row >= 0 && row < height ? depths[row * width + column]! : 0;
+  for (const step of [1, -1]) {
+    for (let cell = step > 0 ? 0 : depths.length - 1; cell >= 0 && cell < depths.length; cell += step) {
+      if (depths[cell] === 0) continue;
+      const [column, row] = [cell % width, Math.floor(cell / width)];
+      const beside = Math.min(depthAt(column - step, row), depthAt(column, row - step));
+      const aslant = Math.min(depthAt(column - 1, row - step), depthAt(column + 1, row - step));
+      depths[cell] = Math.min(depths[cell]!, beside + 1, aslant + Math.SQRT2);
+    }
+  }
+  const most = peakOf({ ...mask, weights: depths });
+  const deepest = [...depths.keys()].filter((cell) => depths[cell] === most);
+  return centreOf(boxAround([deepest[deepest.length >> 1]!], mask));
 }

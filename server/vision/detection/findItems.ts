@@ -2,7 +2,9 @@ import type { Box } from '../../../core/api/scans.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
+import type { Target } from '../types.ts';
 import { locateGarment } from './garmentMask.ts';
+import { itemAtPoint, itemInBox } from './pointedItem.ts';
 import type { Segmentation } from './Segmentation.ts';
 import type { Candidate } from './wornItems.ts';
 
@@ -59,4 +61,20 @@ export async function findItems(
 ): Promise<FoundItem[]> {
   const worn = segmentation.scene === 'worn' ? await findWorn(candidates, judge) : [];
   return worn.length > 0 ? worn : findLone(segmentation, judge);
+}
+
+/** What a shopper points at. */
+export async function findPointed(
+  segmentation: Segmentation,
+  target: Target,
+  judge: Judge,
+): Promise<FoundItem | undefined> {
+  const pointed =
+    'box' in target ? itemInBox(segmentation, target.box) : itemAtPoint(segmentation, target.point);
+  if (pointed) return (await findItems(segmentation, [pointed], judge))[0];
+  if (!('box' in target)) return undefined;
+  // The head misses much jewellery, and whatever is unlike its training photos.
+  const cosines = await judge.item('jewellery', target.box);
+  const kind = nearestKind(ALL_KINDS, cosines);
+  return showsClothing(cosines) ? { category: CATEGORY_OF_KIND[kind], kind, box: target.box } : undefined;
 }

@@ -1,7 +1,7 @@
 import type { Box } from '../../../core/api/scans.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import { classesOf, ITEM_CLASSES, type CellClass } from './classes.ts';
-import { boxAround, mainCells, peakOf, totalWeight, type Mask } from './Mask.ts';
+import { boxAround, mainCells, peakOf, totalWeight, within, type Mask } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
 /** Below this probability the head has not seen the thing at all. */
@@ -14,20 +14,6 @@ const MISTAKEN_FOR: Partial<Record<Category, CellClass[]>> = {
   dress: ['top', 'skirt', 'trousers', 'outerwear'],
   bottom: ['underwear', 'dress'],
 };
-
-function within(mask: Mask, box: Box): Mask {
-  const { region, width, height } = mask;
-  const weights = new Float32Array(mask.weights.length);
-  for (let row = 0; row < height; row++) {
-    const y = region.y + (region.h * (row + 0.5)) / height;
-    if (y < box.y || y > box.y + box.h) continue;
-    for (let column = 0, cell = row * width; column < width; column++, cell++) {
-      const x = region.x + (region.w * (column + 0.5)) / width;
-      if (x >= box.x && x <= box.x + box.w) weights[cell] = mask.weights[cell]!;
-    }
-  }
-  return { ...mask, weights };
-}
 
 function choose(segmentation: Segmentation, category: Category, box?: Box): Mask {
   const inBox = (classes: CellClass[]): Mask =>

@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import * as fc from 'fast-check';
 import { CLASSES, SCENES } from './classes.ts';
 import { CELLS_PER_PATCH } from './headGraph.ts';
-import { gridFor, segmentOutfit } from './segment.ts';
+import { glanceAt, gridFor, segmentOutfit } from './segment.ts';
 
 const PHOTO = { width: 1600, height: 900 };
 const contains = (box, x, y) => x >= box.x && x <= box.x + box.w && y >= box.y && y <= box.y + box.h;
@@ -11,7 +11,7 @@ const contains = (box, x, y) => x >= box.x && x <= box.x + box.w && y >= box.y &
 /** The regions that are looked at, when the head sees people exactly in these boxes. */
 async function looksAt(people, scene = 'worn') {
   const regions = [];
-  await segmentOutfit(async (region, { rows, cols }) => {
+  const pass = async (region, { rows, cols }) => {
     regions.push(region);
     const [width, height] = [cols * CELLS_PER_PATCH, rows * CELLS_PER_PATCH];
     const cells = new Float32Array(width * height * CLASSES.length);
@@ -22,7 +22,8 @@ async function looksAt(people, scene = 'worn') {
       cells[cell * CLASSES.length + CLASSES.indexOf(name)] = 1;
     }
     return { cells, scene: Float32Array.from(SCENES, (name) => Number(name === scene)) };
-  }, PHOTO);
+  };
+  await segmentOutfit(pass, PHOTO, await glanceAt(pass, PHOTO));
   return regions;
 }
 

@@ -1,6 +1,8 @@
-import type { Box } from '../../../core/api/scans.ts';
+import type { Box, Point } from '../../../core/api/scans.ts';
+import { areaOf } from '../../../core/boxes.ts';
 import { WHOLE_PICTURE, type Size } from '../Picture.ts';
 import { CLASSES, SCENES } from './classes.ts';
+import type { Figure } from './findFigures.ts';
 import { CELLS_PER_PATCH } from './headGraph.ts';
 import { boxAround, islandsOf } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
@@ -51,6 +53,25 @@ export async function segmentRegion(
   };
 }
 
+/** With margins that are shares of the box's longer side, as far as the photo goes. */
+export function widened(box: Box, sides: number, ends: number, photo: Size): Box {
+  const length = Math.max(box.w * photo.width, box.h * photo.height);
+  const [across, down] = [(sides * length) / photo.width, (ends * length) / photo.height];
+  const [x, y] = [Math.max(0, box.x - across), Math.max(0, box.y - down)];
+  return { x, y, w: Math.min(1, box.x + box.w + across) - x, h: Math.min(1, box.y + box.h + down) - y };
+}
+
+export const frameAround = (person: Box, photo: Size): Box => widened(person, SIDE_MARGIN, END_MARGIN, photo);
+
+/** A square whose reach from the point is a share of the photo's longer side. */
+export function around({ x, y }: Point, reach: number, { width, height }: Size): Box {
+  const [across, down] = [
+    (reach * Math.max(width, height)) / width,
+    (reach * Math.max(width, height)) / height,
+  ];
+  return { x: x - across, y: y - down, w: 2 * across, h: 2 * down };
+}
+
 /** The largest figure, with a margin. A glance can lose thin legs, so what lies above or below it belongs to it. */
 function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
   const mask = maskOf(segmentation, PERSON_CLASSES);
@@ -62,22 +83,29 @@ function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
     inLine.flatMap(({ cells }) => cells),
     mask,
   );
-  const length = Math.max(box.w * photo.width, box.h * photo.height);
-  const across = (SIDE_MARGIN * length) / photo.width;
-  const down = (END_MARGIN * length) / photo.height;
-  const [x, y] = [Math.max(0, box.x - across), Math.max(0, box.y - down)];
-  return { x, y, w: Math.min(1, box.x + box.w + across) - x, h: Math.min(1, box.y + box.h + down) - y };
+  return frameAround(box, photo);
 }
 
+export const glanceAt = (pass: SegmentPass, photo: Size): Promise<Segmentation> =>
+  segmentRegion(pass, photo, WHOLE_PICTURE, GLANCE_PATCHES);
+
 /** A glance at the whole photo finds the person, so that the close look spends its patches on them alone. */
-export async function segmentOutfit(pass: SegmentPass, photo: Size): Promise<Segmentation> {
-  const glance = await segmentRegion(pass, photo, WHOLE_PICTURE, GLANCE_PATCHES);
+export async function segmentOutfit(
+  pass: SegmentPass,
+  photo: Size,
+  glance: Segmentation,
+): Promise<Segmentation> {
   const frame = glance.scene === 'unworn' ? undefined : framePerson(glance, photo);
   if (!frame) return glance;
   const close = await segmentRegion(pass, photo, frame, CLOSE_PATCHES);
   const better = framePerson(close, photo);
-  if (!better || (better.w * better.h) / (frame.w * frame.h) >= WELL_FRAMED) return close;
+  if (!better || areaOf(better) / areaOf(frame) >= WELL_FRAMED) return close;
   return segmentRegion(pass, photo, better, CLOSE_PATCHES);
+}
+
+/** One of several people. */
+export function segmentPerson(pass: SegmentPass, photo: Size, person: Figure): Promise<Segmentation> {
+  return segmentRegion(pass, photo, frameAround(person.box, photo), CLOSE_PATCHES);
 }
 
 /** A shop's photo is framed on its product already. */

@@ -10,7 +10,7 @@ export interface Candidate {
 }
 
 /** Straps and collars are thinner than a patch, so their odds stay under a half. */
-const THIN_PART = 0.3;
+export const THIN_PART = 0.3;
 const LEAST_CONFIDENCE = 0.74;
 const FEWEST_CELLS = 12;
 

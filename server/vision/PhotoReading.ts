@@ -1,0 +1,143 @@
+import type { Box, Point } from '../../core/api/scans.ts';
+import { centreOf, holds, overlapOf } from '../../core/boxes.ts';
+import type { Category } from '../../core/taxonomy.ts';
+import type { Figure } from './detection/findFigures.ts';
+import { weightIn } from './detection/Mask.ts';
+import { around, frameAround, segmentOutfit, segmentPerson } from './detection/segment.ts';
+import { survey, type Survey } from './detection/survey.ts';
+import type { Examiner } from './Examiner.ts';
+import type { Likeness } from './likeness/Likeness.ts';
+import { memoised } from './memoised.ts';
+import { Outfit } from './Outfit.ts';
+import type { Picture } from './Picture.ts';
+import { Piece } from './Piece.ts';
+import type { Probe, Sighting, Target } from './types.ts';
+
+/** A box that overlaps a piece's this much is a box of that piece. */
+const SAME_PIECE = 0.5;
+/** How far a finger may miss, as a share of the photo's longer side. */
+const FINGER = 0.015;
+
+/** A shopper's photo. It finds who or what a question is about, and looks closely only at that. */
+export class PhotoReading {
+  readonly #examiner: Examiner;
+  readonly #examine: (picture: Picture) => Examiner;
+  readonly #likeness: Likeness;
+  readonly #survey: Survey;
+
+  constructor(
+    examiner: Examiner,
+    examine: (picture: Picture) => Examiner,
+    likeness: Likeness,
+    found: Survey,
+  ) {
+    this.#examiner = examiner;
+    this.#examine = examine;
+    this.#likeness = likeness;
+    this.#survey = found;
+  }
+
+  static async open(
+    picture: Picture,
+    examine: (picture: Picture) => Examiner,
+    likeness: Likeness,
+  ): Promise<PhotoReading> {
+    const examiner = examine(picture);
+    return new PhotoReading(examiner, examine, likeness, await survey(examiner.segment, picture));
+  }
+
+  people(): Box[] {
+    const { people, pieces } = this.#survey;
+    return pieces.length > 0 ? [] : people.filter(({ isProminent }) => isProminent).map(({ box }) => box);
+  }
+
+  async detect(): Promise<Sighting[]> {
+    const pieces = this.#survey.pieces.map(async ({ box }) => (await this.#pieceIn(box)).detect());
+    const found = (await Promise.all(pieces)).filter((sighting) => sighting !== null);
+    return pieces.length > 0 ? found : (await this.#outfit(0)).detect();
+  }
+
+  async detectAs(category: Category): Promise<Sighting> {
+    const pieces = this.#survey.pieces.length > 0 ? await this.detect() : [];
+    return pieces.find((piece) => piece.category === category) ?? (await this.#outfit(0)).detectAs(category);
+  }
+
+  async detectPerson(box: Box): Promise<Sighting[]> {
+    const overlaps = this.#survey.people.map((person) => overlapOf(person.box, box));
+    const best = Math.max(0, ...overlaps);
+    return best > 0 ? (await this.#outfit(overlaps.indexOf(best))).detect() : [];
+  }
+
+  async detectAt(target: Target): Promise<Sighting | null> {
+    const box = 'box' in target ? target.box : around(target.point, FINGER, this.#examiner.picture);
+    const piece = 'box' in target ? this.#pieceLike(box) : heaviestIn(box, this.#survey.pieces)[0];
+    if (piece) return (await this.#pieceIn(piece.box)).detect();
+    for (const wearer of this.#wearersOf(box)) {
+      const sighting = await (await this.#outfit(wearer)).detectAt(target);
+      if (sighting) return sighting;
+    }
+    return 'box' in target ? (await this.#pieceIn(box)).detect() : null;
+  }
+
+  async probes(sighting: Sighting): Promise<Probe[]> {
+    return (await this.#readerOf(sighting.box)).probes(sighting);
+  }
+
+  async anchorOf(sighting: Sighting): Promise<Point> {
+    return (await this.#readerOf(sighting.box)).anchorOf(sighting);
+  }
+
+  async #readerOf(box: Box): Promise<Outfit | Piece> {
+    const piece = this.#pieceLike(box);
+    const wearers = piece ? [] : this.#wearersOf(box);
+    for (const wearer of wearers) {
+      const outfit = await this.#outfit(wearer);
+      if (outfit.hasItemIn(box)) return outfit;
+    }
+    return wearers.length > 0 ? this.#outfit(wearers[0]!) : this.#pieceIn(piece?.box ?? box);
+  }
+
+  #pieceLike(box: Box): Figure | undefined {
+    return this.#survey.pieces
+      .filter((piece) => overlapOf(piece.box, box) >= SAME_PIECE)
+      .sort((a, b) => overlapOf(b.box, box) - overlapOf(a.box, box))[0];
+  }
+
+  /** The numbers of the people who may wear what is in a box, likeliest first. */
+  #wearersOf(box: Box): number[] {
+    const { people, pieces } = this.#survey;
+    if (people.length <= 1 && pieces.length === 0) return [0];
+    const near = people.filter((person) =>
+      holds(frameAround(person.box, this.#examiner.picture), centreOf(box)),
+    );
+    return [...new Set([...heaviestIn(box, near), ...near])].map((person) => people.indexOf(person));
+  }
+
+  /** Number 0 also stands for a photo without people. */
+  readonly #outfit = memoised(async (number: number): Promise<Outfit> => {
+    const { glance, people, pieces } = this.#survey;
+    const { segment, picture } = this.#examiner;
+    const person = people[number];
+    const isAlone = people.length + pieces.length <= 1;
+    const segmentation = await (person && !isAlone
+      ? segmentPerson(segment, picture, person)
+      : segmentOutfit(segment, picture, glance));
+    return new Outfit(this.#examiner, this.#likeness, segmentation, isAlone);
+  });
+
+  readonly #pieceIn = memoised((box: Box): Promise<Piece> => {
+    const { pieces } = this.#survey;
+    const isFound = pieces.some((piece) => piece.box === box);
+    const neighbours = isFound ? pieces.filter((piece) => piece.box !== box).map(({ mask }) => mask) : [];
+    return Piece.cut(this.#examiner.picture, { box, neighbours }, this.#examine, this.#likeness);
+  });
+}
+
+/** The figures that reach into a box, the one that fills most of it first. */
+function heaviestIn<Found extends Figure>(box: Box, figures: Found[]): Found[] {
+  return figures
+    .map((figure) => ({ figure, weight: weightIn(figure.mask, box) }))
+    .filter(({ weight }) => weight > 0)
+    .sort((a, b) => b.weight - a.weight)
+    .map(({ figure }) => figure);
+}
