@@ -25,6 +25,8 @@ export interface Hit extends Neighbour, Rankable {
 
 interface Catalogue {
   recipe: Recipe;
+  /** How the names of the recipe's partitions begin. */
+  prefix: string;
   currencies: string[];
   hasGraph: boolean;
 }
@@ -39,13 +41,19 @@ export class Search {
   readonly #catalogue: Catalogue;
   readonly #rates: Rates;
 
-  constructor(services: Searching, catalogue: Catalogue, { version, probes }: ItemQuery, rates: Rates) {
+  constructor(services: Searching, catalogue: Catalogue, { probes }: ItemQuery, rates: Rates) {
     this.#services = services;
     this.#catalogue = catalogue;
     this.#rates = rates;
     this.shelves = probes.flatMap(({ category, vector }) => {
       const probe = new Halfvec(vector);
-      return TIERS.map((tier) => ({ version, category, tier, probe, hasGraph: catalogue.hasGraph }));
+      return TIERS.map((tier) => ({
+        table: sql.id(`${catalogue.prefix}_${category}_${tier}`),
+        category,
+        tier,
+        probe,
+        hasGraph: catalogue.hasGraph,
+      }));
     });
   }
 
@@ -55,6 +63,7 @@ export class Search {
       .selectFrom('recipe')
       .select([
         'definition as recipe',
+        sql<string>`vectors_table(version)`.as('prefix'),
         sql<string[]>`catalogue_currencies()`.as('currencies'),
         sql<boolean>`keeps_graphs()`.as('hasGraph'),
       ])
@@ -74,13 +83,12 @@ export class Search {
 
   /** Those of the given products that suit the shopper, at any price and however unlike the item. */
   async among(productIds: readonly string[], shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
-    const { version, category, tier, probe } = shelf;
+    const { table, category, probe } = shelf;
     const price = priceIn(sizeFor(shopper, category));
     const { rows } = await sql<Neighbour>`
       select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
-      from product_vector
-      where version = ${version} and category = ${category} and tier = ${tier}
-        and product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
+      from ${table}
+      where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
       this.#services.db,
     );
     return this.#score(rows, shelf, shopper);

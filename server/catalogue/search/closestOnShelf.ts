@@ -14,7 +14,8 @@ const FEW = 8000;
 
 /** One partition: the products of a category and tier, under one recipe. */
 export interface Shelf {
-  version: string;
+  /** Reading it by name, and not through `product_vector`, lets a count stay within the index of prices. */
+  table: RawBuilder<unknown>;
   category: Category;
   tier: Tier;
   probe: Halfvec;
@@ -33,7 +34,7 @@ export interface Neighbour {
 /** The `CLOSEST` products that pass every filter, or all of them if there are fewer. */
 export async function closestOnShelf(
   db: Db,
-  { version, category, tier, probe, hasGraph }: Shelf,
+  { table, category, probe, hasGraph }: Shelf,
   shopper: Shopper,
   priceBands: readonly PriceBand[],
 ): Promise<Neighbour[]> {
@@ -42,12 +43,11 @@ export async function closestOnShelf(
   const price = priceIn(size);
   const literals = priceBands.map(({ currency, low, high }) => `(${currency},${low},${high})`);
   const bands = sql`unnest(${literals}::text[]::price_band[]) band (code, low, high)`;
-  const shelved = sql`version = ${version} and category = ${category} and tier = ${tier} and available`;
   const columns = sql`product_id as id, group_id, currency, ${price} as price`;
   // "offset 0" keeps this on the index of prices whatever the statistics say, for they lag behind an import.
   const nearBudget = sql`${bands} cross join lateral (
-    select * from product_vector
-    where ${shelved} and currency = code and price <= high and ${sql.ref(size ? 'dearest' : 'price')} >= low offset 0
+    select * from ${table}
+    where available and currency = code and price <= high and ${sql.ref(size ? 'dearest' : 'price')} >= low offset 0
   ) product`;
 
   if (hasGraph) {
@@ -59,10 +59,10 @@ export async function closestOnShelf(
       // The settings last for this statement. The coalesce hides the filters from the planner, which would leave the graph.
       const walked = await rowsOf(sql<Neighbour & { distance: number }>`
         select ${columns}, embedding::halfvec(${sql.lit(probe.length)}) <#> ${probe}::halfvec as distance
-        from product_vector
+        from ${table}
         where (
           select set_config('hnsw.iterative_scan', 'relaxed_order', true) || set_config('hnsw.ef_search', '800', true)
-        ) is not null and ${shelved} and coalesce(
+        ) is not null and available and coalesce(
           ${suits(shopper)} and exists (select from ${bands} where currency = code and ${price} between low and high),
           false
         )
