@@ -27,7 +27,7 @@ const SITES: readonly Shapes[] = [
     site: 'tiktok',
     domain: /(^|\.)tiktok\.com$/,
     short: /^(v[mt]\.tiktok\.com|[^/]+\/t)\/\w/,
-    post: /^[^/]+\/(?:@[^/]*\/(?:video|photo)|v)\/(\d+)/,
+    post: /^[^/]+\/(?:@[^/]*\/(?:video|photo)|v|embed(?:\/v2)?|player\/v1|share\/video)\/(\d+)/,
   },
   {
     site: 'pinterest',

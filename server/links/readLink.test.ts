@@ -87,6 +87,17 @@ describe('TikTok', () => {
     }
   });
 
+  test("an embed's address and a share link give that post", async () => {
+    const post = 'https://www.tiktok.com/@/video/731';
+    const site = {
+      [`https://www.tiktok.com/oembed?url=${encodeURIComponent(post)}`]: oembed(cover),
+      [cover]: best,
+    };
+    for (const path of ['embed/v2/731?lang=en', 'share/video/731']) {
+      assert.deepEqual(await read(`https://www.tiktok.com/${path}`, site), [post, BEST]);
+    }
+  });
+
   test('a removed video, whose page has an empty og:image, is unreadable', async () => {
     const post = 'https://www.tiktok.com/@ann/video/731';
     for (const answer of [file('{"code":400}', 'application/json', 400), page('Please wait')]) {

@@ -3,19 +3,51 @@ import { postOf, siteOf } from '../../core/socialPost.ts';
 import { Refusal } from '../errors.ts';
 import type { GuardedFetch } from '../outbound/guardedFetch.ts';
 import type { Photo } from '../vision/types.ts';
-import { postAddress } from './postAddress.ts';
-import { postPictures } from './postPictures.ts';
+import type { PageProduct } from './pageProduct.ts';
+import { postAddress, postPictures } from './postPictures.ts';
 import { Visit } from './Visit.ts';
-import { withoutTracking } from './withoutTracking.ts';
 
 /** The phone gives a scan 30 s, reading the link included. */
 const LINK_MS = 10_000;
 const MAX_FORWARDS = 2;
+/** A picture with a shorter long edge is worth a look at the next. */
+const AMPLE_EDGE = 400;
 
 export interface LinkedPhoto {
   /** Where the link led, without tracking parameters. */
   url: string;
   photo: Photo;
+  /** What the page sells, if it is a product's. */
+  product?: PageProduct | null;
+}
+
+const TRACKING_PARAMETER =
+  /^(utm_\w+|mc_[ce]id|_ga|_gl|(fb|g|d|tt|tw|y)clid|msclkid|[gw]braid|igsh|igshid|mibextid|epik|srsltid|si)(=|$)/i;
+
+/** Some parameters name the person who shared the link, so they are neither sent on nor stored. */
+export function withoutTracking(link: URL): URL {
+  const url = new URL(link);
+  // Cut as text, because URLSearchParams would re-encode the rest and break a signed address.
+  const kept = url.search
+    .slice(1)
+    .split('&')
+    .filter((parameter) => !TRACKING_PARAMETER.test(parameter));
+  url.search = siteOf(url.href) ? '' : kept.join('&');
+  url.hash = '';
+  return url;
+}
+
+/** A product's markup may name a thumbnail before the full picture. One of another shape may be the shop's logo. */
+async function productPhoto(visit: Visit, pictures: URL[]): Promise<Photo | null> {
+  const shape = ({ width, height }: Photo): number => Math.log(width / height);
+  for (const [place, picture] of pictures.entries()) {
+    const photo = await visit.photo(picture);
+    if (!photo) continue;
+    const next = Math.max(photo.width, photo.height) < AMPLE_EDGE && pictures[place + 1];
+    const other = next && (await visit.photo(next));
+    return other && other.width > photo.width && Math.abs(shape(other) - shape(photo)) < 0.05 ? other : photo;
+  }
+  return null;
 }
 
 async function firstPhoto(
@@ -45,6 +77,10 @@ async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<Link
   const { page, photo } = arrival;
   const url = withoutTracking(arrival.url).href;
   if (page?.forwardsTo && forwardsLeft > 0) return read(visit, page.forwardsTo, forwardsLeft - 1);
+  if (page?.product) {
+    const shown = await productPhoto(visit, page.pictures);
+    return shown && { url, photo: shown, product: page.product };
+  }
   return photo ? { url, photo } : firstPhoto(visit, url, page?.pictures ?? []);
 }
 

@@ -1,14 +1,18 @@
-import { Parser } from 'htmlparser2';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { TextDecoder } from 'node:util';
+import { getEncoding } from 'encoding-sniffer';
+import { postOf } from '../../core/socialPost.ts';
+import { cleanText } from '../catalogue/offers/cleanText.ts';
 import type { Fetched } from '../outbound/guardedFetch.ts';
+import { Headings } from './Headings.ts';
+import { EMBEDDED, Markup } from './Markup.ts';
 import { isWallTitle } from './notThePost.ts';
+import { pageProduct, type PageProduct } from './pageProduct.ts';
 
 const MAX_CHARACTERS = 3_000_000;
-const TITLE_LENGTH = 200;
-const ADDRESS_LENGTH = 8000;
-const MAX_PICTURES = 4;
+/** Once a picture is known, the rest of a page may add a product, but is not worth the whole link's time. */
+const PATIENCE_MS = 2000;
 
-/** The picture on Instagram's embed page, which is larger than its preview and not cropped. */
-const EMBEDDED = 'EmbeddedMediaImage';
 /** Best first. */
 const PICTURE_TAGS = [
   EMBEDDED,
@@ -17,64 +21,81 @@ const PICTURE_TAGS = [
   'og:image:url',
   'twitter:image',
   'twitter:image:src',
+  'image_src',
 ];
+/** How many are tried of each source. */
+const TRIED = { product: 2, tags: 4, named: 2 };
 
 export interface Page {
   /** Best first. A login wall and a profile have none. */
   pictures: URL[];
+  product: PageProduct | null;
   /** Where a page that only forwards the browser leads, as some short links do. */
   forwardsTo: URL | null;
 }
 
-/** Keeps no stack of open elements, whose cost would grow with the square of a page's nesting. */
-class FlatParser extends Parser {
-  protected override isVoidElement(): boolean {
-    return true;
-  }
+function decoderFor(start: Buffer, contentType: string | null): TextDecoder {
+  const transportLayerEncodingLabel = /charset="?([\w-]+)/i.exec(contentType ?? '')?.[1];
+  const encoding = getEncoding(start, { transportLayerEncodingLabel, defaultEncoding: 'utf-8' });
+  // The standard's two encodings that are not meant for text.
+  return new TextDecoder(/^(replacement|x-user-defined)$/.test(encoding) ? 'utf-8' : encoding);
 }
 
-/** Reads no more of the page than it needs. */
-export async function readPage({ url, body }: Pick<Fetched, 'url' | 'body'>): Promise<Page> {
-  const tags = new Map<string, string[]>();
-  let title = '';
-  let inTitle = false;
-  let inBody = false;
+async function readMarkup({ headers, body }: Fetched, isPost: boolean): Promise<Markup> {
+  const markup = new Markup();
+  const chunks = body[Symbol.asyncIterator]() as AsyncIterator<Buffer>;
+  let decoder: TextDecoder | undefined;
+  let patience: Promise<null> | undefined;
+  for (let characters = 0; characters <= MAX_CHARACTERS;) {
+    const next = await (patience ? Promise.race([chunks.next().catch(() => null), patience]) : chunks.next());
+    if (!next || next.done) break;
+    decoder ??= decoderFor(next.value, headers.get('content-type'));
+    const text = decoder.decode(next.value, { stream: true });
+    markup.write(text);
+    characters += text.length;
+    if (!markup.inBody || !(markup.tags.has('og:image') || markup.tags.has(EMBEDDED))) continue;
+    if (isPost) break;
+    patience ??= sleep(PATIENCE_MS, null, { ref: false });
+  }
+  return markup;
+}
 
-  function note(name: string, value = ''): void {
-    const values = tags.get(name) ?? [];
-    const usable = value.trim() !== '' && value.length <= ADDRESS_LENGTH;
-    if (usable && values.length < MAX_PICTURES) tags.set(name, [...values, value.trim()]);
+/** The pictures that the page describes with its own heading, as a shop that declares nothing does its product's. */
+function namedPictures({ images }: Markup, headings: Headings): string[] {
+  return images
+    .map(({ alt, address }) => ({ address, rating: headings.rate(cleanText(alt), false) }))
+    .filter(({ rating }) => rating > 0)
+    .toSorted((a, b) => b.rating - a.rating)
+    .map(({ address }) => address);
+}
+
+/** A post is read only until its picture is known. */
+export async function readPage(reply: Fetched): Promise<Page> {
+  const { url } = reply;
+  const isPost = !!postOf(url.href);
+  const markup = await readMarkup(reply, isPost);
+  if (markup.first('og:type') === 'profile' || isWallTitle(markup.first('title'))) {
+    return { pictures: [], product: null, forwardsTo: null };
   }
 
-  const parser = new FlatParser({
-    onopentag(element, attributes) {
-      inTitle = element === 'title' && !inBody;
-      inBody ||= element === 'body';
-      if (element === 'base') note('base', attributes.href);
-      if (element === 'img' && attributes.class?.includes(EMBEDDED)) note(EMBEDDED, attributes.src);
-      const name = attributes.property ?? attributes.name ?? attributes['http-equiv'];
-      if (element === 'meta' && name) note(name.toLowerCase(), attributes.content);
-    },
-    ontext(text) {
-      if (inTitle) title = (title + text).slice(0, TITLE_LENGTH);
-    },
-  });
-
-  let characters = 0;
-  for await (const chunk of body.setEncoding('utf8') as AsyncIterable<string>) {
-    parser.write(chunk);
-    characters += chunk.length;
-    if (characters > MAX_CHARACTERS || (inBody && (tags.has('og:image') || tags.has(EMBEDDED)))) break;
-  }
-
-  const first = (name: string): string => tags.get(name)?.[0] ?? '';
-  const base = URL.parse(first('base'), url.href) ?? url;
-  const addresses = new Set(PICTURE_TAGS.flatMap((name) => tags.get(name) ?? []));
-  const pictures = [...addresses].flatMap((address) => URL.parse(address, base.href) ?? []);
-  const showsNoPost = first('og:type') === 'profile' || isWallTitle(title.trim());
-  const target = /^\d+\s*;\s*url=['"]?([^'"]+)/i.exec(first('refresh'))?.[1];
+  const headings = new Headings(markup);
+  const own = isPost ? null : pageProduct(markup, url, headings);
+  const firstOf = (addresses: string[], count: number): string[] => [...new Set(addresses)].slice(0, count);
+  const addresses = [
+    // Before og:image, which many shops fill with their logo.
+    ...firstOf(own?.pictures ?? [], TRIED.product),
+    ...firstOf(
+      PICTURE_TAGS.flatMap((name) => markup.all(name)),
+      TRIED.tags,
+    ),
+    ...firstOf(isPost ? [] : namedPictures(markup, headings), TRIED.named),
+  ];
+  const base = URL.parse(markup.first('base'), url.href) ?? url;
+  const pictures = [...new Set(addresses)].flatMap((address) => URL.parse(address, base.href) ?? []);
+  const target = /^\d+\s*;\s*url=['"]?([^'"]+)/i.exec(markup.first('refresh'))?.[1];
   return {
-    pictures: showsNoPost ? [] : pictures.slice(0, MAX_PICTURES),
+    pictures,
+    product: own?.product ?? null,
     forwardsTo: target && pictures.length === 0 ? URL.parse(target, base.href) : null,
   };
 }

@@ -13,6 +13,9 @@ export const page =
 
 export const ogImage = (address: string): string => `<meta property="og:image" content="${address}">`;
 
+export const jsonLd = (thing: object): string =>
+  `<script type="application/ld+json">${JSON.stringify(thing)}</script>`;
+
 export const file =
   (bytes: Buffer | string, type = 'image/jpeg', status = 200): Answer =>
   (response) =>

@@ -1,0 +1,206 @@
+// Every page here is written for the test and served on loopback. A picture is told from the others by its width.
+import assert from 'node:assert/strict';
+import { after, test } from 'node:test';
+import * as fc from 'fast-check';
+import sharp from 'sharp';
+import { drawnOutfit } from '../scans/testing/scanning.ts';
+import { readLink } from './readLink.ts';
+import { fakeWeb, file, jsonLd, ogImage, page } from './testing/fakeWeb.ts';
+
+const web = await fakeWeb();
+after(() => web.close());
+
+const LINK = 'https://shop.example/p/slip';
+const WIDTHS = { dress: 480, brand: 640, small: 210, thumb: 103 };
+const pictures = Object.fromEntries(
+  await Promise.all(
+    Object.entries(WIDTHS).map(async ([name, width]) => [
+      `https://shop.example/${name}.jpg`,
+      file(
+        await sharp(await drawnOutfit(480))
+          .resize(width)
+          .toBuffer(),
+      ),
+    ]),
+  ),
+);
+
+async function read(answer, link = LINK) {
+  web.serve({ ...pictures, [link]: answer });
+  return readLink(web.fetch, link, new AbortController().signal);
+}
+
+const TITLE = '<title>Silk Slip Dress | Maison</title>';
+const HEAD = TITLE + ogImage('/dress.jpg');
+const meta = (property, content) => `<meta property="${property}" content="${content}">`;
+const offer = (price, more) => ({ '@type': 'Offer', price, priceCurrency: 'USD', ...more });
+const product = (offers, more) => ({ '@type': 'Product', name: 'Silk Slip Dress', offers, ...more });
+const related = product(offer(45), { name: 'Silk Dress', image: '/brand.jpg' });
+const item = (name, inner) =>
+  `<div itemscope itemtype="https://schema.org/Product"><b itemprop="name">${name}</b>${inner}</div>`;
+const itemOffer = (inner) =>
+  `<p itemprop="offers" itemscope itemtype="https://schema.org/Offer"><meta itemprop="priceCurrency" content="USD">${inner}</p>`;
+const priced = (amount) => itemOffer(`<span itemprop="price">$${amount}</span>`);
+
+for (const [where, head, body] of [
+  ['only in JSON-LD', jsonLd(product(null, { image: ['/dress.jpg'] }))],
+  [
+    'in JSON-LD, with a logo as og:image',
+    ogImage('/brand.jpg'),
+    jsonLd({ '@graph': [product(null, { image: { url: '/dress.jpg' } })] }),
+  ],
+  [
+    'in microdata, with a logo as og:image',
+    ogImage('/brand.jpg'),
+    item('Silk Slip Dress', '<img itemprop="image" src="data:," data-src="/dress.jpg">'),
+  ],
+  ['larger than og:image', ogImage('/thumb.jpg') + jsonLd(product(null, { image: '/dress.jpg' }))],
+  ["larger than its markup's", ogImage('/dress.jpg') + jsonLd(product(null, { image: '/small.jpg' }))],
+  [
+    'named only by its alt text',
+    TITLE + ogImage('/thumb.jpg'),
+    '<img alt="Maison" src="/brand.jpg"><img alt="Silk slip dress" srcset="/small.jpg 210w, /dress.jpg 480w">',
+  ],
+]) {
+  test(`the product's picture is found ${where}`, async () => {
+    assert.equal((await read(page(head, body))).photo.width, WIDTHS.dress);
+  });
+}
+
+const specified = (price, more) => ({
+  '@type': 'UnitPriceSpecification',
+  price,
+  priceCurrency: 'USD',
+  ...more,
+});
+
+for (const [what, expected, body, link] of [
+  ['after a related product', 89000, jsonLd(related) + jsonLd(product(offer('890.00')))],
+  ['with related products inside it', 89000, jsonLd(product(offer(890), { isRelatedTo: related }))],
+  [
+    'in microdata around related products',
+    89000,
+    item('Silk Slip Dress', item('Scarf', priced(45)) + priced(890)),
+  ],
+  [
+    'in Open Graph, beside one related product',
+    89000,
+    meta('product:price:amount', '890') + meta('product:price:currency', 'USD') + item('Scarf', priced(45)),
+  ],
+  [
+    'beside a crossed-out price',
+    8400,
+    item('Silk Slip Dress', itemOffer('<del itemprop="price">$220</del> <b itemprop="price">$84</b>')),
+  ],
+  [
+    'beside a former price',
+    8400,
+    jsonLd(
+      product({
+        priceSpecification: [
+          specified(120, { priceType: 'https://schema.org/StrikethroughPrice' }),
+          specified(84),
+          specified(60, { validForMemberTier: {} }),
+        ],
+      }),
+    ),
+  ],
+  [
+    "on Open Graph's sale",
+    8400,
+    jsonLd(product(offer(120))) +
+      meta('product:sale_price:amount', '84') +
+      meta('product:price:currency', 'USD'),
+  ],
+  [
+    'that another product has crossed out',
+    8400,
+    `${jsonLd(product(offer(84)))}<h1>Silk Slip Dress</h1><h2>More</h2><del>$84</del>`,
+  ],
+  [
+    'of the cheapest size in stock',
+    9000,
+    jsonLd(product([offer(80, { availability: 'OutOfStock' }), offer(95), offer(90)])),
+  ],
+  [
+    'of the size that the link names',
+    9500,
+    jsonLd({
+      ...product(null),
+      '@type': 'ProductGroup',
+      hasVariant: [90, 95].map((price) => product(offer(price, { url: `?variant=${price}` }))),
+    }),
+    `${LINK}?variant=95`,
+  ],
+  [
+    'in JSON-LD with a line break and a comment',
+    8400,
+    `<script type="application/ld+json">//<![CDATA[\n${JSON.stringify(product(offer(84))).replace('Slip ', 'Slip\n')}\n//]]></script>`,
+  ],
+  ['that is itself crossed out', null, `${jsonLd(product(offer(120)))}<s>$120</s> $84`],
+  [
+    'of a wide range',
+    null,
+    jsonLd(product({ '@type': 'AggregateOffer', lowPrice: 45, highPrice: 890, priceCurrency: 'USD' })),
+  ],
+  ['with no currency', null, jsonLd(product({ price: '$890' }))],
+  ['that reads two ways', null, jsonLd(product(offer('1.290')))],
+  ['of zero', null, jsonLd(product(offer(0)))],
+]) {
+  test(`a price ${what} is ${expected ?? 'left out'}`, async () => {
+    const { product } = await read(page(HEAD, body), link);
+    assert.deepEqual(product.price, expected && { minor: expected, currency: 'USD' });
+  });
+}
+
+test('a list of products and an article are not the page of one', async () => {
+  const head = `<title>New in</title>${ogImage('/dress.jpg')}`;
+  for (const body of [
+    item('Scarf', priced(45)) + item('Coat', priced(90)),
+    jsonLd({ '@type': 'ItemList', itemListElement: [related] }),
+    meta('og:type', 'article') + jsonLd(related),
+  ]) {
+    assert.equal((await read(page(head, body))).product, undefined);
+  }
+});
+
+test("the name and brand are plain text, in the page's own encoding", async () => {
+  const markup = jsonLd(product(null, { name: 'Robe <b>été</b> &amp; soie', brand: { name: 'Chloé' } }));
+  const html = Buffer.from(`<meta charset="windows-1252">${HEAD}${markup}`, 'latin1');
+  assert.deepEqual((await read(file(html, 'text/html'))).product, {
+    title: 'Robe été & soie',
+    brand: 'Chloé',
+    filing: '',
+    price: null,
+  });
+});
+
+test('markup of any shape leaves the picture readable', async () => {
+  const key = fc.constantFrom(
+    'name',
+    'offers',
+    'price',
+    'priceCurrency',
+    'url',
+    'image',
+    'hasVariant',
+    'brand',
+    '@graph',
+  );
+  const { value } = fc.letrec((tie) => ({
+    value: fc.oneof(
+      { maxDepth: 4 },
+      fc.jsonValue({ maxDepth: 0 }),
+      fc.array(tie('value'), { maxLength: 3 }),
+      fc.dictionary(key, tie('value')),
+    ),
+  }));
+  const odd = '<i itemscope itemprop="__proto__ constructor @type"><i itemprop="@type toString">x</i></i>';
+  await fc.assert(
+    fc.asyncProperty(fc.dictionary(key, value), async (thing) => {
+      const { photo } = await read(page(HEAD, jsonLd({ ...thing, '@type': 'Product' }) + odd));
+      assert.equal(photo.width, WIDTHS.dress);
+    }),
+    { seed: 18, numRuns: 40 },
+  );
+});
