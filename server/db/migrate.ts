@@ -32,7 +32,7 @@ const asMigration = (script: string): Migration => ({
 });
 
 /** Kysely runs all steps in one transaction under an advisory lock, so several processes may start at once. */
-export async function migrate(db: Db): Promise<void> {
+export async function migrate(db: Db, last = Object.keys(STEPS).at(-1)!): Promise<void> {
   const migrations = Object.fromEntries(
     Object.entries(STEPS).map(([name, step]) => [name, asMigration(step)]),
   );
@@ -40,6 +40,6 @@ export async function migrate(db: Db): Promise<void> {
     db: db.withoutPlugins(),
     provider: { getMigrations: async () => migrations },
   });
-  const { error } = await migrator.migrateToLatest();
+  const { error } = await migrator.migrateTo(last);
   if (error) throw error;
 }

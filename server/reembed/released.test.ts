@@ -1,0 +1,122 @@
+// What a shopper stored with release 8e8cf56 must open whole in every later one.
+import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
+import { hash } from 'node:crypto';
+import { readFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { after, before, describe, test } from 'node:test';
+import { PGlite } from '@electric-sql/pglite';
+import { vector } from '@electric-sql/pglite-pgvector';
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import { caller, openTestApp } from '../app/testing/openTestApp.ts';
+import { migrate } from '../db/migrate.ts';
+import { openTestVision } from '../testing/openTestVision.ts';
+import { dataPath, needsData } from '../testing/sharedData.ts';
+import { testEnvironment } from '../testing/testEnvironment.ts';
+import { embedIfNobodyDoes, tendVectors } from './upkeepVectors.ts';
+
+const DAY = 86_400_000;
+
+/** Gives a PostgreSQL database the released schema, and then the rows of the released embedded one. */
+async function copyToPostgres(dataDir, connectionString) {
+  const pool = new pg.Pool({ connectionString, max: 1 });
+  await migrate(new Kysely({ dialect: new PostgresDialect({ pool }) }), '0005-saved');
+  await using source = await PGlite.create({ dataDir, extensions: { vector } });
+  const { rows: tables } = await source.query(`
+    select table_name as name, string_agg(quote_ident(column_name), ', ') as columns from information_schema.columns
+    where table_schema = 'public' and table_name not like 'kysely%' and is_generated = 'NEVER' group by table_name`);
+  // As a restore does: no triggers, and so no order among the tables.
+  await pool.query('set session_replication_role = replica');
+  for (const { name, columns } of tables) {
+    const { rows } = await source.query(`select coalesce(json_agg(${name}), '[]')::text as json from ${name}`);
+    await pool.query(
+      `insert into ${name} (${columns}) overriding system value
+       select ${columns} from json_populate_recordset(null::${name}, $1)`,
+      [rows[0].json],
+    );
+  }
+  await pool.end();
+}
+
+describe('the home of release 8e8cf56', { skip: needsData }, () => {
+  let stored, installation, api, vision, call;
+  before(async () => {
+    stored = JSON.parse(await readFile(dataPath('released/8e8cf56/stored.json'), 'utf8'));
+    installation = await testEnvironment({ postgresUrl: process.env.TEST_DATABASE_URL });
+    const { OUTFIT_HOME, DATABASE_URL } = installation.environment;
+    execFileSync('tar', ['-xf', dataPath('released/8e8cf56/home.tar.xz'), '-C', OUTFIT_HOME]);
+    if (DATABASE_URL) await copyToPostgres(join(OUTFIT_HOME, 'database'), DATABASE_URL);
+    [api, vision] = await Promise.all([openTestApp({ OUTFIT_HOME, DATABASE_URL, S3_BUCKET: '' }), openTestVision()]);
+    const nonce = 'a nonce that is long enough';
+    const credential = await api.standIns.apple.authorize(stored.account, nonce);
+    const { body } = await api.call('POST', '/auth/apple', { ...credential, nonce });
+    call = caller(api.url, body.sessionToken);
+  });
+  after(async () => {
+    await Promise.all([api.close(), vision.close()]);
+    await installation.remove();
+  });
+
+  async function get(path) {
+    const { status, body } = await call('GET', path);
+    assert.equal(status, 200, `${path}: ${JSON.stringify(body)}`);
+    return body;
+  }
+
+  /** Returns the best match of each item that has one. */
+  async function assertWhole() {
+    assert.partialDeepStrictEqual(await get('/profile'), stored.profile);
+    for (const [path, ids] of Object.entries(stored.lists)) {
+      const { items } = await get(path);
+      assert.deepEqual(
+        items.map(({ id }) => id),
+        ids,
+      );
+      for (const url of JSON.stringify(items).match(/\/images\/\w+\.jpg/g) ?? []) await get(url);
+    }
+    const best = {};
+    for (const { id, photo, items } of stored.scans) {
+      assert.equal(hash('sha256', await get(`/scans/${id}/photo`)), photo);
+      const scan = await get(`/scans/${id}`);
+      assert.deepEqual(
+        scan.items.map(({ id, category, colour, description, box }) => ({ id, category, colour, description, box })),
+        items,
+      );
+      for (const { description, matches } of scan.items) {
+        assert.ok(matches.every((match) => match.id !== stored.dismissed));
+        if (matches.length > 0) best[description] = matches[0].category;
+      }
+    }
+    return best;
+  }
+  const GARMENTS = { 'Mint dress': 'dress', 'Beige sweater': 'top', 'White trousers': 'bottom' };
+
+  test('opens with all that it held, and its scans find matches by their own vectors', async () => {
+    assert.partialDeepStrictEqual(await assertWhole(), GARMENTS);
+    const { db } = api.services;
+    const dismissals = db.selectFrom('signal').select('productId').where('event', '=', 'dismiss');
+    assert.deepEqual(await dismissals.execute(), [{ productId: stored.dismissed }]);
+  });
+
+  test("its products and scans move to this release's recipe, and the old vectors go", async () => {
+    const { services } = api;
+    const run = { services, vision, signal: new AbortController().signal, onProgress() {} };
+    services.advanceClock(2 * DAY);
+    await embedIfNobodyDoes(run);
+    await tendVectors(run);
+    await tendVectors(run);
+
+    const { db } = services;
+    const { version } = vision.recipe;
+    const products = await db.selectFrom('product').select('id').execute();
+    const vectors = await db.selectFrom('productVector').select('version').execute();
+    assert.deepEqual(
+      vectors,
+      products.map(() => ({ version })),
+    );
+    const scans = await db.selectFrom('scan').select('recipeVersion').distinct().execute();
+    assert.deepEqual(scans, [{ recipeVersion: version }]);
+    assert.partialDeepStrictEqual(await assertWhole(), GARMENTS);
+  });
+});
