@@ -32,8 +32,7 @@ export class Examiner {
 
   readonly segment: SegmentPass = async (region, { rows, cols }) => {
     const pixels = await this.picture.crop(region, cols * PATCH, rows * PATCH);
-    const { cells, scene } = await this.#run(this.#models.detector, { pixels });
-    return { cells: cells!.data, scene: scene!.data };
+    return this.#run(this.#models.detector, { pixels });
   };
 
   /** SigLIP's embedding of a box, at unit length. */

@@ -21,7 +21,10 @@ async function looksAt(people, scene = 'worn') {
       const name = people.some((person) => contains(person, x, y)) ? 'dress' : 'background';
       cells[cell * CLASSES.length + CLASSES.indexOf(name)] = 1;
     }
-    return { cells, scene: Float32Array.from(SCENES, (name) => Number(name === scene)) };
+    return {
+      cells: { data: cells },
+      scene: { data: Float32Array.from(SCENES, (name) => Number(name === scene)) },
+    };
   };
   await segmentOutfit(pass, PHOTO, await glanceAt(pass, PHOTO));
   return regions;

@@ -1,6 +1,7 @@
 import type { Box, Point } from '../../../core/api/scans.ts';
 import { areaOf } from '../../../core/boxes.ts';
 import { WHOLE_PICTURE, type Size } from '../Picture.ts';
+import type { Outputs } from '../runtime/passes.ts';
 import { CLASSES, SCENES } from './classes.ts';
 import type { Figure } from './findFigures.ts';
 import { CELLS_PER_PATCH } from './headGraph.ts';
@@ -13,7 +14,7 @@ export interface Grid {
 }
 
 /** Runs DINOv2 and the head on a region of one photo, squashed to a grid of patches. */
-export type SegmentPass = (region: Box, grid: Grid) => Promise<{ cells: Float32Array; scene: Float32Array }>;
+export type SegmentPass = (region: Box, grid: Grid) => Promise<Outputs>;
 
 // The head is trained at these sizes: training/views.py.
 const GLANCE_PATCHES = 160;
@@ -48,8 +49,8 @@ export async function segmentRegion(
     region,
     width: grid.cols * CELLS_PER_PATCH,
     height: grid.rows * CELLS_PER_PATCH,
-    cells,
-    scene: SCENES[scene.indexOf(Math.max(...scene))]!,
+    cells: cells!.data,
+    scene: SCENES[scene!.data.indexOf(Math.max(...scene!.data))]!,
   };
 }
 
