@@ -42,6 +42,8 @@ export const matchSchema = snapshotSchema.extend({
   secondHand: z.boolean().optional(),
   /** While it is on sale, the price before, in the shop's currency. */
   regularPrice: z.number().nullable().optional(),
+  /** Against the scan's `original`, on that piece's matches only. */
+  saving: displayPriceSchema.optional(),
 });
 export type Match = z.infer<typeof matchSchema>;
 

@@ -66,12 +66,26 @@ export const scanSummarySchema = z.object({
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 
+/** The product whose page was scanned. `price` is the shop's own, and null unless the page leaves no doubt of it. */
+export const originalSchema = z.object({
+  title: z.string(),
+  brand: z.string().nullable(),
+  price: z.number().nullable(),
+  currency: z.string().nullable(),
+  url: z.string(),
+  displayPrice: displayPriceSchema.nullable(),
+  /** The item that is this product. Its matches cost less than `displayPrice`, and each has a `saving`. */
+  itemId: idSchema.nullable(),
+});
+export type Original = z.infer<typeof originalSchema>;
+
 /** GET /scans/:id. `budget` and `style` are those that the matches were found with. */
 export const scanSchema = scanSummarySchema.extend({
   budget: z.object({ min: z.number(), max: z.number(), currency: z.string() }),
   style: z.enum(STYLES),
   items: z.array(itemSchema),
   look: lookSchema.optional(),
+  original: originalSchema.nullable().optional(),
   /** Some of the shops' products cannot be searched yet, so a later reading may find more. */
   stillReading: z.boolean().optional(),
 });

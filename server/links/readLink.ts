@@ -18,7 +18,7 @@ export interface LinkedPhoto {
   url: string;
   photo: Photo;
   /** What the page sells, if it is a product's. */
-  product?: PageProduct | null;
+  product?: PageProduct;
 }
 
 const TRACKING_PARAMETER =

@@ -1,9 +1,17 @@
 // Every change of an unfinished scan. Each is one statement that names the state it expects, so of two
 // processes that race, one wins and the other changes nothing.
-import { sql, type Expression, type SqlBool, type UpdateQueryBuilder, type UpdateResult } from 'kysely';
+import {
+  sql,
+  type Expression,
+  type Selectable,
+  type SqlBool,
+  type UpdateQueryBuilder,
+  type UpdateResult,
+} from 'kysely';
 import type { ScanFailure } from '../../core/api/scans.ts';
 import type { Db, Tables } from '../db/tables.ts';
 import type { Analysis } from './worker/analysePhoto.ts';
+import { withItem, type StoredOriginal } from './original.ts';
 import { packProbe } from './storedProbes.ts';
 import type { ScanTable, StoredItem } from './tables.ts';
 
@@ -33,13 +41,16 @@ const change = (db: Db, which: Expression<SqlBool>): ScanUpdate =>
 const heldBy = ({ scanId, attemptId }: Attempt): Expression<SqlBool> =>
   sql`id = ${scanId} and attempt_id = ${attemptId}`;
 
-export type ClaimedScan = Pick<ScanTable, 'userId' | 'photoKey' | 'photoWidth' | 'photoHeight' | 'deadline'>;
+export type ClaimedScan = Pick<
+  Selectable<ScanTable>,
+  'userId' | 'photoKey' | 'photoWidth' | 'photoHeight' | 'deadline' | 'original'
+>;
 
 /** Returns nothing when the scan has ended, gone or been retried since this attempt was queued. */
 export const claimScan = (db: Db, attempt: Attempt, startedAt: Date): Promise<ClaimedScan | undefined> =>
   change(db, heldBy(attempt))
     .set({ status: 'analysing', startedAt })
-    .returning(['userId', 'photoKey', 'photoWidth', 'photoHeight', 'deadline'])
+    .returning(['userId', 'photoKey', 'photoWidth', 'photoHeight', 'deadline', 'original'])
     .executeTakeFirst();
 
 export async function showItems(db: Db, attempt: Attempt, items: StoredItem[]): Promise<void> {
@@ -48,10 +59,20 @@ export async function showItems(db: Db, attempt: Attempt, items: StoredItem[]): 
     .execute();
 }
 
-export async function finishScan(db: Db, attempt: Attempt, { version, probes }: Analysis): Promise<void> {
+export async function finishScan(
+  db: Db,
+  attempt: Attempt,
+  { items, version, probes }: Analysis,
+  original?: StoredOriginal | null,
+): Promise<void> {
   const packed = probes.map((ofItem) => ofItem.map(packProbe));
   await change(db, heldBy(attempt))
-    .set({ status: 'done', recipeVersion: version, probes: JSON.stringify(packed) })
+    .set({
+      status: 'done',
+      recipeVersion: version,
+      probes: JSON.stringify(packed),
+      original: original ? JSON.stringify(withItem(original, items)) : undefined,
+    })
     .execute();
 }
 

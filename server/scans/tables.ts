@@ -3,6 +3,7 @@ import type { Choices } from '../../core/api/look.ts';
 import type { ScanFailure, ScanStatus, SourceType } from '../../core/api/scans.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import type { Sighting } from '../vision/types.ts';
+import type { StoredOriginal } from './original.ts';
 
 export interface StoredItem extends Sighting {
   id: string;
@@ -42,6 +43,7 @@ export interface ScanTable {
   recipeVersion: string | null;
   /** Once the scan is done: each item's probes, in the order of `items`. */
   probes: Json<StoredProbe[][] | null>;
+  original: ColumnType<StoredOriginal | null, string | null, string>;
   choices: Json<Choices | null>;
 }
 

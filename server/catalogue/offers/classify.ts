@@ -19,6 +19,8 @@ interface Shelf {
   isOpen: boolean;
 }
 
+export const UNNAMED = 'neither the title nor the category names a garment';
+
 /** These make any garment of a title underwear: "Bikini Top". */
 const SWIMWEAR = /\b(bikinis?|tankinis?|swim)\b/i;
 /** So do these, unless the shop files it as that garment: there are silk "Pyjama Shirts" for the day. */
@@ -188,8 +190,7 @@ export function classify(wording: Wording): { category: Category; kind: Kind | n
   const [group, ...rivals] = new Set(
     (named ? [named] : shelf.senses.filter((sense) => !isLeftOut(sense))).map(groupOf),
   );
-  if (!group || rivals.length > 0)
-    return new Skip('neither the title nor the category names a garment', wording.title);
+  if (!group || rivals.length > 0) return new Skip(UNNAMED, wording.title);
   if (isLeftOut(group)) return leftOut(group);
 
   const kind = findKind(group, named, clauses.flat(), shelf.senses);

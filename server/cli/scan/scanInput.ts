@@ -13,7 +13,8 @@ import type { Services } from '../../services.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Detector, Photo, Vision } from '../../vision/types.ts';
 import { analysePhoto, failureOf } from '../../scans/worker/analysePhoto.ts';
-import { matchItems } from '../../scans/reading/matchItems.ts';
+import { alsoFinding, originalOf, toOriginal, withItem } from '../../scans/original.ts';
+import { shopLook } from '../../scans/reading/shopLook.ts';
 
 /** The API's limit is on what a phone sends after downscaling. A file here is as the camera wrote it. */
 export const MAX_FILE_BYTES = 100 * 2 ** 20;
@@ -71,24 +72,35 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     budget: shopper.budget,
     style: shopper.style,
     items: [],
+    original: null,
   };
 
   let deadline: AbortSignal | undefined;
   try {
-    const { url, photo } = isLink
+    const { url, photo, product } = isLink
       ? await readLink(services.fetch, input, signal)
-      : { url: null, photo: await readPhotoFile(path) };
+      : { url: null, photo: await readPhotoFile(path), product: undefined };
     scan.sourceUrl = url;
     scan.photo = { width: photo.width, height: photo.height };
 
+    const sold = product ? originalOf(product) : null;
     deadline = AbortSignal.timeout(SCAN_DEADLINE_MS);
     const analysis = await analysePhoto(photo, {
       vision,
-      detector,
+      detector: alsoFinding(detector, sold),
       signal: AbortSignal.any([signal, deadline]),
     });
-    const items = await matchItems(services, analysis, shopper, rates);
-    return { scan: { ...scan, itemCount: items.length, items }, reason: null };
+    const original =
+      sold &&
+      toOriginal(
+        withItem(sold, analysis.items),
+        { url: url!, items: analysis.items },
+        shopper.budget.currency,
+        rates,
+      );
+    const wishes = { limit: null, picks: [], skips: [] };
+    const { items } = await shopLook(services, analysis, { shopper, rates, wishes, original });
+    return { scan: { ...scan, itemCount: items.length, items, original }, reason: null };
   } catch (error) {
     signal.throwIfAborted();
     const unreadable = error instanceof Refusal ? error.code : 'internal';

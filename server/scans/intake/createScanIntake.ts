@@ -12,6 +12,7 @@ import type { Photo } from '../../vision/types.ts';
 import { admitAttempt, deadlineFrom, requireConsentingAccount } from './admitAttempt.ts';
 import { requireAllowance } from './allowance.ts';
 import { queueRoom, requireRoom } from './queueRoom.ts';
+import { originalOf } from '../original.ts';
 import { adoptPhoto, newPhotoKey, removeIfStray, storeStrayPhoto } from '../strayPhotos.ts';
 
 export type ScanRequest = { id?: string | undefined } & (
@@ -26,6 +27,8 @@ interface NewScan {
   userId: string;
   sourceType: SourceType;
   sourceUrl: string | null;
+  /** As JSON. */
+  original?: string | undefined;
 }
 
 const idTaken = (): Refusal => new Refusal('conflict', 'id: Choose a new id for this scan');
@@ -123,8 +126,9 @@ export function createScanIntake(services: Services, billing: Pick<Billing, 'req
     } else {
       // A slow site holds no place, or one user's links could fill the queue.
       requireRoom(await queueRoom(services));
-      const { url, photo } = await readLink(fetch, request.url, hungUp, userId);
-      const scan = { id, userId, sourceType: 'share_url', sourceUrl: url } as const;
+      const { url, photo, product } = await readLink(fetch, request.url, hungUp, userId);
+      const original = product && JSON.stringify(originalOf(product));
+      const scan = { id, userId, sourceType: 'share_url', sourceUrl: url, original } as const;
       await withPlaceInQueue(userId, () => acceptScan(services, scan, photo, hungUp));
     }
     return id;

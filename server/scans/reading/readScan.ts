@@ -5,6 +5,7 @@ import { loadShopper } from '../../accounts/loadShopper.ts';
 import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import { Refusal } from '../../errors.ts';
 import type { Services } from '../../services.ts';
+import { toOriginal } from '../original.ts';
 import { isScan, type ScanKey } from '../scanState.ts';
 import { noSuchScan, SUMMARY_COLUMNS, toSummary } from '../scanSummary.ts';
 import { unpackProbe } from '../storedProbes.ts';
@@ -25,7 +26,7 @@ export async function readScan(
   const [row, saved, rates] = await Promise.all([
     services.db
       .selectFrom('scan')
-      .select([...SUMMARY_COLUMNS, 'recipeVersion', 'probes'])
+      .select([...SUMMARY_COLUMNS, 'recipeVersion', 'probes', 'original'])
       .where(isScan(key))
       .executeTakeFirstOrThrow(noSuchScan),
     loadShopper(services, key.userId),
@@ -42,7 +43,8 @@ export async function readScan(
   const style = query.style ?? terms.style;
 
   const analysis = version && probes && { items, version, probes: probes.map((own) => own.map(unpackProbe)) };
-  const search = { shopper: { ...saved, budget, style }, rates, wishes: { ...choices, limit } };
+  const original = row.original && toOriginal(row.original, { url: row.sourceUrl!, items }, currency, rates);
+  const search = { shopper: { ...saved, budget, style }, rates, original, wishes: { ...choices, limit } };
   const shopped = analysis ? await shopLook(services, analysis, search) : unshopped(items, limit, currency);
-  return { ...toSummary(row), budget, style, ...shopped };
+  return { ...toSummary(row), budget, style, original, ...shopped };
 }

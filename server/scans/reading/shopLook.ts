@@ -1,12 +1,13 @@
 import type { Choices, ScanLook } from '../../../core/api/look.ts';
 import type { Match } from '../../../core/api/products.ts';
-import type { Item } from '../../../core/api/scans.ts';
+import type { Item, Original } from '../../../core/api/scans.ts';
 import { planLooks } from '../../../core/look.ts';
-import type { Rates } from '../../../core/money.ts';
+import type { DisplayPrice, Rates } from '../../../core/money.ts';
 import { findMatches } from '../../catalogue/search/findMatches.ts';
 import { findOptions, matchesOf } from '../../catalogue/search/findOptions.ts';
 import type { Searching } from '../../catalogue/search/Search.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
+import { cheaperThan, withSaving } from '../original.ts';
 import type { StoredItem } from '../tables.ts';
 import type { Analysis } from '../worker/analysePhoto.ts';
 
@@ -27,6 +28,14 @@ const toItem = ({ id, category, colour, description, box }: StoredItem, index: n
   box,
   matches: [],
   nearestPrice: null,
+});
+
+/** No wider budget would bring in a product that costs as much as the original, so none is named as the nearest. */
+const asLookalikeOf = (price: DisplayPrice, { matches, options, nearestPrice, ...item }: Item): Item => ({
+  ...item,
+  matches: matches.map((match) => withSaving(match, price)),
+  options: options?.map((match) => withSaving(match, price)),
+  nearestPrice: nearestPrice && nearestPrice.amount < price.amount ? nearestPrice : null,
 });
 
 /** `fixed` holds today's card for each item's fixed pick, in the order of `items`. */
@@ -52,17 +61,27 @@ export const unshopped = (items: StoredItem[], limit: number | null, currency: s
 export async function shopLook(
   services: Searching,
   { items, version, probes }: Analysis,
-  { shopper, rates, wishes }: { shopper: Shopper; rates: Rates; wishes: Wishes },
+  {
+    shopper,
+    rates,
+    wishes,
+    original,
+  }: { shopper: Shopper; rates: Rates; wishes: Wishes; original: Original | null },
 ): Promise<Shopped> {
   const searches = items.map(async (stored, index) => {
     const query = { version, probes: probes[index]! };
     const picked = wishes.picks.find(({ itemId }) => itemId === stored.id);
+    const toBeat = original?.itemId === stored.id ? original.displayPrice : null;
+    const buyer = toBeat ? { ...shopper, budget: cheaperThan(toBeat, shopper.budget) } : shopper;
     const [found, options, [fixed]] = await Promise.all([
-      findMatches(services, query, shopper, rates),
-      wishes.limit === null ? undefined : findOptions(services, query, shopper, rates),
+      findMatches(services, query, buyer, rates),
+      wishes.limit === null ? undefined : findOptions(services, query, buyer, rates),
       matchesOf(services, query, picked ? [picked.productId] : [], shopper, rates),
     ]);
-    return { item: { ...toItem(stored, index), ...found, options }, fixed };
+    const item = { ...toItem(stored, index), ...found, options };
+    return toBeat
+      ? { item: asLookalikeOf(toBeat, item), fixed: fixed && withSaving(fixed, toBeat) }
+      : { item, fixed };
   });
   const found = await Promise.all(searches);
   return fit(

@@ -5,6 +5,7 @@ import { analysePhoto, failureOf } from './analysePhoto.ts';
 import type { ChosenDetector } from './chooseDetector.ts';
 import { LEAST_TIME_TO_START_MS } from '../intake/queueRoom.ts';
 import { requireConsent } from '../intake/requireConsent.ts';
+import { alsoFinding } from '../original.ts';
 import { claimScan, failScan, finishScan, showItems, type Attempt } from '../scanState.ts';
 
 export interface Analyst extends Pick<ChosenDetector, 'detector'> {
@@ -34,12 +35,15 @@ export async function runAttempt(
       { jpeg, width: scan.photoWidth, height: scan.photoHeight },
       {
         vision,
-        detector: detector(async () => requireConsent(await account.executeTakeFirst())),
+        detector: alsoFinding(
+          detector(async () => requireConsent(await account.executeTakeFirst())),
+          scan.original,
+        ),
         signal: AbortSignal.any([deadline, stopped]),
         onItems: (items) => showItems(db, attempt, items),
       },
     );
-    await finishScan(db, attempt, analysis);
+    await finishScan(db, attempt, analysis, scan.original);
   } catch (error) {
     const errorCode = failureOf(error, deadline);
     if (!stopped.aborted)

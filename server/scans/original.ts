@@ -1,0 +1,101 @@
+// A scan of a product's page: which piece of the picture is the product, and what its lookalikes save.
+import type { Match } from '../../core/api/products.ts';
+import type { Original } from '../../core/api/scans.ts';
+import { areaOf, overlapOf } from '../../core/boxes.ts';
+import { withMaximum, type Budget } from '../../core/budget.ts';
+import type { Kind } from '../../core/kinds.ts';
+import {
+  displayPrice,
+  toMajor,
+  toMinor,
+  type DisplayPrice,
+  type Money,
+  type Rates,
+} from '../../core/money.ts';
+import type { Category } from '../../core/taxonomy.ts';
+import { classify, UNNAMED } from '../catalogue/offers/classify.ts';
+import { Skip } from '../catalogue/offers/Skip.ts';
+import type { PageProduct } from '../links/pageProduct.ts';
+import type { Detector } from '../vision/types.ts';
+import type { StoredItem } from './tables.ts';
+
+export interface StoredOriginal {
+  title: string;
+  brand: string | null;
+  price: Money | null;
+  /** What the page's words say that it is. */
+  garment: { category: Category; kind: Kind | null } | 'unnamed' | 'other';
+  /** Set when the scan is done, if one of its items is the product. */
+  itemId?: string;
+}
+
+/** A piece that overlaps the product's this much is the product under another name. */
+const SAME_PIECE = 0.6;
+/** A product that the page does not name is taken to be a piece only if that is this much larger than any other. */
+const STANDS_OUT = 2;
+
+export function originalOf({ title, brand, filing, price }: PageProduct): StoredOriginal {
+  const named = classify({ title, brand: brand ?? '', productType: filing, taxonomy: '', tags: '' });
+  if (!(named instanceof Skip)) return { title, brand, price, garment: named };
+  return { title, brand, price, garment: named.reason === UNNAMED ? 'unnamed' : 'other' };
+}
+
+/** The page says that its product is in the picture, so it is looked for where the detector has missed it. */
+export function alsoFinding(detector: Detector, original: StoredOriginal | null): Detector {
+  if (typeof original?.garment !== 'object') return detector;
+  const { category } = original.garment;
+  return async (view, ...rest) => {
+    const sightings = await detector(view, ...rest);
+    if (sightings.some((sighting) => sighting.category === category)) return sightings;
+    const piece = await view.detectAs(category);
+    return [piece, ...sightings.filter(({ box }) => overlapOf(box, piece.box) < SAME_PIECE)];
+  };
+}
+
+export function withItem(original: StoredOriginal, items: readonly StoredItem[]): StoredOriginal {
+  const { garment } = original;
+  const largestFirst = items.toSorted((a, b) => areaOf(b.box) - areaOf(a.box));
+  if (typeof garment === 'object') {
+    const alike = largestFirst.filter(({ category }) => category === garment.category);
+    return { ...original, itemId: (alike.find(({ kind }) => kind === garment.kind) ?? alike[0])?.id };
+  }
+  const [largest, next] = largestFirst;
+  const standsOut = largest && (!next || areaOf(largest.box) >= STANDS_OUT * areaOf(next.box));
+  return garment === 'unnamed' && standsOut ? { ...original, itemId: largest.id } : original;
+}
+
+/** As the API gives it, for a shopper who pays in `currency`. */
+export function toOriginal(
+  { title, brand, price, itemId }: StoredOriginal,
+  { url, items }: { url: string; items: readonly StoredItem[] },
+  currency: string,
+  rates: Rates,
+): Original {
+  return {
+    title,
+    brand,
+    price: price && toMajor(price),
+    currency: price?.currency ?? null,
+    url,
+    displayPrice: price && displayPrice(price, currency, rates),
+    itemId: items.find(({ id }) => id === itemId)?.id ?? null,
+  };
+}
+
+const minorOf = ({ amount, currency }: DisplayPrice): number => toMinor(amount, currency);
+
+/** The part of a budget that lies below `price`. */
+export function cheaperThan(price: DisplayPrice, budget: Budget): Budget {
+  const dearest = toMajor({ minor: Math.max(minorOf(price) - 1, 0), currency: price.currency });
+  return dearest < budget.max ? withMaximum(budget, dearest) : budget;
+}
+
+/** Taken between the prices as they are shown, so that the three figures agree. */
+export function withSaving(match: Match, price: DisplayPrice): Match {
+  const { currency } = price;
+  const minor = minorOf(price) - minorOf(match.displayPrice);
+  const approximate = price.approximate || match.displayPrice.approximate;
+  return minor > 0
+    ? { ...match, saving: { amount: toMajor({ minor, currency }), currency, approximate } }
+    : match;
+}
