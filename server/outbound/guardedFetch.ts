@@ -1,7 +1,7 @@
 import { Readable } from 'node:stream';
-import { fetch, type Headers, type Response } from 'undici';
+import type { Dispatcher, Headers, Response } from 'undici';
 import { FetchFailure } from './FetchFailure.ts';
-import { publicAgent, systemResolver, type Resolver } from './publicAgent.ts';
+import type { Resolver } from './publicAgent.ts';
 
 export interface FetchLimits {
   /** Counted after any Content-Encoding is undone. */
@@ -66,13 +66,16 @@ async function* cappedBody(response: Response, url: URL, limits: FetchLimits): A
   }
 }
 
-export function createGuardedFetch(
-  allowed: readonly string[],
-  resolve: Resolver = systemResolver,
-): GuardedFetch {
-  const dispatcher = publicAgent(allowed, resolve);
+export function createGuardedFetch(allowed: readonly string[], resolve?: Resolver): GuardedFetch {
+  let dispatcher: Dispatcher | undefined;
 
   return async (address, limits) => {
+    // Loaded on first use, since that takes a tenth of a second and most commands fetch nothing.
+    const [{ fetch }, { publicAgent, systemResolver }] = await Promise.all([
+      import('undici'),
+      import('./publicAgent.ts'),
+    ]);
+    dispatcher ??= publicAgent(allowed, resolve ?? systemResolver);
     const finished = new AbortController();
     const timer = setTimeout(
       () => finished.abort(new DOMException('Timed out', 'TimeoutError')),

@@ -1,5 +1,5 @@
 import { EventEmitter } from 'node:events';
-import type { Listen } from '../db/openDatabase.ts';
+import type { Listen } from '../db/startJobs.ts';
 
 /** What the trigger on `scan` sends, with a scan's id and an attempt's. */
 type Channel = 'scan_changed' | 'attempt_stopped';

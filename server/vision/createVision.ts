@@ -5,7 +5,7 @@ import { PhotoReading } from './PhotoReading.ts';
 import { Picture } from './Picture.ts';
 import { productTraits } from './productTraits.ts';
 import { RECIPE } from './recipe.ts';
-import { LanePool } from './runtime/LanePool.ts';
+import { laneForEachModel, LanePool } from './runtime/LanePool.ts';
 import type { Runner, RunPass } from './runtime/passes.ts';
 import type { Vision, VisionOptions } from './types.ts';
 
@@ -42,9 +42,9 @@ export function visionOn(runner: Runner, models: Models): Vision {
   };
 }
 
-export async function createVision({ threads, ...store }: VisionOptions): Promise<Vision> {
+export async function createVision({ threads, fewPhotos, ...store }: VisionOptions): Promise<Vision> {
   const models = await prepareModels(store);
-  const pool = new LanePool(threads);
+  const pool = fewPhotos ? laneForEachModel(threads) : new LanePool(threads);
   try {
     await pool.load(Object.values(models));
   } catch (error) {

@@ -96,5 +96,7 @@ export interface VisionOptions {
   hubUrl: string;
   /** How many cores the models may use. */
   threads: number;
+  /** Start sooner, at the cost of doing less side by side. */
+  fewPhotos?: boolean;
   onProgress: (message: string) => void;
 }

@@ -27,8 +27,8 @@ export class LanePool implements Runner {
   #allCoresTaken = false;
   #closed = false;
 
-  constructor(threads: number) {
-    this.lanes = Math.min(threads, MAX_LANES);
+  constructor(threads: number, lanes = Math.min(threads, MAX_LANES)) {
+    this.lanes = lanes;
     this.#threads = { all: threads, aLane: Math.floor(threads / this.lanes) };
     this.#pool = Array.from({ length: this.lanes }, () => new Lane());
   }
@@ -118,4 +118,23 @@ export class LanePool implements Runner {
       throw error;
     }
   }
+}
+
+/**
+ * For a process that reads a few photos and ends, where loading takes longer than the passes. Each model is loaded
+ * once, in a lane of its own and so beside the others, and its passes go in turn on all the cores.
+ */
+export function laneForEachModel(threads: number): Runner {
+  const pools = new Map<Model, LanePool>();
+  return {
+    lanes: 1,
+    async load(models) {
+      for (const model of models) pools.set(model, new LanePool(model.isLight ? 1 : threads, 1));
+      await Promise.all(models.map((model) => pools.get(model)!.load([model])));
+    },
+    run: (model, inputs, options) => pools.get(model)!.run(model, inputs, options),
+    async close() {
+      await Promise.all([...pools.values()].map((pool) => pool.close()));
+    },
+  };
 }
