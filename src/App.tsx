@@ -20,6 +20,7 @@ import { SavedPage } from './pages/Saved/SavedPage';
 import { ScanResultPage } from './pages/ScanResult/ScanResultPage';
 import { ShareIntakePage } from './pages/ShareIntake/ShareIntakePage';
 import { WelcomePage } from './pages/Welcome/WelcomePage';
+import { YourLookPage } from './pages/YourLook/YourLookPage';
 import { createStore } from './utils/store/createStore';
 import { startApp } from './utils/store/startApp';
 
@@ -35,6 +36,7 @@ const pages: Pages = {
   Analysing: AnalysingPage,
   ScanResult: ScanResultPage,
   Browser: BrowserPage,
+  YourLook: YourLookPage,
   Collection: CollectionPage,
 };
 

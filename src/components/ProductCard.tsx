@@ -1,21 +1,24 @@
-import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, Text, View } from 'react-native';
 import type { DisplayPrice } from '../../core/money';
 import { formatPrice } from '../utils/format/money';
+import { factsText, priceBeforeSale, type ProductFacts } from '../utils/format/products';
 import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { useProductPicture } from '../utils/store/pictureHooks';
 import { selectIsFavourite } from '../utils/store/savedSelectors';
-import { logClick, toggleFavourite } from '../utils/store/thunks/products';
+import { toggleFavourite } from '../utils/store/thunks/products';
 import type { Product } from '../utils/store/types';
-import { PICTURE_SHAPE, space } from '../utils/theme/scales';
+import { onPhoto } from '../utils/theme/palette';
+import { PICTURE_SHAPE, radius, space, TOUCH, typeScale } from '../utils/theme/scales';
 import { PictureAction } from './IconAction';
 import { Picture } from './Picture';
 import { Tappable } from './Tappable';
 import { TextLink } from './TextLink';
 import { Type } from './Type';
+import { useOpenProduct } from './useOpenProduct';
 
-export type ShownProduct = Product & { displayPrice: DisplayPrice; score?: number; available?: boolean };
+export type ShownProduct = Product &
+  ProductFacts & { displayPrice: DisplayPrice; score?: number; available?: boolean };
 
 interface Props {
   product: ShownProduct;
@@ -24,6 +27,10 @@ interface Props {
   removal?: { label: string; run: (product: Product) => void };
   /** Hears that the heart was taken back. */
   onUnsave?: (product: ShownProduct) => void;
+  /** It is its item's pick, by the shopper's choice or the rule's. */
+  inLook?: 'fixed' | 'fitted';
+  /** Fixes the product as its item's pick, or leaves the pick to the rule again. */
+  onChoose?: (choice: Product | 'best') => void;
 }
 
 /** Half a row of a product grid. */
@@ -32,17 +39,16 @@ export const ProductCard = memo(function ProductCard({
   onCollect,
   removal,
   onUnsave,
+  inLook,
+  onChoose,
 }: Props): ReactElement {
-  const { id, title, retailer, productUrl, score, available = true } = product;
-  const navigation = useNavigation();
+  const { id, title, retailer, score, available = true } = product;
+  const open = useOpenProduct();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectIsFavourite(state, id));
   const picture = useProductPicture(id, product.imageUrl);
 
-  const open = () => {
-    dispatch(logClick(id));
-    navigation.navigate('Browser', { productId: id, url: productUrl, retailer, available });
-  };
+  const [before, facts] = [priceBeforeSale(product), factsText(product)];
   const toggleHeart = () => {
     dispatch(toggleFavourite(product));
     if (saved) onUnsave?.(product);
@@ -50,17 +56,40 @@ export const ProductCard = memo(function ProductCard({
 
   return (
     <View testID="product-card" style={[styles.card, !removal && styles.spaced]}>
-      <Tappable role="link" onPress={open}>
+      <Tappable role="link" onPress={() => open(product)} style={styles.face}>
         <Picture uri={picture} />
-        <Type testID="product-price" variant="price" tone={available ? 'ink' : 'quiet'} style={styles.price}>
-          {formatPrice(product.displayPrice)}
-        </Type>
+        {inLook && (
+          <Text maxFontSizeMultiplier={1.3} style={styles.tag}>
+            In your look
+          </Text>
+        )}
+        <View style={styles.prices}>
+          <Type testID="product-price" variant="price" tone={available ? 'ink' : 'quiet'}>
+            {formatPrice(product.displayPrice)}
+          </Type>
+          {before && (
+            <Type
+              accessibilityLabel={`was ${formatPrice(before)}`}
+              variant="fine"
+              tone="quiet"
+              style={styles.before}
+            >
+              {formatPrice(before)}
+            </Type>
+          )}
+        </View>
         <Type testID="product-title" variant="small" numberOfLines={1}>
           {title}
         </Type>
-        <Type variant="fine" tone="quiet" numberOfLines={1} style={styles.retailer}>
-          {retailer}
-        </Type>
+        <View style={styles.shop}>
+          <Type variant="fine" tone="quiet" numberOfLines={1} style={styles.retailer}>
+            {retailer}
+          </Type>
+          {score !== undefined && (
+            <Type variant="fine" tone="quiet">{`${Math.round(score * 100)}% match`}</Type>
+          )}
+        </View>
+        {facts ? <Type variant="fine">{facts}</Type> : null}
         {!available && (
           <Type variant="fine" tone="error">
             May be unavailable
@@ -82,7 +111,17 @@ export const ProductCard = memo(function ProductCard({
       </View>
       {removal && (
         <View style={styles.foot}>
-          {score !== undefined && <Type variant="fine">{`${Math.round(score * 100)}% match`}</Type>}
+          {onChoose && (
+            <Tappable
+              aria-label={`${inLook === 'fixed' ? 'Undo your pick' : 'Use this one'}: ${title}`}
+              onPress={() => onChoose(inLook === 'fixed' ? 'best' : product)}
+              style={styles.choose}
+            >
+              <Type variant="fine" tone="accent" style={styles.chooseLabel}>
+                {inLook === 'fixed' ? 'Undo pick' : 'Use this one'}
+              </Type>
+            </Tappable>
+          )}
           <TextLink
             label={removal.label}
             name={`${removal.label}: ${title}`}
@@ -97,9 +136,39 @@ export const ProductCard = memo(function ProductCard({
 const styles = StyleSheet.create({
   card: { width: '48.3%' },
   spaced: { marginBottom: space.xl },
-  price: { marginTop: space.s },
-  retailer: { marginTop: 2 },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  // The links of a row's two cards stay level.
+  face: { flexGrow: 1 },
+  tag: {
+    ...typeScale.fine,
+    position: 'absolute',
+    top: space.s,
+    left: space.s,
+    paddingHorizontal: 6,
+    paddingVertical: 2,
+    borderRadius: radius.sharp,
+    fontWeight: '600',
+    color: onPhoto.paper,
+    backgroundColor: onPhoto.accent,
+  },
+  prices: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: 6,
+    marginTop: space.s,
+  },
+  before: { textDecorationLine: 'line-through' },
+  shop: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: space.s,
+    marginTop: 2,
+  },
+  retailer: { flexShrink: 1 },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  choose: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
+  chooseLabel: { fontWeight: '600', textDecorationLine: 'underline' },
   overPicture: {
     position: 'absolute',
     width: '100%',

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { formatMoment } from '../utils/format/dates';
 import { countOf, siteOf, SOURCE_LABELS } from '../utils/format/labels';
+import { formatLookPrice } from '../utils/format/look';
 import { useScanPhoto } from '../utils/store/pictureHooks';
 import { scanFailure } from '../utils/store/scanFailure';
 import type { ScanRecord } from '../utils/store/types';
 import { Chevron } from './Chevron';
 import { Picture } from './Picture';
 import { Row } from './Row';
+import { Type } from './Type';
 
 const STATUS_LABELS = {
   pending: 'Pending',
@@ -25,14 +27,17 @@ export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElemen
   const navigation = useNavigation();
   const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
   const waitsFor = scan.status === 'pending' ? scanFailure(scan)?.message : undefined;
+  const name = scan.status === 'done' && scan.itemCount > 0 ? scan.name : undefined;
+  const price = name ? scan.choices?.price : null;
+  const about = name ? `${statusOf(scan)} · ${source}` : source;
   return (
     <Row
       testID={scan.status === 'pending' ? 'pending-share' : 'scan-row'}
       leading={<Picture uri={useScanPhoto(scan.id)} width={64} />}
-      title={statusOf(scan)}
+      title={name ?? statusOf(scan)}
       tone={scan.status === 'failed' ? 'error' : 'ink'}
-      detail={`${formatMoment(scan.createdAt)}\n${waitsFor ?? source}`}
-      trailing={!aside && <Chevron />}
+      detail={`${formatMoment(scan.createdAt)}\n${waitsFor ?? about}`}
+      trailing={price ? <Type variant="price">{formatLookPrice(price)}</Type> : !aside && <Chevron />}
       aside={aside}
       onPress={() =>
         navigation.navigate(scan.status === 'done' ? 'ScanResult' : 'Analysing', { scanId: scan.id })

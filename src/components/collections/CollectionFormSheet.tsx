@@ -9,12 +9,18 @@ import { Sheet } from '../Sheet';
 interface Props {
   /** The collection to edit; without one, a new one is made. */
   collection?: CollectionView;
+  suggestedName?: string;
   onSaved?: (id: string) => void;
   onClose: () => void;
 }
 
-export function CollectionFormSheet({ collection, onSaved, onClose }: Props): ReactElement {
-  const before = { name: collection?.name ?? '', description: collection?.description ?? '' };
+export function CollectionFormSheet({
+  collection,
+  suggestedName = '',
+  onSaved,
+  onClose,
+}: Props): ReactElement {
+  const before = { name: collection?.name ?? suggestedName, description: collection?.description ?? '' };
   const [form, setForm] = useState(before);
   const { run, busy, failure, reset } = useTask(saveCollection);
   const aboutDescription = failure?.code === 'invalid_description';

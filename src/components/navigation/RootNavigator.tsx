@@ -50,6 +50,7 @@ export function RootNavigator({ pages }: { pages: Pages }): ReactElement {
               <Stack.Screen name="ScanResult" component={pages.ScanResult} />
               <Stack.Screen name="Browser" component={pages.Browser} />
             </Stack.Group>
+            <Stack.Screen name="YourLook" component={pages.YourLook} />
             <Stack.Screen name="Collection" component={pages.Collection} />
           </>
         )}

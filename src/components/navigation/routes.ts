@@ -14,7 +14,9 @@ export type StackRoutes = {
   ShareIntake: { share: Share };
   Analysing: { scanId: string };
   ScanResult: { scanId: string };
-  Browser: { productId: string; url: string; retailer: string; available: boolean };
+  YourLook: { scanId: string };
+  /** Without a product it shows a web search. */
+  Browser: { productId?: string; url: string; retailer: string; available: boolean };
   Collection: { collectionId: string };
 };
 

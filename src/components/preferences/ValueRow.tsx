@@ -8,20 +8,23 @@ import { Type } from '../Type';
 interface Props {
   title: string;
   value: string;
+  /** For a row that unfolds in place. */
+  open?: boolean;
   onPress: () => void;
 }
 
 /** A setting and its value, which a tap opens for editing. */
-export function ValueRow({ value, ...row }: Props): ReactElement {
+export function ValueRow({ value, open, ...row }: Props): ReactElement {
   return (
     <Row
       {...row}
+      aria-expanded={open}
       trailing={
         <View style={styles.value}>
           <Type tone="quiet" numberOfLines={1} style={styles.words}>
             {value}
           </Type>
-          <Chevron />
+          <Chevron towards={open === undefined ? 'right' : open ? 'up' : 'down'} />
         </View>
       }
     />

@@ -30,6 +30,7 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
   // The page loads meanwhile, since most products are still there.
   const { run: check } = useTask(checkAvailable);
   useEffect(() => {
+    if (!productId) return;
     void check(productId).then((now) => {
       if (now.ok && now.value !== available) setState(now.value ? 'open' : 'delisted');
     });
@@ -58,8 +59,14 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
       ) : (
         <PageBody>
           <EmptyState
-            icon={offline ? 'cloud-off-outline' : 'tag-off-outline'}
-            title={offline ? "You're offline" : 'This product may no longer be available'}
+            icon={offline || !productId ? 'cloud-off-outline' : 'tag-off-outline'}
+            title={
+              offline
+                ? "You're offline"
+                : productId
+                  ? 'This product may no longer be available'
+                  : "Couldn't search"
+            }
             detail={
               state !== 'delisted'
                 ? `The page at ${retailer} didn't load.`

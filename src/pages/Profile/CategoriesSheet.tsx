@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import type { Category } from '../../../core/taxonomy';
 import { CategoryChips } from '../../components/preferences/CategoryChips';
+import { ProfileFormSheet } from '../../components/preferences/ProfileFormSheet';
 import { Type } from '../../components/Type';
-import { ProfileFormSheet } from './ProfileFormSheet';
 
 export function CategoriesSheet({
   saved,

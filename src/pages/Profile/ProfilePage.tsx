@@ -4,6 +4,7 @@ import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Page, PageBody } from '../../components/Page';
 import { ConsentSwitch } from '../../components/preferences/ConsentSwitch';
+import { useSaveProfile } from '../../components/preferences/useSaveProfile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Type } from '../../components/Type';
@@ -14,7 +15,6 @@ import { ClearHistoryDialog } from './ClearHistoryDialog';
 import { HiddenProducts } from './HiddenProducts';
 import { ShoppingSettings } from './ShoppingSettings';
 import { Subscription } from './Subscription';
-import { useSaveProfile } from './useSaveProfile';
 
 export function ProfilePage(): ReactElement | null {
   const leaving = useTask(signOut);

@@ -1,23 +1,29 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Profile, ProfileChange } from '../../../core/api/account';
+import { countryName } from '../../../core/countries';
+import { SIZED_CATEGORIES, sizeLabel } from '../../../core/sizes';
 import { DEPARTMENTS } from '../../../core/taxonomy';
 import { Overlay } from '../../components/Overlay';
 import { BudgetFields } from '../../components/preferences/BudgetFields';
+import { CountrySheet } from '../../components/preferences/CountrySheet';
 import { CurrencySheet } from '../../components/preferences/CurrencySheet';
+import { ProfileFormSheet } from '../../components/preferences/ProfileFormSheet';
+import { SizesSheet } from '../../components/preferences/SizesSheet';
 import { StyleList } from '../../components/preferences/StyleList';
 import { useBudgetForm } from '../../components/preferences/useBudgetForm';
+import { useSaveProfile } from '../../components/preferences/useSaveProfile';
 import { ValueRow } from '../../components/preferences/ValueRow';
 import { RadioList } from '../../components/RadioList';
 import { Sheet } from '../../components/Sheet';
+import { SwitchRow } from '../../components/SwitchRow';
 import { CATEGORY_LABELS, DEPARTMENT_LABELS, STYLE_LABELS } from '../../utils/format/labels';
 import { formatBudget } from '../../utils/format/money';
 import { CategoriesSheet } from './CategoriesSheet';
-import { ProfileFormSheet } from './ProfileFormSheet';
-import { useSaveProfile } from './useSaveProfile';
 
 export function ShoppingSettings({ profile }: { profile: Profile }): ReactElement {
   const { style, budgetMin: min, budgetMax: max, currency, department, preferredCategories } = profile;
+  const { sizes = {}, country, newOnly } = profile;
   const save = useSaveProfile();
   const [editing, setEditing] = useState<string>();
   const close = () => setEditing(undefined);
@@ -47,6 +53,19 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
       sheet: <CurrencySheet value={currency} onChange={(next) => save({ currency: next })} onClose={close} />,
     },
     {
+      title: 'Sizes',
+      value:
+        SIZED_CATEGORIES.flatMap((category) => sizes[category] ?? [])
+          .map(sizeLabel)
+          .join(', ') || 'Any',
+      sheet: <SizesSheet onClose={close} />,
+    },
+    {
+      title: 'Deliver to',
+      value: country ? countryName(country) : 'Anywhere',
+      sheet: <CountrySheet onClose={close} />,
+    },
+    {
       title: 'Department',
       value: DEPARTMENT_LABELS[department],
       sheet: (
@@ -74,6 +93,7 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
       {settings.map(({ title, value }) => (
         <ValueRow key={title} title={title} value={value} onPress={() => setEditing(title)} />
       ))}
+      <SwitchRow title="Show second-hand" value={!newOnly} onChange={(show) => save({ newOnly: !show })} />
       {sheet && <Overlay>{sheet}</Overlay>}
     </View>
   );

@@ -5,22 +5,31 @@ import { StyleSheet } from 'react-native';
 import type { Budget } from '../../../core/budget';
 import { budgetStops } from '../../utils/format/budgetStops';
 import { formatAmount } from '../../utils/format/money';
-import type { SliderScale } from '../../utils/store/sliderScale';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectRates } from '../../utils/store/selectors';
+import { sliderScale } from '../../utils/store/sliderScale';
 import { TOUCH } from '../../utils/theme/scales';
 import { usePalette } from '../../utils/theme/themedStyles';
 import { renderNow } from './renderNow';
 
 interface Props {
-  budget: Budget;
-  scale: SliderScale;
-  onChange: (max: number) => void;
+  label: string;
+  amount: number;
+  /** The track reaches twice this band's maximum. */
+  saved: Budget;
+  onChange: (amount: number) => void;
 }
 
-export function BudgetSlider({ budget, scale, onChange }: Props): ReactElement {
+export function BudgetSlider({ label, amount, saved, onChange }: Props): ReactElement {
   const { accent, edge } = usePalette();
-  const stops = useMemo(() => budgetStops(scale), [scale]);
+  const rates = useAppSelector(selectRates);
+  // The track grows for a higher amount, and never shrinks under the thumb.
+  const [highest, setHighest] = useState(amount);
+  const { max, step } = sliderScale(saved, highest, rates);
+  if (amount > max) setHighest(amount);
+  const stops = useMemo(() => budgetStops({ max, step }), [max, step]);
   // Counted from 1: the slider takes a value of 0 for no value, and would not move there.
-  const position = sortedIndex(stops, budget.max) + 1;
+  const position = sortedIndex(stops, amount) + 1;
   const moveTo = (next: number) => {
     const stop = stops[next - 1];
     if (stop !== undefined) renderNow(() => onChange(stop));
@@ -30,11 +39,11 @@ export function BudgetSlider({ budget, scale, onChange }: Props): ReactElement {
 
   return (
     <Slider
-      accessibilityLabel="Maximum price"
+      accessibilityLabel={label}
       aria-valuemin={stops[0]}
-      aria-valuemax={scale.max}
-      aria-valuenow={Math.round(budget.max)}
-      accessibilityValue={{ text: formatAmount(budget.max, budget.currency) }}
+      aria-valuemax={max}
+      aria-valuenow={Math.round(amount)}
+      accessibilityValue={{ text: formatAmount(amount, saved.currency) }}
       minimumValue={1}
       maximumValue={stops.length}
       step={1}
@@ -56,4 +65,4 @@ export function BudgetSlider({ budget, scale, onChange }: Props): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: TOUCH } });
+const styles = StyleSheet.create({ slider: { flex: 1, height: TOUCH } });

@@ -1,62 +1,130 @@
-import type { ReactElement } from 'react';
+import { useIsFocused } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Budget } from '../../../core/budget';
-import type { Style } from '../../../core/taxonomy';
+import { useNoticesAbove } from '../../components/Notices';
+import { Overlay } from '../../components/Overlay';
+import { Segments } from '../../components/Segments';
+import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
-import { formatBudget } from '../../utils/format/money';
-import type { SliderScale } from '../../utils/store/sliderScale';
-import { space } from '../../utils/theme/scales';
+import { roundUp } from '../../utils/format/budgetStops';
+import { formatAmount, formatBudget } from '../../utils/format/money';
+import type { ScanResult } from '../../utils/store/useScanResult';
+import { space, TOUCH } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
-import { useCompact } from '../../utils/theme/useCompact';
 import { BudgetSlider } from './BudgetSlider';
+import { LookStrip } from './LookStrip';
 import { StyleChip } from './StyleChip';
+import { TotalSheet } from './TotalSheet';
 
-interface Props {
-  budget: Budget;
-  slider: SliderScale;
-  style: Style;
-  onMax: (max: number) => void;
-  onStyle: (style: Style) => void;
-}
-
-/** The most characters that leave room for "per item" on the same line. */
-const SHORT_BAND = 16;
+const MODES = { piece: 'Each piece', look: 'Whole look' };
 
 /** Stays under the thumb while the list scrolls. */
-export function FilterBar({ budget, slider, style, onMax, onStyle }: Props): ReactElement {
+export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   const styles = useStyles();
-  const band = formatBudget(budget);
-  const roomy = !useCompact() && band.length <= SHORT_BAND;
+  const [height, setHeight] = useState(0);
+  useNoticesAbove(height, useIsFocused());
+  const { saved, budget, limit, look } = result;
+  // The first total takes in the look as it stands, so that the switch alone leaves nothing out.
+  const firstTotal = result.lastTotal ?? roundUp(look.total || saved.max);
+
   return (
-    <View style={styles.bar}>
-      <View style={styles.budget}>
-        <Type testID="budget" variant="strong" maxFontSizeMultiplier={1.5}>
-          {band}
-          {roomy && (
-            <Type variant="fine" tone="quiet" style={styles.unit}>
-              {'  per item'}
-            </Type>
-          )}
-        </Type>
-        <BudgetSlider budget={budget} scale={slider} onChange={onMax} />
+    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.bar}>
+      {limit !== null && <LookStrip result={result} />}
+      <View style={[styles.row, styles.switches]}>
+        <View style={styles.modes}>
+          <Segments
+            labels={MODES}
+            value={limit === null ? 'piece' : 'look'}
+            onChange={(mode) => result.setLimit(mode === 'look' ? firstTotal : null)}
+          />
+        </View>
+        <StyleChip style={result.style} onChange={result.setStyle} />
       </View>
-      <StyleChip style={style} onChange={onStyle} />
+      {limit === null ? (
+        <View style={styles.row}>
+          <View style={styles.amount}>
+            <Amount amount={formatBudget(budget)} unit="per item" />
+          </View>
+          <BudgetSlider
+            key={saved.currency}
+            label="Maximum price"
+            amount={budget.max}
+            saved={saved}
+            onChange={result.setMax}
+          />
+        </View>
+      ) : (
+        <TotalRow key={saved.currency} limit={limit} result={result} />
+      )}
     </View>
+  );
+}
+
+function TotalRow({ limit, result }: { limit: number; result: ScanResult }): ReactElement {
+  const styles = useStyles();
+  const [typing, setTyping] = useState(false);
+  const { saved, items, setLimit } = result;
+  const amount = formatAmount(limit, saved.currency);
+  return (
+    <View style={styles.row}>
+      <Tappable aria-label={`Total: ${amount}`} onPress={() => setTyping(true)} style={styles.amount}>
+        <Amount amount={amount} unit="in total" editable />
+      </Tappable>
+      <BudgetSlider
+        label="Total for the look"
+        amount={limit}
+        saved={{ ...saved, max: (saved.max * items.length) / 2 }}
+        onChange={setLimit}
+      />
+      {typing && (
+        <Overlay>
+          <TotalSheet
+            total={limit}
+            currency={saved.currency}
+            onSave={setLimit}
+            onClose={() => setTyping(false)}
+          />
+        </Overlay>
+      )}
+    </View>
+  );
+}
+
+function Amount({
+  amount,
+  unit,
+  editable,
+}: {
+  amount: string;
+  unit: string;
+  editable?: boolean;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      <Type testID="budget" variant="strong" maxFontSizeMultiplier={1.3} style={editable && styles.editable}>
+        {amount}
+      </Type>
+      <Type variant="fine" tone="quiet" maxFontSizeMultiplier={1.3}>
+        {unit}
+      </Type>
+    </>
   );
 }
 
 const useStyles = themedStyles((colours) =>
   StyleSheet.create({
     bar: {
-      flexDirection: 'row',
-      alignItems: 'center',
-      gap: space.l,
       paddingHorizontal: space.gutter,
-      paddingTop: space.s,
+      paddingBottom: space.xs,
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colours.rule,
     },
-    budget: { flex: 1 },
-    unit: { fontWeight: '400' },
+    row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
+    switches: { paddingTop: space.s, paddingBottom: space.xs },
+    modes: { flex: 1 },
+    // A fixed width, so that the track stays put while the amount changes.
+    amount: { width: 104, minHeight: TOUCH, justifyContent: 'center' },
+    editable: { textDecorationLine: 'underline' },
   }),
 );

@@ -2,37 +2,42 @@ import isEqual from 'lodash/isEqual';
 import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { DisplayPrice } from '../../../core/money';
 import { Chevron } from '../../components/Chevron';
 import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Plate } from '../../components/plate/Plate';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
+import { EMPTY_TITLES } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 import { useCompact } from '../../utils/theme/useCompact';
-import { EMPTY_TITLES } from './NoMatches';
 
 interface Props {
   item: ResultItem;
   uri: string | undefined;
   photo: Size;
+  /** The price of its pick. */
+  price: DisplayPrice | undefined;
+  /** Why the look has no pick for it. */
+  leftOut: string | undefined;
   open: boolean;
   onToggle: (id: string) => void;
 }
 
 const CROP = { width: 40, height: 50 };
 
-/** Of all the matches a header shows one price, so most moves of the slider leave it alone. */
-const shown = ({ item, ...rest }: Props) => ({ ...rest, ...item, matches: item.matches[0]?.displayPrice });
+/** A header shows none of the matches, so most moves of the slider leave it alone. */
+const shown = ({ item, ...rest }: Props) => ({ ...rest, ...item, matches: null, options: null });
 
 export const ItemHeader = memo(
-  function ItemHeader({ item, uri, photo, open, onToggle }: Props): ReactElement {
+  function ItemHeader({ item, uri, photo, price, leftOut, open, onToggle }: Props): ReactElement {
     const styles = useStyles();
     const compact = useCompact();
-    const best = item.matches[0];
+    const note = leftOut ?? (item.empty && EMPTY_TITLES[item.empty]);
     return (
       <Tappable
         testID="item-row"
@@ -49,9 +54,9 @@ export const ItemHeader = memo(
           <Type variant="fine" tone="quiet">
             {`${upperFirst(item.category)} · ${upperFirst(item.colour)}`}
           </Type>
-          {!open && item.empty && <Type variant="fine">{EMPTY_TITLES[item.empty]}</Type>}
+          {!open && note && <Type variant="fine">{note}</Type>}
         </View>
-        {!open && !compact && best && <Type variant="small">{formatPrice(best.displayPrice)}</Type>}
+        {!open && !compact && price && <Type variant="small">{formatPrice(price)}</Type>}
         <Chevron towards={open ? 'up' : 'down'} />
       </Tappable>
     );

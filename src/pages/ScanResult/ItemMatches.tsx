@@ -2,16 +2,19 @@ import { useEffect, useMemo, useRef, useState, type ComponentProps, type ReactEl
 import { StyleSheet, View } from 'react-native';
 import type { Match } from '../../../core/api/products';
 import { Action } from '../../components/Action';
+import { useItemChoice } from '../../components/look/useItemChoice';
 import { useNotice } from '../../components/Notices';
 import { ProductCard } from '../../components/ProductCard';
 import { TextLink } from '../../components/TextLink';
 import { Type } from '../../components/Type';
+import { EMPTY_TITLES } from '../../utils/format/look';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { dismissProduct, undoDismiss } from '../../utils/store/thunks/products';
 import type { Product } from '../../utils/store/types';
 import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
-import { EMPTY_TITLES, NoMatches } from './NoMatches';
+import { NoMatches } from './NoMatches';
+import { PickRow } from './PickRow';
 
 interface Props extends Pick<ComponentProps<typeof ProductCard>, 'onCollect'> {
   item: ResultItem;
@@ -54,18 +57,37 @@ function useDismissal(matches: Match[]): [Match[], ComponentProps<typeof Product
 export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
   const [matches, removal] = useDismissal(item.matches);
   const [showAll, setShowAll] = useState(false);
+  const chooseForItem = useItemChoice(result.scanId, item.id);
+  const pick = result.look.picks.find(({ itemId }) => itemId === item.id);
+  const pickRow = <PickRow item={item} result={result} />;
   if (matches.length === 0) {
-    return <NoMatches item={item} failure={result.failure} onWiden={result.widen} onRetry={result.reload} />;
+    return (
+      <>
+        {(pick || result.skips.includes(item.id)) && pickRow}
+        <NoMatches item={item} result={result} />
+      </>
+    );
   }
 
   const shown = showAll ? matches : matches.slice(0, FIRST_SHOWN);
+  const whole = result.limit !== null;
   return (
     <View style={styles.matches}>
+      {whole && pickRow}
       <View style={styles.grid}>
         {shown.map((match) => (
-          <ProductCard key={match.id} product={match} removal={removal} onCollect={onCollect} />
+          <ProductCard
+            key={match.id}
+            product={match}
+            removal={removal}
+            onCollect={onCollect}
+            inLook={match.id === pick?.match.id ? (pick.fixed ? 'fixed' : 'fitted') : undefined}
+            onChoose={chooseForItem}
+          />
         ))}
       </View>
+      {/* Under the cards here, so that the first prices show without scrolling. */}
+      {!whole && pickRow}
       {shown.length < matches.length && (
         <Action
           kind="outline"

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { DisplayPrice } from '../../../core/money';
 import { Type } from '../../components/Type';
 import { itemsHeading } from '../../utils/format/labels';
 import type { Size } from '../../utils/format/plateLayout';
-import type { ResultItem } from '../../utils/store/useScanResult';
+import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space } from '../../utils/theme/scales';
 import { LookTotal } from './LookTotal';
 import { MarkedPhoto } from './MarkedPhoto';
@@ -12,8 +11,7 @@ import { MarkedPhoto } from './MarkedPhoto';
 interface Props {
   uri: string | undefined;
   photo: Size;
-  items: readonly ResultItem[];
-  total: DisplayPrice | null;
+  result: ScanResult;
   viewport: Size;
   openId: string | undefined;
   onOpen: (id: string) => void;
@@ -23,7 +21,8 @@ const PHOTO_SHARE = 0.6;
 const WIDEST_PHOTO = 300;
 
 /** The photo with its numbered boxes, and beside it what the look costs. */
-export function LookHeader({ uri, photo, items, total, viewport, openId, onOpen }: Props): ReactElement {
+export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Props): ReactElement {
+  const { items } = result;
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * PHOTO_SHARE, WIDEST_PHOTO);
   const frame = { width, height: width / PICTURE_SHAPE };
@@ -39,7 +38,7 @@ export function LookHeader({ uri, photo, items, total, viewport, openId, onOpen 
             Tap a number to shop it
           </Type>
         </View>
-        {total && <LookTotal total={total} items={items} width={column - width - space.l} />}
+        <LookTotal result={result} width={column - width - space.l} />
       </View>
     </View>
   );

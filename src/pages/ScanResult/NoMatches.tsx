@@ -1,58 +1,112 @@
-import type { ReactElement } from 'react';
-import type { DisplayPrice } from '../../../core/money';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import type { Filter } from '../../../core/api/scans';
+import { countryName } from '../../../core/countries';
 import { Action } from '../../components/Action';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
-import type { Failure } from '../../utils/api/failure';
+import { Overlay } from '../../components/Overlay';
+import { CountrySheet } from '../../components/preferences/CountrySheet';
+import { SizesSheet } from '../../components/preferences/SizesSheet';
+import { useSaveProfile } from '../../components/preferences/useSaveProfile';
+import { EMPTY_TITLES } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
-import type { ResultItem } from '../../utils/store/useScanResult';
+import { useAppSelector } from '../../utils/store/hooks';
+import { selectProfile } from '../../utils/store/selectors';
+import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 
-export const EMPTY_TITLES: Record<NonNullable<ResultItem['empty']>, string> = {
-  searching: 'Searching…',
-  unsearched: "Couldn't search this budget",
-  out_of_budget: 'No matches in budget',
-  nothing_close: 'Nothing close yet',
-  all_dismissed: 'Nothing else close',
+const DETAILS = {
+  still_reading: 'Matches will appear here as they are found.',
+  nothing_close: 'The shops have nothing like this at any price.',
+  all_dismissed: 'You have hidden all that the shops have like this.',
 };
 
-interface Props {
-  item: ResultItem;
-  /** Why the server could not complete the list. */
-  failure: Failure | null;
-  onWiden: (price: DisplayPrice) => void;
-  onRetry: () => void;
-}
+const FILTER_ACTIONS: Record<Filter, string> = {
+  size: 'Change sizes',
+  country: 'Change country',
+  second_hand: 'Show second-hand',
+};
 
 /** Why an item has no cards, and what to do about it. */
-export function NoMatches({ item, failure, onWiden, onRetry }: Props): ReactElement | null {
-  const { empty, nearestPrice } = item;
+export function NoMatches({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement | null {
+  const navigation = useNavigation();
+  const { empty, nearestPrice, description } = item;
   if (!empty) return null;
   const title = EMPTY_TITLES[empty];
   const widen = nearestPrice && {
     label: `Widen budget to ${formatPrice(nearestPrice)}`,
-    onPress: () => onWiden(nearestPrice),
+    onPress: () => result.widen(nearestPrice),
   };
+  const searchTheWeb = () =>
+    navigation.navigate('Browser', {
+      url: `https://www.google.com/search?q=${encodeURIComponent(`buy ${description}`)}`,
+      retailer: 'Google',
+      available: true,
+    });
 
   switch (empty) {
     case 'searching':
       return <Loading label={title} />;
     case 'unsearched':
       return (
-        <EmptyState title={title} detail={failure?.message}>
-          <Action kind="outline" label="Try again" onPress={onRetry} />
+        <EmptyState title={title} detail={result.failure?.message}>
+          <Action kind="outline" label="Try again" onPress={result.reload} />
           {widen && <Action kind="text" {...widen} />}
         </EmptyState>
       );
+    case 'still_reading':
+      return <EmptyState title={title} detail={DETAILS[empty]} />;
     case 'out_of_budget':
-      return <EmptyState title={title}>{widen && <Action {...widen} />}</EmptyState>;
-    case 'nothing_close':
+    case 'filtered':
       return (
-        <EmptyState
-          title={title}
-          detail="The shops have nothing like this at any price. Open this scan another day to search their new stock."
-        />
+        <Hidden title={title} by={item.emptiedBy ?? []}>
+          {widen && <Action {...widen} />}
+        </Hidden>
       );
+    case 'nothing_close':
     case 'all_dismissed':
-      return <EmptyState title={title} detail="You have hidden all that the shops have like this." />;
+      return (
+        <EmptyState title={title} detail={DETAILS[empty]}>
+          <Action kind="outline" icon="magnify" label="Search the web" onPress={searchTheWeb} />
+        </EmptyState>
+      );
   }
+}
+
+interface HiddenProps {
+  title: string;
+  by: Filter[];
+  children: ReactElement | null;
+}
+
+/** Names each of the shopper's filters that hides a match, and offers to change it. */
+function Hidden({ title, by, children }: HiddenProps): ReactElement {
+  const profile = useAppSelector(selectProfile);
+  const save = useSaveProfile();
+  const [editing, setEditing] = useState<Filter>();
+  const close = () => setEditing(undefined);
+  const reasons: Record<Filter, string> = {
+    size: 'not in stock in your size',
+    country: `not shipped to ${countryName(profile?.country ?? '')}`,
+    second_hand: 'second-hand',
+  };
+  const why = by.map((filter) => reasons[filter]).join(', and ');
+  return (
+    <EmptyState title={title} detail={why && `There is a match, but it is ${why}.`}>
+      {children}
+      {by.map((filter) => (
+        <Action
+          key={filter}
+          kind="outline"
+          label={FILTER_ACTIONS[filter]}
+          onPress={() => (filter === 'second_hand' ? save({ newOnly: false }) : setEditing(filter))}
+        />
+      ))}
+      {editing && (
+        <Overlay>
+          {editing === 'size' ? <SizesSheet onClose={close} /> : <CountrySheet onClose={close} />}
+        </Overlay>
+      )}
+    </EmptyState>
+  );
 }

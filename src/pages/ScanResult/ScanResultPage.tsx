@@ -5,10 +5,12 @@ import { useCollectSheet } from '../../components/collections/useCollectSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconAction } from '../../components/IconAction';
 import { Loading } from '../../components/Loading';
+import { LookNotes } from '../../components/look/LookNotes';
+import { SmallPrint } from '../../components/look/SmallPrint';
 import type { PageProps } from '../../components/navigation/routes';
 import { Page } from '../../components/Page';
 import { TopBar } from '../../components/TopBar';
-import { Type } from '../../components/Type';
+import { leftOutText } from '../../utils/format/look';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
 import { useScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
@@ -17,12 +19,13 @@ import { ItemHeader } from './ItemHeader';
 import { ItemMatches } from './ItemMatches';
 import { LookHeader } from './LookHeader';
 import { NoOutfit } from './NoOutfit';
+import { SizesOffer } from './SizesOffer';
 import { useOpenItem } from './useOpenItem';
 
 export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement {
   const { scanId } = route.params;
   const result = useScanResult(scanId);
-  const { scan, items, failure } = result;
+  const { scan, items, look, failure } = result;
   const uri = useScanPhoto(scanId);
   const { collect, sheet } = useCollectSheet();
   const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items[0]?.id);
@@ -65,30 +68,33 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
         <LookHeader
           uri={uri}
           photo={photo}
-          items={items}
-          total={result.total}
+          result={result}
           viewport={viewport}
           openId={openId}
           onOpen={open}
         />
-        {items.map((item) => (
-          <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
-            <ItemHeader item={item} uri={uri} photo={photo} open={item.id === openId} onToggle={toggle} />
-            {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
-          </View>
-        ))}
-        <Type variant="fine" tone="quiet" style={styles.smallPrint}>
-          We may earn a commission when you buy through these links. Prices marked ≈ are converted from
-          another currency.
-        </Type>
+        <LookNotes result={result} />
+        <SizesOffer />
+        {items.map((item) => {
+          const out = look.leftOut.find(({ itemId }) => itemId === item.id);
+          return (
+            <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
+              <ItemHeader
+                item={item}
+                uri={uri}
+                photo={photo}
+                price={look.picks.find(({ itemId }) => itemId === item.id)?.match.displayPrice}
+                leftOut={out && leftOutText(out, item, look.currency)}
+                open={item.id === openId}
+                onToggle={toggle}
+              />
+              {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
+            </View>
+          );
+        })}
+        <SmallPrint />
       </ScrollView>
-      <FilterBar
-        budget={result.budget}
-        slider={result.slider}
-        style={result.style}
-        onMax={result.setMax}
-        onStyle={result.setStyle}
-      />
+      <FilterBar result={result} />
       {sheet}
     </Page>
   );
@@ -96,5 +102,4 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter },
-  smallPrint: { paddingVertical: space.xl },
 });

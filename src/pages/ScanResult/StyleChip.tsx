@@ -1,10 +1,12 @@
 import { memo, useState, type ReactElement } from 'react';
 import type { Style } from '../../../core/taxonomy';
+import { IconAction } from '../../components/IconAction';
 import { Overlay } from '../../components/Overlay';
 import { Pill } from '../../components/Pill';
 import { StyleList } from '../../components/preferences/StyleList';
 import { Sheet } from '../../components/Sheet';
 import { STYLE_LABELS } from '../../utils/format/labels';
+import { useCompact } from '../../utils/theme/useCompact';
 
 interface Props {
   style: Style;
@@ -13,6 +15,7 @@ interface Props {
 
 export const StyleChip = memo(function StyleChip({ style, onChange }: Props): ReactElement {
   const [choosing, setChoosing] = useState(false);
+  const compact = useCompact();
   const { name } = STYLE_LABELS[style];
   const choose = (chosen: Style) => {
     onChange(chosen);
@@ -20,7 +23,11 @@ export const StyleChip = memo(function StyleChip({ style, onChange }: Props): Re
   };
   return (
     <>
-      <Pill icon="tune-variant" label={name} name={`Style: ${name}`} onPress={() => setChoosing(true)} />
+      {compact ? (
+        <IconAction icon="tune-variant" label={`Style: ${name}`} onPress={() => setChoosing(true)} />
+      ) : (
+        <Pill icon="tune-variant" label={name} name={`Style: ${name}`} onPress={() => setChoosing(true)} />
+      )}
       {choosing && (
         <Overlay>
           <Sheet title="Style for this scan" onClose={() => setChoosing(false)}>

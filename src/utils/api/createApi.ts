@@ -11,6 +11,7 @@ import {
   type Session,
 } from '../../../core/api/account';
 import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
+import { choicesSchema, type Choices } from '../../../core/api/look';
 import { availabilitySchema, type NewSignal } from '../../../core/api/products';
 import {
   collectionSchema,
@@ -56,6 +57,7 @@ export interface Api {
   scans(cursor?: string): Promise<Page<ScanSummary>>;
   cancelScan(id: string): Promise<ScanSummary>;
   retryScan(id: string, signal: AbortSignal): Promise<ScanSummary>;
+  storeChoices(id: string, choices: Choices): Promise<Choices>;
   clearHistory(): Promise<void>;
 
   product(id: string): Promise<{ available: boolean }>;
@@ -116,6 +118,7 @@ export function createApi(request: Request): Api {
     scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
     cancelScan: (id) => request('POST', `/scans/${id}/cancel`, { reply: scanSummarySchema }),
     retryScan: (id, signal) => request('POST', `/scans/${id}/retry`, { signal, reply: scanSummarySchema }),
+    storeChoices: (id, body) => request('PUT', `/scans/${id}/choices`, { body, reply: choicesSchema }),
     clearHistory: () => request('DELETE', '/scans'),
 
     product: (id) => request('GET', `/products/${id}`, { reply: availabilitySchema }),

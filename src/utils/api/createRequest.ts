@@ -21,7 +21,7 @@ export interface RequestOptions<T> {
   wording?: Record<string, string>;
 }
 
-type Method = 'GET' | 'POST' | 'PATCH' | 'DELETE';
+type Method = 'GET' | 'POST' | 'PUT' | 'PATCH' | 'DELETE';
 export type Request = <T = void>(method: Method, path: string, options?: RequestOptions<T>) => Promise<T>;
 
 function urlOf(path: string, query: RequestOptions<unknown>['query'] = {}): string {

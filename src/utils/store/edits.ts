@@ -39,6 +39,7 @@ export function applyEdit(saved: Saved, edit: Edit): Saved {
       };
     case 'addSignal':
     case 'removeSignal':
+    case 'chooseLook':
     case 'cancelScan':
       return saved;
   }
@@ -79,6 +80,9 @@ function heartedProduct(edit: Edit): string | null {
 
 /** A heart keeps only its latest wish. The first edit is never touched, since the server may have it already. */
 export function queueEdit(outbox: readonly Edit[], edit: Edit): Edit[] {
+  // A scan's choices are sent whole, so only the latest matter.
+  if (edit.type === 'chooseLook')
+    return [...outbox.filter((other) => subjectOf(other) !== subjectOf(edit)), edit];
   const [first, ...waiting] = outbox;
   const product = heartedProduct(edit);
   if (!first || !product) return [...outbox, edit];

@@ -1,6 +1,8 @@
 import differenceBy from 'lodash/differenceBy';
 import isEqual from 'lodash/isEqual';
+import uniqBy from 'lodash/uniqBy';
 import { normalize, schema } from 'normalizr';
+import type { FixedPick } from '../../../core/api/look';
 import type { Match } from '../../../core/api/products';
 import type { Item, Scan } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
@@ -16,11 +18,15 @@ const matchEntity = new schema.Entity<Match>(
   {},
   { idAttribute: (match, item) => `${item.id}/${match.id}` },
 );
-const itemList = [new schema.Entity<Item>('items', { matches: [matchEntity] })];
+const itemList = [new schema.Entity<Item>('items', { matches: [matchEntity], options: [matchEntity] })];
 
 /** Not normalizr's `denormalize`, which copies each match. */
 export const itemsOf = ({ itemIds, items, matches }: HeldResult): HeldItem[] =>
-  itemIds.map((id) => ({ ...items[id]!, matches: items[id]!.matches.map((key) => matches[key]!) }));
+  itemIds.map((id) => {
+    const item = items[id]!;
+    const matchAt = (key: string): Match => matches[key]!;
+    return { ...item, matches: item.matches.map(matchAt), options: item.options?.map(matchAt) };
+  });
 
 /** A reply is the whole truth about its budget, down to its last match. It says nothing of the rest. */
 function outlives(held: Match, { matches: reply, nearestPrice }: Item, { budget, style }: Scan): boolean {
@@ -36,23 +42,50 @@ interface Context {
   ratesDate: string | null;
   /** The server leaves these out, but Undo needs them back at once. */
   dismissedStyles: ReadonlySet<string>;
+  filters?: string;
+  /** The phone's own, which the server may not have heard of yet. */
+  picks?: readonly FixedPick[];
+}
+
+function holdItem(item: Item, before: HeldItem | undefined, scan: Scan, context: Context): HeldItem {
+  const isOwn = ({ itemId }: { itemId: string }): boolean => itemId === item.id;
+  const lostPick = scan.look?.lost.find(isOwn)?.productId;
+  const held = before?.matches.filter(({ id }) => id !== lostPick) ?? [];
+  const kept = differenceBy(held, item.matches, 'id').filter(
+    (match) => context.dismissedStyles.has(match.styleId) || outlives(match, item, scan),
+  );
+
+  const pickedId = context.picks?.find(isOwn)?.productId;
+  const replied =
+    scan.look?.picks.filter((pick) => isOwn(pick) && pick.fixed).map(({ match }) => match) ?? [];
+  const picked = [...item.matches, ...held, ...(before?.options ?? [])].find(
+    ({ id }) => id === pickedId && id !== lostPick,
+  );
+  return {
+    ...item,
+    matches: [...item.matches, ...kept].slice(0, HELD_PER_ITEM),
+    options: uniqBy([...replied, ...(item.options ?? []), ...(picked ? [picked] : [])], 'id'),
+    foundNone: item.matches.length === 0,
+    lostPick,
+  };
 }
 
 /** Adds a reply to what the phone already holds of the scan. */
-export function holdResult(scan: Scan, { earlier, ratesDate, dismissedStyles }: Context): HeldResult {
-  const samePrices =
-    earlier?.answered.budget.currency === scan.budget.currency && earlier.answered.ratesDate === ratesDate;
-  const earlierItems = samePrices ? itemsOf(earlier) : [];
-
-  const merged = scan.items.map((item) => {
-    const held = earlierItems.find(({ id }) => id === item.id)?.matches ?? [];
-    const unlisted = differenceBy(held, item.matches, 'id');
-    const kept = unlisted.filter(
-      (match) => dismissedStyles.has(match.styleId) || outlives(match, item, scan),
-    );
-    const matches = [...item.matches, ...kept].slice(0, HELD_PER_ITEM);
-    return { ...item, matches, foundNone: item.matches.length === 0 };
-  });
+export function holdResult(scan: Scan, context: Context): HeldResult {
+  const { earlier, ratesDate, filters } = context;
+  const sameTerms =
+    earlier?.answered.budget.currency === scan.budget.currency &&
+    earlier.answered.ratesDate === ratesDate &&
+    earlier.answered.filters === filters;
+  const earlierItems = sameTerms ? itemsOf(earlier) : [];
+  const merged = scan.items.map((item) =>
+    holdItem(
+      item,
+      earlierItems.find(({ id }) => id === item.id),
+      scan,
+      context,
+    ),
+  );
 
   const { result: itemIds, entities } = normalize<
     Item,
@@ -64,11 +97,12 @@ export function holdResult(scan: Scan, { earlier, ratesDate, dismissedStyles }: 
   for (const [key, match] of Object.entries(earlier?.matches ?? {})) {
     if (isEqual(matches[key], match)) matches[key] = match;
   }
-  const { budget, style } = scan;
+  const { budget, style, stillReading } = scan;
+  const [done, whole] = [scan.status === 'done', typeof scan.look?.limit === 'number'];
   return {
     itemIds,
     items,
     matches,
-    answered: { done: scan.status === 'done', budget, style, at: Date.now(), ratesDate },
+    answered: { done, budget, style, whole, stillReading, filters, ratesDate, at: Date.now() },
   };
 }

@@ -95,5 +95,5 @@ test.each([
   ],
 ])('the slider for %j is %j', (fields, scale) => {
   const budget = { min: 0, ...fields };
-  expect(sliderScale(budget, budget, rates)).toEqual(scale);
+  expect(sliderScale(budget, budget.max, rates)).toEqual(scale);
 });

@@ -13,8 +13,16 @@ import type { HeldItem, HeldResult } from './types';
 export interface ResultItem extends Item {
   /** Counted from 1 in the list's order, for the badge on the photo. */
   number: number;
-  /** Why there are no matches; null when there are some. Only the server's word makes it one of the last three. */
-  empty: 'searching' | 'unsearched' | 'out_of_budget' | 'nothing_close' | 'all_dismissed' | null;
+  /** Why there are no matches; null when there are some. All but the first two are the server's word. */
+  empty:
+    | 'searching'
+    | 'unsearched'
+    | 'still_reading'
+    | 'out_of_budget'
+    | 'filtered'
+    | 'nothing_close'
+    | 'all_dismissed'
+    | null;
 }
 
 /** Null where there is no rate. */
@@ -56,6 +64,7 @@ export function prepareItems(
     (item) => ({
       ...item,
       matches: item.matches.flatMap(update),
+      options: item.options?.flatMap(update),
       nearestPrice:
         pricesHold || !item.nearestPrice
           ? item.nearestPrice
@@ -83,8 +92,9 @@ interface Filter {
   budget: Budget;
   style: Style;
   dismissedStyles: ReadonlySet<string>;
-  /** The scan has its matches. */
+  /** The scan has its matches, found with the filters that the profile has now. */
   done: boolean;
+  stillReading?: boolean;
   /** The latest reply was for this budget, at today's prices. */
   answered: boolean;
   /** A reply is on its way. */
@@ -92,11 +102,13 @@ interface Filter {
 }
 
 /** What the phone holds cannot show that a budget has nothing, since a reply stops at twenty. */
-function whyEmpty(item: HeldItem, { done, answered, searching }: Filter): ResultItem['empty'] {
+function whyEmpty(item: HeldItem, { done, stillReading, answered, searching }: Filter): ResultItem['empty'] {
   const { matches, nearestPrice, foundNone = matches.length === 0 || nearestPrice !== null } = item;
-  if (done && foundNone && !nearestPrice) return matches.length > 0 ? 'all_dismissed' : 'nothing_close';
-  if (done && foundNone && answered) return 'out_of_budget';
-  return searching ? 'searching' : 'unsearched';
+  if (!done || !foundNone || (nearestPrice && !answered)) return searching ? 'searching' : 'unsearched';
+  if (nearestPrice) return 'out_of_budget';
+  if (stillReading) return 'still_reading';
+  if (item.emptiedBy) return 'filtered';
+  return matches.length > 0 ? 'all_dismissed' : 'nothing_close';
 }
 
 export function filterItem(item: HeldItem, position: number, filter: Filter): ResultItem {

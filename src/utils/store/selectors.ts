@@ -1,4 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
+import isEmpty from 'lodash/isEmpty';
 import orderBy from 'lodash/orderBy';
 import type { Profile } from '../../../core/api/account';
 import { hasAccess, statusAt, type EntitlementStatus } from '../../../core/entitlement';
@@ -13,6 +14,12 @@ export const selectPrompt = (state: RootState): Prompt | null => state.app.promp
 export const selectNotice = (state: RootState): { message: string } | null => state.app.notices[0] ?? null;
 export const selectProfile = (state: RootState): Profile | null => state.account.profile;
 export const selectRates = (state: RootState): Rates | null => state.account.rates;
+
+/** Changes whenever the profile's sizes, country or second-hand switch do. Undefined while none is set. */
+export const selectFilters = createSelector([selectProfile], (profile): string | undefined => {
+  const { sizes, country, newOnly } = profile ?? {};
+  return !isEmpty(sizes) || country || newOnly ? JSON.stringify([sizes, country, newOnly]) : undefined;
+});
 
 export const selectCurrencies = createSelector([selectRates, selectProfile], (rates, profile): string[] =>
   [...new Set([...Object.keys(rates?.perEuro ?? {}), ...(profile ? [profile.currency] : [])])].sort(),

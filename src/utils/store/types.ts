@@ -1,3 +1,4 @@
+import type { Choices } from '../../../core/api/look';
 import type { Match, NewSignal, Snapshot } from '../../../core/api/products';
 import type { Collection, CollectionForm, Entry, Favourite } from '../../../core/api/saved';
 import type { Item, ScanSummary } from '../../../core/api/scans';
@@ -33,18 +34,32 @@ export interface ScanRecord extends Omit<ScanSummary, 'photo'> {
   resetAt?: string;
 }
 
+/** Its `options` also hold the shopper's fixed pick. */
 export interface HeldItem extends Item {
   /** The latest reply had no matches for it, whatever is left from earlier ones. */
   foundNone?: boolean;
+  /** The product that the shopper had picked, if the latest reply said that it is gone. */
+  lostPick?: string;
 }
 
 /** A scan's items and every match that the phone holds for them, flattened by normalizr. */
 export interface HeldResult {
   itemIds: string[];
-  items: Record<string, Omit<HeldItem, 'matches'> & { matches: string[] }>;
+  items: Record<string, Omit<HeldItem, 'matches' | 'options'> & { matches: string[]; options?: string[] }>;
   matches: Record<string, Match>;
   /** What the latest reply answered, and the day of the rates that the phone had then. */
-  answered: { done: boolean; budget: Budget; style: Style; at: number; ratesDate: string | null };
+  answered: {
+    done: boolean;
+    budget: Budget;
+    style: Style;
+    at: number;
+    ratesDate: string | null;
+    /** It was asked under a total, so the items have their options. */
+    whole?: boolean;
+    stillReading?: boolean;
+    /** The value of `selectFilters` then. */
+    filters?: string;
+  };
 }
 
 /** Each list is newest first. */
@@ -65,6 +80,7 @@ export type Edit =
   | { type: 'removeCollection'; collectionId: string }
   | { type: 'addEntry'; entry: Entry }
   | { type: 'removeEntry'; collectionId: string; refId: string }
+  | { type: 'chooseLook'; scanId: string; choices: Choices }
   | { type: 'cancelScan'; scanId: string };
 
 export interface Dismissal {

@@ -4,13 +4,14 @@ import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
 import type { ScanQuery } from '../../../core/api/scans';
 import { toFailure, type Failure } from '../api/failure';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { selectDismissedStyles } from './selectors';
+import { selectDismissedStyles, selectFilters } from './selectors';
 import type { Thunk } from './thunk';
 import { refreshResult, restoreResult } from './thunks/results';
 
-const SLIDER_REST_MS = 200;
+export const SLIDER_REST_MS = 200;
 /** Spares the result screen from asking again for what Analysing has just received. */
 const FRESH_FOR_MS = 2000;
+const STILL_READING_PAUSE_MS = 5000;
 
 interface ResultRequest {
   cacheRead: boolean;
@@ -20,15 +21,19 @@ interface ResultRequest {
   reload(): void;
 }
 
+/** One total brings the options for all, so the phone never asks about another. */
+export const ANY_TOTAL = { total: 0 };
+
 const isFresh =
   (scanId: string, query: ScanQuery): Thunk<boolean> =>
   (_, getState) => {
     const answered = getState().results[scanId]?.answered;
     if (!answered?.done || Date.now() - answered.at > FRESH_FOR_MS) return false;
-    return isEqual({ ...answered.budget, style: answered.style }, query);
+    if (answered.filters !== selectFilters(getState())) return false;
+    return isEqual({ ...answered.budget, style: answered.style, ...(answered.whole && ANY_TOTAL) }, query);
   };
 
-/** Reads a scan from the cache, then asks the server for it whenever the query or the dismissals come to rest. */
+/** Reads a scan from the cache, then asks the server for it whenever the query, the filters or the dismissals change. */
 export function useResultRequest(scanId: string, query: ScanQuery, wanted: boolean): ResultRequest {
   const dispatch = useAppDispatch();
   const [restoredId, setRestoredId] = useState<string>();
@@ -38,10 +43,11 @@ export function useResultRequest(scanId: string, query: ScanQuery, wanted: boole
   }, [dispatch, scanId]);
 
   const dismissed = useAppSelector(selectDismissedStyles);
+  const filters = useAppSelector(selectFilters);
   const [attempt, setAttempt] = useState(0);
   const request = useMemo(
-    () => (wanted ? { query, dismissed, attempt } : null),
-    [wanted, query, dismissed, attempt],
+    () => (wanted ? { query, dismissed, filters, attempt } : null),
+    [wanted, query, dismissed, filters, attempt],
   );
   const [outcome, setOutcome] = useState<{ request: unknown; failure: Failure | null }>();
   const hasAsked = useRef(false);
@@ -71,5 +77,13 @@ export function useResultRequest(scanId: string, query: ScanQuery, wanted: boole
 
   const reload = useCallback(() => setAttempt((count) => count + 1), []);
   const settled = outcome?.request === request;
+
+  const stillReading = useAppSelector((state) => state.results[scanId]?.answered.stillReading);
+  useEffect(() => {
+    if (!stillReading || !settled) return;
+    const timer = setTimeout(reload, STILL_READING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [stillReading, settled, reload]);
+
   return { cacheRead, pending: wanted && !settled, failure: settled ? outcome.failure : null, reload };
 }

@@ -1,46 +1,63 @@
 import isEqual from 'lodash/isEqual';
-import { useMemo } from 'react';
-import { totalPrice, type DisplayPrice } from '../../../core/money';
+import { useEffect, useMemo } from 'react';
+import type { ScanLook } from '../../../core/api/look';
+import { priceOfLook } from '../../../core/look';
 import { failureOf, type Failure } from '../api/failure';
-import { useAppSelector } from './hooks';
+import { useAppDispatch, useAppSelector } from './hooks';
 import { filterItem, hasTodaysPrices, prepareItems, type ResultItem } from './resultView';
-import { selectDismissedStyles, selectOnline, selectProfile, selectRates, selectScan } from './selectors';
+import {
+  selectDismissedStyles,
+  selectFilters,
+  selectOnline,
+  selectProfile,
+  selectRates,
+  selectScan,
+} from './selectors';
+import { noteLookPrice } from './thunks/choices';
 import type { ScanRecord } from './types';
-import { useResultRequest } from './useResultRequest';
-import { useScanFilter, type ScanFilter } from './useScanFilter';
+import { useLook } from './useLook';
+import { ANY_TOTAL, useResultRequest } from './useResultRequest';
+import { useScanChoices, type ScanChoices } from './useScanChoices';
 
 export type { ResultItem };
 
 const OFFLINE = failureOf('offline');
 
-export interface ScanResult extends ScanFilter {
+export interface ScanResult extends ScanChoices {
+  scanId: string;
   scan: ScanRecord | undefined;
   items: ResultItem[];
-  /** What the top match of each item costs together. */
-  total: DisplayPrice | null;
+  look: ScanLook;
   /** There is nothing to show yet. */
   loading: boolean;
   /** The server could not be asked. Any `items` are still right for the budget. */
   failure: Failure | null;
   /** The lists may lack products, because the search for this budget failed. */
   incomplete: boolean;
+  /** The look is fitted from what the phone holds, and a reply may yet change it. */
+  provisional: boolean;
+  /** The shops are still being read, and the lists fill in by themselves. */
+  stillReading: boolean;
   reload(): void;
 }
 
-/** A scan's items under its own budget and style: at once from what the phone holds, then completed by the server. */
+/** A scan's items and look under its own choices: at once from what the phone holds, then completed by the server. */
 export function useScanResult(scanId: string): ScanResult {
+  const dispatch = useAppDispatch();
   const scan = useAppSelector((state) => selectScan(state, scanId));
   const held = useAppSelector((state) => state.results[scanId]);
   const dismissedStyles = useAppSelector(selectDismissedStyles);
   const preferredCategories = useAppSelector(selectProfile)?.preferredCategories;
+  const filters = useAppSelector(selectFilters);
   const rates = useAppSelector(selectRates);
   const online = useAppSelector(selectOnline);
 
-  const filter = useScanFilter();
-  const { budget, style } = filter;
+  const choices = useScanChoices(scanId);
+  const { budget, style } = choices;
   const { currency } = budget;
+  const whole = choices.limit !== null;
   const isDone = scan?.status === 'done';
-  const query = useMemo(() => ({ ...budget, style }), [budget, style]);
+  const query = useMemo(() => ({ ...budget, style, ...(whole && ANY_TOTAL) }), [budget, style, whole]);
   const request = useResultRequest(scanId, query, isDone && online);
 
   const prepared = useMemo(
@@ -51,30 +68,34 @@ export function useScanResult(scanId: string): ScanResult {
     [held, currency, rates, style, preferredCategories],
   );
 
-  const done = held?.answered.done ?? false;
-  const answered = !!held && hasTodaysPrices(held, currency, rates) && isEqual(held.answered.budget, budget);
+  const reply = held?.answered.done ? held.answered : undefined;
+  const done = reply !== undefined && reply.filters === filters;
+  const answered = done && hasTodaysPrices(held!, currency, rates) && isEqual(reply.budget, budget);
+  const stillReading = reply?.stillReading ?? false;
   const searching = request.pending || !isDone;
-  const items = useMemo(
-    () =>
-      prepared.map((item, position) =>
-        filterItem(item, position, { budget, style, dismissedStyles, done, answered, searching }),
-      ),
-    [prepared, budget, style, dismissedStyles, done, answered, searching],
-  );
-  const total = useMemo(
-    () => totalPrice(items.flatMap(({ matches }) => matches[0]?.displayPrice ?? [])),
-    [items],
-  );
+  const items = useMemo(() => {
+    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching };
+    return prepared.map((item, position) => filterItem(item, position, filter));
+  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching]);
+
+  const look = useLook(prepared, choices, dismissedStyles);
+  const atRest = reply !== undefined && !searching && !choices.sliding;
+  useEffect(() => {
+    if (atRest) dispatch(noteLookPrice(scanId, look.picks.length > 0 ? priceOfLook(look) : null));
+  }, [dispatch, scanId, atRest, look]);
 
   const failure = isDone && request.cacheRead && !online ? OFFLINE : request.failure;
   return {
-    ...filter,
+    ...choices,
+    scanId,
     scan,
     items,
-    total,
-    loading: isDone && !done && !failure,
+    look,
+    loading: isDone && !reply && !failure,
     failure,
     incomplete: failure !== null && !answered,
+    provisional: !answered || reply.style !== style || (whole && !reply.whole),
+    stillReading,
     reload: request.reload,
   };
 }

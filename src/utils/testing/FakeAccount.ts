@@ -1,12 +1,14 @@
 import minBy from 'lodash/minBy';
 import type { Entitlement, Profile } from '../../../core/api/account';
-import type { NewSignal } from '../../../core/api/products';
+import type { Match, NewSignal } from '../../../core/api/products';
 import type { Collection, Entry, Favourite } from '../../../core/api/saved';
 import type { Scan, ScanQuery, ScanSummary } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
 import type { EntitlementStatus, Plan } from '../../../core/entitlement';
+import { NO_CHOICES, termsOf } from '../../../core/choices';
+import { frontier, nameOfLook, planLooks, type Piece } from '../../../core/look';
 import { displayPrice, toMinor, type Rates } from '../../../core/money';
-import { rank } from '../../../core/ranking';
+import { rank, scoreOf } from '../../../core/ranking';
 import { newId } from '../api/newId';
 import { profileOf, type Garment } from './samples';
 
@@ -30,6 +32,7 @@ export class FakeAccount {
   entries: Entry[] = [];
   signals: NewSignal[] = [];
   deleted = false;
+  stillReading = false;
 
   constructor(status: EntitlementStatus, profile: Partial<Profile> = {}) {
     this.profile = profileOf(profile);
@@ -53,6 +56,7 @@ export class FakeAccount {
       photo: { width: 1200, height: 1600 },
       itemCount: outfit.length,
       revision: 1,
+      name: nameOfLook(outfit),
       garments: outfit.map((garment) => ({ ...garment, id: newId() })),
       ...fields,
     };
@@ -62,27 +66,39 @@ export class FakeAccount {
 
   answer(scan: FakeScan, query: ScanQuery, rates: Rates): Scan {
     const { profile } = this;
-    const {
-      min = profile.budgetMin,
-      max = profile.budgetMax,
-      currency = profile.currency,
-      style = profile.style,
-    } = query;
+    const choices = scan.choices ?? NO_CHOICES;
+    const saved = { min: profile.budgetMin, max: profile.budgetMax, currency: profile.currency };
+    const terms = termsOf(choices, { budget: saved, style: profile.style }, rates);
+    const limit = query.total ?? (choices.total?.active ? terms.total : null);
+    const band = limit === null ? terms.budget : terms.band;
+    const { min = band.min, max = band.max, currency = profile.currency, style = terms.style } = query;
     const budget = { min, max, currency };
     const dismissed = this.signals
       .filter(({ event }) => event === 'dismiss')
       .map((signal) => signal.productMatchId);
+    const pieces: Piece<Match>[] = [];
     const items = scan.garments.map(({ products, ...garment }, index) => {
       const priced = (scan.status === 'done' ? products : [])
         .filter(({ id }) => !dismissed.includes(id))
         .map((product) => {
           const money = { minor: toMinor(product.price, product.currency), currency: product.currency };
-          return { ...product, displayPrice: displayPrice(money, currency, rates)! };
+          return {
+            ...product,
+            score: scoreOf(product, style),
+            displayPrice: displayPrice(money, currency, rates)!,
+          };
         });
-      const matches = rank(
-        priced.filter((product) => withinBudget(product.displayPrice, budget)),
-        style,
-      );
+      const candidates = priced.filter((product) => withinBudget(product.displayPrice, budget));
+      const matches = rank(candidates, style);
+      const picked = choices.picks.find(({ itemId }) => itemId === garment.id);
+      const fixed = priced.find(({ id }) => id === picked?.productId);
+      pieces.push({
+        ...garment,
+        itemId: garment.id,
+        candidates,
+        fixed,
+        skipped: choices.skips.includes(garment.id),
+      });
       const nearest = minBy(priced, ({ displayPrice: { amount } }) => Math.max(min - amount, amount - max));
       const nearestPrice = (matches.length === 0 && nearest?.displayPrice) || null;
       return {
@@ -91,8 +107,13 @@ export class FakeAccount {
         box: { x: 0.3, y: 0.1 + index / 8, w: 0.4, h: 0.12 },
         matches,
         nearestPrice,
+        options: limit === null ? undefined : frontier(candidates),
       };
     });
-    return { ...scan, budget, style, items };
+    const lost = choices.picks.filter((pick) =>
+      pieces.some(({ itemId, fixed }) => itemId === pick.itemId && !fixed),
+    );
+    const look = { ...planLooks(pieces, currency)(limit), lost };
+    return { ...scan, budget, style, items, look, stillReading: this.stillReading };
   }
 }

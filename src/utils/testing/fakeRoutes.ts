@@ -3,6 +3,7 @@ import remove from 'lodash/remove';
 import { profileChangeSchema } from '../../../core/api/account';
 import { pageQuerySchema } from '../../../core/api/common';
 import type { ErrorCode } from '../../../core/api/errors';
+import { choicesSchema } from '../../../core/api/look';
 import { newSignalSchema } from '../../../core/api/products';
 import {
   collectionChangeSchema,
@@ -12,6 +13,7 @@ import {
 } from '../../../core/api/saved';
 import { linkScanSchema, photoScanFieldsSchema, scanQuerySchema } from '../../../core/api/scans';
 import { convertBudget } from '../../../core/budget';
+import { isLater } from '../../../core/choices';
 import { nameKey } from '../../../core/collectionName';
 import { hasAccess } from '../../../core/entitlement';
 import type { FakeAccount } from './FakeAccount';
@@ -115,6 +117,11 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
     const { after = -1, ...filter } = scanQuerySchema.parse(query);
     if (scan.status === 'analysing' && scan.revision <= after) await server.nextScanChange();
     return account.answer(scan, filter, server.rates);
+  },
+  'PUT /scans/:id/choices': ({ account, ids, body }) => {
+    const [scan, sent] = [find(account.scans, ids[0]), choicesSchema.parse(body)];
+    if (!scan.choices || !isLater(scan.choices, sent)) scan.choices = sent;
+    return scan.choices;
   },
   'POST /scans/:id/cancel': ({ server, account, ids }) => {
     const scan = find(account.scans, ids[0]);

@@ -1,7 +1,9 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import type { Page } from '../../../../core/api/common';
 import type { ScanSummary } from '../../../../core/api/scans';
+import { isLater } from '../../../../core/choices';
 import type { LoadStatus, ScanRecord } from '../types';
 import { savedReceived } from './saved';
 import { sessionClosed, sessionOpened } from './session';
@@ -14,12 +16,18 @@ interface ScansState {
 
 const initialState: ScansState = { byId: {}, nextCursor: null, status: 'loading' };
 
+/** Choices have their own date, since they do not raise a scan's revision. */
+function latestChoices({ choices: own }: ScanRecord, { choices: sent }: ScanSummary): ScanSummary['choices'] {
+  return own && (!sent || isLater(own, sent) || isEqual(own, sent)) ? own : sent;
+}
+
 /**
  * The phone's own word (cancelled, timed out, being retried) stands until the server has newer news.
  * A scan that is being analysed is left to the run that follows it. A cancel can come too late.
  */
 function merge({ byId }: ScansState, summary: ScanSummary, inHistory: boolean): void {
   const known = byId[summary.id];
+  const choices = known ? latestChoices(known, summary) : summary.choices;
   const finished = summary.status === 'done' || summary.status === 'failed';
   if (
     known &&
@@ -28,10 +36,18 @@ function merge({ byId }: ScansState, summary: ScanSummary, inHistory: boolean): 
       : known.status === 'analysing' || known.revision >= summary.revision)
   ) {
     known.inHistory ||= inHistory;
+    known.name ??= summary.name;
+    known.choices = choices;
     return;
   }
   const status = summary.status === 'pending' ? 'analysing' : summary.status;
-  byId[summary.id] = { ...summary, status, sent: true, inHistory: inHistory || Boolean(known?.inHistory) };
+  byId[summary.id] = {
+    ...summary,
+    choices,
+    status,
+    sent: true,
+    inHistory: inHistory || Boolean(known?.inHistory),
+  };
 }
 
 export const scansSlice = createSlice({

@@ -1,10 +1,11 @@
-import type { Scan, ScanQuery } from '../../../../core/api/scans';
+import { scanSummarySchema, type Scan, type ScanQuery } from '../../../../core/api/scans';
 import { FailureError } from '../../api/failure';
 import { RESULT_PREFIX } from '../cache/sections';
 import { readValue } from '../cache/storage';
 import { holdResult } from '../heldResult';
-import { selectDismissedStyles } from '../selectors';
+import { selectDismissedStyles, selectFilters, selectScan } from '../selectors';
 import { resultReceived, resultRestored } from '../slices/results';
+import { summaryReceived } from '../slices/scans';
 import type { Thunk } from '../thunk';
 import type { Edit, HeldResult } from '../types';
 import { sendEdits } from './sendEdits';
@@ -17,6 +18,8 @@ export const receiveResult =
       earlier: results[scan.id],
       ratesDate: account.rates?.date ?? null,
       dismissedStyles: selectDismissedStyles(getState()),
+      filters: selectFilters(getState()),
+      picks: selectScan(getState(), scan.id)?.choices?.picks,
     };
     dispatch(resultReceived({ scanId: scan.id, result: holdResult(scan, context) }));
   };
@@ -38,6 +41,8 @@ export const refreshResult =
   (scanId: string, query: ScanQuery, signal: AbortSignal): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
     const unsent = getState().saved.outbox.some(changesMatches) && (await dispatch(sendEdits()));
-    dispatch(receiveResult(await api.scan(scanId, query, signal)));
+    const scan = await api.scan(scanId, query, signal);
+    dispatch(summaryReceived(scanSummarySchema.parse(scan)));
+    dispatch(receiveResult(scan));
     if (unsent) throw new FailureError(unsent);
   };

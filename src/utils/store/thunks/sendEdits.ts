@@ -37,6 +37,8 @@ export const sendEdit =
       }
       case 'removeEntry':
         return api.removeEntry(edit.collectionId, edit.refId);
+      case 'chooseLook':
+        return api.storeChoices(edit.scanId, edit.choices);
       case 'cancelScan':
         return dispatch(summaryReceived(await api.cancelScan(edit.scanId)));
     }

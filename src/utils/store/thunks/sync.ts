@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
+import { countryOfLocale } from '../../../../core/countries';
 import { accountChanged } from '../slices/account';
 import { savedFailed, savedReceived } from '../slices/saved';
 import { createTask, type Thunk } from '../thunk';
@@ -30,7 +31,10 @@ export const refreshSaved = createTask('sync/saved', async (_, { dispatch, extra
 
 const refreshProfile = createTask('sync/profile', async (_, { dispatch, getState, extra }) => {
   const before = getState().account.profile;
-  const profile = await extra.api.profile();
+  const stored = await extra.api.profile();
+  // A shopper's country starts as the phone's region.
+  const country = stored.country === null && countryOfLocale(Intl.NumberFormat().resolvedOptions().locale);
+  const profile = country ? await extra.api.changeProfile({ country }).catch(() => stored) : stored;
   // A change made while the request was out is newer than its reply.
   if (getState().account.profile === before && !isEqual(profile, before))
     dispatch(accountChanged({ profile }));

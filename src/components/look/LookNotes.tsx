@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { useAppDispatch } from '../../utils/store/hooks';
+import { chooseForItem } from '../../utils/store/thunks/choices';
+import type { ScanResult } from '../../utils/store/useScanResult';
+import { Note } from '../Note';
+import { TextLink } from '../TextLink';
+
+/** What has changed, or may yet change, the look without the shopper's say. */
+export function LookNotes({ result }: { result: ScanResult }): ReactElement {
+  const dispatch = useAppDispatch();
+  const { scanId, look, stillReading } = result;
+  return (
+    <>
+      {stillReading && <Note text="The shops are still being read. More matches will appear here." />}
+      {look.lost.map(({ itemId, title }) => (
+        <Note key={itemId} text={`“${title}” is no longer available, so the look was refitted.`}>
+          <TextLink label="OK" onPress={() => dispatch(chooseForItem(scanId, itemId, 'best'))} />
+        </Note>
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,22 @@
+import type { ReactElement } from 'react';
+import { formatAmount } from '../../utils/format/money';
+import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
+import { TextLink } from '../TextLink';
+import { useItemChoice } from './useItemChoice';
+
+/** What takes a piece out of the look, or brings it in. */
+export function PieceAction({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement | null {
+  const { scanId, look, setLimit } = result;
+  const chooseForItem = useItemChoice(scanId, item.id);
+  const out = look.leftOut.find(({ itemId }) => itemId === item.id);
+  const link = (label: string, onPress: () => void) => (
+    <TextLink label={label} name={`${label}: ${item.description}`} onPress={onPress} />
+  );
+
+  if (!out) return link('Skip', () => chooseForItem('skip'));
+  if (out.reason === 'skipped') return link('Put back', () => chooseForItem('best'));
+  const { leastLimit } = out;
+  return leastLimit === null
+    ? null
+    : link(`Spend ${formatAmount(leastLimit, look.currency)}`, () => setLimit(leastLimit));
+}

@@ -1,0 +1,69 @@
+import groupBy from 'lodash/groupBy';
+import type { ScanLook } from '../../../core/api/look';
+import { priceOfLook } from '../../../core/look';
+import { totalPrice, type DisplayPrice } from '../../../core/money';
+import type { ResultItem } from '../store/resultView';
+import { formatAmount, formatPrice } from './money';
+import { factsText } from './products';
+
+/** "$138", "$138.50" or "≈ $138.50". */
+export function formatLookPrice({ amount, currency, approximate }: DisplayPrice): string {
+  return (approximate ? '≈\u00A0' : '') + formatAmount(amount, currency);
+}
+
+/** "$138 of $150". */
+export function lookAgainstLimit(look: ScanLook): string {
+  const price = formatLookPrice(priceOfLook(look));
+  return look.limit === null ? price : `${price} of ${formatAmount(look.limit, look.currency)}`;
+}
+
+/** By how much the shopper's own picks pass the total, if they do. */
+export function overText({ total, limit, currency }: ScanLook): string | null {
+  if (limit === null || total <= limit) return null;
+  return `Your picks are ${formatAmount(Number((total - limit).toFixed(3)), currency)} over`;
+}
+
+export const EMPTY_TITLES: Record<NonNullable<ResultItem['empty']>, string> = {
+  searching: 'Searching…',
+  unsearched: "Couldn't search this budget",
+  still_reading: 'Still reading the shops',
+  out_of_budget: 'No matches in budget',
+  filtered: 'Hidden by your settings',
+  nothing_close: 'Nothing close yet',
+  all_dismissed: 'Nothing else close',
+};
+
+export function leftOutText(
+  { reason, leastLimit }: ScanLook['leftOut'][number],
+  { empty }: ResultItem,
+  currency: string,
+): string {
+  if (leastLimit !== null) return `Fits a total of ${formatAmount(leastLimit, currency)}`;
+  if (reason === 'skipped') return 'Skipped';
+  return empty ? EMPTY_TITLES[empty] : 'Only loose matches';
+}
+
+export interface ShopList {
+  retailer: string;
+  picks: ScanLook['picks'];
+  total: DisplayPrice;
+}
+
+/** In the order of each shop's first pick. */
+export function listsByShop({ picks }: ScanLook): ShopList[] {
+  const byShop = groupBy(picks, ({ match }) => `shop ${match.retailer}`);
+  return Object.values(byShop).map((own) => ({
+    retailer: own[0]!.match.retailer,
+    picks: own,
+    total: totalPrice(own.map(({ match }) => match.displayPrice))!,
+  }));
+}
+
+/** The look as a message, with each link on a line of its own so that any app makes it tappable. */
+export function lookAsText(name: string, look: ScanLook): string {
+  const products = look.picks.map(({ match }) => {
+    const details = [formatPrice(match.displayPrice), match.retailer, factsText(match)].filter(Boolean);
+    return `${match.title}\n${details.join(' · ')}\n${match.productUrl}`;
+  });
+  return [`${name}: the look for ${formatLookPrice(priceOfLook(look))}`, ...products].join('\n\n');
+}
