@@ -8,6 +8,8 @@ import type { Mask } from '../server/vision/detection/Mask.ts';
 
 export interface StreetItem {
   label: string;
+  /** Its pixels' value in the photo's mask. */
+  labelIndex: number;
   category: Category;
   box: Box;
   trueMask(): Promise<Mask>;
@@ -15,6 +17,7 @@ export interface StreetItem {
 
 export interface StreetPhoto {
   path: string;
+  maskPath: string;
   items: StreetItem[];
   /** Suits, socks and the like, which have no category. */
   unscored: Box[];
@@ -32,15 +35,11 @@ interface Annotation {
 const readJson = <T>(name: string): T => JSON.parse(readFileSync(dataPath('street', name), 'utf8'));
 
 async function readMask(
-  image: string,
+  path: string,
   labelIndex: number,
   [left, top, width, height]: PixelBox,
 ): Promise<Omit<Mask, 'region'>> {
-  const indices = await sharp(dataPath('street', 'masks', `${parse(image).name}.png`))
-    .extract({ left, top, width, height })
-    .extractChannel(0)
-    .raw()
-    .toBuffer();
+  const indices = await sharp(path).extract({ left, top, width, height }).extractChannel(0).raw().toBuffer();
   return { width, height, weights: Float32Array.from(indices, (index) => Number(index === labelIndex)) };
 }
 
@@ -54,15 +53,17 @@ export function streetPhotos(split: 'train' | 'dev'): StreetPhoto[] {
       w: w / width,
       h: h / height,
     });
+    const maskPath = dataPath('street', 'masks', `${parse(image).name}.png`);
     return {
       path: dataPath('street', image),
+      maskPath,
       items: items.flatMap(({ label, category, box: pixels }) => {
-        const box = fractions(pixels);
+        const [box, labelIndex] = [fractions(pixels), labels.indexOf(label)];
         const trueMask = async (): Promise<Mask> => ({
           region: box,
-          ...(await readMask(image, labels.indexOf(label), pixels)),
+          ...(await readMask(maskPath, labelIndex, pixels)),
         });
-        return category ? [{ label, category, box, trueMask }] : [];
+        return category ? [{ label, labelIndex, category, box, trueMask }] : [];
       }),
       unscored: items.filter(({ category }) => !category).map(({ box }) => fractions(box)),
     };
