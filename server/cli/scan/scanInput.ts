@@ -8,7 +8,6 @@ import type { Rates } from '../../../core/money.ts';
 import { findLink } from '../../../core/sharedText.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
 import { messageOf, Refusal } from '../../errors.ts';
-import { readLink } from '../../links/readLink.ts';
 import type { Services } from '../../services.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Detector, Photo, Vision } from '../../vision/types.ts';
@@ -78,7 +77,7 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
   let deadline: AbortSignal | undefined;
   try {
     const { url, photo, product } = isLink
-      ? await readLink(services.fetch, input, signal)
+      ? await (await import('../../links/readLink.ts')).readLink(services.fetch, input, signal)
       : { url: null, photo: await readPhotoFile(path), product: undefined };
     scan.sourceUrl = url;
     scan.photo = { width: photo.width, height: photo.height };
