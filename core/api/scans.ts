@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { ALL_KINDS } from '../kinds.ts';
 import { SHARED_TEXT_LENGTH } from '../limits.ts';
 import { CATEGORIES, STYLES } from '../taxonomy.ts';
 import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
@@ -33,6 +34,10 @@ export const itemSchema = z.object({
   colour: z.string(),
   description: z.string(),
   box: boxSchema,
+  /** Finer than the category, where it is known. */
+  kind: z.enum(ALL_KINDS).optional(),
+  /** A point on the piece itself, for its number. */
+  anchor: pointSchema.optional(),
   /** Empty until the scan is done. */
   matches: z.array(matchSchema),
   /**
@@ -46,6 +51,10 @@ export const itemSchema = z.object({
   options: z.array(matchSchema).optional(),
 });
 export type Item = z.infer<typeof itemSchema>;
+
+/** Someone in the photo who is large enough to shop. `read` is true once their outfit is among the items. */
+export const personSchema = z.object({ box: boxSchema, read: z.boolean() });
+export type Person = z.infer<typeof personSchema>;
 
 /** A row of GET /scans, and the reply of POST /scans/:id/cancel and /retry. */
 export const scanSummarySchema = z.object({
@@ -84,6 +93,7 @@ export const scanSchema = scanSummarySchema.extend({
   budget: z.object({ min: z.number(), max: z.number(), currency: z.string() }),
   style: z.enum(STYLES),
   items: z.array(itemSchema),
+  people: z.array(personSchema).optional(),
   look: lookSchema.optional(),
   original: originalSchema.nullable().optional(),
   /** Some of the shops' products cannot be searched yet, so a later reading may find more. */

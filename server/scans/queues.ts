@@ -1,6 +1,7 @@
 import type { Queue } from 'pg-boss';
 
 export const SCAN_QUEUE = 'scan';
+export const POINTING_QUEUE = 'scan-pointing';
 export const UPKEEP_QUEUE = 'scan-upkeep';
 
 /** A job's id is its attempt's. */
@@ -12,13 +13,13 @@ const MINUTE = 60;
 
 export const SCAN_QUEUES: Queue[] = [
   // A job is never run again: its deadline would have passed before pg-boss noticed a dead worker.
-  {
-    name: SCAN_QUEUE,
+  ...[SCAN_QUEUE, POINTING_QUEUE].map((name) => ({
+    name,
     notify: true,
     retryLimit: 0,
     expireInSeconds: MINUTE,
     retentionSeconds: MINUTE,
     deleteAfterSeconds: MINUTE,
-  },
+  })),
   { name: UPKEEP_QUEUE, policy: 'short', retryLimit: 0, deleteAfterSeconds: MINUTE },
 ];

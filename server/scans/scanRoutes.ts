@@ -13,6 +13,7 @@ import { clearHistory } from './clearHistory.ts';
 import { createScanIntake } from './intake/createScanIntake.ts';
 import { hangUpSignal } from '../http/hangUpSignal.ts';
 import { newScanRoute } from './intake/newScanRoute.ts';
+import { pointingRoutes } from './pointing/pointingRoutes.ts';
 import { readScan } from './reading/readScan.ts';
 import { retryScan } from './intake/retryScan.ts';
 import { cancelScan, failOverdueScans, isScan } from './scanState.ts';
@@ -133,6 +134,7 @@ export async function scanRoutes(app: App, services: Services, billing: Billing)
   await app.register((scope: App) => newScanRoute(scope, createScanIntake(services, billing)));
   resultRoute(app, services);
   historyRoutes(app, services);
+  pointingRoutes(app, services, billing);
 
   const action = { params: idParamsSchema, response: { 200: scanSummarySchema } };
   app.post(

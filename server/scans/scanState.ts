@@ -10,7 +10,7 @@ import {
 } from 'kysely';
 import type { ScanFailure } from '../../core/api/scans.ts';
 import type { Db, Tables } from '../db/tables.ts';
-import type { Analysis } from './worker/analysePhoto.ts';
+import type { Findings } from './worker/analysePhoto.ts';
 import { withItem, type StoredOriginal } from './original.ts';
 import { packProbe } from './storedProbes.ts';
 import type { ScanTable, StoredItem } from './tables.ts';
@@ -62,7 +62,7 @@ export async function showItems(db: Db, attempt: Attempt, items: StoredItem[]): 
 export async function finishScan(
   db: Db,
   attempt: Attempt,
-  { items, version, probes }: Analysis,
+  { items, version, probes, people }: Findings,
   original?: StoredOriginal | null,
 ): Promise<void> {
   const packed = probes.map((ofItem) => ofItem.map(packProbe));
@@ -71,6 +71,7 @@ export async function finishScan(
       status: 'done',
       recipeVersion: version,
       probes: JSON.stringify(packed),
+      people: JSON.stringify(people),
       original: original ? JSON.stringify(withItem(original, items)) : undefined,
     })
     .execute();

@@ -1,6 +1,6 @@
 import type { ColumnType, Generated } from 'kysely';
 import type { Choices } from '../../core/api/look.ts';
-import type { ScanFailure, ScanStatus, SourceType } from '../../core/api/scans.ts';
+import type { Person, ScanFailure, ScanStatus, SourceType } from '../../core/api/scans.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import type { Sighting } from '../vision/types.ts';
 import type { StoredOriginal } from './original.ts';
@@ -40,6 +40,7 @@ export interface ScanTable {
   errorCode: ScanFailure | null;
   revision: Generated<number>;
   items: Json<StoredItem[]>;
+  people: Json<Person[]>;
   recipeVersion: string | null;
   /** Once the scan is done: each item's probes, in the order of `items`. */
   probes: Json<StoredProbe[][] | null>;

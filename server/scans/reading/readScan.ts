@@ -26,7 +26,7 @@ export async function readScan(
   const [row, saved, rates] = await Promise.all([
     services.db
       .selectFrom('scan')
-      .select([...SUMMARY_COLUMNS, 'recipeVersion', 'probes', 'original'])
+      .select([...SUMMARY_COLUMNS, 'people', 'recipeVersion', 'probes', 'original'])
       .where(isScan(key))
       .executeTakeFirstOrThrow(noSuchScan),
     loadShopper(services, key.userId),
@@ -46,5 +46,5 @@ export async function readScan(
   const original = row.original && toOriginal(row.original, { url: row.sourceUrl!, items }, currency, rates);
   const search = { shopper: { ...saved, budget, style }, rates, original, wishes: { ...choices, limit } };
   const shopped = analysis ? await shopLook(services, analysis, search) : unshopped(items, limit, currency);
-  return { ...toSummary(row), budget, style, original, ...shopped };
+  return { ...toSummary(row), budget, style, original, people: row.people, ...shopped };
 }

@@ -19,13 +19,18 @@ export interface Shopped {
   look: ScanLook;
 }
 
-const toItem = ({ id, category, colour, description, box }: StoredItem, index: number): Item => ({
+const toItem = (
+  { id, category, colour, description, box, kind, anchor }: StoredItem,
+  index: number,
+): Item => ({
   id,
   index,
   category,
   colour,
   description,
   box,
+  kind: kind ?? undefined,
+  anchor,
   matches: [],
   nearestPrice: null,
 });

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import type { ScanFailure } from '../../../core/api/scans.ts';
+import type { Box, Person, ScanFailure } from '../../../core/api/scans.ts';
+import { centreOf, holds } from '../../../core/boxes.ts';
 import { Refusal } from '../../errors.ts';
 import type { Detector, Photo, Probe, Sighting, Vision } from '../../vision/types.ts';
 import type { StoredItem } from '../tables.ts';
@@ -10,6 +11,10 @@ export interface Analysis {
   version: string;
   /** Each item's, in the same order. */
   probes: Probe[][];
+}
+
+export interface Findings extends Analysis {
+  people: Person[];
 }
 
 export interface AnalysisOptions {
@@ -23,11 +28,20 @@ export interface AnalysisOptions {
 const withIds = (sightings: Sighting[]): StoredItem[] =>
   sightings.map((sighting) => ({ id: randomUUID(), ...sighting }));
 
+/** Claude may choose another person than we would, so the one who was read is whoever has most of the items. */
+function withWearer(people: readonly Box[], items: readonly Sighting[]): Person[] {
+  const counts = people.map(
+    (person) => items.filter(({ box, anchor = centreOf(box) }) => holds(person, anchor)).length,
+  );
+  const wearer = counts.indexOf(Math.max(1, ...counts));
+  return people.map((box, index) => ({ box, read: index === wearer }));
+}
+
 /** Every model call of a scan, for the worker and the command line alike. */
 export async function analysePhoto(
   photo: Photo,
   { vision, detector, signal, onItems }: AnalysisOptions,
-): Promise<Analysis> {
+): Promise<Findings> {
   // Passes that were started ahead are dropped when the detector fails or finds nothing.
   const finished = new AbortController();
   try {
@@ -38,11 +52,12 @@ export async function analysePhoto(
       if (guess.length > 0 && onItems) guessShown = onItems(withIds(guess)).catch(() => {});
     });
     const items = withIds(sightings);
-    const [probes] = await Promise.all([
+    const [probes, people] = await Promise.all([
       Promise.all(sightings.map((sighting) => view.probes(sighting))),
+      view.people(),
       guessShown.then(() => onItems?.(items)),
     ]);
-    return { items, version: vision.recipe.version, probes };
+    return { items, version: vision.recipe.version, probes, people: withWearer(people, items) };
   } finally {
     finished.abort();
   }

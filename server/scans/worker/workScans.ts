@@ -1,16 +1,35 @@
-import type { Job } from 'pg-boss';
+import type { Job, PgBoss } from 'pg-boss';
 import type { Services } from '../../services.ts';
 import type { Vision } from '../../vision/types.ts';
 import { pruneLedger } from '../intake/allowance.ts';
 import { Announcements } from '../Announcements.ts';
 import { chooseDetector } from './chooseDetector.ts';
 import { removeUnheldScans } from '../clearHistory.ts';
-import { SCAN_QUEUE, UPKEEP_QUEUE, type ScanJob } from '../queues.ts';
+import { answerPointing, type PointingJob } from '../pointing/answerPointing.ts';
+import { POINTING_QUEUE, SCAN_QUEUE, UPKEEP_QUEUE, type ScanJob } from '../queues.ts';
 import { runAttempt } from './runAttempt.ts';
 import { removeDuePhotos } from '../strayPhotos.ts';
 
 /** A notification starts a scan at once. Polling only covers one that was lost, well inside the deadline. */
 const POLLING = { pollingIntervalSeconds: 1, notifyPollingIntervalSeconds: 5 };
+const POINTINGS_AT_ONCE = 2;
+
+/**
+ * After a job, pg-boss sleeps until the next notification or poll even with more jobs waiting. So each worker
+ * wakes itself, which takes its id; `localConcurrency` would give only the first one's.
+ */
+async function workAtOnce<Data>(
+  boss: PgBoss,
+  queue: string,
+  workers: number,
+  run: (job: Job<Data>) => Promise<void>,
+): Promise<void> {
+  for (let started = 0; started < workers; started++) {
+    const workerId: string = await boss.work<Data>(queue, POLLING, async ([job]) => {
+      await run(job!).finally(() => boss.notifyWorker(workerId));
+    });
+  }
+}
 
 async function workUpkeep(services: Services): Promise<void> {
   await services.boss.schedule(UPKEEP_QUEUE, '*/5 * * * *');
@@ -34,12 +53,9 @@ export async function workScans(services: Services, vision: Vision): Promise<voi
     await runAttempt(services, { vision, detector }, { scanId, attemptId }, unwanted).finally(unwatch);
   }
 
-  // After a job, pg-boss sleeps until the next notification or poll even with more jobs waiting. So each worker
-  // wakes itself, which takes its id; `localConcurrency` would give only the first one's.
-  for (let started = 0; started < scansAtOnce; started++) {
-    const workerId: string = await boss.work<ScanJob>(SCAN_QUEUE, POLLING, async ([job]) => {
-      await run(job!).finally(() => boss.notifyWorker(workerId));
-    });
-  }
+  await workAtOnce(boss, SCAN_QUEUE, scansAtOnce, run);
+  await workAtOnce<PointingJob>(boss, POINTING_QUEUE, POINTINGS_AT_ONCE, (job) =>
+    answerPointing(services, vision, job),
+  );
   await workUpkeep(services);
 }

@@ -1,0 +1,3 @@
+export default /* sql */ `
+alter table scan add column people jsonb not null default '[]';
+`;
