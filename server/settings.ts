@@ -42,8 +42,7 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
-/** Apple and RevenueCat. `demo` fills these in from its stand-ins. */
-export const outsideSettingsSchema = z.object({
+export const appleSettingsSchema = z.object({
   APPLE_TEAM_ID: text,
   APPLE_KEY_ID: text,
   APPLE_PRIVATE_KEY: text
@@ -53,19 +52,29 @@ export const outsideSettingsSchema = z.object({
   APPLE_SERVICES_ID: text,
   APPLE_REDIRECT_URI: z.url('must be an address'),
   APPLE_URL: address.default('https://appleid.apple.com'),
+});
+export type AppleSettings = z.infer<typeof appleSettingsSchema>;
+
+export const revenueCatSettingsSchema = z.object({
   REVENUECAT_SECRET_KEY: text,
   REVENUECAT_WEBHOOK_AUTHORIZATION: text,
   REVENUECAT_URL: address.default('https://api.revenuecat.com'),
 });
+
+/** `demo` fills these in from its stand-ins. */
+export const outsideSettingsSchema = appleSettingsSchema.extend(revenueCatSettingsSchema.shape);
 export type OutsideSettings = z.infer<typeof outsideSettingsSchema>;
 
-/** Names every setting that is missing or wrong, never its value. An empty one counts as not set. */
+/** An empty setting counts as not set. */
+export const parseSettings = <T>(schema: z.ZodType<T>, environment: Environment): z.ZodSafeParseResult<T> =>
+  schema.safeParse(Object.fromEntries(Object.entries(environment).filter(([, value]) => value)));
+
+/** Names every setting that is missing or wrong, never its value. */
 export function readSettings<T>(schema: z.ZodType<T>, environment: Environment): T {
-  const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
-  const result = schema.safeParse(given);
+  const result = parseSettings(schema, environment);
   if (result.success) return result.data;
   const faults = result.error.issues.map(({ path: [name], message }) =>
-    String(name) in given ? `  ${String(name)} ${message}` : `  ${String(name)} is not set`,
+    environment[String(name)] ? `  ${String(name)} ${message}` : `  ${String(name)} is not set`,
   );
   throw new Refusal('bad_request', `Check these settings:\n${faults.join('\n')}`);
 }

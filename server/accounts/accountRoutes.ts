@@ -1,3 +1,4 @@
+import * as z from 'zod';
 import {
   appleSignInSchema,
   profileChangeSchema,
@@ -8,6 +9,7 @@ import { NO_CONTENT, type App } from '../http/App.ts';
 import type { Services } from '../services.ts';
 import type { Apple } from './createApple.ts';
 import { deleteAccount } from './deleteAccount.ts';
+import { followAppleEvent } from './followAppleEvent.ts';
 import { changeProfile, readProfile } from './profile.ts';
 import { endSession } from './sessions.ts';
 import { signIn } from './signIn.ts';
@@ -28,6 +30,22 @@ export function accountRoutes(
       schema: { summary: 'Sign in with Apple', body: appleSignInSchema, response: { 200: sessionSchema } },
     },
     async ({ body }) => signIn(services, await apple.signIn(body)),
+  );
+
+  app.post(
+    '/webhooks/apple',
+    {
+      config: { public: true },
+      schema: {
+        summary: "Sign in with Apple's server-to-server notifications",
+        body: z.object({ payload: z.string() }),
+        response: { 200: z.object({}) },
+      },
+    },
+    async ({ body }) => {
+      await followAppleEvent(services, await apple.readEvent(body.payload));
+      return {};
+    },
   );
 
   app.post(

@@ -1,11 +1,19 @@
-import { createPrivateKey, hash, type KeyObject } from 'node:crypto';
-import { createRemoteJWKSet, decodeJwt, errors, jwtVerify, SignJWT, type JWTVerifyGetKey } from 'jose';
+import { createPrivateKey, hash, randomUUID, type KeyObject } from 'node:crypto';
+import {
+  createRemoteJWKSet,
+  decodeJwt,
+  errors,
+  jwtVerify,
+  SignJWT,
+  type JWTPayload,
+  type JWTVerifyGetKey,
+} from 'jose';
 import * as z from 'zod';
 import type { AppleSignIn } from '../../core/api/account.ts';
 import { messageOf, Refusal } from '../errors.ts';
 import { unavailable } from '../http/asRefusal.ts';
 import { callOutside } from '../http/callOutside.ts';
-import type { OutsideSettings } from '../settings.ts';
+import type { AppleSettings } from '../settings.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
 const SECRET_LIFE_SECONDS = 300;
@@ -16,15 +24,38 @@ export interface AppleGrant {
   refreshToken: string;
 }
 
+/** What a server-to-server notification says of an Apple Account. */
+export interface AppleEvent {
+  type: string;
+  subject: string;
+  at: Date;
+}
+
 export interface Apple {
   /** Checks the identity token and spends the code, which works once, so a sign-in cannot be replayed. */
   signIn(credential: AppleSignIn): Promise<AppleGrant & { subject: string }>;
   revoke(grant: AppleGrant): Promise<void>;
+  readEvent(payload: string): Promise<AppleEvent>;
+  /**
+   * Offers Apple a made-up code under each client id, and fails if it refuses the client. Apple may refuse the code
+   * before it looks at the key's signature, so only a real sign-in proves the key.
+   */
+  tryClients(): Promise<void>;
 }
 
 const claimsSchema = z.object({ sub: z.string().min(1), aud: z.string(), nonce: z.string() });
 const tokensSchema = z.object({ refresh_token: z.string(), id_token: z.string() });
 const failureSchema = z.object({ error: z.string() });
+
+// Apple's documentation shows an object and seconds. Developers report receiving JSON text and milliseconds.
+const eventSchema = z.preprocess(
+  (events) => (typeof events === 'string' ? JSON.parse(events) : events),
+  z.object({ type: z.string(), sub: z.string(), event_time: z.number() }),
+);
+const LEAST_MILLISECONDS = 1e11;
+
+const notApples = (): Refusal =>
+  new Refusal('unauthorized', "This is not one of Apple's notifications for this app.");
 
 const notConfirmed = (): Refusal =>
   new Refusal('unauthorized', 'Apple did not confirm this sign-in. Try again.');
@@ -41,8 +72,9 @@ function readTeamKey(pem: string): KeyObject {
   }
 }
 
-export function createApple(outside: OutsideSettings, now: () => Date): Apple {
+export function createApple(outside: AppleSettings, now: () => Date): Apple {
   const teamKey = readTeamKey(outside.APPLE_PRIVATE_KEY);
+  const clientIds = [outside.APPLE_BUNDLE_ID, outside.APPLE_SERVICES_ID];
   const keys = createRemoteJWKSet(new URL(`${outside.APPLE_URL}/auth/keys`));
 
   // An unknown key is the token's fault. Any other failure here is Apple's or the network's.
@@ -53,16 +85,25 @@ export function createApple(outside: OutsideSettings, now: () => Date): Apple {
       throw unavailable(new Error(`Apple's keys could not be read: ${messageOf(error)}`));
     });
 
-  async function verify(identityToken: string, nonce: string): Promise<z.infer<typeof claimsSchema>> {
-    const { payload } = await jwtVerify(identityToken, findKey, {
+  async function signedClaims(
+    token: string,
+    requiredClaims: string[],
+    refusal: () => Refusal,
+  ): Promise<JWTPayload> {
+    const { payload } = await jwtVerify(token, findKey, {
       algorithms: ['RS256'],
       issuer: APPLE_ISSUER,
-      audience: [outside.APPLE_BUNDLE_ID, outside.APPLE_SERVICES_ID],
-      requiredClaims: ['exp'],
+      audience: clientIds,
+      requiredClaims,
       currentDate: now(),
     }).catch((error) => {
-      throw error instanceof Refusal ? error : notConfirmed();
+      throw error instanceof Refusal ? error : refusal();
     });
+    return payload;
+  }
+
+  async function verify(identityToken: string, nonce: string): Promise<z.infer<typeof claimsSchema>> {
+    const payload = await signedClaims(identityToken, ['exp'], notConfirmed);
     const claims = claimsSchema.safeParse(payload).data;
     if (claims?.nonce !== hash('sha256', nonce)) throw notConfirmed();
     return claims;
@@ -110,6 +151,20 @@ export function createApple(outside: OutsideSettings, now: () => Date): Apple {
       await callOutside('Apple', `${outside.APPLE_URL}/auth/revoke`, request, (status) => {
         if (status !== 200) throw new Error(`status ${status}`);
       });
+    },
+
+    async readEvent(payload) {
+      const { events } = await signedClaims(payload, ['events'], notApples);
+      const { type, sub: subject, event_time: time } = eventSchema.parse(events);
+      return { type, subject, at: new Date(time < LEAST_MILLISECONDS ? time * 1000 + 999 : time) };
+    },
+
+    async tryClients() {
+      for (const clientId of clientIds) {
+        await exchange(clientId, randomUUID()).catch((error: Error) => {
+          throw new Error(`${messageOf(error.cause)}, for ${clientId}`);
+        });
+      }
     },
   };
 }

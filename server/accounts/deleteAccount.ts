@@ -21,7 +21,11 @@ export async function deleteAccount(
       .where('userId', '=', userId)
       .execute();
     // Its sessions lose their user and stay for a session's whole life, to tell each phone that comes back.
-    await transaction.updateTable('session').set({ usedAt: now() }).where('userId', '=', userId).execute();
+    await transaction
+      .updateTable('session')
+      .set({ startedAt: now(), usedAt: now() })
+      .where('userId', '=', userId)
+      .execute();
     await transaction.deleteFrom('account').where('id', '=', userId).execute();
 
     for (const grant of grants) await send({ kind: 'apple', ...grant });

@@ -20,7 +20,7 @@ export async function startSession(db: Db, userId: string, now: Date): Promise<s
   const token = randomBytes(32).toString('base64url');
   await db
     .insertInto('session')
-    .values({ tokenHash: hash('sha256', token), userId, usedAt: now })
+    .values({ tokenHash: hash('sha256', token), userId, startedAt: now, usedAt: now })
     .execute();
   return token;
 }

@@ -34,6 +34,7 @@ export interface SessionTable {
   tokenHash: string;
   /** Null once the account is deleted. */
   userId: string | null;
+  startedAt: Date;
   /** Correct to within a day. */
   usedAt: Date;
 }

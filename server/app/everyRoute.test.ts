@@ -23,6 +23,7 @@ const PUBLIC = [
   'GET /privacy',
   'GET /terms',
   'POST /auth/apple',
+  'POST /webhooks/apple',
   'POST /webhooks/revenuecat',
 ];
 
