@@ -1,6 +1,7 @@
+import type { Db } from '../db/tables.ts';
 import type { GuardedFetch } from '../outbound/guardedFetch.ts';
 import type { Services } from '../services.ts';
-import type { Settings } from '../settings.ts';
+import type { Environment, Settings } from '../settings.ts';
 import type { Vision } from '../vision/types.ts';
 
 /**
@@ -11,6 +12,10 @@ export interface CommandContext {
   /** Resolve file arguments against this. */
   cwd: string;
   settings: Settings;
+  /** What `settings` was read from. */
+  environment: Environment;
+  /** Set inside the demo, whose database cannot be opened a second time. */
+  heldDb?: Db;
   fetch: GuardedFetch;
   /** Aborts on Ctrl-C. */
   signal: AbortSignal;

@@ -7,7 +7,7 @@ import { join } from 'node:path';
 import { createInterface } from 'node:readline';
 import { createGuardedFetch } from '../outbound/guardedFetch.ts';
 import type { Services } from '../services.ts';
-import type { Settings } from '../settings.ts';
+import type { Environment, Settings } from '../settings.ts';
 import type { Vision } from '../vision/types.ts';
 import type { CommandContext } from './CommandContext.ts';
 import { runCommand } from './runCommand.ts';
@@ -16,6 +16,7 @@ interface Request {
   args: readonly string[];
   cwd: string;
   settings: Settings;
+  environment: Environment;
 }
 type Reply = { print: string } | { note: string } | { exitCode: number };
 
@@ -40,11 +41,13 @@ export async function acceptCommands(
     const signal = AbortSignal.any([stop, gone.signal]);
     const lines = createInterface(socket).on('error', () => socket.destroy());
     const [line] = await once(lines, 'line', { signal });
-    const { args, cwd, settings } = JSON.parse(line) as Request;
+    const { args, cwd, settings, environment } = JSON.parse(line) as Request;
     const fetch = createGuardedFetch(settings.OUTFIT_FETCH_ALLOW);
     const exitCode = await runCommand(args, {
       cwd,
       settings,
+      environment,
+      heldDb: services.db,
       fetch,
       signal,
       print: (print) => send(socket, { print }),
@@ -80,7 +83,7 @@ export async function acceptCommands(
 /** Runs the command in the demo and returns its exit code; null when no demo is listening. */
 export async function handOver(
   args: readonly string[],
-  { cwd, settings, signal, print, note }: Omit<CommandContext, 'fail'>,
+  { cwd, settings, environment, signal, print, note }: Omit<CommandContext, 'fail'>,
 ): Promise<number | null> {
   let socket: Socket;
   try {
@@ -89,7 +92,7 @@ export async function handOver(
   } catch {
     return null;
   }
-  send(socket, { args, cwd, settings });
+  send(socket, { args, cwd, settings, environment });
   for await (const line of createInterface(socket)) {
     const reply = JSON.parse(line) as Reply;
     if ('exitCode' in reply) return reply.exitCode;

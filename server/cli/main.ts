@@ -60,6 +60,7 @@ try {
     // `npm run` moves to the checkout, and file arguments are meant from where it was typed.
     cwd: (process.env.npm_lifecycle_event === 'outfit' && process.env.INIT_CWD) || process.cwd(),
     settings,
+    environment: process.env,
     fetch: createGuardedFetch(settings.OUTFIT_FETCH_ALLOW),
     signal,
     print,

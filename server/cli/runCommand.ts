@@ -3,6 +3,7 @@ import { escapeControls } from '../../core/controlCharacters.ts';
 import { FolderInUse } from '../db/lockFolder.ts';
 import { messageOf } from '../errors.ts';
 import type { CommandContext } from './CommandContext.ts';
+import { doctorCommand } from './doctor/doctorCommand.ts';
 import { scanCommand } from './scan/scanCommand.ts';
 import { shopsCommand } from './shopsCommand.ts';
 
@@ -31,7 +32,7 @@ export async function runCommand(
       writeErr: (text) => context.note(text.trimEnd()),
     });
   addCommands(program);
-  for (const add of [scanCommand, shopsCommand]) add(program, context);
+  for (const add of [scanCommand, shopsCommand, doctorCommand]) add(program, context);
 
   try {
     await program.parseAsync(args, { from: 'user' });

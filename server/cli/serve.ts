@@ -1,16 +1,10 @@
-import type { PgBoss } from 'pg-boss';
 import { createApp } from '../app/createApp.ts';
-import { SCAN_QUEUE } from '../scans/queues.ts';
+import { countScanWorkers } from '../scans/queues.ts';
 import { openServices } from '../app/openServices.ts';
 import type { Environment } from '../settings.ts';
 import { serviceLog } from './logs.ts';
 import { productionSettings } from './productionSettings.ts';
 import { untilAborted } from './stopSignal.ts';
-
-async function hasScanWorker(boss: PgBoss): Promise<boolean> {
-  const instances = await boss.getInstances();
-  return instances.some(({ live, workers }) => live && workers.some(({ queue }) => queue === SCAN_QUEUE));
-}
 
 export async function serve(environment: Environment, stop: AbortSignal): Promise<void> {
   const settings = productionSettings(environment);
@@ -19,7 +13,7 @@ export async function serve(environment: Environment, stop: AbortSignal): Promis
   const services = opened.adopt(await openServices(settings, log), (it) => it.close());
   // Stays true: a server whose workers restart must keep serving saved things.
   let workerSeen = false;
-  const isReady = async (): Promise<boolean> => (workerSeen ||= await hasScanWorker(services.boss));
+  const isReady = async (): Promise<boolean> => (workerSeen ||= (await countScanWorkers(services.boss)) > 0);
   const app = opened.adopt(await createApp(services, { outside: settings, isReady }), (it) => it.close());
   await app.listen({ host: settings.HOST, port: settings.PORT });
   await untilAborted(stop);

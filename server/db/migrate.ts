@@ -14,7 +14,7 @@ import people from './migrations/0011-people.ts';
 import type { Db } from './tables.ts';
 
 /** A released step is never edited: a change is a new step at the end. */
-const STEPS: Record<string, string> = {
+export const STEPS: Record<string, string> = {
   '0001-catalogue': catalogue,
   '0002-search': search,
   '0003-accounts': accounts,

@@ -1,4 +1,4 @@
-import type { Queue } from 'pg-boss';
+import type { PgBoss, Queue } from 'pg-boss';
 
 export const SCAN_QUEUE = 'scan';
 export const POINTING_QUEUE = 'scan-pointing';
@@ -23,3 +23,10 @@ export const SCAN_QUEUES: Queue[] = [
   })),
   { name: UPKEEP_QUEUE, policy: 'short', retryLimit: 0, deleteAfterSeconds: MINUTE },
 ];
+
+/** The processes that take scans and whose heartbeat is fresh. */
+export async function countScanWorkers(boss: PgBoss): Promise<number> {
+  const instances = await boss.getInstances();
+  return instances.filter(({ live, workers }) => live && workers.some(({ queue }) => queue === SCAN_QUEUE))
+    .length;
+}

@@ -11,6 +11,7 @@ export interface ClaudeOptions {
   model: string;
   /** Runs before each request, a retry too. Throwing keeps the photo from being sent. */
   beforeRequest?: () => Promise<void>;
+  onUsage?: (usage: Anthropic.Usage) => void;
 }
 
 const USUAL_PAUSE_MS = 500;
@@ -26,7 +27,13 @@ function pauseBeforeRetry(error: unknown): number | null {
   return pause <= LONGEST_PAUSE_MS ? pause : null;
 }
 
-export function createClaudeDetector({ apiKey, baseUrl, model, beforeRequest }: ClaudeOptions): Detector {
+export function createClaudeDetector({
+  apiKey,
+  baseUrl,
+  model,
+  beforeRequest,
+  onUsage,
+}: ClaudeOptions): Detector {
   // The SDK's own retries would obey a `retry-after` of any length, and would skip `beforeRequest`.
   const client = new Anthropic({ apiKey, baseURL: baseUrl, maxRetries: 0 });
 
@@ -57,6 +64,7 @@ export function createClaudeDetector({ apiKey, baseUrl, model, beforeRequest }: 
         throw busy ? new Refusal('overloaded', `Claude is busy (${error.status}).`) : error;
       })
       .finally(() => (isWaiting = false));
+    onUsage?.(message.usage);
     if (message.stop_reason !== 'end_turn') throw new Error(`Claude stopped early: ${message.stop_reason}`);
     const text = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
     const anchored = readOutfitReply(text, view.photo).map(async (sighting) => ({

@@ -1,0 +1,95 @@
+import { CATEGORIES, TIERS, type Category, type Tier } from '../../../core/taxonomy.ts';
+import { counted } from '../../catalogue/importing/describeReport.ts';
+import { currentRates } from '../../catalogue/rates/currentRates.ts';
+import { FAILING_DAYS } from '../../catalogue/shops.ts';
+import type { Db } from '../../db/tables.ts';
+import { failed, ok, warning, type Verdict } from './Finding.ts';
+
+const RATES_FRESH_DAYS = 3;
+const RATES_USABLE_DAYS = 30;
+/** A rule of thumb: a category has some ten kinds in some ten colours, so with fewer most items find nothing close. */
+export const LEAST_GROUPS = 100;
+
+const daysSince = (time: Date | string): number => Math.floor((Date.now() - +new Date(time)) / 86_400_000);
+
+export async function checkRates(db: Db): Promise<Verdict> {
+  const { date } = await currentRates(db);
+  const days = daysSince(date);
+  const detail = `The exchange rates are of ${date}, ${counted(days, 'day')} old`;
+  if (days <= RATES_FRESH_DAYS) return ok(detail);
+  const remedy =
+    'A worker fetches them from OUTFIT_RATES_URL each day at 16:20 UTC. If one has run that long, read its log.';
+  return (days > RATES_USABLE_DAYS ? failed : warning)(detail, remedy);
+}
+
+export async function checkShops(db: Db): Promise<Verdict> {
+  const shops = await db
+    .selectFrom('shop')
+    .select(['name', 'error', 'failingSince'])
+    .orderBy('name')
+    .execute();
+  if (shops.length === 0) return failed('There are no shops', 'Add one: outfit shops add <feed> --name NAME');
+  const failing = shops.flatMap(({ name, error, failingSince }) =>
+    error ? [{ name, error: error.split('\n')[0], days: daysSince(failingSince ?? new Date()) }] : [],
+  );
+  if (failing.length === 0) return ok(`${counted(shops.length, 'shop')}, none failing`);
+  return (failing.some(({ days }) => days >= FAILING_DAYS) ? failed : warning)(
+    failing
+      .map(
+        ({ name, error, days }) =>
+          `${name} has failed ${days ? `for ${counted(days, 'day')}` : 'today'}: ${error}`,
+      )
+      .join('\n'),
+    `Mend the feed and run outfit shops refresh NAME. After ${FAILING_DAYS} days a failing shop's products stop matching.`,
+  );
+}
+
+type Counts = Record<Category, Record<Tier, number>>;
+
+/** A product's colourways count as one, since a list shows only one of them. */
+async function countGroups(db: Db): Promise<Counts> {
+  const rows = await db
+    .selectFrom('product')
+    .select(({ fn }) => ['category', 'tier', fn.count<number>('groupId').distinct().as('count')])
+    .where('available', '=', true)
+    .where('id', 'in', db.selectFrom('productVector').select('productId'))
+    .groupBy(['category', 'tier'])
+    .execute();
+  const none = (): object => Object.fromEntries(TIERS.map((tier) => [tier, 0]));
+  const counts = Object.fromEntries(CATEGORIES.map((category) => [category, none()])) as Counts;
+  for (const { category, tier, count } of rows) counts[category][tier] = count;
+  return counts;
+}
+
+export async function checkProducts(db: Db): Promise<Verdict> {
+  const counts = await countGroups(db);
+  const all = CATEGORIES.flatMap((category) =>
+    TIERS.map((tier) => ({ category, tier, count: counts[category][tier] })),
+  );
+  const total = all.reduce((sum, { count }) => sum + count, 0);
+  const thin = all
+    .filter(({ count }) => count < LEAST_GROUPS)
+    .map(({ category, tier }) => ({ category, tier }));
+  const data = { counts, thin };
+  if (total === 0)
+    return { ...failed('No product can be found', 'Add a shop, or let its import finish.'), data };
+
+  const row = (name: string, cells: readonly string[]): string =>
+    (name.padEnd(10) + cells.map((cell) => cell.padStart(11)).join('')).trimEnd();
+  const cell = (count: number): string => `${count}${count < LEAST_GROUPS ? ' *' : '  '}`;
+  const detail = [
+    `${counted(total, 'product')} can be found, not counting colours`,
+    row(
+      '',
+      TIERS.map((tier) => `${tier}  `),
+    ),
+    ...CATEGORIES.map((category) =>
+      row(
+        category,
+        TIERS.map((tier) => cell(counts[category][tier])),
+      ),
+    ),
+  ].join('\n');
+  const remedy = `Those marked * have under ${LEAST_GROUPS}, too few to match most items. Add shops that sell them.`;
+  return { ...(thin.length > 0 ? warning(detail, remedy) : ok(detail)), data };
+}
