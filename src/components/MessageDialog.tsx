@@ -68,6 +68,6 @@ export function MessageDialog({
 const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
   content: { gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
-  actions: { gap: space.xs, marginTop: space.s },
+  actions: { gap: space.s, marginTop: space.s },
   gap: { height: TOUCH },
 });

@@ -1,9 +1,8 @@
-import type { ComponentProps, ReactElement } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactElement } from 'react';
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from '../utils/theme/scales';
 import { useCollectSheet } from './collections/useCollectSheet';
 import { ProductCard, type ShownProduct } from './ProductCard';
-import { useLingering } from './useLingering';
 
 type Props = Pick<ComponentProps<typeof ProductCard>, 'removal' | 'onUnsave'> &
   Pick<
@@ -12,6 +11,21 @@ type Props = Pick<ComponentProps<typeof ProductCard>, 'removal' | 'onUnsave'> &
   > & {
     products: readonly ShownProduct[];
   };
+
+const LINGER_MS = 500;
+
+/** The list, except that a removed row keeps its place for a moment, so that nothing slides under the finger. */
+function useLingering<Row>(rows: readonly Row[]): readonly Row[] {
+  const [shown, setShown] = useState(rows);
+  const shrank = rows.length < shown.length;
+  if (!shrank && rows !== shown) setShown(rows);
+  useEffect(() => {
+    if (!shrank) return;
+    const timer = setTimeout(() => setShown(rows), LINGER_MS);
+    return () => clearTimeout(timer);
+  }, [rows, shrank]);
+  return shrank ? shown : rows;
+}
 
 /** Saved products, two to a row. Only the rows near the screen exist, so thousands open as fast as a few. */
 export function ProductGrid({ products, removal, onUnsave, ...list }: Props): ReactElement {

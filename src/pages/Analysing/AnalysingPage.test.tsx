@@ -75,3 +75,13 @@ test('a Cancel that reaches the server after the scan is done leaves it done on 
   expect(server.account.scans[0].status).toBe('done');
   expect(screen.getByTestId('scan-row')).toHaveTextContent(/2 items/);
 });
+
+test('cancelling a scan that waits asks first, since the phone has its only photo', async () => {
+  (await openApp({ status: 'trial' })).fail('POST /scans', 'daily_limit');
+  await tap('Take photo');
+  await tap('Cancel');
+  await tap('Keep it');
+  await tap('Cancel');
+  await tap('Discard');
+  expect(screen.getByText('Share a post or snap an outfit to start')).toBeOnTheScreen();
+});

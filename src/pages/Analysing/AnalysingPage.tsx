@@ -1,9 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { Action } from '../../components/Action';
 import { FailureDialog } from '../../components/FailureDialog';
+import { MessageDialog } from '../../components/MessageDialog';
 import type { PageProps } from '../../components/navigation/routes';
 import { Page, PageBody } from '../../components/Page';
 import { BoxOverlay } from '../../components/plate/BoxOverlay';
@@ -31,12 +32,14 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
     if (finished) navigation.replace('ScanResult', { scanId });
   }, [finished, navigation, scanId]);
 
+  const [dropping, setDropping] = useState(false);
   const cancel = () => {
     dispatch(cancelScan(scanId));
     navigation.goBack();
   };
 
   const stopped = scan?.status === 'failed' || scan?.status === 'cancelled';
+  const waiting = scan?.status === 'pending';
   const limited = !!scan && meetsDailyLimit(scan);
   const retryable = !!scan && canRetry(scan) && !limited;
   const source = scan?.sourceType === 'camera' ? 'camera' : 'upload';
@@ -59,7 +62,11 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
       }
     >
       {/* Not at the foot, where Analyse or Retry has just been tapped. */}
-      <TopBar>{!stopped && <Action kind="text" label="Cancel" onPress={cancel} />}</TopBar>
+      <TopBar>
+        {!stopped && (
+          <Action kind="text" label="Cancel" onPress={waiting ? () => setDropping(true) : cancel} />
+        )}
+      </TopBar>
       {scan && (
         <PageBody justify="center">
           <WholePhoto scan={scan}>
@@ -78,6 +85,15 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
         </PageBody>
       )}
       {dialog}
+      {dropping && waiting && (
+        <MessageDialog
+          title="Discard this scan?"
+          message="It has not been sent yet, so nothing of it is kept."
+          action={{ kind: 'danger', label: 'Discard', onPress: cancel }}
+          closeLabel="Keep it"
+          onClose={() => setDropping(false)}
+        />
+      )}
       <FailureDialog failure={retry.failure} onClose={retry.reset} />
     </Page>
   );

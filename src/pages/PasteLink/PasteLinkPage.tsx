@@ -64,7 +64,7 @@ export function PasteLinkPage(): ReactElement {
           onChangeText={setText}
           onSubmitEditing={showPreview}
         />
-        {failure?.code === 'unreadable_url' && (
+        {(failure?.code === 'unreadable_url' || failure?.code === 'link_unavailable') && (
           <Action kind="outline" icon="image-outline" label="Pick a photo" onPress={() => pick('upload')} />
         )}
         {preview && <SharePreview uri={preview.image} />}

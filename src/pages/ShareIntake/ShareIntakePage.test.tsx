@@ -24,6 +24,15 @@ test('an unreadable post offers a photo instead', async () => {
   expect(phone.inbox).toEqual([]);
 });
 
+test('a post whose site is down can be tried again, or replaced by a photo', async () => {
+  const mend = (await openApp({ status: 'trial' })).fail('POST /links/preview', 'link_unavailable');
+  await sharePost();
+  expect(screen.getByRole('button', { name: 'Pick a photo' })).toBeOnTheScreen();
+  mend();
+  await tap('Try again');
+  expect(screen.getByLabelText('Preview of the shared post')).toBeOnTheScreen();
+});
+
 test('the newest share shows first, and discarding it shows the one before', async () => {
   await openApp({ status: 'trial' });
   await sharePost();

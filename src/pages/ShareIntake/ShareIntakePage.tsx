@@ -85,6 +85,9 @@ function Intake({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
         {failure && !unreadable && (
           <EmptyState icon="image-off-outline" title="No preview yet" detail={failure.message}>
             <Action kind="outline" label="Try again" onPress={() => load(text)} />
+            {failure.code === 'link_unavailable' && (
+              <Action kind="text" label="Pick a photo" onPress={pickInstead} />
+            )}
           </EmptyState>
         )}
       </PageBody>

@@ -16,7 +16,19 @@ export function WelcomePage(): ReactElement {
   const compact = useCompact();
   const { run, busy, failure } = useTask(signIn);
   return (
-    <Page>
+    <Page
+      footer={
+        <View style={styles.actions}>
+          <ErrorText message={failure?.message} />
+          {failure ? (
+            <Action label="Try again" onPress={() => run()} />
+          ) : (
+            <AppleButton busy={busy} onPress={() => run()} />
+          )}
+          <LegalLinks />
+        </View>
+      }
+    >
       <PageBody justify="space-between">
         <Type variant="label" centred>
           Outfit Finder
@@ -30,15 +42,6 @@ export function WelcomePage(): ReactElement {
             Share a post or snap an outfit, and shop lookalikes for every piece, within your budget.
           </Type>
         </View>
-        <View style={styles.actions}>
-          <ErrorText message={failure?.message} />
-          {failure ? (
-            <Action label="Try again" onPress={() => run()} />
-          ) : (
-            <AppleButton busy={busy} onPress={() => run()} />
-          )}
-          <LegalLinks />
-        </View>
       </PageBody>
     </Page>
   );
@@ -46,5 +49,5 @@ export function WelcomePage(): ReactElement {
 
 const styles = StyleSheet.create({
   group: { gap: space.m },
-  actions: { gap: space.s, marginBottom: -space.m },
+  actions: { gap: space.s, marginBottom: -space.s },
 });

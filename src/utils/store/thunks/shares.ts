@@ -3,7 +3,7 @@ import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
 import type { InboxShare } from '../../device/NativeOutfitFiles';
 import { shareInbox } from '../../device/shareInbox';
-import { formatMoment } from '../../format/dates';
+import { adviceFor } from '../../format/failures';
 import { sharesOf } from '../cache/shareOwners';
 import type { RootState } from '../reducer';
 import { selectRecentScans, selectScan, selectStage } from '../selectors';
@@ -47,7 +47,7 @@ const startOrQueue =
     if (obstacle?.code === 'offline')
       dispatch(noticed("You're offline. This scan will start when you're back online."));
     if (obstacle?.resetAt)
-      dispatch(noticed(`${obstacle.message}. This scan waits until ${formatMoment(obstacle.resetAt)}.`));
+      dispatch(noticed(`${obstacle.message}, so this scan waits. ${adviceFor(obstacle)}`));
     return { scanId, queued: obstacle !== null };
   };
 
