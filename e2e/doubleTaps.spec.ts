@@ -16,6 +16,11 @@ async function doubleTap(control: Locator, gap: number): Promise<void> {
   }, gap);
 }
 
+/** The app sends these by itself too, so their number says nothing about taps. */
+const UNASKED = ['/entitlement/sync', '/scans/:id/choices'];
+
+const SITE_DOWN = { code: 'link_unavailable', message: '' };
+
 for (const gap of [0, 300]) {
   test(`every control that writes acts once on two taps ${gap} ms apart`, async ({
     page,
@@ -26,8 +31,7 @@ for (const gap of [0, 300]) {
     const writes: string[] = [];
     page.on('request', (request) => {
       const path = new URL(request.url()).pathname.replace(/[\da-f-]{36}/g, ':id');
-      if (request.method() !== 'GET' && path !== '/entitlement/sync')
-        writes.push(`${request.method()} ${path}`);
+      if (request.method() !== 'GET' && !UNASKED.includes(path)) writes.push(`${request.method()} ${path}`);
     });
     /** Writes are compared in full, so a late second one fails the next step. */
     async function twice(control: Locator | string | RegExp, ...expected: string[]) {
@@ -54,6 +58,10 @@ for (const gap of [0, 300]) {
     await twice(/^Save /, 'POST /favourites', 'POST /signals');
     await twice(/^Not for me/, 'POST /signals');
     await twice('Undo', 'DELETE /signals/:id');
+    await twice(/^Not for me/, 'POST /signals');
+    await twice(/^Skip: /);
+    await twice(/^Put back: /);
+    await expect(shopper.button(/^Skip: /).first()).toBeVisible();
     await twice(shopper.all('product-card').getByRole('link'), 'POST /signals');
     await twice('Back');
     await twice(/^Add (?!scan).* to a collection/);
@@ -84,7 +92,9 @@ for (const gap of [0, 300]) {
     await shopper.restart(`/?share=${postSite.url}/p/beach`);
     await expect.poll(() => writes.splice(0)).toEqual(['POST /links/preview']);
     await page.route('**/scans/*', (route) => route.abort());
+    await page.route('**/scans', (route) => route.fulfill({ status: 503, json: SITE_DOWN }), { times: 1 });
     await twice('Analyse', 'POST /scans');
+    await twice('Retry', 'POST /scans', 'POST /scans/:id/retry');
     await twice('Cancel', 'POST /scans/:id/cancel');
     await page.unroute('**/scans/*');
 
@@ -94,6 +104,8 @@ for (const gap of [0, 300]) {
     await twice(/^Budget/);
     await twice('Save', 'PATCH /profile');
     await twice(page.getByRole('switch', { name: 'Allow photo analysis' }), 'PATCH /profile');
+    await twice(/^Hidden products/);
+    await twice('Bring back', 'DELETE /dismissals');
     await twice('Clear history');
     await twice('Clear', 'DELETE /scans');
     await twice('Sign out', 'POST /auth/sign-out');
