@@ -1,35 +1,79 @@
+import type { ScanLook } from '../../../core/api/look.ts';
 import type { Match } from '../../../core/api/products.ts';
-import type { Item } from '../../../core/api/scans.ts';
-import { minorDigits, totalPrice, type DisplayPrice } from '../../../core/money.ts';
+import type { Item, Scan } from '../../../core/api/scans.ts';
+import { priceOfLook } from '../../../core/look.ts';
+import { minorDigits, type DisplayPrice } from '../../../core/money.ts';
+import { factsText, hiddenText, priceBeforeSale } from '../../../core/productFacts.ts';
 
 const MATCHES_SHOWN = 5;
 
-const priceText = ({ amount, currency, approximate }: DisplayPrice): string =>
+const priceText = ({
+  amount,
+  currency,
+  approximate = false,
+}: Omit<DisplayPrice, 'approximate'> & Partial<DisplayPrice>): string =>
   `${approximate ? '≈ ' : ''}${amount.toFixed(minorDigits(currency))} ${currency}`;
+
+function aboutText(match: Match): string {
+  const before = priceBeforeSale(match);
+  const facts = [factsText(match), before && `was ${priceText(before)}`, `score ${match.score.toFixed(2)}`];
+  return `${match.title} (${[match.retailer, ...facts].filter(Boolean).join(', ')})`;
+}
 
 function matchLines(matches: readonly Match[]): string[] {
   const shown = matches.slice(0, MATCHES_SHOWN);
   const width = Math.max(...shown.map(({ displayPrice }) => priceText(displayPrice).length));
-  const lines = shown.flatMap(({ displayPrice, title, retailer, score, productUrl }) => [
-    `${priceText(displayPrice).padStart(width)}  ${title} (${retailer}, score ${score.toFixed(2)})`,
-    `${' '.repeat(width)}  ${productUrl}`,
+  const lines = shown.flatMap((match) => [
+    `${priceText(match.displayPrice).padStart(width)}  ${aboutText(match)}`,
+    `${' '.repeat(width)}  ${match.productUrl}`,
   ]);
   const more = matches.length - shown.length;
   return more > 0 ? [...lines, `and ${more} more with --json`] : lines;
 }
 
-function itemLines({ index, description, category, matches, nearestPrice }: Item): string[] {
-  const none = nearestPrice
-    ? `No matches in budget. The nearest costs ${priceText(nearestPrice)}.`
-    : 'Nothing close yet';
-  const found = matches.length > 0 ? matchLines(matches) : [none];
-  return [`${index + 1}. ${description} (${category})`, ...found.map((line) => `   ${line}`)];
+function whyEmpty({ nearestPrice, emptiedBy }: Item, { stillReading }: Scan, country?: string): string[] {
+  const reasons = [
+    nearestPrice && `No matches in budget. The nearest costs ${priceText(nearestPrice)}.`,
+    hiddenText(emptiedBy, country),
+  ].flatMap((reason) => reason || []);
+  return reasons.length > 0 ? reasons : [stillReading ? 'Nothing found so far' : 'Nothing close yet'];
 }
 
-/** A done scan's items, for a person to read. */
-export function describeScan(items: readonly Item[]): string[] {
-  if (items.length === 0) return ['No outfit found'];
-  const best = items.flatMap(({ matches }) => matches[0]?.displayPrice ?? []);
-  const total = best.length > 1 && totalPrice(best);
-  return [...items.flatMap(itemLines), ...(total ? [`The top matches together: ${priceText(total)}`] : [])];
+/** Under a total an item shows its pick alone, or why it has none. */
+function pickLines({ id }: Item, { picks, leftOut, currency }: ScanLook): string[] {
+  const pick = picks.find(({ itemId }) => itemId === id);
+  if (pick) return matchLines([pick.match]);
+  const amount = leftOut.find(({ itemId }) => itemId === id)?.leastLimit ?? null;
+  return [
+    amount === null
+      ? 'Left out: only loose matches'
+      : `Left out. It fits a total of ${priceText({ amount, currency })}.`,
+  ];
+}
+
+function totalLines(look: ScanLook): string[] {
+  const { picks, limit, currency } = look;
+  const price = priceText(priceOfLook(look));
+  if (limit === null) return picks.length > 1 ? [`The top matches together: ${price}`] : [];
+  const total = priceText({ amount: limit, currency });
+  return [picks.length > 0 ? `The look: ${price} of ${total}` : `Nothing fits a total of ${total}.`];
+}
+
+/** A done scan, for a person to read. With a total it is a shopping list. */
+export function describeScan(scan: Scan, country?: string): string[] {
+  const { items, look, stillReading } = scan;
+  if (items.length === 0 || !look) return ['No outfit found'];
+  const itemLines = items.flatMap((item) => {
+    const found = look.limit === null ? matchLines(item.matches) : pickLines(item, look);
+    const lines = item.matches.length > 0 ? found : whyEmpty(item, scan, country);
+    return [
+      `${item.index + 1}. ${item.description} (${item.category})`,
+      ...lines.map((line) => `   ${line}`),
+    ];
+  });
+  return [
+    ...itemLines,
+    ...totalLines(look),
+    ...(stillReading ? ['The shops are still being read, so a later scan may find more.'] : []),
+  ];
 }

@@ -7,6 +7,12 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import sharp from 'sharp';
 import { scanSchema } from '../../../core/api/scans.ts';
 import { PHOTO_MAX_BYTES } from '../../../core/limits.ts';
+import {
+  addShop,
+  inSizes,
+  productWith,
+  stockProducts,
+} from '../../catalogue/search/testing/stockProducts.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
 import { drawnOutfit, eventually } from '../../scans/testing/scanning.ts';
 import { stockLookalikes } from '../../scans/testing/stockLookalikes.ts';
@@ -114,6 +120,10 @@ test('a wrong option is named before anything is scanned', async () => {
     [['--currency', 'dollars'], /ISO 4217/],
     [['--currency', 'XXX'], /no exchange rate for XXX/],
     [['--as', 'hat'], /top, bottom/],
+    [['--total', 'lots'], /--total.*Give an amount/],
+    [['--size', 'shoes=39'], /with its system/],
+    [['--size', 'top=M', '--size', 'top=L'], /one size for top/],
+    [['--country', 'UK'], /US or GB/],
   ];
   for (const [options, message] of cases) {
     const { code, out, notes } = await scan(['a.jpg', ...options]);
@@ -168,6 +178,44 @@ test("--as needs no Claude, there is no maximum unless given, and a feed's text 
     /^a\.jpg\n {2}1\. .* \(top\)\n +24\.00 USD {2}Red \[2J {2}top \(Test shop, score .*\n +https:\/\/shop\.example\/plain$/,
   );
   assert.deepEqual([notes, claude.requests.length], ['', 0]);
+});
+
+test('--total prints a shopping list that obeys the total, the size, the country and --new-only', async () => {
+  const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
+  const [{ vector }] = await view.probes(await view.detectAs('shoes'));
+  const shoes = (prices, facts = {}) =>
+    productWith(vector, { category: 'shoes', ...inSizes('shoes', prices), ...facts });
+  await stockProducts(services.db, vision.recipe, [
+    shoes({ 'EU 38': 1000, 'EU 39': 4500 }),
+    shoes({ 'EU 40': 500 }),
+    shoes({ 'EU 39': 3000 }, { secondHand: true }),
+    shoes({ 'EU 39': 2000 }, { shopId: await addShop(services.db, ['DE']) }),
+  ]);
+  const list = async (...options) => (await scan(['a.jpg', '--as', 'shoes', ...options])).out;
+  const mine = ['--size', 'top=M', '--size', 'shoes=EU39', '--country', 'us', '--new-only'];
+
+  assert.match(
+    await list('--total', '150', ...mine),
+    /\(shoes\)\n +45\.00 USD {2}A shoes \(Test shop, Size EU 39, score .*\n +\S+EU%2039\n {2}The look: 45\.00 USD of 150\.00 USD$/,
+  );
+  assert.match(
+    await list('--total', '0', ...mine),
+    /It fits a total of 45\.00 USD\.\n {2}Nothing fits a total of 0\.00 USD\.$/,
+  );
+  assert.match(
+    await list('--size', 'shoes=EU45'),
+    /There is a match, but it is not in stock in your size\.$/,
+  );
+  const { look } = JSON.parse(await list('--total', '150', '--json'));
+  assert.deepEqual([look.total, look.picks.length], [5, 1]);
+});
+
+test('while a shop is being read, it says so and never "Nothing close yet"', async (t) => {
+  const id = await addShop(services.db, null);
+  await services.db.updateTable('shop').set({ importing: true }).where('id', '=', id).execute();
+  t.after(() => services.db.deleteFrom('shop').where('id', '=', id).execute());
+  const { out } = await scan(['a.jpg', '--as', 'bag']);
+  assert.match(out, /Nothing found so far\n {2}The shops are still being read/);
 });
 
 test(

@@ -1,7 +1,11 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
 import { MAX_BUDGET } from '../../../core/budget.ts';
+import { isCountry } from '../../../core/countries.ts';
 import { isCurrency } from '../../../core/money.ts';
+import type { Sizes } from '../../../core/sizes.ts';
+import { parseSizeOption } from '../../../core/sizesInText.ts';
 import { CATEGORIES, STYLES } from '../../../core/taxonomy.ts';
+import { isStillReading } from '../../catalogue/embedding/vectorsDue.ts';
 import type { Db } from '../../db/tables.ts';
 import { Refusal } from '../../errors.ts';
 import { describeScan } from './describeScan.ts';
@@ -19,6 +23,19 @@ function currency(text: string): string {
   const code = text.toUpperCase();
   if (!isCurrency(code)) throw new InvalidArgumentError('Give an ISO 4217 code, such as USD.');
   return code;
+}
+
+function country(text: string): string {
+  const code = text.toUpperCase();
+  if (!isCountry(code)) throw new InvalidArgumentError('Give an ISO 3166 code, such as US or GB.');
+  return code;
+}
+
+function sizes(text: string, earlier: Sizes = {}): Sizes {
+  const read = parseSizeOption(text);
+  if (typeof read === 'string') throw new InvalidArgumentError(read);
+  if (earlier[read.category]) throw new InvalidArgumentError(`Give one size for ${read.category}.`);
+  return { ...earlier, [read.category]: read.size };
 }
 
 /** Titles, descriptions and file names come from outside, and a control character could drive the terminal. */
@@ -43,7 +60,7 @@ async function scan(
     import('../../reembed/upkeepVectors.ts'),
   ]);
   await embedIfNobodyDoes({ services, vision, signal: context.signal, onProgress: context.note });
-  if (!(await hasProducts(services.db))) {
+  if (!(await hasProducts(services.db)) && !(await isStillReading(services.db, vision.recipe.version))) {
     context.note(
       'The catalogue is empty, so nothing can match. Add a shop: outfit shops add <feed> --name NAME',
     );
@@ -56,7 +73,7 @@ async function scan(
     }
     if (options.json) context.print(JSON.stringify(scan));
     else if (reason === null) {
-      const lines = [input, ...describeScan(scan.items).map((line) => `  ${line}`)];
+      const lines = [input, ...describeScan(scan, options.country).map((line) => `  ${line}`)];
       for (const line of lines) context.print(forTerminal(line));
     }
   }
@@ -69,11 +86,19 @@ export function scanCommand(program: Command, context: CommandContext): void {
     .argument('<photo-or-link...>', 'photo files, or links to posts, pages or pictures')
     .option('--min <amount>', 'the lowest price of an item', amount, 0)
     .option('--max <amount>', 'the highest price of an item (default: none)', amount)
+    .option('--total <amount>', 'the most that the whole look may cost; prints a shopping list', amount)
     .option('--currency <code>', 'the currency of the budget and the prices', currency, 'USD')
     .addOption(new Option('--style <style>', 'the tier to favour').choices(STYLES).default('bargain'))
     .addOption(
       new Option('--as <category>', 'each photo shows one item of this category').choices(CATEGORIES),
     )
+    .option(
+      '--size <category=size>',
+      'only what is in stock in this size: top=M, shoes=EU39; repeatable',
+      sizes,
+    )
+    .option('--country <code>', 'only shops that ship to this country', country)
+    .option('--new-only', 'leave second-hand products out')
     .option('--json', 'print one line of JSON for each input, in order')
     .action((inputs, options) => scan(context, inputs, options));
 }

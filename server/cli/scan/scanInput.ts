@@ -23,6 +23,8 @@ export interface InputScanner {
   vision: Vision;
   detector: Detector;
   shopper: Shopper;
+  /** The most that the whole look may cost. */
+  total?: number;
   rates: Rates;
   cwd: string;
   signal: AbortSignal;
@@ -54,7 +56,7 @@ async function readPhotoFile(path: string): Promise<Photo> {
 
 /** A whole scan of a file or a link, with no account. Nothing of it is stored. */
 export async function scanInput(input: string, scanner: InputScanner): Promise<InputResult> {
-  const { services, vision, detector, shopper, rates, cwd, signal } = scanner;
+  const { services, vision, detector, shopper, total = null, rates, cwd, signal } = scanner;
   signal.throwIfAborted();
   const path = resolve(cwd, input);
   const isLink = findLink(input) !== null && !existsSync(path);
@@ -97,9 +99,9 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
         shopper.budget.currency,
         rates,
       );
-    const wishes = { limit: null, picks: [], skips: [] };
-    const { items } = await shopLook(services, analysis, { shopper, rates, wishes, original });
-    return { scan: { ...scan, itemCount: items.length, items, original }, reason: null };
+    const wishes = { limit: total, picks: [], skips: [] };
+    const shopped = await shopLook(services, analysis, { shopper, rates, wishes, original });
+    return { scan: { ...scan, ...shopped, itemCount: shopped.items.length, original }, reason: null };
   } catch (error) {
     signal.throwIfAborted();
     const unreadable = error instanceof Refusal ? error.code : 'internal';

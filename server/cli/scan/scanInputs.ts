@@ -1,5 +1,6 @@
 import pLimit from 'p-limit';
 import { MAX_BUDGET } from '../../../core/budget.ts';
+import type { Sizes } from '../../../core/sizes.ts';
 import type { Category, Style } from '../../../core/taxonomy.ts';
 import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
@@ -13,7 +14,11 @@ import { scanInput, type InputResult } from './scanInput.ts';
 export interface ScanOptions {
   min: number;
   max?: number;
+  total?: number;
   currency: string;
+  size?: Sizes;
+  country?: string;
+  newOnly?: true;
   style: Style;
   /** Each photo shows one item of this category. */
   as?: Category;
@@ -22,7 +27,7 @@ export interface ScanOptions {
 /** Scans several inputs at once, so that all cores stay busy, and yields their results in order. */
 export async function* scanInputs(
   inputs: readonly string[],
-  { min, max = MAX_BUDGET, currency, style, as: category }: ScanOptions,
+  { min, max = MAX_BUDGET, total, currency, style, size: sizes, country, newOnly, as: category }: ScanOptions,
   { services, vision, cwd, signal }: { services: Services; vision: Vision; cwd: string; signal: AbortSignal },
 ): AsyncGenerator<InputResult & { input: string }> {
   // No worker may be running to start and end sales.
@@ -34,6 +39,9 @@ export async function* scanInputs(
     budget: { min, max, currency },
     style,
     department: 'all',
+    sizes,
+    country,
+    newOnly,
     signals: [],
     dismissed: [],
   };
@@ -43,7 +51,7 @@ export async function* scanInputs(
   const chosen = await chooseDetector({ ...services, settings }, vision);
   const detector: Detector = category ? async (view) => [await view.detectAs(category)] : chosen.detector();
 
-  const scanner = { services, vision, detector, shopper, rates, cwd, signal };
+  const scanner = { services, vision, detector, shopper, total, rates, cwd, signal };
   const limit = pLimit(chosen.scansAtOnce);
   const results = inputs.map((input) => limit(() => scanInput(input, scanner)));
   // An interruption rejects them all, and only the first is awaited.

@@ -3,6 +3,7 @@ import type { Match } from '../../../core/api/products.ts';
 import type { Item, Original } from '../../../core/api/scans.ts';
 import { planLooks } from '../../../core/look.ts';
 import type { DisplayPrice, Rates } from '../../../core/money.ts';
+import { isStillReading } from '../../catalogue/embedding/vectorsDue.ts';
 import { findMatches } from '../../catalogue/search/findMatches.ts';
 import { findOptions, matchesOf } from '../../catalogue/search/findOptions.ts';
 import type { Searching } from '../../catalogue/search/Search.ts';
@@ -17,6 +18,7 @@ export type Wishes = Pick<Choices, 'picks' | 'skips'> & { limit: number | null }
 export interface Shopped {
   items: Item[];
   look: ScanLook;
+  stillReading?: boolean;
 }
 
 const toItem = (
@@ -73,6 +75,8 @@ export async function shopLook(
     original,
   }: { shopper: Shopper; rates: Rates; wishes: Wishes; original: Original | null },
 ): Promise<Shopped> {
+  // Asked first: a reading that ends during the search must not pass an early result off as complete.
+  const stillReading = await isStillReading(services.db, version);
   const searches = items.map(async (stored, index) => {
     const query = { version, probes: probes[index]! };
     const picked = wishes.picks.find(({ itemId }) => itemId === stored.id);
@@ -89,10 +93,11 @@ export async function shopLook(
       : { item, fixed };
   });
   const found = await Promise.all(searches);
-  return fit(
+  const shopped = fit(
     found.map(({ item }) => item),
     found.map(({ fixed }) => fixed),
     wishes,
     shopper.budget.currency,
   );
+  return { ...shopped, stillReading };
 }

@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { factsText } from '../../../core/productFacts';
 import { PickPicture } from '../../components/look/PickPicture';
 import { PieceAction } from '../../components/look/PieceAction';
 import { Plate } from '../../components/plate/Plate';
@@ -11,7 +12,6 @@ import { useOpenProduct } from '../../components/useOpenProduct';
 import { leftOutText, listsByShop } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import type { Size } from '../../utils/format/plateLayout';
-import { factsText } from '../../utils/format/products';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space } from '../../utils/theme/scales';
 

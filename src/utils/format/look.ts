@@ -2,9 +2,9 @@ import groupBy from 'lodash/groupBy';
 import type { ScanLook } from '../../../core/api/look';
 import { priceOfLook } from '../../../core/look';
 import { totalPrice, type DisplayPrice } from '../../../core/money';
+import { factsText } from '../../../core/productFacts';
 import type { ResultItem } from '../store/resultView';
 import { formatAmount, formatPrice } from './money';
-import { factsText } from './products';
 
 /** "$138", "$138.50" or "≈ $138.50". */
 export function formatLookPrice({ amount, currency, approximate }: DisplayPrice): string {

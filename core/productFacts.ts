@@ -1,10 +1,13 @@
-import type { Match } from '../../../core/api/products';
-import { isLoose } from '../../../core/look';
-import type { DisplayPrice } from '../../../core/money';
+// What a card, a shared look and the command line say of a product.
+import type { Match } from './api/products.ts';
+import type { Filter } from './api/scans.ts';
+import { countryName } from './countries.ts';
+import { isLoose } from './look.ts';
+import type { DisplayPrice } from './money.ts';
 
 export type ProductFacts = Partial<Pick<Match, 'size' | 'secondHand' | 'similarity' | 'regularPrice'>>;
 
-export function sizeText({ size }: ProductFacts): string | null {
+function sizeText({ size }: ProductFacts): string | null {
   if (!size) return null;
   return { exact: `Size ${size.label}`, one_size: 'One size', unknown: 'Check size' }[size.fit];
 }
@@ -28,4 +31,16 @@ export function priceBeforeSale({
 }: ProductFacts & Pick<Match, 'price' | 'displayPrice'>): DisplayPrice | null {
   if (!regularPrice || regularPrice <= price) return null;
   return { ...displayPrice, amount: (displayPrice.amount * regularPrice) / price, approximate: false };
+}
+
+/** Names each of the shopper's filters that hides an item's match. Empty if none does. */
+export function hiddenText(by: readonly Filter[] = [], country?: string | null): string {
+  const reasons: Record<Filter, string> = {
+    size: 'not in stock in your size',
+    country: `not shipped to ${countryName(country ?? '')}`,
+    second_hand: 'second-hand',
+  };
+  return by.length > 0
+    ? `There is a match, but it is ${by.map((filter) => reasons[filter]).join(', and ')}.`
+    : '';
 }
