@@ -139,6 +139,34 @@ export const TOURS: Record<string, Tour> = {
     await step('Delete collection', 'Your favourites stay saved', 'delete collection');
   },
 
+  async 'whole look'(shopper, see) {
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.scan('looks/lighthouse.jpg');
+    await step('Set sizes', 'Your sizes', 'sizes sheet');
+    await shopper.button(/^Outerwear/).click();
+    await step('M', 'S/M/L', 'sizes sheet, open');
+    await step('Save', /^(Size M|Check size)/, 'result, with a size');
+    await step('Whole look', /pieces$|^See your look/, 'whole look');
+    await step(/^Your look/, 'Save as a collection', 'your look');
+    await shopper.text(/may earn a commission/).scrollIntoViewIfNeeded();
+    await see('your look, lower half');
+    await step('Save as a collection', 'New collection', 'your look, naming');
+    await shopper.button('Create').click();
+    await step('Open collection', 'Looks', 'saved look');
+    await shopper.back();
+    await shopper.back();
+
+    await step(/^Total/, 'Most to spend in total', 'total sheet');
+    await shopper.page.getByRole('textbox').fill('4');
+    await step('Fit the look', 'Nothing fits this total', 'whole look, nothing fits');
+    await step(/^Use this one/, /^Your picks are/, 'whole look, over');
+    await shopper.page.context().setOffline(true);
+    await step(/^Your look/, 'Not in this look', 'your look, offline');
+    await shopper.back();
+    await step('Back', 'Recent scans', 'home, with a look');
+  },
+
   async sharing(shopper, see, postSite) {
     const { page } = shopper;
     const step = stepper(shopper, see);
@@ -168,6 +196,8 @@ export const TOURS: Record<string, Tour> = {
     await shopper.tab('Profile').click();
     await see('profile');
     await step(/^Budget/, 'Budget per item', 'budget sheet');
+    await shopper.button('Close').click();
+    await step(/^Deliver to/, 'Search countries', 'country sheet');
     await shopper.button('Close').click();
     await step(/^Show first/, 'Nothing is hidden', 'categories sheet');
     await shopper.button('Close').click();

@@ -19,6 +19,7 @@ import { ProfilePage } from './pages/Profile/ProfilePage';
 import { SavedPage } from './pages/Saved/SavedPage';
 import { ScanResultPage } from './pages/ScanResult/ScanResultPage';
 import { ShareIntakePage } from './pages/ShareIntake/ShareIntakePage';
+import { SimilarPage } from './pages/Similar/SimilarPage';
 import { WelcomePage } from './pages/Welcome/WelcomePage';
 import { YourLookPage } from './pages/YourLook/YourLookPage';
 import { createStore } from './utils/store/createStore';
@@ -37,6 +38,7 @@ const pages: Pages = {
   ScanResult: ScanResultPage,
   Browser: BrowserPage,
   YourLook: YourLookPage,
+  Similar: SimilarPage,
   Collection: CollectionPage,
 };
 

@@ -2,7 +2,7 @@ import * as z from 'zod';
 import { SIGNAL_EVENTS } from '../ranking.ts';
 import { FITS } from '../sizes.ts';
 import { CATEGORIES, TIERS } from '../taxonomy.ts';
-import { idSchema, timeSchema } from './common.ts';
+import { amountSchema, idSchema, timeSchema } from './common.ts';
 
 export const displayPriceSchema = z.object({
   amount: z.number(),
@@ -55,6 +55,18 @@ export const newSignalSchema = z.object({
   at: timeSchema.optional(),
 });
 export type NewSignal = z.infer<typeof newSignalSchema>;
+
+/** GET /products/:id/similar. The budget is the profile's, but for the ends that the query gives. */
+export const similarSchema = z.object({
+  matches: z.array(matchSchema),
+  nearestPrice: displayPriceSchema.nullable(),
+});
+export type Similar = z.infer<typeof similarSchema>;
+
+export const similarQuerySchema = z
+  .object({ min: z.coerce.number().pipe(amountSchema), max: z.coerce.number().pipe(amountSchema) })
+  .partial();
+export type SimilarQuery = z.infer<typeof similarQuerySchema>;
 
 /** GET /products/:id. `available` is false for a product that is sold out, has left its shop or never was. */
 export const availabilitySchema = z.object({ available: z.boolean() });

@@ -6,12 +6,19 @@ import { idSchema, textSchema, timeSchema } from './common.ts';
 import { snapshotSchema } from './products.ts';
 import { scanSummarySchema } from './scans.ts';
 
+/** The price and link now, in the shopper's size. Null if it cannot be bought in that size. */
+const todaySchema = snapshotSchema
+  .pick({ price: true, currency: true, productUrl: true })
+  .nullable()
+  .optional();
+
 /** A row of GET /favourites. `available` is false once the product is sold out or has left its shop. */
 export const favouriteSchema = z.object({
   id: idSchema,
   productMatchId: idSchema,
   snapshot: snapshotSchema,
   available: z.boolean(),
+  today: todaySchema,
   savedAt: timeSchema,
 });
 export type Favourite = z.infer<typeof favouriteSchema>;
@@ -64,7 +71,12 @@ const entry = z.object({ id: idSchema, collectionId: idSchema, refId: idSchema, 
 
 /** A row of GET /collections/:id/entries. */
 export const entrySchema = z.discriminatedUnion('kind', [
-  entry.extend({ kind: z.literal('product'), snapshot: snapshotSchema, available: z.boolean() }),
+  entry.extend({
+    kind: z.literal('product'),
+    snapshot: snapshotSchema,
+    available: z.boolean(),
+    today: todaySchema,
+  }),
   entry.extend({ kind: z.literal('scan'), scan: scanSummarySchema }),
 ]);
 export type Entry = z.infer<typeof entrySchema>;

@@ -12,7 +12,7 @@ import { scanSummaries, scanSummary } from '../scans/scanSummary.ts';
 import type { Services } from '../services.ts';
 import { noSuchCollection } from './collections.ts';
 import { limitReached } from './limits.ts';
-import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import { pricesToday, stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
 import type { CollectionEntryTable } from './tables.ts';
 
 export interface CollectionKey {
@@ -41,11 +41,23 @@ async function toEntries(db: Db, publicUrl: string, userId: string, rows: Row[])
     userId,
     rows.flatMap(({ scanId }) => scanId ?? []),
   );
+  const today = await pricesToday(
+    db,
+    publicUrl,
+    userId,
+    rows.flatMap(({ productId }) => productId ?? []),
+  );
   return rows.flatMap(({ id, collectionId, refId, addedAt, snapshot, imageKey, available }): Entry[] => {
     const entry = { id, collectionId, refId, addedAt: addedAt.toISOString() };
     if (snapshot && imageKey) {
       return [
-        { ...entry, kind: 'product', snapshot: toSnapshot({ snapshot, imageKey }, publicUrl), available },
+        {
+          ...entry,
+          kind: 'product',
+          snapshot: toSnapshot({ snapshot, imageKey }, publicUrl),
+          available,
+          today: today(refId),
+        },
       ];
     }
     // Absent only if the entry was removed, and its scan with it, since the rows were read.

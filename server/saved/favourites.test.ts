@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { openTestApp } from '../app/testing/openTestApp.ts';
+import { at, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
+import { inSizes, productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { addProduct } from './testing/addProduct.ts';
 
 const api = await openTestApp();
@@ -46,9 +48,9 @@ test('the snapshot outlives the price, the stock and the product', async () => {
   });
 
   await db.updateTable('product').set({ price: 9000, available: false }).where('id', '=', id).execute();
-  assert.deepEqual(await list(user), [{ ...saved, available: false }]);
+  assert.deepEqual(await list(user), [{ ...saved, available: false, today: null }]);
   await db.deleteFrom('product').where('id', '=', id).execute();
-  assert.deepEqual(await list(user), [{ ...saved, available: false }]);
+  assert.deepEqual(await list(user), [{ ...saved, available: false, today: null }]);
 
   const { body: collection } = await user.call('POST', '/collections', { name: 'Gone' });
   const entry = await user.call('POST', `/collections/${collection.id}/entries`, {
@@ -63,6 +65,40 @@ test('the snapshot outlives the price, the stock and the product', async () => {
   );
   assert.equal((await user.call('POST', '/signals', { productMatchId: id, event: 'click' })).status, 201);
   assert.equal((await (await api.signUp()).call('POST', '/favourites', { productMatchId: id })).status, 404);
+});
+
+test("a snapshot has the price of the shopper's size, and today's price stands beside it", async () => {
+  const user = await api.signUp();
+  await user.call('PATCH', '/profile', { sizes: { top: { system: 'letters', value: 'M' } } });
+  const stock = (prices) => ({ sizes: JSON.stringify(inSizes('top', prices).sizes), price: prices.S });
+  const id = await addProduct(db, stock({ S: 2000, M: 2600 }));
+  const restock = (prices) => db.updateTable('product').set(stock(prices)).where('id', '=', id).execute();
+  await user.call('POST', '/favourites', { productMatchId: id });
+  const entries = `/collections/${(await user.call('POST', '/collections', { name: 'Mine' })).body.id}/entries`;
+  await user.call('POST', entries, { kind: 'product', refId: id });
+  const rows = async () => [...(await list(user)), ...(await user.call('GET', entries)).body.items];
+
+  await restock({ S: 2000, M: 2200 });
+  const snapshot = { price: 26, productUrl: 'https://shop.example/size/M' };
+  assert.partialDeepStrictEqual(await rows(), Array(2).fill({ snapshot, today: { price: 22 } }));
+  await restock({ S: 2000 });
+  assert.partialDeepStrictEqual(await rows(), Array(2).fill({ snapshot, available: true, today: null }));
+});
+
+test('a product that is gone finds its like, within the budget or a wider one', async () => {
+  const user = await api.signUp();
+  await user.call('PATCH', '/profile', { budgetMin: 0, budgetMax: 30 });
+  const [gone, alike] = [productWith(at(1), { available: false }), productWith(at(0.9), { price: 4500 })];
+  await stockProducts(db, recipeWithFloor(0.5), [gone, alike, productWith(at(0.1))]);
+  const similar = (id, query = '') => user.call('GET', `/products/${id}/similar${query}`);
+
+  assert.partialDeepStrictEqual((await similar(gone.id)).body, { matches: [], nearestPrice: { amount: 45 } });
+  const { matches } = (await similar(gone.id, '?max=45')).body;
+  assert.deepEqual(
+    matches.map(({ id }) => id),
+    [alike.id],
+  );
+  assert.equal((await similar(randomUUID())).status, 404);
 });
 
 test('pages hold every row once, newest first, with tied times and while rows come and go', async () => {

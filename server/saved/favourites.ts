@@ -8,7 +8,7 @@ import { Refusal } from '../errors.ts';
 import { readPage } from '../http/paging.ts';
 import type { Services } from '../services.ts';
 import { countOwn, limitReached } from './limits.ts';
-import { stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import { pricesToday, stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
 import type { FavouriteTable } from './tables.ts';
 
 const COLUMNS = [
@@ -20,16 +20,27 @@ const COLUMNS = [
   stillAvailable.as('available'),
 ] as const;
 
-const toFavourite = (
-  row: Omit<FavouriteTable, 'userId'> & { available: boolean },
+async function toFavourites(
+  db: Db,
   publicUrl: string,
-): Favourite => ({
-  id: row.id,
-  productMatchId: row.productId,
-  snapshot: toSnapshot(row, publicUrl),
-  available: row.available,
-  savedAt: row.savedAt.toISOString(),
-});
+  userId: string,
+  rows: (Omit<FavouriteTable, 'userId'> & { available: boolean })[],
+): Promise<Favourite[]> {
+  const today = await pricesToday(
+    db,
+    publicUrl,
+    userId,
+    rows.map(({ productId }) => productId),
+  );
+  return rows.map((row) => ({
+    id: row.id,
+    productMatchId: row.productId,
+    snapshot: toSnapshot(row, publicUrl),
+    available: row.available,
+    today: today(row.productId),
+    savedAt: row.savedAt.toISOString(),
+  }));
+}
 
 export async function listFavourites(
   { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
@@ -38,7 +49,7 @@ export async function listFavourites(
 ): Promise<Page<Favourite>> {
   const own = db.selectFrom('favourite').select(COLUMNS).where('userId', '=', userId);
   const page = await readPage(own, { time: 'savedAt', id: 'id' }, query);
-  return { ...page, items: page.items.map((row) => toFavourite(row, publicUrl)) };
+  return { ...page, items: await toFavourites(db, publicUrl, userId, page.items) };
 }
 
 export async function addFavourite(
@@ -73,7 +84,7 @@ export async function addFavourite(
       .executeTakeFirst());
   if (!row) throw new Refusal('duplicate_favourite', 'This product is already a favourite.');
   if (row.productId !== productId) throw new Refusal('conflict', 'id: This id belongs to another favourite');
-  return toFavourite(row, publicUrl);
+  return (await toFavourites(db, publicUrl, userId, [row]))[0]!;
 }
 
 /** `id` is the favourite's or the product's. A heart that is taken back teaches nothing, so its saves go with it. */

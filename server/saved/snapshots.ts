@@ -1,8 +1,10 @@
 import { sql, type RawBuilder } from 'kysely';
 import type { Snapshot } from '../../core/api/products.ts';
+import type { Favourite } from '../../core/api/saved.ts';
 import { toMajor } from '../../core/money.ts';
 import { productLink } from '../catalogue/productLink.ts';
 import { productPictureUrl } from '../catalogue/productPicture.ts';
+import { offersOf, type SizedOffer } from '../catalogue/search/offersOf.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import type { StoredSnapshot } from './tables.ts';
@@ -14,7 +16,28 @@ interface Kept {
 
 const noSuchProduct = (): Refusal => new Refusal('not_found', 'This product may no longer be available');
 
-/** The product as it is now or, once it has left the catalogue, as this user saved it before. */
+async function offersFor(db: Db, userId: string, productIds: string[]): Promise<Map<string, SizedOffer>> {
+  const shopper = await db.selectFrom('account').select('sizes').where('id', '=', userId).executeTakeFirst();
+  return offersOf(db, productIds, shopper ?? {});
+}
+
+/** Answers with the function that gives each of these products' price and link today, in this user's size. */
+export async function pricesToday(
+  db: Db,
+  publicUrl: string,
+  userId: string,
+  productIds: string[],
+): Promise<(productId: string) => Favourite['today']> {
+  const offers = await offersFor(db, userId, productIds);
+  return (productId) => {
+    const offer = offers.get(productId);
+    if (!offer) return null;
+    const { price: minor, currency, productUrl } = offer;
+    return { price: toMajor({ minor, currency }), currency, productUrl: productLink(publicUrl, productUrl) };
+  };
+}
+
+/** The product as it is now in this user's size or, once it has left the catalogue, as they saved it before. */
 export async function takeSnapshot(db: Db, userId: string, productId: string): Promise<Kept> {
   const product = await db
     .selectFrom('product')
@@ -23,7 +46,8 @@ export async function takeSnapshot(db: Db, userId: string, productId: string): P
     .executeTakeFirst();
   if (product) {
     const { imageKey, ...snapshot } = product;
-    return { snapshot, imageKey };
+    const { price, productUrl } = (await offersFor(db, userId, [productId])).get(productId) ?? snapshot;
+    return { snapshot: { ...snapshot, price, productUrl }, imageKey };
   }
   const columns = ['snapshot', 'imageKey'] as const;
   return db

@@ -1,24 +1,21 @@
+import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
-import type { DisplayPrice } from '../../core/money';
-import { formatPrice } from '../utils/format/money';
-import { factsText, priceBeforeSale, type ProductFacts } from '../utils/format/products';
 import { useAppDispatch, useAppSelector } from '../utils/store/hooks';
 import { useProductPicture } from '../utils/store/pictureHooks';
 import { selectIsFavourite } from '../utils/store/savedSelectors';
 import { toggleFavourite } from '../utils/store/thunks/products';
 import type { Product } from '../utils/store/types';
 import { onPhoto } from '../utils/theme/palette';
-import { PICTURE_SHAPE, radius, space, TOUCH, typeScale } from '../utils/theme/scales';
+import { PICTURE_SHAPE, space, typeScale } from '../utils/theme/scales';
 import { PictureAction } from './IconAction';
 import { Picture } from './Picture';
+import { ProductWords, type ShownProduct } from './ProductWords';
 import { Tappable } from './Tappable';
 import { TextLink } from './TextLink';
-import { Type } from './Type';
 import { useOpenProduct } from './useOpenProduct';
 
-export type ShownProduct = Product &
-  ProductFacts & { displayPrice: DisplayPrice; score?: number; available?: boolean };
+export type { ShownProduct };
 
 interface Props {
   product: ShownProduct;
@@ -42,13 +39,16 @@ export const ProductCard = memo(function ProductCard({
   inLook,
   onChoose,
 }: Props): ReactElement {
-  const { id, title, retailer, score, available = true } = product;
+  const { id, title, outOfSize, available = true } = product;
+  const navigation = useNavigation();
   const open = useOpenProduct();
   const dispatch = useAppDispatch();
   const saved = useAppSelector((state) => selectIsFavourite(state, id));
   const picture = useProductPicture(id, product.imageUrl);
 
-  const [before, facts] = [priceBeforeSale(product), factsText(product)];
+  const link = (label: string, onPress: () => void, strong = false) => (
+    <TextLink label={label} name={`${label}: ${title}`} strong={strong} onPress={onPress} />
+  );
   const toggleHeart = () => {
     dispatch(toggleFavourite(product));
     if (saved) onUnsave?.(product);
@@ -58,45 +58,14 @@ export const ProductCard = memo(function ProductCard({
     <View testID="product-card" style={[styles.card, !removal && styles.spaced]}>
       <Tappable role="link" onPress={() => open(product)} style={styles.face}>
         <Picture uri={picture} />
+        <ProductWords product={product} />
+      </Tappable>
+      <View style={styles.overPicture}>
         {inLook && (
-          <Text maxFontSizeMultiplier={1.3} style={styles.tag}>
+          <Text maxFontSizeMultiplier={1.2} style={styles.tag}>
             In your look
           </Text>
         )}
-        <View style={styles.prices}>
-          <Type testID="product-price" variant="price" tone={available ? 'ink' : 'quiet'}>
-            {formatPrice(product.displayPrice)}
-          </Type>
-          {before && (
-            <Type
-              accessibilityLabel={`was ${formatPrice(before)}`}
-              variant="fine"
-              tone="quiet"
-              style={styles.before}
-            >
-              {formatPrice(before)}
-            </Type>
-          )}
-        </View>
-        <Type testID="product-title" variant="small" numberOfLines={1}>
-          {title}
-        </Type>
-        <View style={styles.shop}>
-          <Type variant="fine" tone="quiet" numberOfLines={1} style={styles.retailer}>
-            {retailer}
-          </Type>
-          {score !== undefined && (
-            <Type variant="fine" tone="quiet">{`${Math.round(score * 100)}% match`}</Type>
-          )}
-        </View>
-        {facts ? <Type variant="fine">{facts}</Type> : null}
-        {!available && (
-          <Type variant="fine" tone="error">
-            May be unavailable
-          </Type>
-        )}
-      </Tappable>
-      <View style={styles.overPicture}>
         <PictureAction
           icon={saved ? 'heart' : 'heart-outline'}
           label={`${saved ? 'Unsave' : 'Save'} ${title}`}
@@ -109,26 +78,13 @@ export const ProductCard = memo(function ProductCard({
           onPress={() => onCollect({ product })}
         />
       </View>
-      {removal && (
-        <View style={styles.foot}>
-          {onChoose && (
-            <Tappable
-              aria-label={`${inLook === 'fixed' ? 'Undo your pick' : 'Use this one'}: ${title}`}
-              onPress={() => onChoose(inLook === 'fixed' ? 'best' : product)}
-              style={styles.choose}
-            >
-              <Type variant="fine" tone="accent" style={styles.chooseLabel}>
-                {inLook === 'fixed' ? 'Undo pick' : 'Use this one'}
-              </Type>
-            </Tappable>
-          )}
-          <TextLink
-            label={removal.label}
-            name={`${removal.label}: ${title}`}
-            onPress={() => removal.run(product)}
-          />
-        </View>
-      )}
+      <View style={styles.foot}>
+        {onChoose && inLook !== 'fixed' && link('Use this one', () => onChoose(product), true)}
+        {onChoose && inLook === 'fixed' && link('Undo pick', () => onChoose('best'), true)}
+        {(!available || outOfSize) &&
+          link('Find similar', () => navigation.navigate('Similar', { product }), true)}
+        {removal && link(removal.label, () => removal.run(product))}
+      </View>
     </View>
   );
 });
@@ -141,34 +97,16 @@ const styles = StyleSheet.create({
   tag: {
     ...typeScale.fine,
     position: 'absolute',
-    top: space.s,
-    left: space.s,
+    bottom: 0,
+    left: 0,
+    pointerEvents: 'none',
     paddingHorizontal: 6,
     paddingVertical: 2,
-    borderRadius: radius.sharp,
     fontWeight: '600',
     color: onPhoto.paper,
     backgroundColor: onPhoto.accent,
   },
-  prices: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'baseline',
-    columnGap: 6,
-    marginTop: space.s,
-  },
-  before: { textDecorationLine: 'line-through' },
-  shop: {
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'space-between',
-    columnGap: space.s,
-    marginTop: 2,
-  },
-  retailer: { flexShrink: 1 },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  choose: { minHeight: TOUCH, minWidth: TOUCH, justifyContent: 'center' },
-  chooseLabel: { fontWeight: '600', textDecorationLine: 'underline' },
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
   overPicture: {
     position: 'absolute',
     width: '100%',

@@ -8,14 +8,16 @@ interface Props {
   label: string;
   /** For a screen reader, where the label alone would not say what it acts on. */
   name?: string;
+  /** The next step, among lesser links. */
+  strong?: boolean;
   onPress: () => void;
 }
 
 /** A minor action: small underlined words with a full-size target. */
-export function TextLink({ label, name, onPress }: Props): ReactElement {
+export function TextLink({ label, name, strong, onPress }: Props): ReactElement {
   return (
     <Tappable aria-label={name} onPress={onPress} style={styles.target}>
-      <Type variant="fine" tone="quiet" style={styles.words}>
+      <Type variant="fine" tone={strong ? 'accent' : 'quiet'} style={[styles.words, strong && styles.strong]}>
         {label}
       </Type>
     </Tappable>
@@ -30,4 +32,5 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   words: { textDecorationLine: 'underline' },
+  strong: { fontWeight: '600' },
 });

@@ -10,7 +10,7 @@ export function PieceAction({ item, result }: { item: ResultItem; result: ScanRe
   const chooseForItem = useItemChoice(scanId, item.id);
   const out = look.leftOut.find(({ itemId }) => itemId === item.id);
   const link = (label: string, onPress: () => void) => (
-    <TextLink label={label} name={`${label}: ${item.description}`} onPress={onPress} />
+    <TextLink strong={Boolean(out)} label={label} name={`${label}: ${item.description}`} onPress={onPress} />
   );
 
   if (!out) return link('Skip', () => chooseForItem('skip'));

@@ -51,6 +51,7 @@ export function RootNavigator({ pages }: { pages: Pages }): ReactElement {
               <Stack.Screen name="Browser" component={pages.Browser} />
             </Stack.Group>
             <Stack.Screen name="YourLook" component={pages.YourLook} />
+            <Stack.Screen name="Similar" component={pages.Similar} />
             <Stack.Screen name="Collection" component={pages.Collection} />
           </>
         )}

@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 import type { ComponentType } from 'react';
-import type { Share } from '../../utils/store/types';
+import type { Product, Share } from '../../utils/store/types';
 
 export type TabRoutes = { Home: undefined; Saved: undefined; Profile: undefined };
 
@@ -17,6 +17,7 @@ export type StackRoutes = {
   YourLook: { scanId: string };
   /** Without a product it shows a web search. */
   Browser: { productId?: string; url: string; retailer: string; available: boolean };
+  Similar: { product: Product };
   Collection: { collectionId: string };
 };
 

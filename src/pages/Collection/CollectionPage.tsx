@@ -14,6 +14,7 @@ import { ProductGrid } from '../../components/ProductGrid';
 import { ScanRow } from '../../components/ScanRow';
 import { Section } from '../../components/Section';
 import { TopBar } from '../../components/TopBar';
+import { formatLookPrice } from '../../utils/format/look';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { selectCollection, selectCollectionContents } from '../../utils/store/savedSelectors';
 import {
@@ -21,8 +22,14 @@ import {
   deleteCollection,
   removeFromCollection,
 } from '../../utils/store/thunks/collections';
-import type { Product } from '../../utils/store/types';
+import type { CollectionView, Product, SavedProduct } from '../../utils/store/types';
 import { space } from '../../utils/theme/scales';
+
+function productsTitle({ sum }: CollectionView, products: readonly SavedProduct[]): string {
+  if (!sum) return 'Products';
+  const allOnSale = products.every(({ available, outOfSize }) => available && !outOfSize);
+  return `Products · ${formatLookPrice(sum)} ${allOnSale ? 'in all' : 'for those in stock'}`;
+}
 
 export function CollectionPage({ navigation, route }: PageProps<'Collection'>): ReactElement {
   const { collectionId } = route.params;
@@ -93,7 +100,7 @@ export function CollectionPage({ navigation, route }: PageProps<'Collection'>): 
                 </View>
               </Section>
             )}
-            {products.length > 0 && <Section title="Products" />}
+            {products.length > 0 && <Section title={productsTitle(collection, products)} />}
           </View>
         }
         ListEmptyComponent={

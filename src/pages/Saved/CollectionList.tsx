@@ -10,6 +10,7 @@ import { ListFallback } from '../../components/ListFallback';
 import { Overlay } from '../../components/Overlay';
 import { Row } from '../../components/Row';
 import { countOf } from '../../utils/format/labels';
+import { formatLookPrice } from '../../utils/format/look';
 import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectCollections, selectSavedStatus } from '../../utils/store/savedSelectors';
 import { refreshSaved } from '../../utils/store/thunks/sync';
@@ -31,7 +32,7 @@ export function CollectionList(): ReactElement {
             testID="collection-row"
             leading={<CollectionCover cover={item.cover} width={88} />}
             title={item.name}
-            detail={countOf(item.entryCount, 'item')}
+            detail={countOf(item.entryCount, 'item') + (item.sum ? ` · ${formatLookPrice(item.sum)}` : '')}
             trailing={<Chevron />}
             onPress={() => navigation.navigate('Collection', { collectionId: item.id })}
           />

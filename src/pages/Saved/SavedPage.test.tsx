@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { phone } from '../../utils/testing/phone';
 import { openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
 
 async function openNewCollection() {
@@ -45,6 +46,30 @@ test('closing the sheet asks before typed text is lost', async () => {
   await tap('Close');
   await tap('Discard');
   expect(screen.getByText('Create your first collection')).toBeOnTheScreen();
+});
+
+test("saved finds show today's price, a collection its sum, and one that is gone finds its like", async () => {
+  await openResult({ status: 'trial', budgetMax: 50 });
+  await tap(/^The look/);
+  await tap('Save as a collection');
+  await tap('Create');
+  const [shirt, jeans] = phone.server.account.entries;
+  Object.assign(shirt, { available: false, today: null });
+  Object.assign(jeans, { today: { ...jeans.snapshot, price: 39.5 } });
+
+  await screen.unmount();
+  await openApp();
+  await openTab('Saved');
+  await tap('Collections');
+  await tap(/3 items · \$39.50/);
+  expect(screen.getByText('Products · $39.50 for those in stock')).toBeOnTheScreen();
+  expect(screen.getAllByTestId('product-card')[1]).toHaveTextContent(/\$39.50saved at \$45.00/);
+
+  const mend = phone.server.fail('GET /products/:id/similar', 'request lost');
+  await tap('Find similar: shirt at 48');
+  mend();
+  await tap('Try again');
+  expect(shownPrices()).toEqual(['$48.00', '$24.00', '$19.00']);
 });
 
 describe('unhearting in Favourites', () => {

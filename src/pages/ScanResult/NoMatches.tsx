@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import type { Filter } from '../../../core/api/scans';
-import { countryName } from '../../../core/countries';
+import { hiddenText } from '../../../core/productFacts';
 import { Action } from '../../components/Action';
 import { EmptyState } from '../../components/EmptyState';
 import { Loading } from '../../components/Loading';
@@ -9,6 +8,7 @@ import { Overlay } from '../../components/Overlay';
 import { CountrySheet } from '../../components/preferences/CountrySheet';
 import { SizesSheet } from '../../components/preferences/SizesSheet';
 import { useSaveProfile } from '../../components/preferences/useSaveProfile';
+import { SearchTheWeb } from '../../components/SearchTheWeb';
 import { EMPTY_TITLES } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import { useAppSelector } from '../../utils/store/hooks';
@@ -29,7 +29,6 @@ const FILTER_ACTIONS: Record<Filter, string> = {
 
 /** Why an item has no cards, and what to do about it. */
 export function NoMatches({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement | null {
-  const navigation = useNavigation();
   const { empty, nearestPrice, description } = item;
   if (!empty) return null;
   const title = EMPTY_TITLES[empty];
@@ -37,12 +36,6 @@ export function NoMatches({ item, result }: { item: ResultItem; result: ScanResu
     label: `Widen budget to ${formatPrice(nearestPrice)}`,
     onPress: () => result.widen(nearestPrice),
   };
-  const searchTheWeb = () =>
-    navigation.navigate('Browser', {
-      url: `https://www.google.com/search?q=${encodeURIComponent(`buy ${description}`)}`,
-      retailer: 'Google',
-      available: true,
-    });
 
   switch (empty) {
     case 'searching':
@@ -67,7 +60,7 @@ export function NoMatches({ item, result }: { item: ResultItem; result: ScanResu
     case 'all_dismissed':
       return (
         <EmptyState title={title} detail={DETAILS[empty]}>
-          <Action kind="outline" icon="magnify" label="Search the web" onPress={searchTheWeb} />
+          <SearchTheWeb words={description} />
         </EmptyState>
       );
   }
@@ -85,14 +78,8 @@ function Hidden({ title, by, children }: HiddenProps): ReactElement {
   const save = useSaveProfile();
   const [editing, setEditing] = useState<Filter>();
   const close = () => setEditing(undefined);
-  const reasons: Record<Filter, string> = {
-    size: 'not in stock in your size',
-    country: `not shipped to ${countryName(profile?.country ?? '')}`,
-    second_hand: 'second-hand',
-  };
-  const why = by.map((filter) => reasons[filter]).join(', and ');
   return (
-    <EmptyState title={title} detail={why && `There is a match, but it is ${why}.`}>
+    <EmptyState title={title} detail={hiddenText(by, profile?.country) || undefined}>
       {children}
       {by.map((filter) => (
         <Action

@@ -23,7 +23,7 @@ export const SizesOffer = memo(function SizesOffer(): ReactElement | null {
     <>
       {offered && isEmpty(profile?.sizes) && (
         <Note text="See only what is in your size">
-          <TextLink label="Set sizes" onPress={() => setEditing(true)} />
+          <TextLink strong label="Set sizes" onPress={() => setEditing(true)} />
         </Note>
       )}
       {editing && (

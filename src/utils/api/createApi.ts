@@ -12,7 +12,13 @@ import {
 } from '../../../core/api/account';
 import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
 import { choicesSchema, type Choices } from '../../../core/api/look';
-import { availabilitySchema, type NewSignal } from '../../../core/api/products';
+import {
+  availabilitySchema,
+  similarSchema,
+  type NewSignal,
+  type Similar,
+  type SimilarQuery,
+} from '../../../core/api/products';
 import {
   collectionSchema,
   dismissalsSchema,
@@ -61,6 +67,7 @@ export interface Api {
   clearHistory(): Promise<void>;
 
   product(id: string): Promise<{ available: boolean }>;
+  similar(productId: string, query: SimilarQuery): Promise<Similar>;
   addSignal(signal: NewSignal): Promise<void>;
   removeSignal(id: string): Promise<void>;
   dismissals(): Promise<{ count: number }>;
@@ -122,6 +129,7 @@ export function createApi(request: Request): Api {
     clearHistory: () => request('DELETE', '/scans'),
 
     product: (id) => request('GET', `/products/${id}`, { reply: availabilitySchema }),
+    similar: (id, query) => request('GET', `/products/${id}/similar`, { query, reply: similarSchema }),
     addSignal: (body) => request('POST', '/signals', { body }),
     removeSignal: (id) => request('DELETE', `/signals/${id}`),
     dismissals: () => request('GET', '/dismissals', { reply: dismissalsSchema }),

@@ -1,8 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
 import groupBy from 'lodash/groupBy';
 import type { Snapshot } from '../../../core/api/products';
-import type { Entry } from '../../../core/api/saved';
+import type { Entry, Favourite } from '../../../core/api/saved';
 import { coverOf } from '../../../core/collectionCover';
+import { totalPrice, type DisplayPrice } from '../../../core/money';
 import { applyEdit } from './edits';
 import type { RootState } from './reducer';
 import { priceIn } from './resultView';
@@ -31,17 +32,24 @@ const selectPricer = createSelector(
   [(state: RootState) => state.account.profile?.currency, selectRates],
   (currency, rates) => {
     const priced = new WeakMap<object, SavedProduct>();
-    return (id: string, row: { snapshot: Snapshot; available: boolean }): SavedProduct => {
-      const { snapshot, available } = row;
+    const shown = (offer: Pick<Snapshot, 'price' | 'currency'>): DisplayPrice =>
+      priceIn(currency ?? offer.currency, offer, rates) ?? {
+        amount: offer.price,
+        currency: offer.currency,
+        approximate: false,
+      };
+    return (id: string, row: Pick<Favourite, 'snapshot' | 'available' | 'today'>): SavedProduct => {
+      const { snapshot, available, today } = row;
+      const now = (available && today) || snapshot;
       const product = priced.get(row) ?? {
         ...snapshot,
+        ...now,
         id,
         available,
-        displayPrice: priceIn(currency ?? snapshot.currency, snapshot, rates) ?? {
-          amount: snapshot.price,
-          currency: snapshot.currency,
-          approximate: false,
-        },
+        outOfSize: available && today === null,
+        displayPrice: shown(now),
+        savedPrice:
+          now.price === snapshot.price && now.currency === snapshot.currency ? null : shown(snapshot),
       };
       priced.set(row, product);
       return product;
@@ -58,12 +66,22 @@ const selectEntriesByCollection = createSelector(
   (entries): Partial<Record<string, Entry[]>> => groupBy(entries, 'collectionId'),
 );
 
+function sumOf(products: readonly SavedProduct[]): DisplayPrice | null {
+  const prices = products.flatMap(({ available, outOfSize, displayPrice }) =>
+    available && !outOfSize ? displayPrice : [],
+  );
+  return prices.every(({ currency }) => currency === prices[0]!.currency) ? totalPrice(prices) : null;
+}
+
 export const selectCollections = createSelector(
-  [(state: RootState) => selectSaved(state).collections, selectEntriesByCollection],
-  (collections, entriesByCollection): CollectionView[] =>
+  [(state: RootState) => selectSaved(state).collections, selectEntriesByCollection, selectPricer],
+  (collections, entriesByCollection, price): CollectionView[] =>
     collections.map(({ id, name, description }) => {
       const entries = entriesByCollection[id] ?? [];
-      return { id, name, description, entryCount: entries.length, cover: coverOf(entries) };
+      const sum = sumOf(
+        entries.flatMap((entry) => (entry.kind === 'product' ? price(entry.refId, entry) : [])),
+      );
+      return { id, name, description, entryCount: entries.length, sum, cover: coverOf(entries) };
     }),
 );
 

@@ -12,8 +12,12 @@ export type Product = Snapshot & { id: string };
 
 export interface SavedProduct extends Product {
   available: boolean;
-  /** In the shopper's currency, or in the shop's own where there is no rate. */
+  /** It is on sale in other sizes only. */
+  outOfSize: boolean;
+  /** Today's, in the shopper's currency, or in the shop's own where there is no rate. */
   displayPrice: DisplayPrice;
+  /** The price when it was saved, if that was another. */
+  savedPrice: DisplayPrice | null;
 }
 
 export interface CollectionView {
@@ -21,6 +25,8 @@ export interface CollectionView {
   name: string;
   description: string | null;
   entryCount: number;
+  /** What its products that can be bought cost today. Null if there are none, or one has no rate. */
+  sum: DisplayPrice | null;
   cover: Entry | undefined;
 }
 

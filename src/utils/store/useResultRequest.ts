@@ -6,6 +6,7 @@ import { toFailure, type Failure } from '../api/failure';
 import { useAppDispatch, useAppSelector } from './hooks';
 import { selectDismissedStyles, selectFilters } from './selectors';
 import type { Thunk } from './thunk';
+import { keepCardPictures } from './thunks/pictures';
 import { refreshResult, restoreResult } from './thunks/results';
 
 export const SLIDER_REST_MS = 200;
@@ -65,7 +66,9 @@ export function useResultRequest(scanId: string, query: ScanQuery, wanted: boole
           toFailure,
         );
       }
-      if (!controller.signal.aborted) setOutcome({ request, failure });
+      if (controller.signal.aborted) return;
+      setOutcome({ request, failure });
+      if (!failure && 'total' in request.query) void dispatch(keepCardPictures(scanId));
     }, SLIDER_REST_MS);
     void ask();
     if (isFirst) void ask.flush();

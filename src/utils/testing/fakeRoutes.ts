@@ -135,6 +135,10 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   },
 
   'GET /products/:id': ({ server, ids }) => ({ available: !server.gone.has(ids[0]) }),
+  'GET /products/:id/similar': ({ server, account, query }) => {
+    const scan = { ...account.scans[0]!, garments: server.outfit.map((garment) => ({ ...garment, id: '' })) };
+    return account.answer(scan, scanQuerySchema.parse(query), server.rates).items[0];
+  },
   'POST /signals': ({ account, body }) => {
     const signal = newSignalSchema.parse(body);
     if (!account.signals.some(({ id }) => id === signal.id)) account.signals.push(signal);

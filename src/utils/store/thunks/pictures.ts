@@ -65,17 +65,17 @@ function picturedProducts(state: RootState): Pictured[] {
   return uniqBy(orderBy(products, 'at', 'desc'), 'id').slice(0, PRODUCT_PICTURES);
 }
 
-/** The first cards of each item, as the result opens under the profile's budget and style. */
+/** The first cards of each item, as the result opens under the profile's budget and style, and all that its look can pick. */
 function firstCards(result: HeldResult | undefined, state: RootState): Pictured[] {
   const { profile } = state.account;
   if (!result || !profile) return [];
   const budget = { min: profile.budgetMin, max: profile.budgetMax, currency: profile.currency };
   const dismissed = selectDismissedStyles(state);
-  return itemsOf(result).flatMap(({ matches }) => {
+  return itemsOf(result).flatMap(({ matches, options = [] }) => {
     const shown = matches.filter(
       (match) => withinBudget(match.displayPrice, budget) && !dismissed.has(match.styleId),
     );
-    return rank(shown, profile.style).slice(0, CARD_PICTURES.perItem);
+    return [...rank(shown, profile.style).slice(0, CARD_PICTURES.perItem), ...options];
   });
 }
 

@@ -1,4 +1,4 @@
-import { snapshotSchema } from '../../../../core/api/products';
+import { snapshotSchema, type SimilarQuery } from '../../../../core/api/products';
 import type { SignalEvent } from '../../../../core/ranking';
 import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
@@ -47,6 +47,12 @@ export const checkAvailable = createTask('products/check', async (productId: str
   dispatch(availabilityReceived({ productId, available }));
   return available;
 });
+
+export const findSimilar = createTask(
+  'products/similar',
+  ({ productId, ...budget }: SimilarQuery & { productId: string }, { extra }) =>
+    extra.api.similar(productId, budget),
+);
 
 export const dismissProduct =
   (productId: string): Thunk =>
