@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
-import { mkdir, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { CATEGORIES } from '../../core/taxonomy.ts';
 import { describeShops } from '../catalogue/describeShops.ts';
+import { isStillReading } from '../catalogue/embedding/vectorsDue.ts';
 import { addShop } from '../catalogue/importing/importShop.ts';
 import { shopIdOf } from '../catalogue/shops.ts';
 import { row, scratchFolder, table } from '../catalogue/testing/feeds.ts';
 import { openTestCatalogue } from '../catalogue/testing/openTestCatalogue.ts';
 import { picture } from '../catalogue/testing/shopServer.ts';
-import { loadSampleShops } from './sampleShops.ts';
+import { expectSampleShops, loadPhotographedShops, loadSampleShops } from './sampleShops.ts';
 
 const { services, server, vision, run, embedded, publish, searchable } = await openTestCatalogue();
 const retailers = async () => (await searchable()).map(({ retailer }) => retailer);
@@ -28,7 +30,9 @@ async function writeSamples(shops) {
 async function load(OUTFIT_SAMPLES, { signal = run.signal, models = vision } = {}) {
   const notes = [];
   const settings = { ...services.settings, OUTFIT_SAMPLES };
-  await loadSampleShops({ ...services, settings }, models, {
+  await loadPhotographedShops({
+    services: { ...services, settings },
+    vision: async () => models,
     signal,
     onProgress: (note) => notes.push(note),
   });
@@ -122,4 +126,50 @@ test('without the folder it downloads samples, or says how to add a shop', async
       ['Sample shoes (made-up price)', 'shoes'],
     ],
   );
+});
+
+/** A whole start of the demo. Returns what results would have said at each step of it. */
+async function start(OUTFIT_SAMPLES) {
+  const demo = { ...services, settings: { ...services.settings, OUTFIT_SAMPLES } };
+  const isReading = () => isStillReading(services.db, vision.recipe.version);
+  // Any one real vector will do for all.
+  let vector;
+  const models = { ...vision, embedProduct: (...input) => (vector ??= vision.embedProduct(...input)) };
+  await expectSampleShops(demo);
+  const steps = [isReading()];
+  await loadSampleShops(demo, models, { signal: run.signal, onProgress: () => steps.push(isReading()) });
+  return [...new Set(await Promise.all([...steps, isReading()]))];
+}
+
+async function drawnCategories() {
+  const drawings = (await searchable()).filter(({ retailer }) => retailer === 'Drawings (sample)');
+  assert.ok(
+    drawings.every(({ title, productUrl }) => title.startsWith('Drawing: ') && productUrl === '/sample'),
+  );
+  return CATEGORIES.filter((category) => drawings.some((drawing) => drawing.category === category));
+}
+
+test('with no samples and no download, drawings fill every category', async () => {
+  const OUTFIT_HOME = services.settings.OUTFIT_HOME;
+  await rm(join(OUTFIT_HOME, 'samples'), { recursive: true, force: true });
+  assert.deepEqual(await start(join(await scratchFolder(), 'absent')), [true, false]);
+  assert.deepEqual(await drawnCategories(), CATEGORIES);
+  const products = await searchable();
+  const feed = await readFile(join(OUTFIT_HOME, 'starter/feed.tsv'), 'utf8');
+  assert.equal(new Set(products.map(({ imageKey }) => imageKey)).size, feed.trim().split('\n').length - 1);
+});
+
+test('drawings fill only what the samples leave empty, and go once it is filled', async () => {
+  const rows = ['Shirt', 'Jeans', 'Dress', 'Coat', 'Boots', 'Tote', 'Belt'].map((title) =>
+    row(title, { title }),
+  );
+  await start(await writeSamples({ luma: rows }));
+  assert.deepEqual(await drawnCategories(), ['jewellery']);
+  await start(await writeSamples({ luma: [...rows, row('Necklace', { title: 'Necklace' })] }));
+  assert.deepEqual([await drawnCategories(), (await describeShops(services.db)).length], [[], 1]);
+});
+
+test('an empty folder means no samples at all', async () => {
+  assert.equal((await start(await scratchFolder())).at(-1), false);
+  assert.deepEqual(await describeShops(services.db), []);
 });
