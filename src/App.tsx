@@ -15,6 +15,7 @@ import { HomePage } from './pages/Home/HomePage';
 import { OnboardingPage } from './pages/Onboarding/OnboardingPage';
 import { PasteLinkPage } from './pages/PasteLink/PasteLinkPage';
 import { PaywallPage } from './pages/Paywall/PaywallPage';
+import { PhotoPage } from './pages/Photo/PhotoPage';
 import { ProfilePage } from './pages/Profile/ProfilePage';
 import { SavedPage } from './pages/Saved/SavedPage';
 import { ScanResultPage } from './pages/ScanResult/ScanResultPage';
@@ -36,6 +37,7 @@ const pages: Pages = {
   ShareIntake: ShareIntakePage,
   Analysing: AnalysingPage,
   ScanResult: ScanResultPage,
+  Photo: PhotoPage,
   Browser: BrowserPage,
   YourLook: YourLookPage,
   Similar: SimilarPage,

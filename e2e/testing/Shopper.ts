@@ -47,16 +47,20 @@ export class Shopper {
   setStatus = (status: EntitlementStatus) =>
     this.api('POST', `/demo/store/customers/${this.session?.userId}/status`, { status });
 
-  /** `photo` is a path inside the shared data. */
-  async pick(photo: string, button = 'Upload photo'): Promise<void> {
+  /** `photo` is a path inside the shared data, or a JPEG. */
+  async pick(photo: string | Buffer, button = 'Upload photo'): Promise<void> {
     const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), this.button(button).click()]);
-    await chooser.setFiles(dataPath(photo));
+    await chooser.setFiles(
+      typeof photo === 'string'
+        ? dataPath(photo)
+        : { name: 'photo.jpg', mimeType: 'image/jpeg', buffer: photo },
+    );
   }
 
   seesResult = (): Promise<void> =>
     expect(this.all('product-card').first()).toBeVisible({ timeout: SCAN_DEADLINE_MS });
 
-  async scan(photo = 'looks/beach.jpg'): Promise<void> {
+  async scan(photo: string | Buffer = 'looks/beach.jpg'): Promise<void> {
     await this.pick(photo);
     await this.seesResult();
   }

@@ -3,10 +3,10 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { readFile } from 'node:fs/promises';
 import { after, before, describe, test } from 'node:test';
-import sharp from 'sharp';
 import { centreOf, holds, overlapOf } from '../../../core/boxes.ts';
 import { ITEMS_PER_SCAN } from '../../../core/limits.ts';
 import { openTestApp } from '../../app/testing/openTestApp.ts';
+import { twoFriends } from '../../testing/joinedPhoto.ts';
 import { openTestVision } from '../../testing/openTestVision.ts';
 import { dataPath, needsData } from '../../testing/sharedData.ts';
 import { unpackProbe } from '../storedProbes.ts';
@@ -157,16 +157,8 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
   });
 
   test("the others in a photo are offered, and reading one adds that person's outfit once", async () => {
-    const looks = ['beach', 'boardwalk'].map((name) =>
-      sharp(dataPath(`looks/${name}.jpg`))
-        .resize(640, 800)
-        .toBuffer(),
-    );
-    const pair = await sharp(await Promise.all(looks), { join: { across: 2 } })
-      .jpeg()
-      .toBuffer();
     const user = await api.signUp();
-    const first = await endedScan(user, await startScan(user, pair));
+    const first = await endedScan(user, await startScan(user, await twoFriends()));
     assert.deepEqual(
       first.people.map(({ read }) => read),
       [true, false],

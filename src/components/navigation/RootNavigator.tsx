@@ -48,6 +48,7 @@ export function RootNavigator({ pages }: { pages: Pages }): ReactElement {
             {/* A swipe back would compete with the slider, and with the browser's own history. */}
             <Stack.Group screenOptions={{ gestureResponseDistance: 16 }}>
               <Stack.Screen name="ScanResult" component={pages.ScanResult} />
+              <Stack.Screen name="Photo" component={pages.Photo} options={{ gestureEnabled: false }} />
               <Stack.Screen name="Browser" component={pages.Browser} />
             </Stack.Group>
             <Stack.Screen name="YourLook" component={pages.YourLook} />

@@ -13,7 +13,10 @@ export type StackRoutes = {
   PasteLink: undefined;
   ShareIntake: { share: Share };
   Analysing: { scanId: string };
-  ScanResult: { scanId: string };
+  /** `open` is a new object each time that its item is to be shown. */
+  ScanResult: { scanId: string; open?: { itemId: string } };
+  /** With `reboxId`, the next box that is dragged is that item's. */
+  Photo: { scanId: string; reboxId?: string };
   YourLook: { scanId: string };
   /** Without a product it shows a web search. */
   Browser: { productId?: string; url: string; retailer: string; available: boolean };

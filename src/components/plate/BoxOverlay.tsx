@@ -1,23 +1,24 @@
 import sortBy from 'lodash/sortBy';
 import type { ReactElement } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Box } from '../../../core/api/scans';
-import { placeBadges } from '../../utils/format/placeBadges';
+import { placeBadges, type Piece } from '../../utils/format/placeBadges';
 import { placeBox, type Rect, type Size } from '../../utils/format/plateLayout';
 import { onPhoto } from '../../utils/theme/palette';
 import { radius } from '../../utils/theme/scales';
 import { Tappable } from '../Tappable';
 import { NumberBadge } from './NumberBadge';
 
-export interface MarkedItem {
+export interface MarkedItem extends Piece {
   id: string;
   number: number;
   description: string;
-  box: Box;
 }
 
 interface Props {
   items: readonly MarkedItem[];
+  /** People whose outfits are not read. */
+  others?: readonly Box[];
   frame: Size;
   /** Where the photo lies, if it does not fill the frame exactly. */
   photo?: Rect;
@@ -25,34 +26,34 @@ interface Props {
   onOpen?: (id: string) => void;
 }
 
+/** The strong outline of the open item, or of a box that is being drawn. */
+export const DrawnBox = ({ rect }: { rect: Rect }): ReactElement => (
+  <View testID="strong-box" style={[styles.box, styles.open, rect]} />
+);
+
 export function BoxOverlay({
   items,
+  others = [],
   frame,
   photo = { left: 0, top: 0, ...frame },
   openId,
   onOpen,
 }: Props): ReactElement {
-  const marks = sortBy(items, 'number').map((item) => ({ ...item, rect: placeBox(item.box, photo) }));
-  const badges = placeBadges(
-    marks.map(({ rect }) => rect),
-    frame,
-  );
-  // Small boxes lie on top, so that a belt can be tapped inside a dress.
-  const largestFirst = sortBy(marks, ({ box }) => -box.w * box.h);
+  const marks = sortBy(items, 'number');
+  const badges = placeBadges(marks, photo, frame);
+  const open = marks.find(({ id }) => id === openId);
 
   return (
     <>
-      {largestFirst.map(({ id, rect }) => (
-        <Pressable
-          key={id}
-          aria-hidden
-          accessible={false}
-          tabIndex={-1}
-          onPress={() => onOpen?.(id)}
-          style={[styles.box, id === openId && styles.open, rect]}
-        />
+      {others.map((box, index) => (
+        <View key={index} testID="person-box" style={[styles.box, styles.person, placeBox(box, photo)]} />
       ))}
+      {marks.map(({ id, box }) => (
+        <View key={id} style={[styles.box, styles.faint, placeBox(box, photo)]} />
+      ))}
+      {open && <DrawnBox rect={placeBox(open.box, photo)} />}
       {marks.map(({ id, number, description }, index) => {
+        if (!badges[index]) return null;
         const place = [styles.target, badges[index]];
         const badge = <NumberBadge number={number} chosen={id === openId} />;
         return onOpen ? (
@@ -80,6 +81,7 @@ const styles = StyleSheet.create({
   // A pale line with a dark edge shows on any photo.
   box: {
     position: 'absolute',
+    pointerEvents: 'none',
     borderWidth: 1,
     borderColor: onPhoto.paper,
     borderRadius: radius.sharp,
@@ -87,6 +89,8 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineColor: onPhoto.shade,
   },
+  faint: { opacity: 0.4 },
   open: { borderWidth: 2, borderColor: onPhoto.accent, outlineColor: onPhoto.paper },
+  person: { borderWidth: 2, borderStyle: 'dashed', borderRadius: radius.sheet },
   target: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
 });

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DisplayPrice } from '../../../core/money';
 import { Chevron } from '../../components/Chevron';
+import { IconAction } from '../../components/IconAction';
 import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Plate } from '../../components/plate/Plate';
 import { Tappable } from '../../components/Tappable';
@@ -26,6 +27,7 @@ interface Props {
   leftOut: string | undefined;
   open: boolean;
   onToggle: (id: string) => void;
+  onEdit: (id: string) => void;
 }
 
 const CROP = { width: 40, height: 50 };
@@ -34,31 +36,40 @@ const CROP = { width: 40, height: 50 };
 const shown = ({ item, ...rest }: Props) => ({ ...rest, ...item, matches: null, options: null });
 
 export const ItemHeader = memo(
-  function ItemHeader({ item, uri, photo, price, leftOut, open, onToggle }: Props): ReactElement {
+  function ItemHeader({ item, uri, photo, price, leftOut, open, onToggle, onEdit }: Props): ReactElement {
     const styles = useStyles();
     const compact = useCompact();
     const note = leftOut ?? (item.empty && EMPTY_TITLES[item.empty]);
+    const name = upperFirst(item.description);
+    const unsaid = [item.category, item.colour].filter(
+      (fact) => !name.toLowerCase().includes(fact.toLowerCase()),
+    );
     return (
-      <Tappable
-        testID="item-row"
-        aria-expanded={open}
-        onPress={() => onToggle(item.id)}
-        style={styles.header}
-      >
-        <NumberBadge number={item.number} chosen={open} />
-        <Plate uri={uri} photo={photo} frame={CROP} focus={item.box} />
-        <View style={styles.words}>
-          <Type variant="strong" numberOfLines={open ? undefined : 2}>
-            {upperFirst(item.description)}
-          </Type>
-          <Type variant="fine" tone="quiet">
-            {`${upperFirst(item.category)} · ${upperFirst(item.colour)}`}
-          </Type>
-          {!open && note && <Type variant="fine">{note}</Type>}
-        </View>
-        {!open && !compact && price && <Type variant="small">{formatPrice(price)}</Type>}
-        <Chevron towards={open ? 'up' : 'down'} />
-      </Tappable>
+      <View style={styles.row}>
+        <Tappable
+          testID="item-row"
+          aria-expanded={open}
+          onPress={() => onToggle(item.id)}
+          style={styles.header}
+        >
+          <NumberBadge number={item.number} chosen={open} />
+          <Plate uri={uri} photo={photo} frame={CROP} focus={item.box} />
+          <View style={styles.words}>
+            <Type variant="strong" numberOfLines={open ? undefined : 2}>
+              {name}
+            </Type>
+            {unsaid.length > 0 && (
+              <Type variant="fine" tone="quiet">
+                {unsaid.map(upperFirst).join(' · ')}
+              </Type>
+            )}
+            {!open && note && <Type variant="fine">{note}</Type>}
+          </View>
+          {!open && !compact && price && <Type variant="small">{formatPrice(price)}</Type>}
+          <Chevron towards={open ? 'up' : 'down'} />
+        </Tappable>
+        {open && <IconAction icon="pencil-outline" label={`Edit ${name}`} onPress={() => onEdit(item.id)} />}
+      </View>
     );
   },
   (before, after) => isEqual(shown(before), shown(after)),
@@ -66,13 +77,18 @@ export const ItemHeader = memo(
 
 const useStyles = themedStyles((colours) =>
   StyleSheet.create({
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      borderTopWidth: StyleSheet.hairlineWidth,
+      borderTopColor: colours.rule,
+    },
     header: {
+      flex: 1,
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.s,
       paddingVertical: space.s,
-      borderTopWidth: StyleSheet.hairlineWidth,
-      borderTopColor: colours.rule,
     },
     words: { flex: 1, marginLeft: space.xs },
   }),

@@ -1,10 +1,12 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { itemsHeading } from '../../utils/format/labels';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
-import { PICTURE_SHAPE, space } from '../../utils/theme/scales';
+import { PICTURE_SHAPE, space, TOUCH } from '../../utils/theme/scales';
 import { LookTotal } from './LookTotal';
 import { MarkedPhoto } from './MarkedPhoto';
 
@@ -22,21 +24,49 @@ const WIDEST_PHOTO = 300;
 
 /** The photo with its numbered boxes, and beside it what the look costs. */
 export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Props): ReactElement {
-  const { items } = result;
+  const { scanId, items, people } = result;
+  const navigation = useNavigation();
+  const openPhoto = useCallback(() => navigation.navigate('Photo', { scanId }), [navigation, scanId]);
+  const others = people.filter(({ read }) => !read).map(({ box }) => box);
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * PHOTO_SHARE, WIDEST_PHOTO);
   const frame = { width, height: width / PICTURE_SHAPE };
-  const marks = items.map(({ id, number, description, box }) => ({ id, number, description, box }));
+  const marks = items.map(({ id, number, description, box, anchor }) => ({
+    id,
+    number,
+    description,
+    box,
+    anchor,
+  }));
 
   return (
     <View style={styles.header}>
-      <MarkedPhoto uri={uri} photo={photo} frame={frame} items={marks} openId={openId} onOpen={onOpen} />
+      <MarkedPhoto
+        uri={uri}
+        photo={photo}
+        frame={frame}
+        items={marks}
+        others={others}
+        onExpand={openPhoto}
+        openId={openId}
+        onOpen={onOpen}
+      />
       <View style={styles.summary}>
         <View>
           <Type variant="heading">{itemsHeading(items.length)}</Type>
-          <Type variant="small" tone="quiet">
-            Tap a number to shop it
-          </Type>
+          {others.length > 0 ? (
+            <Tappable onPress={openPhoto} style={styles.others}>
+              <Type variant="small" tone="accent" style={styles.link}>
+                {others.length === 1
+                  ? '1 more person in this photo'
+                  : `${others.length} more people in this photo`}
+              </Type>
+            </Tappable>
+          ) : (
+            <Type variant="small" tone="quiet">
+              Tap a number to shop it
+            </Type>
+          )}
         </View>
         <LookTotal result={result} width={column - width - space.l} />
       </View>
@@ -46,5 +76,7 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: space.l, paddingBottom: space.m },
+  others: { minHeight: TOUCH, justifyContent: 'center' },
+  link: { textDecorationLine: 'underline' },
   summary: { flex: 1, justifyContent: 'space-between', gap: space.l },
 });

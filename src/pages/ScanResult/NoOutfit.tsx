@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { Action } from '../../components/Action';
 import { Message } from '../../components/Message';
@@ -9,13 +10,21 @@ import type { ScanRecord } from '../../utils/store/types';
 
 export function NoOutfit({ scan }: { scan: ScanRecord }): ReactElement {
   const { pick, dialog } = useScanPicker();
+  const navigation = useNavigation();
   return (
     <Page
       footer={
-        <Action
-          label="Try another photo"
-          onPress={() => pick(scan.sourceType === 'camera' ? 'camera' : 'upload')}
-        />
+        <>
+          <Action
+            label="Try another photo"
+            onPress={() => pick(scan.sourceType === 'camera' ? 'camera' : 'upload')}
+          />
+          <Action
+            kind="text"
+            label="Point at a piece"
+            onPress={() => navigation.navigate('Photo', { scanId: scan.id })}
+          />
+        </>
       }
     >
       <TopBar />

@@ -1,13 +1,15 @@
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/Action';
 import { useCollectSheet } from '../../components/collections/useCollectSheet';
+import { CorrectionSheet } from '../../components/corrections/CorrectionSheet';
 import { EmptyState } from '../../components/EmptyState';
 import { IconAction } from '../../components/IconAction';
 import { Loading } from '../../components/Loading';
 import { LookNotes } from '../../components/look/LookNotes';
 import { SmallPrint } from '../../components/look/SmallPrint';
 import type { PageProps } from '../../components/navigation/routes';
+import { Overlay } from '../../components/Overlay';
 import { Page } from '../../components/Page';
 import { TopBar } from '../../components/TopBar';
 import { leftOutText } from '../../utils/format/look';
@@ -22,13 +24,16 @@ import { NoOutfit } from './NoOutfit';
 import { SizesOffer } from './SizesOffer';
 import { useOpenItem } from './useOpenItem';
 
-export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement {
+export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): ReactElement {
   const { scanId } = route.params;
   const result = useScanResult(scanId);
   const { scan, items, look, failure } = result;
   const uri = useScanPhoto(scanId);
   const { collect, sheet } = useCollectSheet();
-  const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items[0]?.id);
+  const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items, route.params.open);
+  const [editingId, setEditingId] = useState<string>();
+  const editing = items.find(({ id }) => id === editingId);
+  const openPhoto = (reboxId?: string) => navigation.navigate('Photo', { scanId, reboxId });
 
   // The page renders on every move of the slider.
   const topBar = useMemo(
@@ -87,15 +92,27 @@ export function ScanResultPage({ route }: PageProps<'ScanResult'>): ReactElement
                 leftOut={out && leftOutText(out, item, look.currency)}
                 open={item.id === openId}
                 onToggle={toggle}
+                onEdit={setEditingId}
               />
               {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
             </View>
           );
         })}
+        <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
         <SmallPrint />
       </ScrollView>
       <FilterBar result={result} />
       {sheet}
+      {editing && (
+        <Overlay>
+          <CorrectionSheet
+            scanId={scanId}
+            item={editing}
+            onRebox={() => openPhoto(editing.id)}
+            onClose={() => setEditingId(undefined)}
+          />
+        </Overlay>
+      )}
     </Page>
   );
 }

@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState, type RefObject } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Size } from '../../utils/format/plateLayout';
@@ -20,9 +20,10 @@ interface OpenItem {
 const REVEALED_HEIGHT = 400;
 
 /** One item is open at a time. Opening one scrolls just far enough to show its first products. */
-export function useOpenItem(firstId: string | undefined): OpenItem {
+export function useOpenItem(items: readonly { id: string }[], asked?: { itemId: string }): OpenItem {
   const [choice, setChoice] = useState<{ id?: string }>();
-  const openId = choice ? choice.id : firstId;
+  const stands = choice && (!choice.id || items.some(({ id }) => id === choice.id));
+  const openId = stands ? choice.id : items[0]?.id;
   const window = useWindowDimensions();
   const [viewport, setViewport] = useState<Size>(window);
   const animated = !useReducedMotion();
@@ -45,6 +46,10 @@ export function useOpenItem(firstId: string | undefined): OpenItem {
     [openId, reveal],
   );
   const toggle = useCallback((id: string) => (id === openId ? setChoice({}) : open(id)), [openId, open]);
+  const show = useEffectEvent(open);
+  useEffect(() => {
+    if (asked) show(asked.itemId);
+  }, [asked]);
 
   return {
     openId,

@@ -12,6 +12,7 @@ import {
 } from '../../../core/api/account';
 import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
 import { choicesSchema, type Choices } from '../../../core/api/look';
+import type { Correction, Target } from '../../../core/api/pointing';
 import {
   availabilitySchema,
   similarSchema,
@@ -32,10 +33,12 @@ import {
   type NewFavourite,
 } from '../../../core/api/saved';
 import {
+  itemSchema,
   linkPreviewSchema,
   scanCreatedSchema,
   scanSchema,
   scanSummarySchema,
+  type Item,
   type LinkPreview,
   type Scan,
   type ScanQuery,
@@ -61,6 +64,10 @@ export interface Api {
   scanLink(id: string, url: string, signal: AbortSignal): Promise<unknown>;
   scan(id: string, query: ScanQuery, signal?: AbortSignal): Promise<Scan>;
   scans(cursor?: string): Promise<Page<ScanSummary>>;
+  addItem(id: string, target: Target): Promise<Item>;
+  correctItem(id: string, itemId: string, correction: Correction): Promise<Item>;
+  removeItem(id: string, itemId: string): Promise<void>;
+  readPerson(id: string, index: number): Promise<Scan>;
   cancelScan(id: string): Promise<ScanSummary>;
   retryScan(id: string, signal: AbortSignal): Promise<ScanSummary>;
   storeChoices(id: string, choices: Choices): Promise<Choices>;
@@ -87,6 +94,11 @@ export interface Api {
 const NOT_DELETED = 'Your account was not deleted, because your session had ended. Sign in and try again.';
 
 export const scanPhotoUrl = (scanId: string): string => `${config.serverUrl}/scans/${scanId}/photo`;
+
+const POINTING_WORDS = {
+  subscription_required: 'A subscription is needed to change a scan',
+  nothing_there: 'Nothing worn was found there. Try dragging a box around it.',
+};
 
 export function createApi(request: Request): Api {
   async function everyPage<T>(path: string, row: z.ZodType<T>): Promise<T[]> {
@@ -123,6 +135,14 @@ export function createApi(request: Request): Api {
       request('POST', '/scans', { body: { id, url }, signal, reply: scanCreatedSchema }),
     scan: (id, query, signal) => request('GET', `/scans/${id}`, { query, signal, reply: scanSchema }),
     scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
+    addItem: (id, body) =>
+      request('POST', `/scans/${id}/items`, { body, reply: itemSchema, wording: POINTING_WORDS }),
+    correctItem: (id, itemId, body) =>
+      request('PATCH', `/scans/${id}/items/${itemId}`, { body, reply: itemSchema, wording: POINTING_WORDS }),
+    removeItem: (id, itemId) =>
+      request('DELETE', `/scans/${id}/items/${itemId}`, { wording: POINTING_WORDS }),
+    readPerson: (id, index) =>
+      request('POST', `/scans/${id}/people`, { body: { index }, reply: scanSchema, wording: POINTING_WORDS }),
     cancelScan: (id) => request('POST', `/scans/${id}/cancel`, { reply: scanSummarySchema }),
     retryScan: (id, signal) => request('POST', `/scans/${id}/retry`, { signal, reply: scanSummarySchema }),
     storeChoices: (id, body) => request('PUT', `/scans/${id}/choices`, { body, reply: choicesSchema }),

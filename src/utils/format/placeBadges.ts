@@ -1,62 +1,74 @@
-import clamp from 'lodash/clamp';
 import minBy from 'lodash/minBy';
 import range from 'lodash/range';
+import sortBy from 'lodash/sortBy';
+import type { Box, Point } from '../../../core/api/scans';
+import { areaOf, centreOf, holds } from '../../../core/boxes';
 import { TOUCH } from '../theme/scales';
 import type { Rect, Size } from './plateLayout';
 
-/** On a crowded photo the targets shrink, at last to the badge itself, before any number leaves its box. */
+export interface Piece {
+  box: Box;
+  /** A point that is known to lie on the piece itself. */
+  anchor?: Point;
+}
+
+/** The badge, and a little air. On a crowded photo a target shrinks to this. */
 const LEAST_SIZE = 26;
-const SIZES = [TOUCH, 34, LEAST_SIZE];
+const GRID = range(0.1, 1, 0.1);
 
-/** Places on a box's outline, as fractions of it: the corners, then the middles of the sides. */
-const OUTLINE = [
-  [0, 0],
-  [1, 0],
-  [0, 1],
-  [1, 1],
-  [0, 0.5],
-  [1, 0.5],
-] as const;
+const gap = (a: Point, b: Point): number => Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
 
-/** A number on the very corner of a box smaller than this would hide what is in it. */
-const SMALL_BOX = 44;
-const STEP_ASIDE = 8;
+const gridIn = ({ x, y, w, h }: Box): Point[] =>
+  GRID.flatMap((down) => GRID.map((across) => ({ x: x + across * w, y: y + down * h })));
 
-const overlap = (a: Rect, b: Rect): boolean =>
-  Math.abs(a.left - b.left) < a.width && Math.abs(a.top - b.top) < a.height;
-
-function spotsOnOutline({ left, top, width, height }: Rect, frame: Size, size: number): Rect[] {
-  const aside = Math.min(width, height) < SMALL_BOX ? STEP_ASIDE : 0;
-  return OUTLINE.map(([x, y]) => ({
-    left: clamp(left - aside + x * (width + 2 * aside) - size / 2, 0, frame.width - size),
-    top: clamp(top - aside + y * (height + 2 * aside) - size / 2, 0, frame.height - size),
-    width: size,
-    height: size,
-  }));
-}
-
-const spotsAnywhere = (frame: Size, size: number): Rect[] =>
-  range(0, frame.height - size, size / 4).flatMap((top) =>
-    range(0, frame.width - size, size / 4).map((left) => ({ left, top, width: size, height: size })),
+/** Where a number may lie, best first. Without an anchor, a place inside a smaller box is likely that piece's. */
+function placesOn({ box, anchor }: Piece, pieces: readonly Piece[]): Point[] {
+  const smaller = pieces.filter((other) => areaOf(other.box) < areaOf(box));
+  const wanted = anchor ?? centreOf(box);
+  const others = sortBy(
+    gridIn(box),
+    (place) => smaller.some((other) => holds(other.box, place)),
+    (place) => Math.hypot(place.x - wanted.x, place.y - wanted.y),
   );
-
-/** Null if a number finds no room on its box, unless the size is the least: then it goes as near as it can. */
-function placeAtSize(boxes: readonly Rect[], frame: Size, size: number): Rect[] | null {
-  const placed: Rect[] = [];
-  const isFree = (spot: Rect) => !placed.some((other) => overlap(spot, other));
-  for (const box of boxes) {
-    const distance = ({ left, top }: Rect) =>
-      Math.hypot(left + size / 2 - box.left, top + size / 2 - box.top);
-    const spot =
-      spotsOnOutline(box, frame, size).find(isFree) ??
-      (size === LEAST_SIZE ? minBy(spotsAnywhere(frame, size).filter(isFree), distance) : undefined);
-    if (!spot) return size === LEAST_SIZE ? placed : null;
-    placed.push(spot);
-  }
-  return placed;
+  return anchor ? [anchor, ...others] : others;
 }
 
-/** A square target for each box's number, inside the frame and clear of the others. */
-export function placeBadges(boxes: readonly Rect[], frame: Size): Rect[] {
-  return SIZES.reduce<Rect[] | null>((found, size) => found ?? placeAtSize(boxes, frame, size), null) ?? [];
+/**
+ * A square target for each piece's number: on that piece, inside the frame and clear of the others. A piece
+ * that is zoomed out of sight has none.
+ */
+export function placeBadges(pieces: readonly Piece[], photo: Rect, frame: Size): (Rect | null)[] {
+  const half = LEAST_SIZE / 2;
+  const [x, y] = [-photo.left / photo.width, -photo.top / photo.height];
+  const inSight = { x, y, w: frame.width / photo.width, h: frame.height / photo.height };
+  const inFrame = ({ x, y }: Point): Point => ({
+    x: Math.max(half, Math.min(photo.left + x * photo.width, frame.width - half)),
+    y: Math.max(half, Math.min(photo.top + y * photo.height, frame.height - half)),
+  });
+  const anywhere = (): Point[] =>
+    range(half, frame.height - half, half / 2).flatMap((y) =>
+      range(half, frame.width - half, half / 2).map((x) => ({ x, y })),
+    );
+
+  const centres = new Map<Piece, Point>();
+  const isFree = (place: Point) => [...centres.values()].every((other) => gap(place, other) >= LEAST_SIZE);
+  // A small piece has the least room to give way.
+  for (const piece of sortBy(pieces, ({ box }) => areaOf(box))) {
+    const places = placesOn(piece, pieces)
+      .filter((place) => holds(inSight, place))
+      .map(inFrame);
+    const best = places[0];
+    if (!best) continue;
+    const nearest = () => minBy(anywhere().filter(isFree), ({ x, y }) => Math.hypot(x - best.x, y - best.y));
+    centres.set(piece, places.find(isFree) ?? nearest() ?? best);
+  }
+
+  return pieces.map((piece) => {
+    const centre = centres.get(piece);
+    if (!centre) return null;
+    const { x, y } = centre;
+    const gaps = [...centres.values()].filter((other) => other !== centre).map((other) => gap(centre, other));
+    const size = Math.min(TOUCH, ...gaps, 2 * Math.min(x, y, frame.width - x, frame.height - y));
+    return { left: x - size / 2, top: y - size / 2, width: size, height: size };
+  });
 }

@@ -47,6 +47,10 @@ interface Context {
   picks?: readonly FixedPick[];
 }
 
+/** What was found for an item says nothing of it once it is corrected. */
+const isUnchanged = (before: Item, item: Item): boolean =>
+  before.id === item.id && before.description === item.description && isEqual(before.box, item.box);
+
 function holdItem(item: Item, before: HeldItem | undefined, scan: Scan, context: Context): HeldItem {
   const isOwn = ({ itemId }: { itemId: string }): boolean => itemId === item.id;
   const lostPick = scan.look?.lost.find(isOwn)?.productId;
@@ -81,7 +85,7 @@ export function holdResult(scan: Scan, context: Context): HeldResult {
   const merged = scan.items.map((item) =>
     holdItem(
       item,
-      earlierItems.find(({ id }) => id === item.id),
+      earlierItems.find((before) => isUnchanged(before, item)),
       scan,
       context,
     ),
@@ -103,6 +107,7 @@ export function holdResult(scan: Scan, context: Context): HeldResult {
     itemIds,
     items,
     matches,
+    people: scan.people,
     answered: { done, budget, style, whole, stillReading, filters, ratesDate, at: Date.now() },
   };
 }

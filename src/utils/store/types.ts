@@ -1,7 +1,7 @@
 import type { Choices } from '../../../core/api/look';
 import type { Match, NewSignal, Snapshot } from '../../../core/api/products';
 import type { Collection, CollectionForm, Entry, Favourite } from '../../../core/api/saved';
-import type { Item, ScanSummary } from '../../../core/api/scans';
+import type { Item, Person, ScanSummary } from '../../../core/api/scans';
 import type { Budget } from '../../../core/budget';
 import type { DisplayPrice } from '../../../core/money';
 import type { Style } from '../../../core/taxonomy';
@@ -53,6 +53,7 @@ export interface HeldResult {
   itemIds: string[];
   items: Record<string, Omit<HeldItem, 'matches' | 'options'> & { matches: string[]; options?: string[] }>;
   matches: Record<string, Match>;
+  people?: Person[];
   /** What the latest reply answered, and the day of the rates that the phone had then. */
   answered: {
     done: boolean;

@@ -1,6 +1,7 @@
 import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo } from 'react';
 import type { ScanLook } from '../../../core/api/look';
+import type { Person } from '../../../core/api/scans';
 import { priceOfLook } from '../../../core/look';
 import { failureOf, type Failure } from '../api/failure';
 import { useAppDispatch, useAppSelector } from './hooks';
@@ -27,6 +28,7 @@ export interface ScanResult extends ScanChoices {
   scanId: string;
   scan: ScanRecord | undefined;
   items: ResultItem[];
+  people: readonly Person[];
   look: ScanLook;
   /** There is nothing to show yet. */
   loading: boolean;
@@ -90,6 +92,7 @@ export function useScanResult(scanId: string): ScanResult {
     scanId,
     scan,
     items,
+    people: held?.people ?? [],
     look,
     loading: isDone && !reply && !failure,
     failure,

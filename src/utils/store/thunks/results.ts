@@ -14,6 +14,9 @@ export const receiveResult =
   (scan: Scan): Thunk =>
   (dispatch, getState) => {
     const { results, account } = getState();
+    // A slow reply must not bring back the items from before a change.
+    if (results[scan.id]?.answered.done && scan.revision < (selectScan(getState(), scan.id)?.revision ?? 0))
+      return;
     const context = {
       earlier: results[scan.id],
       ratesDate: account.rates?.date ?? null,
@@ -38,7 +41,7 @@ const changesMatches = (edit: Edit): boolean =>
 
 /** Waiting dismissals go first, so that the reply fills their places. */
 export const refreshResult =
-  (scanId: string, query: ScanQuery, signal: AbortSignal): Thunk<Promise<void>> =>
+  (scanId: string, query: ScanQuery, signal?: AbortSignal): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
     const unsent = getState().saved.outbox.some(changesMatches) && (await dispatch(sendEdits()));
     const scan = await api.scan(scanId, query, signal);

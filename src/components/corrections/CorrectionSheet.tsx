@@ -1,0 +1,99 @@
+import upperFirst from 'lodash/upperFirst';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Correction } from '../../../core/api/pointing';
+import type { Item } from '../../../core/api/scans';
+import { KINDS } from '../../../core/kinds';
+import { CATEGORIES } from '../../../core/taxonomy';
+import { useTask } from '../../utils/store/hooks';
+import { changeScan, type ScanChange } from '../../utils/store/thunks/pointing';
+import { space } from '../../utils/theme/scales';
+import { Action } from '../Action';
+import { ErrorText } from '../ErrorText';
+import { MessageDialog } from '../MessageDialog';
+import { Pill } from '../Pill';
+import { Section } from '../Section';
+import { Sheet } from '../Sheet';
+import { TextLink } from '../TextLink';
+import { ColourSwatches } from './ColourSwatches';
+
+interface Props {
+  scanId: string;
+  item: Pick<Item, 'id' | 'category' | 'kind' | 'colour' | 'description'>;
+  onRebox: () => void;
+  onClose: () => void;
+}
+
+/** Gives an item another colour or kind, or removes it. Render it inside an Overlay. */
+export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): ReactElement {
+  const task = useTask(changeScan);
+  const [correction, setCorrection] = useState<Correction>({});
+  const [everyKind, setEveryKind] = useState(false);
+  const [removing, setRemoving] = useState(false);
+  const { colour = item.colour, kind = item.kind } = correction;
+
+  async function apply(change: ScanChange): Promise<void> {
+    if ((await task.run({ scanId, change })).ok) onClose();
+  }
+  const changed = colour !== item.colour || kind !== item.kind;
+  const save = () => (changed ? apply({ itemId: item.id, correction }) : onClose());
+  function rebox(): void {
+    onClose();
+    onRebox();
+  }
+
+  if (removing) {
+    const remove = () => apply({ itemId: item.id, remove: true });
+    return (
+      <MessageDialog
+        title="Remove this item?"
+        message={`${upperFirst(item.description)} leaves this scan. Anything you saved stays.`}
+        action={{ kind: 'danger', label: 'Remove', busy: task.busy, onPress: remove }}
+        error={task.failure?.message}
+        onClose={onClose}
+      />
+    );
+  }
+
+  const categories = everyKind ? CATEGORIES : [item.category];
+  return (
+    <Sheet
+      title={upperFirst(item.description)}
+      onClose={onClose}
+      footer={
+        <>
+          <ErrorText message={task.failure?.message} />
+          <Action label="Find lookalikes" busy={task.busy} onPress={save} />
+        </>
+      }
+    >
+      <View style={styles.row}>
+        <Pill icon="crop-free" label="Box it anew" onPress={rebox} />
+        <Pill icon="trash-can-outline" label="Remove item" onPress={() => setRemoving(true)} />
+      </View>
+      <Section title={`The same, in ${colour}`}>
+        <ColourSwatches
+          value={colour}
+          onChange={(chosen) => setCorrection({ ...correction, colour: chosen })}
+        />
+      </Section>
+      {categories.map((category) => (
+        <Section key={category} title={everyKind ? category : 'Kind'}>
+          <View style={styles.row}>
+            {KINDS[category].map((each) => (
+              <Pill
+                key={each}
+                label={upperFirst(each)}
+                selected={each === kind}
+                onPress={() => setCorrection({ ...correction, kind: each })}
+              />
+            ))}
+            {!everyKind && <TextLink label="Something else" onPress={() => setEveryKind(true)} />}
+          </View>
+        </Section>
+      ))}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', gap: space.s } });
