@@ -3,7 +3,6 @@ import type { Match } from '../../core/api/products.ts';
 import type { Original } from '../../core/api/scans.ts';
 import { areaOf, overlapOf } from '../../core/boxes.ts';
 import { withMaximum, type Budget } from '../../core/budget.ts';
-import type { Kind } from '../../core/kinds.ts';
 import {
   displayPrice,
   toMajor,
@@ -12,8 +11,7 @@ import {
   type Money,
   type Rates,
 } from '../../core/money.ts';
-import type { Category } from '../../core/taxonomy.ts';
-import { classify, UNNAMED } from '../catalogue/offers/classify.ts';
+import { classify, UNNAMED, type Garment } from '../catalogue/offers/classify.ts';
 import { Skip } from '../catalogue/offers/Skip.ts';
 import type { PageProduct } from '../links/pageProduct.ts';
 import type { Detector } from '../vision/types.ts';
@@ -24,7 +22,7 @@ export interface StoredOriginal {
   brand: string | null;
   price: Money | null;
   /** What the page's words say that it is. */
-  garment: { category: Category; kind: Kind | null } | 'unnamed' | 'other';
+  garment: Garment | 'unnamed' | 'other';
   /** Set when the scan is done, if one of its items is the product. */
   itemId?: string;
 }
@@ -36,7 +34,8 @@ const STANDS_OUT = 2;
 
 export function originalOf({ title, brand, filing, price }: PageProduct): StoredOriginal {
   const named = classify({ title, brand: brand ?? '', productType: filing, taxonomy: '', tags: '' });
-  if (!(named instanceof Skip)) return { title, brand, price, garment: named };
+  if (!(named instanceof Skip))
+    return { title, brand, price, garment: { category: named.category, kind: named.kind } };
   return { title, brand, price, garment: named.reason === UNNAMED ? 'unnamed' : 'other' };
 }
 

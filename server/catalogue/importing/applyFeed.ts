@@ -1,10 +1,14 @@
 import { sql } from 'kysely';
+import pLimit from 'p-limit';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
 import { requireRoom } from '../../storage/requireRoom.ts';
+import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Vision } from '../../vision/types.ts';
 import { embedDue } from '../embedding/embedDue.ts';
 import { adoptRecipe, countOf, dueRows, hasAny, retryLost } from '../embedding/vectorsDue.ts';
+import type { Garment } from '../offers/classify.ts';
+import type { Offer } from '../offers/readOffer.ts';
 import { Skip } from '../offers/Skip.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import type { Shop } from '../shops.ts';
@@ -12,6 +16,7 @@ import { goneProducts, storedFor, type KnownProduct } from './matchStored.ts';
 import { PictureLoader, pictureVersion, UNREACHABLE } from './PictureLoader.ts';
 import { fingerprint, productRow, type ProductRow } from './productRow.ts';
 import { ProductWriter } from './ProductWriter.ts';
+import { doubtMark, settleCategory, settledBefore } from './settleCategory.ts';
 import type { Listing, Spool } from './Spool.ts';
 
 export interface ImportRun {
@@ -62,12 +67,25 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
   const writer = new ProductWriter(run.services, shop);
   const loader = new PictureLoader(shop.source, { fetch, signal });
   const fetched = new Map<string, Promise<string | Skip>>();
+  const settling = pLimit(1);
   const progress = { total: 0, stored: 0, isStored: false };
   let models: Promise<void> | undefined;
   let embedding: Promise<void> | undefined;
 
-  const rowOf = (listing: Listing, stored: KnownProduct | null, picture: Picture): ProductRow =>
-    productRow(shop, stored?.id ?? listing.id, listing.offer, spool.sizesOf(listing), picture, now());
+  const rowOf = (
+    listing: Listing,
+    stored: KnownProduct | null,
+    picture: Picture,
+    garment = settledBefore(listing.offer, stored),
+  ): ProductRow =>
+    productRow(
+      shop,
+      stored?.id ?? listing.id,
+      { ...listing.offer, ...garment },
+      spool.sizesOf(listing),
+      picture,
+      now(),
+    );
 
   /** Stock and prices go first, under the pictures that they have, since new pictures may take hours. */
   async function applyFacts(): Promise<void> {
@@ -116,7 +134,7 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     { offer, row }: Listing,
     stored: KnownProduct | null,
   ): Promise<Picture | null> {
-    const imageVersion = await pictureVersion(offer.image);
+    const imageVersion = (await pictureVersion(offer.image)) + doubtMark(offer);
     const old = stored && (await blobs.has(productPictureBlob(stored.imageKey))) ? stored : null;
     if (old?.imageVersion === imageVersion) return old;
 
@@ -133,11 +151,23 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     return old;
   }
 
+  /** One at a time, since these passes do not give way to scans. */
+  const settle = (offer: Offer, { imageKey }: Picture): Promise<Garment | Skip> =>
+    settling(async () => {
+      const [vision, jpeg] = await Promise.all([run.vision(), blobs.get(productPictureBlob(imageKey))]);
+      return jpeg
+        ? settleCategory(offer, vision.open(await normalisePhoto(jpeg), signal))
+        : new Skip(UNREACHABLE);
+    });
+
   async function applyPicture(listing: Listing): Promise<void> {
     const stored = storedFor(spool, listing.id);
     const picture = await choosePicture(listing, stored);
     if (!picture) return;
-    const row = rowOf(listing, stored, picture);
+    const garment =
+      listing.offer.doubt && picture !== stored ? await settle(listing.offer, picture) : undefined;
+    if (garment instanceof Skip && !stored) return spool.skip(listing.row, garment);
+    const row = rowOf(listing, stored, picture, garment instanceof Skip ? undefined : garment);
     if (picture !== stored) {
       await openModels();
       await writer.put(row);

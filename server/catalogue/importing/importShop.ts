@@ -31,7 +31,14 @@ const AGREEMENT = 0.05;
 const NOT_SHRUNK = { shrunkAt: null, shrunkBy: null };
 
 const readFeed = ({ services, signal, onProgress }: ImportRun, shop: Shop): Promise<Spool> =>
-  spoolFeed(shop, { fetch: services.fetch, signal, shopId: shop.id, now: services.now(), onProgress });
+  spoolFeed(shop, {
+    fetch: services.fetch,
+    signal,
+    shopId: shop.id,
+    now: services.now(),
+    seesPictures: true,
+    onProgress,
+  });
 
 const nothingUsable = (spool: Spool): FeedError =>
   new FeedError(

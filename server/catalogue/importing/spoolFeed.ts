@@ -4,6 +4,7 @@ import { FeedError, tooManyRows } from '../feed/FeedError.ts';
 import type { FeedAccess, FeedSource } from '../feed/FeedSource.ts';
 import { FEED_MAX_ROWS } from '../feed/limits.ts';
 import { openFeed } from '../feed/openFeed.ts';
+import { UNNAMED } from '../offers/classify.ts';
 import { priceAt } from '../offers/pricing.ts';
 import { readOffer } from '../offers/readOffer.ts';
 import { Skip } from '../offers/Skip.ts';
@@ -13,6 +14,8 @@ export interface SpoolOptions extends FeedAccess {
   /** Product ids are made from it and the colourway. */
   shopId?: string;
   now?: Date;
+  /** Keep the rows that only their picture can place. */
+  seesPictures?: boolean;
   onProgress?: (message: string) => void;
 }
 
@@ -26,6 +29,8 @@ async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Pr
     const { row } = entry;
     const offer = 'fault' in entry ? new Skip(entry.fault) : readOffer(entry.fields, feed);
     if (offer instanceof Skip) spool.skip(row, offer);
+    else if (offer.doubt === 'unnamed' && !options.seesPictures)
+      spool.skip(row, new Skip(`${UNNAMED}; an import will go by the picture`, offer.title));
     else if (
       !spool.add({ id: uuid(offer.colourway, shopId), row, offer }, priceAt(offer, now.getTime()).price)
     ) {

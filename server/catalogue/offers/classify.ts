@@ -12,6 +12,16 @@ export interface Wording {
   tags: string;
 }
 
+export interface Garment {
+  category: Category;
+  kind: Kind | null;
+}
+
+export interface Classified extends Garment {
+  /** What the title says, where the filing has overruled it. */
+  doubt?: Garment;
+}
+
 /** Where the shop has filed a product. */
 interface Shelf {
   senses: Sense[];
@@ -173,7 +183,7 @@ function findKind(
 }
 
 /** The shop's filing decides, unless the title plainly names something else that a shop might file there. */
-export function classify(wording: Wording): { category: Category; kind: Kind | null } | Skip {
+export function classify(wording: Wording): Classified | Skip {
   // A brand may be named after a garment: "Pepe Jeans".
   const title = wording.brand ? wording.title.replace(wording.brand, ' ') : wording.title;
   const isFrench = FRENCH.test(`${title} ${wording.productType} ${wording.taxonomy}`);
@@ -196,5 +206,11 @@ export function classify(wording: Wording): { category: Category; kind: Kind | n
   const kind = findKind(group, named, clauses.flat(), shelf.senses);
   const isLongSleeved =
     group === 'top' && (kind ?? 't-shirt') === 't-shirt' && /\blong[- ]sleeve/i.test(title);
-  return { category: group, kind: isLongSleeved ? 'long-sleeve top' : kind };
+  const garment: Garment = { category: group, kind: isLongSleeved ? 'long-sleeve top' : kind };
+  const overruled = named ? undefined : senseOfTitle(clauses, shelf.senses)?.sense;
+  if (!overruled || isLeftOut(overruled)) return garment;
+  return {
+    ...garment,
+    doubt: { category: groupOf(overruled) as Category, kind: isKind(overruled) ? overruled : null },
+  };
 }

@@ -5,7 +5,7 @@ import type { Fields } from '../feed/FeedRow.ts';
 import type { OpenFeed } from '../feed/FeedSource.ts';
 import { readImageAddress, readProductAddress } from './addresses.ts';
 import { departmentOf, isForChildren } from './audience.ts';
-import { classify, type Wording } from './classify.ts';
+import { classify, UNNAMED, type Garment, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
 import { LEFT_OUT } from './lexicon.ts';
 import { readPricing, type Pricing } from './pricing.ts';
@@ -21,6 +21,8 @@ export interface Offer extends Pricing {
   title: string;
   category: Category;
   kind: Kind | null;
+  /** For the picture to settle. An `unnamed` product's category only holds its place until then. */
+  doubt?: Garment | 'unnamed';
   department: Department;
   size: ShopSize;
   secondHand: boolean;
@@ -82,6 +84,22 @@ function variantKeys(
   return { colourway, group: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
 }
 
+const LETTER_SIZE = /^([2-5]?X*[SL]|M)$/i;
+const CLOTHING =
+  /^(166|1604)\b|apparel|clothing|(wo)?menswear|kleidung|v[êe]tements|\bropa\b|abbigliamento|kleding/i;
+
+/** A row that names nothing goes on to its picture only if it seems to be worn: feeds list mugs and sofas too. */
+function garmentOf(
+  wording: Wording,
+  isForWearer: boolean,
+): Pick<Offer, 'category' | 'kind' | 'doubt'> | Skip {
+  const named = classify(wording);
+  const isUnnamed = named instanceof Skip && named.reason === UNNAMED;
+  const seemsWorn =
+    isUnnamed && (isForWearer || CLOTHING.test(wording.taxonomy) || CLOTHING.test(wording.productType));
+  return seemsWorn ? { category: 'top', kind: null, doubt: 'unnamed' } : named;
+}
+
 export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
   const text = (value: string | undefined): string => (value ? cleanText(value) : '');
   const sku = text(fields.id);
@@ -104,7 +122,7 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
   };
   if (isForChildren(wording, text(fields.ageGroup), text(fields.gender)))
     return new Skip(LEFT_OUT.children, title);
-  const garment = classify(wording);
+  const garment = garmentOf(wording, !!fields.gender || LETTER_SIZE.test(sizeText));
   if (garment instanceof Skip) return garment;
   // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
   const department = departmentOf([
