@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
-import { convertBudget, widenTo, withinBudget, withMaximum } from './budget.ts';
+import { convertBudget, roundBudgetIn, widenTo, withinBudget, withMaximum } from './budget.ts';
 import { displayPrice } from './money.ts';
 
 const band = (min, max, currency = 'USD') => ({ min, max, currency });
@@ -39,4 +39,12 @@ test('a widened band takes in the price and all that it held before', () => {
 test('a new currency converts the band, if it has a rate', () => {
   assert.deepEqual(convertBudget(band(11, 110), 'EUR', at(1.1)), band(10, 100, 'EUR'));
   assert.equal(convertBudget(band(11, 110), 'SEK', at(1.1)), null);
+});
+
+test('a change of currency gives round amounts and a maximum above 0, and no change leaves them', () => {
+  const rates = { date: '2027-01-04', perEuro: { EUR: 1, USD: 1.1, JPY: 173 } };
+  assert.deepEqual(roundBudgetIn(band(19.99, 100), 'JPY', rates), band(3100, 16_000, 'JPY'));
+  assert.deepEqual(roundBudgetIn(band(0, 0.5, 'JPY'), 'USD', rates), band(0, 1));
+  assert.deepEqual(roundBudgetIn(band(19.99, 125), 'USD', rates), band(19.99, 125));
+  assert.equal(roundBudgetIn(band(0, 100), 'SEK', rates), null);
 });

@@ -36,3 +36,11 @@ export function convertBudget(budget: Budget, currency: string, rates: Rates): B
   if (!min || !max) return null;
   return { min: Math.min(toMajor(min), MAX_BUDGET), max: Math.min(toMajor(max), MAX_BUDGET), currency };
 }
+
+/** The band for a shopper who changes currency: two significant figures, so that $100 becomes ¥16,000. */
+export function roundBudgetIn(budget: Budget, currency: string, rates: Rates): Budget | null {
+  if (currency === budget.currency) return budget;
+  const band = convertBudget(budget, currency, rates);
+  const round = (amount: number): number => Number(amount.toPrecision(2));
+  return band && { min: round(band.min), max: Math.max(round(band.max), 1), currency };
+}

@@ -37,7 +37,7 @@ test('sizes, a country and the second-hand switch start unset, and can be set an
 test('a new currency converts each end of the budget that is not sent with it', async () => {
   const user = await api.signUp();
   const { perEuro } = (await user.call('GET', '/rates')).body;
-  const inYen = (dollars) => Math.round((dollars / perEuro.USD) * perEuro.JPY);
+  const inYen = (dollars) => Number(Math.round((dollars / perEuro.USD) * perEuro.JPY).toPrecision(2));
   await user.call('PATCH', '/profile', { budgetMin: 20, budgetMax: 80 });
   const yen = (await user.call('PATCH', '/profile', { currency: 'JPY' })).body;
   assert.deepEqual([yen.currency, yen.budgetMin, yen.budgetMax], ['JPY', inYen(20), inYen(80)]);

@@ -1,6 +1,6 @@
 import type { Selectable } from 'kysely';
 import type { Profile, ProfileChange } from '../../core/api/account.ts';
-import { convertBudget, type Budget } from '../../core/budget.ts';
+import { roundBudgetIn, type Budget } from '../../core/budget.ts';
 import { toMajor, toMinor, type Rates } from '../../core/money.ts';
 import { currentRates } from '../catalogue/rates/currentRates.ts';
 import type { Db } from '../db/tables.ts';
@@ -31,7 +31,7 @@ function changedBudget(before: Budget, change: ProfileChange, rates: Rates): Bud
   if (currency !== before.currency && !rates.perEuro[currency]) {
     throw new Refusal('bad_request', `currency: There is no exchange rate for ${currency}`);
   }
-  const converted = convertBudget(before, currency, rates);
+  const converted = roundBudgetIn(before, currency, rates);
   const { budgetMin: min = converted?.min, budgetMax: max = converted?.max } = change;
   if (min === undefined || max === undefined) {
     throw new Refusal(
