@@ -122,6 +122,7 @@ test("with another user's ids no route reads or changes anything of theirs", asy
     'POST /scans/{id}/items': [{ point: { x: 0.5, y: 0.5 } }],
     'PATCH /scans/{id}/items/{itemId}': [{ colour: 'green' }],
     'POST /scans/{id}/people': [{ index: 0 }],
+    'PUT /scans/{id}/choices': [{ style: 'designer' }],
     'POST /links/preview': [{ url: owned.scan }],
   };
 
@@ -132,6 +133,7 @@ test("with another user's ids no route reads or changes anything of theirs", asy
     for (const path of fill(route.path, [...ids, product, ownCollection])) {
       for (const body of bodies[route.name] ?? [undefined]) {
         const what = `${route.method} ${path} ${JSON.stringify(body)}`;
+        api.services.advanceClock(61_000);
         const reply = await stranger.call(route.method, path, body);
         assertErrorShape(reply, what);
         const namesTheirs =
