@@ -1,4 +1,5 @@
 import { openServices } from '../app/openServices.ts';
+import { RATES_QUEUE } from '../catalogue/queues.ts';
 import type { Environment } from '../settings.ts';
 import { serviceLog } from './logs.ts';
 import { openVision } from './openVision.ts';
@@ -19,6 +20,8 @@ export async function worker(environment: Environment, stop: AbortSignal): Promi
     signal: stop,
     onProgress: (message) => log.info(message),
   });
+  // A new installation's rates are as old as the release, and the daily fetch may be a day away.
+  await services.boss.send(RATES_QUEUE);
   log.info('Ready');
   await untilAborted(stop);
   log.info('Finishing the jobs in hand');

@@ -18,7 +18,7 @@ export async function checkRates(db: Db): Promise<Verdict> {
   const detail = `The exchange rates are of ${date}, ${counted(days, 'day')} old`;
   if (days <= RATES_FRESH_DAYS) return ok(detail);
   const remedy =
-    'A worker fetches them from OUTFIT_RATES_URL each day at 16:20 UTC. If one has run that long, read its log.';
+    'A worker fetches them from OUTFIT_RATES_URL at its start and daily. If one is running, read its log.';
   return (days > RATES_USABLE_DAYS ? failed : warning)(detail, remedy);
 }
 
