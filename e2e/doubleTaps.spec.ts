@@ -18,6 +18,7 @@ async function doubleTap(control: Locator, gap: number): Promise<void> {
 
 /** The app sends these by itself too, so their number says nothing about taps. */
 const UNASKED = ['/entitlement/sync', '/scans/:id/choices'];
+const UNASKED_CHANGES = /^{"(country|sizesOffered)"/;
 
 const SITE_DOWN = { code: 'link_unavailable', message: '' };
 
@@ -31,7 +32,8 @@ for (const gap of [0, 300]) {
     const writes: string[] = [];
     page.on('request', (request) => {
       const path = new URL(request.url()).pathname.replace(/[\da-f-]{36}/g, ':id');
-      if (request.method() !== 'GET' && !UNASKED.includes(path)) writes.push(`${request.method()} ${path}`);
+      const unasked = UNASKED.includes(path) || UNASKED_CHANGES.test(request.postData() ?? '');
+      if (request.method() !== 'GET' && !unasked) writes.push(`${request.method()} ${path}`);
     });
     /** Writes are compared in full, so a late second one fails the next step. */
     async function twice(control: Locator | string | RegExp, ...expected: string[]) {

@@ -20,6 +20,16 @@ async function shoot({ page }: Shopper, name: string): Promise<void> {
   console.log(file);
 }
 
+async function shootTheLook(shopper: Shopper): Promise<void> {
+  await shopper.button('Whole look').click();
+  await shopper.button(/^Total/).click();
+  await shopper.page.getByRole('textbox').fill('200');
+  await shopper.button('Fit the look').click();
+  await shopper.all('look-strip').click();
+  await shoot(shopper, 'look');
+  await shopper.back();
+}
+
 await using browser = await screensBrowser(process.argv[2]?.replace(/\/$/, ''));
 const shopper = await browser.newShopper({ deviceScaleFactor: 2, reducedMotion: 'reduce' });
 
@@ -41,6 +51,7 @@ for (const look of ['boardwalk', 'lighthouse', 'beach']) {
       .button(/^Save /)
       .first()
       .click();
+  if (look === 'lighthouse') await shootTheLook(shopper);
   await shopper.back();
 }
 await shoot(shopper, 'home');
