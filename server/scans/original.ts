@@ -1,16 +1,7 @@
-// A scan of a product's page: which piece of the picture is the product, and what its lookalikes save.
-import type { Match } from '../../core/api/products.ts';
+// A scan of a product's page: what is kept of the product, and which piece of the picture it is.
 import type { Original } from '../../core/api/scans.ts';
 import { areaOf, overlapOf } from '../../core/boxes.ts';
-import { withMaximum, type Budget } from '../../core/budget.ts';
-import {
-  displayPrice,
-  toMajor,
-  toMinor,
-  type DisplayPrice,
-  type Money,
-  type Rates,
-} from '../../core/money.ts';
+import { displayPrice, toMajor, type Money, type Rates } from '../../core/money.ts';
 import { classify, UNNAMED, type Garment } from '../catalogue/offers/classify.ts';
 import { Skip } from '../catalogue/offers/Skip.ts';
 import type { PageProduct } from '../links/pageProduct.ts';
@@ -79,22 +70,4 @@ export function toOriginal(
     displayPrice: price && displayPrice(price, currency, rates),
     itemId: items.find(({ id }) => id === itemId)?.id ?? null,
   };
-}
-
-const minorOf = ({ amount, currency }: DisplayPrice): number => toMinor(amount, currency);
-
-/** The part of a budget that lies below `price`. */
-export function cheaperThan(price: DisplayPrice, budget: Budget): Budget {
-  const dearest = toMajor({ minor: Math.max(minorOf(price) - 1, 0), currency: price.currency });
-  return dearest < budget.max ? withMaximum(budget, dearest) : budget;
-}
-
-/** Taken between the prices as they are shown, so that the three figures agree. */
-export function withSaving(match: Match, price: DisplayPrice): Match {
-  const { currency } = price;
-  const minor = minorOf(price) - minorOf(match.displayPrice);
-  const approximate = price.approximate || match.displayPrice.approximate;
-  return minor > 0
-    ? { ...match, saving: { amount: toMajor({ minor, currency }), currency, approximate } }
-    : match;
 }

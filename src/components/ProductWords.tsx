@@ -10,11 +10,11 @@ import { Type } from './Type';
 /** A match, or a saved product. */
 export type ShownProduct = Product &
   ProductFacts &
-  Partial<SavedProduct> & { displayPrice: DisplayPrice; score?: number };
+  Partial<SavedProduct> & { displayPrice: DisplayPrice; score?: number; saving?: DisplayPrice };
 
 /** All that a card knows of its product, under the picture. */
 export function ProductWords({ product }: { product: ShownProduct }): ReactElement {
-  const { title, retailer, score, savedPrice, outOfSize, available = true } = product;
+  const { title, retailer, score, saving, savedPrice, outOfSize, available = true } = product;
   const [before, facts] = [priceBeforeSale(product), factsText(product)];
   return (
     <>
@@ -34,6 +34,11 @@ export function ProductWords({ product }: { product: ShownProduct }): ReactEleme
           </Type>
         )}
       </View>
+      {saving && (
+        <Type testID="product-saving" variant="small" tone="accent" style={styles.saving}>
+          {`Save ${formatPrice(saving)}`}
+        </Type>
+      )}
       <Type testID="product-title" variant="small" numberOfLines={1}>
         {title}
       </Type>
@@ -63,6 +68,7 @@ const styles = StyleSheet.create({
     columnGap: 6,
     marginTop: space.s,
   },
+  saving: { fontWeight: '600' },
   before: { textDecorationLine: 'line-through' },
   shop: {
     flexDirection: 'row',

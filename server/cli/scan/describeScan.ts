@@ -1,6 +1,6 @@
 import type { ScanLook } from '../../../core/api/look.ts';
 import type { Match } from '../../../core/api/products.ts';
-import type { Item, Scan } from '../../../core/api/scans.ts';
+import type { Item, Original, Scan } from '../../../core/api/scans.ts';
 import { priceOfLook } from '../../../core/look.ts';
 import { minorDigits, type DisplayPrice } from '../../../core/money.ts';
 import { factsText, hiddenText, priceBeforeSale } from '../../../core/productFacts.ts';
@@ -16,7 +16,12 @@ const priceText = ({
 
 function aboutText(match: Match): string {
   const before = priceBeforeSale(match);
-  const facts = [factsText(match), before && `was ${priceText(before)}`, `score ${match.score.toFixed(2)}`];
+  const facts = [
+    match.saving && `save ${priceText(match.saving)}`,
+    factsText(match),
+    before && `was ${priceText(before)}`,
+    `score ${match.score.toFixed(2)}`,
+  ];
   return `${match.title} (${[match.retailer, ...facts].filter(Boolean).join(', ')})`;
 }
 
@@ -31,12 +36,17 @@ function matchLines(matches: readonly Match[]): string[] {
   return more > 0 ? [...lines, `and ${more} more with --json`] : lines;
 }
 
-function whyEmpty({ nearestPrice, emptiedBy }: Item, { stillReading }: Scan, country?: string): string[] {
+function whyEmpty(
+  { id, nearestPrice, emptiedBy }: Item,
+  { stillReading, original }: Scan,
+  country?: string,
+): string[] {
   const reasons = [
     nearestPrice && `No matches in budget. The nearest costs ${priceText(nearestPrice)}.`,
     hiddenText(emptiedBy, country),
   ].flatMap((reason) => reason || []);
-  return reasons.length > 0 ? reasons : [stillReading ? 'Nothing found so far' : 'Nothing close yet'];
+  const none = original?.itemId === id && original.displayPrice ? 'Nothing cheaper yet' : 'Nothing close yet';
+  return reasons.length > 0 ? reasons : [stillReading ? 'Nothing found so far' : none];
 }
 
 /** Under a total an item shows its pick alone, or why it has none. */
@@ -59,20 +69,28 @@ function totalLines(look: ScanLook): string[] {
   return [picks.length > 0 ? `The look: ${price} of ${total}` : `Nothing fits a total of ${total}.`];
 }
 
+function originalLines({ title, brand, price, currency, url }: Original): string[] {
+  const cost = price !== null && currency && priceText({ amount: price, currency });
+  return [`The original: ${[title, brand, cost].filter(Boolean).join(', ')}`, `   ${url}`];
+}
+
 /** A done scan, for a person to read. With a total it is a shopping list. */
 export function describeScan(scan: Scan, country?: string): string[] {
-  const { items, look, stillReading } = scan;
+  const { items, look, original, stillReading } = scan;
   if (items.length === 0 || !look) return ['No outfit found'];
-  const itemLines = items.flatMap((item) => {
+  const itemLines = (item: Item): string[] => {
     const found = look.limit === null ? matchLines(item.matches) : pickLines(item, look);
     const lines = item.matches.length > 0 ? found : whyEmpty(item, scan, country);
     return [
       `${item.index + 1}. ${item.description} (${item.category})`,
       ...lines.map((line) => `   ${line}`),
     ];
-  });
+  };
+  const piece = items.find(({ id }) => id === original?.itemId);
   return [
-    ...itemLines,
+    ...(original ? originalLines(original) : []),
+    ...(piece ? [...itemLines(piece), ...(items.length > 1 ? ['Also in this photo'] : [])] : []),
+    ...items.filter((item) => item !== piece).flatMap(itemLines),
     ...totalLines(look),
     ...(stillReading ? ['The shops are still being read, so a later scan may find more.'] : []),
   ];

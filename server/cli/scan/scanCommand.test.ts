@@ -14,6 +14,7 @@ import {
   stockProducts,
 } from '../../catalogue/search/testing/stockProducts.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
+import { jsonLd, page } from '../../links/testing/fakeWeb.ts';
 import { drawnOutfit, eventually } from '../../scans/testing/scanning.ts';
 import { stockLookalikes } from '../../scans/testing/stockLookalikes.ts';
 import { loopbackServer } from '../../testing/loopbackServer.ts';
@@ -25,8 +26,16 @@ import { runCommand } from '../runCommand.ts';
 import { MAX_FILE_BYTES } from './scanInput.ts';
 
 const outfit = await drawnOutfit();
+const jeansPage = page(
+  jsonLd({
+    '@type': 'Product',
+    name: 'Wide Jeans',
+    image: '/look',
+    offers: { price: 890, priceCurrency: 'USD' },
+  }),
+);
 const site = await loopbackServer(({ url }, response) =>
-  response.writeHead(url === '/look' ? 200 : 404).end(outfit),
+  url === '/jeans' ? jeansPage(response) : response.writeHead(url === '/look' ? 200 : 404).end(outfit),
 );
 const claude = await startClaudeStandIn();
 const [services, vision] = await Promise.all([
@@ -228,3 +237,18 @@ test(
     assert.deepEqual([scans[1].status, scans[1].items, claude.requests], ['done', [], []]);
   },
 );
+
+test("a product's page is headed by the original, and opens on that piece with what its lookalikes save", async () => {
+  const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
+  const [probe] = await view.probes(await view.detectAs('bottom'));
+  await services.db.deleteFrom('product').execute();
+  await stockLookalikes(services.db, vision.recipe, probe, [
+    { sku: 'dupe', price: 4000 },
+    { sku: 'dearer', price: 95000 },
+  ]);
+  const { out } = await scan([`${site.url}/jeans`]);
+  assert.match(
+    out,
+    /\n {2}The original: Wide Jeans, 890\.00 USD\n.*\/jeans\n.*\(bottom\)\n.*dupe.*save 850\.00 USD.*\n.*\n {2}Also in this photo\n/,
+  );
+});

@@ -4,11 +4,11 @@ import type { Item, Original } from '../../../core/api/scans.ts';
 import { planLooks } from '../../../core/look.ts';
 import type { DisplayPrice, Rates } from '../../../core/money.ts';
 import { isStillReading } from '../../catalogue/embedding/vectorsDue.ts';
+import { cheaperThan, withSaving } from '../../../core/saving.ts';
 import { findMatches } from '../../catalogue/search/findMatches.ts';
 import { findOptions, matchesOf } from '../../catalogue/search/findOptions.ts';
 import type { Searching } from '../../catalogue/search/Search.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
-import { cheaperThan, withSaving } from '../original.ts';
 import type { StoredItem } from '../tables.ts';
 import type { Analysis } from '../worker/analysePhoto.ts';
 

@@ -1,0 +1,124 @@
+// A product's page over HTTP. The test plays the worker's part, with vectors whose similarity it knows.
+import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
+import { after, test } from 'node:test';
+import { openTestApp } from '../app/testing/openTestApp.ts';
+import { at, PROBE, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
+import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
+import { file, jsonLd, page } from '../links/testing/fakeWeb.ts';
+import { loopbackServer } from '../testing/loopbackServer.ts';
+import { alsoFinding, originalOf, withItem } from './original.ts';
+import { claimScan, finishScan, showItems } from './scanState.ts';
+import { drawnOutfit, startScan } from './testing/scanning.ts';
+
+const picture = file(await drawnOutfit());
+const shop = await loopbackServer(({ url }, response) => {
+  const { price, priceCurrency } = Object.fromEntries(new URL(url, 'http://shop').searchParams);
+  const product = {
+    '@type': 'Product',
+    name: 'Wide Jeans',
+    brand: 'Maison',
+    image: '/a.jpg',
+    offers: { price, priceCurrency },
+  };
+  (url === '/a.jpg' ? picture : page(jsonLd(product)))(response);
+});
+const api = await openTestApp({ OUTFIT_FETCH_ALLOW: shop.host });
+const { db } = api.services;
+after(() => Promise.all([api.close(), shop.close()]));
+
+const recipe = recipeWithFloor(0.2);
+const stock = (category, dollars) => productWith(at(0.9), { category, price: dollars * 100 });
+// The dear ones would fill the twenty.
+const dear = Array.from({ length: 25 }, () => productWith(at(0.99), { category: 'bottom', price: 9000 }));
+await stockProducts(db, recipe, [...dear, stock('bottom', 30), stock('top', 120)]);
+
+const item = (category, h, kind = null) => ({
+  id: randomUUID(),
+  category,
+  kind,
+  colour: 'red',
+  description: `red ${category}`,
+  box: { x: 0, y: 0, w: 1, h },
+});
+
+async function scanned(query) {
+  const user = await api.signUp();
+  await user.call('PATCH', '/profile', { currency: 'USD', budgetMin: 0, budgetMax: 150 });
+  const url = `${shop.url}/jeans?${query}`;
+  const { scanId } = (await user.call('POST', '/scans', { url })).body;
+  const attempt = await db
+    .selectFrom('scan')
+    .select(['id as scanId', 'attemptId'])
+    .where('id', '=', scanId)
+    .executeTakeFirst();
+  const { original } = await claimScan(db, attempt, new Date());
+  const items = [item('top', 0.6), item('bottom', 0.4)];
+  await showItems(db, attempt, items);
+  const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
+  await finishScan(db, attempt, { items, people: [], version: recipe.version, probes }, original);
+  return { url, read: async (terms = '') => (await user.call('GET', `/scans/${scanId}${terms}`)).body };
+}
+
+const savings = (matches) => matches.map(({ displayPrice, saving }) => [displayPrice.amount, saving?.amount]);
+
+test("the page's own piece has only cheaper matches, each with its saving, and the rest are as ever", async () => {
+  const { url, read } = await scanned('price=90&priceCurrency=USD');
+  const { original, items } = await read();
+  const displayPrice = { amount: 90, currency: 'USD', approximate: false };
+  assert.deepEqual(original, {
+    title: 'Wide Jeans',
+    brand: 'Maison',
+    price: 90,
+    currency: 'USD',
+    url,
+    displayPrice,
+    itemId: items[1].id,
+  });
+  assert.deepEqual(
+    items.map(({ matches }) => savings(matches)),
+    [[[120, undefined]], [[30, 60]]],
+  );
+
+  const whole = await read('?total=500');
+  assert.deepEqual(savings(whole.look.picks.map(({ match }) => match)), [
+    [120, undefined],
+    [30, 60],
+  ]);
+});
+
+test('a saving across currencies is between the prices as shown, and says that it is approximate', async () => {
+  const { original, items } = await (await scanned('price=50&priceCurrency=EUR')).read();
+  const [{ saving }] = items[1].matches;
+  assert.deepEqual([original.price, original.currency, saving.approximate], [50, 'EUR', true]);
+  assert.equal(Math.round(100 * (saving.amount + 30)), Math.round(100 * original.displayPrice.amount));
+});
+
+test('with nothing cheaper no wider budget is offered, and with no price nothing is held back', async () => {
+  const [, beaten] = (await (await scanned('price=20&priceCurrency=USD')).read()).items;
+  assert.deepEqual([beaten.matches, beaten.nearestPrice], [[], null]);
+
+  const { original, items } = await (await scanned('')).read();
+  assert.deepEqual([original.price, items[1].matches.length], [null, 20]);
+  assert.ok(items[1].matches.every(({ saving }) => !saving));
+});
+
+test('a photo has no original', async () => {
+  const user = await api.signUp();
+  assert.equal((await user.call('GET', `/scans/${await startScan(user)}`)).body.original, null);
+});
+
+const named = (title) => originalOf({ title, brand: null, filing: '', price: null });
+
+test('a product that its page does not name is a piece only if one stands out', () => {
+  const [coat, shoes, skirt] = [item('outerwear', 0.7), item('shoes', 0.1), item('bottom', 0.5)];
+  assert.equal(withItem(named('The Margot'), [shoes, coat]).itemId, coat.id);
+  assert.equal(withItem(named('The Margot'), [skirt, coat]).itemId, undefined);
+  assert.equal(withItem(named('Leather Wallet'), [coat]).itemId, undefined);
+});
+
+test('a named product that the detector took for something else replaces that', async () => {
+  const [top, shoes, dress] = [item('top', 0.8), item('shoes', 0.1), item('dress', 0.85)];
+  const detector = alsoFinding(async () => [top, shoes], named('Slip Dress'));
+  assert.deepEqual(await detector({ detectAs: async () => dress }), [dress, shoes]);
+});
