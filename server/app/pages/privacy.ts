@@ -5,9 +5,9 @@ export default /* html */ `
 <ul>
   <li><strong>Your account:</strong> the identifier that Apple gives us, and a token with which we end that link when you
   delete the account. We do not store your name or email address.</li>
-  <li><strong>Your choices:</strong> style, budget, currency, department, preferred categories and your consent.</li>
+  <li><strong>Your choices:</strong> style, budget, currency, department, sizes, country, preferred categories and your consent.</li>
   <li><strong>Your scans:</strong> a private copy of each photo, without its location or other metadata; the garments
-  found in it; and the address of a post that you shared.</li>
+  found in it and what you chose for them; and the address of a link that you shared, with the product that it shows.</li>
   <li><strong>What you save and tap:</strong> favourites, collections, and the products that you open, save or mark
   “Not for me”. These order your later results.</li>
   <li><strong>Your subscription:</strong> its status, plan and end date. We never see your payment details.</li>
@@ -22,9 +22,10 @@ export default /* html */ `
   <li><strong>Apple</strong> signs you in.</li>
   <li><strong>RevenueCat</strong> receives your account's random id and your store receipts, and tells us whether you
   are subscribed.</li>
-  <li><strong>A social site</strong> gets a request from our server, not from your phone, when you share a link to a post.</li>
+  <li><strong>A social site or a shop</strong> gets a request from our server, not from your phone, when you share a link to it.</li>
   <li><strong>A shop</strong>, and any affiliate network that its link passes through, sees your visit when you open a
   product, as on any website.</li>
+  <li><strong>Google</strong> receives a garment's description from your phone if you tap “Search the web”.</li>
 </ul>
 
 <h2>Your controls</h2>
@@ -32,8 +33,10 @@ export default /* html */ `
 <ul>
   <li><strong>Withdraw consent</strong> stops new scans. The rest of the app goes on working.</li>
   <li><strong>Clear history</strong> removes your scans, their photos and what the app has learned from your taps.
-  Favourites, collections and the scans in them stay. So do the times of your recent scans, for the daily limit.</li>
-  <li><strong><a href="delete-account">Delete account</a></strong> removes everything.</li>
+  Favourites, hidden products, collections and the scans in them stay. So do the times of your recent scans, for the daily
+  limit. A cleared scan goes within a day of leaving its last collection.</li>
+  <li><strong><a href="delete-account">Delete account</a></strong> removes everything. So does deleting your Apple
+  Account.</li>
 </ul>
 <p>For a copy of your data, or any question, use the support contact on the app's page in the App Store or Google Play.</p>
 `;
