@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { profileChangeSchema, type Profile } from '../../../core/api/account';
-import { convertBudget } from '../../../core/budget';
+import { roundBudgetIn } from '../../../core/budget';
 import { parseAmount } from '../../utils/format/money';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectRates } from '../../utils/store/selectors';
@@ -34,8 +34,8 @@ export function useBudgetForm(profile: Profile, currency = profile.currency): Bu
     const written = edits[end] ?? { text: String(profile[end]), currency: profile.currency };
     const amount = parseAmount(written.text);
     if (written.currency === currency || !rates || !amount) return written.text;
-    const band = convertBudget({ min: amount, max: amount, currency: written.currency }, currency, rates);
-    return band ? String(end === 'budgetMin' ? Math.floor(band.min) : Math.ceil(band.max)) : written.text;
+    const band = roundBudgetIn({ min: amount, max: amount, currency: written.currency }, currency, rates);
+    return band ? String(end === 'budgetMin' ? band.min : band.max) : written.text;
   }
   const text = { budgetMin: textOf('budgetMin'), budgetMax: textOf('budgetMax') };
 

@@ -27,6 +27,7 @@ test('an empty, long or duplicate name is refused and stays in the field', async
   await tap('New collection');
   for (const [name, message] of [
     [' ', 'Enter a name'],
+    ['\u200B', 'Enter a name'],
     ['x'.repeat(41), 'Use 40 characters or fewer'],
     ['summer ', 'You already have a collection with this name'],
   ]) {

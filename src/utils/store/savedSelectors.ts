@@ -4,6 +4,7 @@ import type { Snapshot } from '../../../core/api/products';
 import type { Entry, Favourite } from '../../../core/api/saved';
 import { coverOf } from '../../../core/collectionCover';
 import { totalPrice, type DisplayPrice } from '../../../core/money';
+import { withoutControls } from '../../../core/controlCharacters';
 import { applyEdit } from './edits';
 import type { RootState } from './reducer';
 import { priceIn } from './resultView';
@@ -81,7 +82,15 @@ export const selectCollections = createSelector(
       const sum = sumOf(
         entries.flatMap((entry) => (entry.kind === 'product' ? price(entry.refId, entry) : [])),
       );
-      return { id, name, description, entryCount: entries.length, sum, cover: coverOf(entries) };
+      // Version 0.1.0 accepted names that can turn the text around them.
+      return {
+        id,
+        name: withoutControls(name),
+        description,
+        entryCount: entries.length,
+        sum,
+        cover: coverOf(entries),
+      };
     }),
 );
 

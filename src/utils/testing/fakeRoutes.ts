@@ -12,7 +12,7 @@ import {
   newFavouriteSchema,
 } from '../../../core/api/saved';
 import { linkScanSchema, photoScanFieldsSchema, scanQuerySchema } from '../../../core/api/scans';
-import { convertBudget } from '../../../core/budget';
+import { roundBudgetIn } from '../../../core/budget';
 import { isLater } from '../../../core/choices';
 import { nameKey } from '../../../core/collectionName';
 import { hasAccess } from '../../../core/entitlement';
@@ -77,7 +77,7 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   'PATCH /profile': ({ server, account, body }) => {
     const change = profileChangeSchema.parse(body);
     const { budgetMin, budgetMax, currency } = account.profile;
-    const { min, max } = convertBudget(
+    const { min, max } = roundBudgetIn(
       { min: budgetMin, max: budgetMax, currency },
       change.currency ?? currency,
       server.rates,

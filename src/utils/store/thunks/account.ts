@@ -1,5 +1,5 @@
 import type { ProfileChange } from '../../../../core/api/account';
-import { convertBudget } from '../../../../core/budget';
+import { roundBudgetIn } from '../../../../core/budget';
 import { FailureError, failureOf, toFailure } from '../../api/failure';
 import { sessionVault } from '../../device/sessionVault';
 import { signInWithApple } from '../../device/signInWithApple';
@@ -72,7 +72,7 @@ function withCurrency(
   if (min === undefined || max === undefined || change.currency || !seen) return change;
   const typed = { min, max, currency: seen };
   const changed = profile && rates && profile.currency !== seen;
-  const budget = (changed && convertBudget(typed, profile.currency, rates)) || typed;
+  const budget = (changed && roundBudgetIn(typed, profile.currency, rates)) || typed;
   return { ...change, budgetMin: budget.min, budgetMax: budget.max, currency: budget.currency };
 }
 
