@@ -77,7 +77,7 @@ test('a look for $150 in size M, with a swap and a skip, is the same after a res
   await shopper.button('Save').click();
   await expect(shopper.all('product-card').first()).toContainText('Size M');
   await shopper.button('Whole look').click();
-  await shopper.button(/^Total/).click();
+  await shopper.button(/in total$/).click();
   await page.getByRole('textbox').fill('150');
   await shopper.button('Fit the look').click();
   await expect(shopper.all('look-price')).toContainText('of $150');

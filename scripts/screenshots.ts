@@ -22,7 +22,7 @@ async function shoot({ page }: Shopper, name: string): Promise<void> {
 
 async function shootTheLook(shopper: Shopper): Promise<void> {
   await shopper.button('Whole look').click();
-  await shopper.button(/^Total/).click();
+  await shopper.button(/in total$/).click();
   await shopper.page.getByRole('textbox').fill('200');
   await shopper.button('Fit the look').click();
   await shopper.all('look-strip').click();

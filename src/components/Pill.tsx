@@ -39,8 +39,8 @@ const useStyles = themedStyles((colours) =>
   StyleSheet.create({
     chip: { borderRadius: radius.round, borderColor: colours.edge, backgroundColor: colours.raised },
     selected: { borderColor: colours.ink, backgroundColor: colours.ink },
-    // The margins make the chip 44 points high.
-    label: { marginVertical: 12, color: colours.ink, fontWeight: '600' },
+    // The margins make the chip 44 points high, and as wide.
+    label: { minWidth: 12, marginVertical: 12, textAlign: 'center', color: colours.ink, fontWeight: '600' },
     selectedLabel: { color: colours.ground },
   }),
 );

@@ -106,7 +106,8 @@ const styles = StyleSheet.create({
     color: onPhoto.paper,
     backgroundColor: onPhoto.accent,
   },
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.s },
+  // Its links stay nearer to each other than to the next card's.
+  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', maxWidth: 146 },
   overPicture: {
     position: 'absolute',
     width: '100%',

@@ -28,7 +28,7 @@ export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElemen
   const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
   const waitsFor = scan.status === 'pending' ? scanFailure(scan)?.message : undefined;
   const name = scan.status === 'done' && scan.itemCount > 0 ? scan.name : undefined;
-  const price = name ? scan.choices?.price : null;
+  const price = name && !aside ? scan.choices?.price : null;
   const about = name ? `${statusOf(scan)} · ${source}` : source;
   return (
     <Row

@@ -18,5 +18,5 @@ export function PieceAction({ item, result }: { item: ResultItem; result: ScanRe
   const { leastLimit } = out;
   return leastLimit === null
     ? null
-    : link(`Spend ${formatAmount(leastLimit, look.currency)}`, () => setLimit(leastLimit));
+    : link(`Raise to ${formatAmount(leastLimit, look.currency)}`, () => setLimit(leastLimit));
 }

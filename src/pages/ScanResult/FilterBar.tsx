@@ -67,7 +67,7 @@ function TotalRow({ limit, result }: { limit: number; result: ScanResult }): Rea
   const amount = formatAmount(limit, saved.currency);
   return (
     <View style={styles.row}>
-      <Tappable aria-label={`Total: ${amount}`} onPress={() => setTyping(true)} style={styles.amount}>
+      <Tappable accessibilityHint="Type another total" onPress={() => setTyping(true)} style={styles.amount}>
         <Amount amount={amount} unit="in total" editable />
       </Tappable>
       <BudgetSlider

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import clamp from 'lodash/clamp';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chevron } from '../../components/Chevron';
@@ -11,7 +12,9 @@ import { PICTURE_SHAPE, radius, space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 import { useCompact } from '../../utils/theme/useCompact';
 
-const THUMB = 36;
+const THUMB = { least: 26, most: 36 };
+const ROOM = { compact: 116, roomy: 184 };
+const GAP = 3;
 
 function statusOf({ look, items, failure, provisional }: ScanResult): string {
   const over = overText(look);
@@ -25,35 +28,33 @@ function statusOf({ look, items, failure, provisional }: ScanResult): string {
   return count < items.length ? `${count} of ${items.length} pieces` : 'See your look';
 }
 
-/** The picks and their price against the total. An item without a pick keeps its place, so nothing jumps. */
+/** The picks, and their price against the total. */
 export function LookStrip({ result }: { result: ScanResult }): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { scanId, items, look } = result;
-  const room = useCompact() ? 104 : 168;
-  // Many pictures overlap, like a hand of cards.
-  const step = Math.min(THUMB + space.xs, (room - THUMB) / Math.max(1, items.length - 1));
-  const [price, status] = [lookAgainstLimit(look), statusOf(result)];
+  // Sized for all the items, so that a picture keeps its size while others come and go.
+  const room = useCompact() ? ROOM.compact : ROOM.roomy;
+  const width = clamp(Math.floor(room / items.length) - GAP, THUMB.least, THUMB.most);
+  const slots = Math.floor(room / (width + GAP));
+  const shown = look.picks.slice(0, look.picks.length > slots ? slots - 1 : slots);
   return (
     <Tappable
       testID="look-strip"
-      aria-label={`Your look: ${price}. ${status}`}
+      accessibilityHint="Opens your look"
       onPress={() => navigation.navigate('YourLook', { scanId })}
       style={styles.strip}
     >
-      <View style={[styles.thumbs, { width: THUMB + step * (items.length - 1) }]}>
-        {items.map(({ id }, index) => {
-          const match = look.picks.find(({ itemId }) => itemId === id)?.match;
-          return (
-            <View key={id} style={[styles.slot, !match && styles.vacant, { left: index * step }]}>
-              {match && <PickPicture product={match} width={THUMB} />}
-            </View>
-          );
-        })}
-      </View>
+      {shown.map(({ itemId, match }) => (
+        <PickPicture key={itemId} product={match} width={width} />
+      ))}
+      {shown.length === 0 && <View style={[styles.vacant, { width }]} />}
+      {shown.length < look.picks.length && (
+        <Type variant="fine" allowFontScaling={false}>{`+${look.picks.length - shown.length}`}</Type>
+      )}
       <View style={styles.words}>
         <Type testID="look-price" variant="strong" maxFontSizeMultiplier={1.3} style={styles.right}>
-          {price}
+          {lookAgainstLimit(look)}
         </Type>
         <Type
           variant="fine"
@@ -61,7 +62,7 @@ export function LookStrip({ result }: { result: ScanResult }): ReactElement {
           maxFontSizeMultiplier={1.3}
           style={styles.right}
         >
-          {status}
+          {statusOf(result)}
         </Type>
       </View>
       <Chevron />
@@ -71,15 +72,19 @@ export function LookStrip({ result }: { result: ScanResult }): ReactElement {
 
 const useStyles = themedStyles((colours) =>
   StyleSheet.create({
-    strip: { flexDirection: 'row', alignItems: 'center', gap: space.xs, paddingTop: space.s },
-    thumbs: { height: THUMB / PICTURE_SHAPE },
-    slot: { position: 'absolute', width: THUMB, height: '100%', boxShadow: `0 0 0 1px ${colours.ground}` },
+    strip: {
+      minHeight: THUMB.most / PICTURE_SHAPE + space.s,
+      flexDirection: 'row',
+      alignItems: 'center',
+      gap: GAP,
+      paddingTop: space.s,
+    },
     vacant: {
+      aspectRatio: PICTURE_SHAPE,
       borderWidth: 1,
       borderStyle: 'dashed',
       borderColor: colours.edge,
       borderRadius: radius.sharp,
-      backgroundColor: colours.ground,
     },
     words: { flex: 1 },
     right: { textAlign: 'right' },

@@ -6,7 +6,7 @@ import { garmentOf } from '../../utils/testing/samples';
 import { happen, openApp, openResult, tap, type } from '../testing/openApp';
 
 async function setTotal(text: string) {
-  await tap(/^Total:/);
+  await tap(/in total$/);
   await type('Most to spend in total', text);
   await tap('Fit the look');
 }
@@ -59,9 +59,9 @@ test('a fixed pick refits the rest, says by how much it passes the total, and ca
 test('what does not fit is named with its least total, and the look is shared and saved', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const server = await openWholeLook('50');
-  await tap(/^Your look/);
+  await tap(/^\$\d+ of \$50/);
   expect(screen.getByTestId('look-left-out')).toHaveTextContent(/Navy jeansFits a total of \$64/);
-  await tap('Spend $64: navy jeans');
+  await tap('Raise to $64: navy jeans');
   expect(screen.getAllByTestId('look-pick')).toHaveLength(2);
 
   await tap('Share');

@@ -76,7 +76,7 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: space.l, paddingHorizontal: space.gutter },
-  name: { marginTop: space.l },
+  name: { marginTop: space.l, marginBottom: space.xs },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
