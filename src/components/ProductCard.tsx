@@ -107,7 +107,13 @@ const styles = StyleSheet.create({
     backgroundColor: onPhoto.accent,
   },
   // Its links stay nearer to each other than to the next card's.
-  foot: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between', maxWidth: 146 },
+  foot: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    maxWidth: 146,
+  },
   overPicture: {
     position: 'absolute',
     width: '100%',
