@@ -140,7 +140,9 @@ export const TOURS: Record<string, Tour> = {
   },
 
   async 'whole look'(shopper, see) {
+    const { page } = shopper;
     const step = stepper(shopper, see);
+    const strip = /^\S+ of \$/;
     await shopper.signIn();
     await shopper.scan('looks/lighthouse.jpg');
     await step('Set sizes', 'Your sizes', 'sizes sheet');
@@ -148,7 +150,7 @@ export const TOURS: Record<string, Tour> = {
     await step('M', 'S/M/L', 'sizes sheet, open');
     await step('Save', /^(Size M|Check size)/, 'result, with a size');
     await step('Whole look', /pieces$|^See your look/, 'whole look');
-    await step(/^Your look/, 'Save as a collection', 'your look');
+    await step(strip, 'Save as a collection', 'your look');
     await shopper.text(/may earn a commission/).scrollIntoViewIfNeeded();
     await see('your look, lower half');
     await step('Save as a collection', 'New collection', 'your look, naming');
@@ -157,14 +159,46 @@ export const TOURS: Record<string, Tour> = {
     await shopper.back();
     await shopper.back();
 
-    await step(/^Total/, 'Most to spend in total', 'total sheet');
-    await shopper.page.getByRole('textbox').fill('4');
+    await step(/in total$/, 'Most to spend in total', 'total sheet');
+    await page.getByRole('textbox').fill('4');
     await step('Fit the look', 'Nothing fits this total', 'whole look, nothing fits');
     await step(/^Use this one/, /^Your picks are/, 'whole look, over');
-    await shopper.page.context().setOffline(true);
-    await step(/^Your look/, 'Not in this look', 'your look, offline');
+    await page.context().setOffline(true);
+    await step(strip, 'Not in this look', 'your look, offline');
     await shopper.back();
     await step('Back', 'Recent scans', 'home, with a look');
+    await page.context().setOffline(false);
+
+    // The sample shops never change, so the replies are made to say that they have.
+    await page.route(/\/entries\?/, async (route) => {
+      const json = await (await route.fetch()).json();
+      Object.assign(json.items[0], { available: false, today: null });
+      json.items[1].today.price -= 10;
+      await route.fulfill({ json });
+    });
+    await page.route(isScan, async (route) => {
+      const json = await (await route.fetch()).json();
+      Object.assign(json.items[0], { matches: [], options: [], emptiedBy: ['size', 'country'] });
+      Object.assign(json.items[1], { matches: [], options: [] });
+      const [{ itemId, match }] = json.look.picks;
+      const look = { ...json.look, picks: [], lost: [{ itemId, productId: match.id, title: match.title }] };
+      await route.fulfill({ json: { ...json, look } });
+    });
+    await shopper.restart();
+    await shopper.all('scan-row').click();
+    await shopper.button('Change country').scrollIntoViewIfNeeded();
+    await see('result, hidden by settings');
+    await shopper.all('item-row').nth(1).click();
+    await shopper.button('Search the web').scrollIntoViewIfNeeded();
+    await see('result, nothing close');
+    await shopper.back();
+    await shopper.tab('Saved').click();
+    await shopper.button('Collections').click();
+    await shopper.all('collection-row').click();
+    await shopper.button(/^Find similar/).scrollIntoViewIfNeeded();
+    await see('collection, prices today');
+    await step(/^Find similar/, /% match|similar to show|in budget/, 'similar finds');
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
   },
 
   async sharing(shopper, see, postSite) {
