@@ -1,8 +1,8 @@
 import type { Db } from '../db/tables.ts';
 import type { GuardedFetch } from '../outbound/guardedFetch.ts';
-import type { Services } from '../services.ts';
+import type { CommandServices } from '../services.ts';
 import type { Environment, Settings } from '../settings.ts';
-import type { Vision } from '../vision/types.ts';
+import type { Vision, VisionOptions } from '../vision/types.ts';
 
 /**
  * All that a one-off command may touch. While `outfit demo` holds the embedded database the command runs
@@ -26,6 +26,6 @@ export interface CommandContext {
   /** Makes the exit code 1 without stopping. A thrown error does both, and its message is shown. */
   fail(): void;
   /** Call this before printing anything: a command that finds the database held starts again in its holder. */
-  services(): Promise<Services>;
-  vision(): Promise<Vision>;
+  services(): Promise<CommandServices>;
+  vision(needs?: Pick<VisionOptions, 'fewPhotos'>): Promise<Vision>;
 }

@@ -1,5 +1,5 @@
 import type { Settings } from '../settings.ts';
-import type { Vision } from '../vision/types.ts';
+import type { Vision, VisionOptions } from '../vision/types.ts';
 import { untilAborted } from './stopSignal.ts';
 
 /** Gives up when `stop` aborts, since a first start downloads for minutes. */
@@ -7,6 +7,7 @@ export async function openVision(
   settings: Settings,
   onProgress: (message: string) => void,
   stop: AbortSignal,
+  needs: Pick<VisionOptions, 'fewPhotos'> = {},
 ): Promise<Vision> {
   const { createVision } = await import('../vision/createVision.ts');
   const opening = createVision({
@@ -14,6 +15,7 @@ export async function openVision(
     hubUrl: settings.HF_ENDPOINT,
     threads: settings.OUTFIT_THREADS,
     onProgress,
+    ...needs,
   });
   return Promise.race([opening, untilAborted(stop).then(() => Promise.reject(stop.reason))]);
 }

@@ -3,9 +3,12 @@ import { escapeControls } from '../../core/controlCharacters.ts';
 import { FolderInUse } from '../db/lockFolder.ts';
 import { messageOf } from '../errors.ts';
 import type { CommandContext } from './CommandContext.ts';
-import { doctorCommand } from './doctor/doctorCommand.ts';
-import { scanCommand } from './scan/scanCommand.ts';
-import { shopsCommand } from './shopsCommand.ts';
+
+const COMMANDS = Object.entries({
+  scan: async () => (await import('./scan/scanCommand.ts')).scanCommand,
+  shops: async () => (await import('./shopsCommand.ts')).shopsCommand,
+  doctor: async () => (await import('./doctor/doctorCommand.ts')).doctorCommand,
+});
 
 /**
  * Runs one command line and returns its exit code. Only FolderInUse is thrown, for the caller to hand over.
@@ -32,7 +35,9 @@ export async function runCommand(
       writeErr: (text) => context.note(text.trimEnd()),
     });
   addCommands(program);
-  for (const add of [scanCommand, shopsCommand, doctorCommand]) add(program, context);
+  // A command does not wait for the others' code. Help needs them all.
+  const named = COMMANDS.filter(([name]) => name === args[0]);
+  for (const [, load] of named.length > 0 ? named : COMMANDS) (await load())(program, context);
 
   try {
     await program.parseAsync(args, { from: 'user' });

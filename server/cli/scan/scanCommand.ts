@@ -5,12 +5,14 @@ import { isCurrency } from '../../../core/money.ts';
 import type { Sizes } from '../../../core/sizes.ts';
 import { parseSizeOption } from '../../../core/sizesInText.ts';
 import { CATEGORIES, STYLES } from '../../../core/taxonomy.ts';
-import { isStillReading } from '../../catalogue/embedding/vectorsDue.ts';
 import type { Db } from '../../db/tables.ts';
 import { Refusal } from '../../errors.ts';
 import { describeScan } from './describeScan.ts';
 import type { ScanOptions } from './scanInputs.ts';
 import type { CommandContext } from '../CommandContext.ts';
+
+/** Beyond this many, reading them side by side saves more time than its slower start costs. */
+const FEW_PHOTOS = 4;
 
 function amount(text: string): number {
   if (!/^\d+(\.\d+)?$/.test(text) || Number(text) > MAX_BUDGET) {
@@ -53,11 +55,13 @@ async function scan(
 ): Promise<void> {
   if (options.min > (options.max ?? Infinity))
     throw new Refusal('bad_request', '--max must not be below --min.');
-  const services = await context.services();
-  const [vision, { scanInputs }, { embedIfNobodyDoes }] = await Promise.all([
-    context.vision(),
+  // The models load in processes of their own, so they are started first, and the rest opens meanwhile.
+  const vision = await context.vision({ fewPhotos: inputs.length <= FEW_PHOTOS });
+  const [services, { scanInputs }, { embedIfNobodyDoes }, { isStillReading }] = await Promise.all([
+    context.services(),
     import('./scanInputs.ts'),
     import('../../reembed/upkeepVectors.ts'),
+    import('../../catalogue/embedding/vectorsDue.ts'),
   ]);
   await embedIfNobodyDoes({ services, vision, signal: context.signal, onProgress: context.note });
   if (!(await hasProducts(services.db)) && !(await isStillReading(services.db, vision.recipe.version))) {

@@ -6,7 +6,7 @@ import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
 import { applySales } from '../../catalogue/upkeep/applySales.ts';
 import { Refusal } from '../../errors.ts';
-import type { Services } from '../../services.ts';
+import type { CommandServices } from '../../services.ts';
 import type { Detector, Vision } from '../../vision/types.ts';
 import { chooseDetector } from '../../scans/worker/chooseDetector.ts';
 import { scanInput, type InputResult } from './scanInput.ts';
@@ -28,7 +28,12 @@ export interface ScanOptions {
 export async function* scanInputs(
   inputs: readonly string[],
   { min, max = MAX_BUDGET, total, currency, style, size: sizes, country, newOnly, as: category }: ScanOptions,
-  { services, vision, cwd, signal }: { services: Services; vision: Vision; cwd: string; signal: AbortSignal },
+  {
+    services,
+    vision,
+    cwd,
+    signal,
+  }: { services: CommandServices; vision: Vision; cwd: string; signal: AbortSignal },
 ): AsyncGenerator<InputResult & { input: string }> {
   // No worker may be running to start and end sales.
   await applySales(services.db, services.now());

@@ -40,7 +40,7 @@ export class LanePool implements Runner {
       this.#pool.map(async (lane, index) => {
         for (const { path, isLight } of models) {
           await lane.ask({ path, threads: aLane });
-          if (index === 0 && !isLight) await lane.ask({ path, threads: all });
+          if (index === 0 && !isLight && all !== aLane) await lane.ask({ path, threads: all });
         }
       }),
     );
@@ -122,19 +122,27 @@ export class LanePool implements Runner {
 
 /**
  * For a process that reads a few photos and ends, where loading takes longer than the passes. Each model is loaded
- * once, in a lane of its own and so beside the others, and its passes go in turn on all the cores.
+ * once, in a lane of its own, and its passes go in turn on all the cores. `load` only begins that, so that the process
+ * can do other things meanwhile, and each pass waits for its own model.
  */
 export function laneForEachModel(threads: number): Runner {
-  const pools = new Map<Model, LanePool>();
+  const lanes = new Map<Model, { pool: LanePool; loaded: Promise<void> }>();
   return {
     lanes: 1,
     async load(models) {
-      for (const model of models) pools.set(model, new LanePool(model.isLight ? 1 : threads, 1));
-      await Promise.all(models.map((model) => pools.get(model)!.load([model])));
+      for (const model of models) {
+        const pool = new LanePool(model.isLight ? 1 : threads, 1);
+        // A pass loads its model if this has failed, and then reports the fault itself.
+        lanes.set(model, { pool, loaded: pool.load([model]).catch(() => {}) });
+      }
     },
-    run: (model, inputs, options) => pools.get(model)!.run(model, inputs, options),
+    async run(model, inputs, options) {
+      const { pool, loaded } = lanes.get(model)!;
+      await loaded;
+      return pool.run(model, inputs, options);
+    },
     async close() {
-      await Promise.all([...pools.values()].map((pool) => pool.close()));
+      await Promise.all([...lanes.values()].map(({ pool }) => pool.close()));
     },
   };
 }
