@@ -4,9 +4,7 @@ import type { Category } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
 import { requireRoom } from '../../storage/requireRoom.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
-import type { Vision } from '../../vision/types.ts';
-import { embedDue } from '../embedding/embedDue.ts';
-import { adoptRecipe, countOf, dueRows, hasAny, retryLost } from '../embedding/vectorsDue.ts';
+import { ShopEmbedding, type ShopEmbeddingRun } from '../embedding/ShopEmbedding.ts';
 import type { Garment } from '../offers/classify.ts';
 import type { Offer } from '../offers/readOffer.ts';
 import { Skip } from '../offers/Skip.ts';
@@ -19,14 +17,8 @@ import { ProductWriter } from './ProductWriter.ts';
 import { doubtMark, settleCategory, settledBefore } from './settleCategory.ts';
 import type { Listing, Spool } from './Spool.ts';
 
-export interface ImportRun {
+export interface ImportRun extends ShopEmbeddingRun {
   services: Pick<Services, 'db' | 'blobs' | 'fetch' | 'now' | 'settings'>;
-  /** Called only if a picture has to be embedded, since the models take seconds to load. */
-  vision: () => Promise<Vision>;
-  signal: AbortSignal;
-  onProgress: (message: string) => void;
-  /** Return once the pictures are stored, and leave their vectors to the workers. */
-  leavesVectors?: boolean;
 }
 
 export interface Tally {
@@ -45,7 +37,6 @@ export interface Tally {
 type Picture = Pick<KnownProduct, 'imageKey' | 'imageVersion'>;
 
 const DOWNLOADS = 12;
-const PROGRESS_MS = 10_000;
 /** Colourways that share a picture lie close together in a feed. */
 const REMEMBERED_ADDRESSES = 256;
 
@@ -68,9 +59,12 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
   const loader = new PictureLoader(shop.source, { fetch, signal });
   const fetched = new Map<string, Promise<string | Skip>>();
   const settling = pLimit(1);
-  const progress = { total: 0, stored: 0, isStored: false };
-  let models: Promise<void> | undefined;
-  let embedding: Promise<void> | undefined;
+  const progress = { done: 0, total: 0 };
+  const embedding = new ShopEmbedding({ ...run, signal }, shop, {
+    progress,
+    flush: () => writer.flush(),
+    fail,
+  });
 
   const rowOf = (
     listing: Listing,
@@ -169,7 +163,7 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     if (garment instanceof Skip && !stored) return spool.skip(listing.row, garment);
     const row = rowOf(listing, stored, picture, garment instanceof Skip ? undefined : garment);
     if (picture !== stored) {
-      await openModels();
+      await embedding.begin();
       await writer.put(row);
     }
     if (!stored?.available) tally.added++;
@@ -183,50 +177,19 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
       for await (const listing of queue) {
         signal.throwIfAborted();
         await applyPicture(listing);
-        progress.stored++;
+        progress.done++;
       }
     }
     await Promise.all(Array.from({ length: DOWNLOADS }, () => work().catch(fail)));
     // Also on a stop, so that finished work is not done again.
     await writer.flush();
     signal.throwIfAborted();
-    await retryLost(db, shop.id);
-    // An interrupted import may have left nothing to store but something to embed.
-    if (await hasAny(db.selectFrom('vectorDue').where('shopId', '=', shop.id))) await openModels();
-    progress.isStored = true;
-  }
-
-  /** Products are queued for the recipes that the database knows, so this comes before the first new picture. */
-  function openModels(): Promise<void> {
-    return (models ??= run.vision().then(async (vision) => {
-      await adoptRecipe(db, vision.recipe, now());
-      if (!run.leavesVectors) embedding = embedShop(vision).catch(fail);
-    }));
-  }
-
-  /** Works beside any workers, until the last of the shop's products is searchable. */
-  async function embedShop(vision: Vision): Promise<void> {
-    const due = dueRows(db, vision.recipe.version, shop.id);
-    async function report(): Promise<void> {
-      const ready = Math.max(0, progress.stored - (await countOf(due)));
-      run.onProgress(`${shop.name}: ${ready} of ${progress.total} pictures`);
-    }
-    async function isFinished(): Promise<boolean> {
-      const { isStored } = progress;
-      // The models are idle, so nothing waits for a fuller batch.
-      await writer.flush();
-      return isStored && !(await hasAny(due));
-    }
-    await report();
-    const reporting = setInterval(() => report().catch(fail), PROGRESS_MS);
-    await embedDue({ ...run, vision, signal }, { shopId: shop.id, isFinished }).finally(() =>
-      clearInterval(reporting),
-    );
+    await embedding.endSupply();
   }
 
   await applyFacts();
   await applyPictures().catch(fail);
-  await embedding;
+  await embedding.working;
   signal.throwIfAborted();
   return tally;
 }
