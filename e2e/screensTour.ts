@@ -1,4 +1,5 @@
 import { expect, type Route } from '@playwright/test';
+import { twoFriends } from '../server/testing/joinedPhoto.ts';
 import type { Shopper } from './testing/Shopper.ts';
 
 /** Called on each screen or state, once it has appeared. */
@@ -199,6 +200,22 @@ export const TOURS: Record<string, Tour> = {
     await see('collection, prices today');
     await step(/^Find similar/, /% match|similar to show|in budget/, 'similar finds');
     await page.unrouteAll({ behavior: 'ignoreErrors' });
+  },
+
+  async pointing(shopper, see) {
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.scan(await twoFriends());
+    await see('result, two people');
+    await step(/more person/, 'Shop someone else', 'photo, two people');
+    await step(/^Read the outfit/, /^(Shop this|See why)/, 'photo, chosen item');
+    await step('Zoom in', 'Your photo', 'photo, zoomed');
+    await step(/^Edit /, /^The same, in/, 'correction sheet');
+    await step('Something else', 'Necklace', 'correction sheet, every kind');
+    await step('Box it anew', 'Drag a new box around it', 'photo, boxing anew');
+    await shopper.back();
+    await shopper.button(/^Edit /).click();
+    await step('Remove item', 'Remove this item?', 'remove item');
   },
 
   async sharing(shopper, see, postSite) {

@@ -1,7 +1,7 @@
 import type { CDPSession, Page } from '@playwright/test';
 import type { Point } from '../../core/api/scans.ts';
 
-const STEPS = 8;
+const STEPS = 16;
 
 /** Real touches on the whole photo, at fractions of it wherever it lies at that moment. */
 export class Fingers {

@@ -1,6 +1,7 @@
 import type { ScanLook } from '../../../core/api/look.ts';
 import type { Match } from '../../../core/api/products.ts';
-import type { Item, Original, Scan } from '../../../core/api/scans.ts';
+import type { Box, Item, Original, Scan } from '../../../core/api/scans.ts';
+import { centreOf } from '../../../core/boxes.ts';
 import { priceOfLook } from '../../../core/look.ts';
 import { minorDigits, type DisplayPrice } from '../../../core/money.ts';
 import { factsText, hiddenText, priceBeforeSale } from '../../../core/productFacts.ts';
@@ -74,9 +75,14 @@ function originalLines({ title, brand, price, currency, url }: Original): string
   return [`The original: ${[title, brand, cost].filter(Boolean).join(', ')}`, `   ${url}`];
 }
 
+function personLine(box: Box): string {
+  const { x, y } = centreOf(box);
+  return `Someone else is in this photo. Point at a piece, for example with --at ${x.toFixed(2)},${y.toFixed(2)}`;
+}
+
 /** A done scan, for a person to read. With a total it is a shopping list. */
 export function describeScan(scan: Scan, country?: string): string[] {
-  const { items, look, original, stillReading } = scan;
+  const { items, look, original, people = [], stillReading } = scan;
   if (items.length === 0 || !look) return ['No outfit found'];
   const itemLines = (item: Item): string[] => {
     const found = look.limit === null ? matchLines(item.matches) : pickLines(item, look);
@@ -92,6 +98,7 @@ export function describeScan(scan: Scan, country?: string): string[] {
     ...(piece ? [...itemLines(piece), ...(items.length > 1 ? ['Also in this photo'] : [])] : []),
     ...items.filter((item) => item !== piece).flatMap(itemLines),
     ...totalLines(look),
+    ...people.filter(({ read }) => !read).map(({ box }) => personLine(box)),
     ...(stillReading ? ['The shops are still being read, so a later scan may find more.'] : []),
   ];
 }

@@ -129,6 +129,8 @@ test('a wrong option is named before anything is scanned', async () => {
     [['--currency', 'dollars'], /ISO 4217/],
     [['--currency', 'XXX'], /no exchange rate for XXX/],
     [['--as', 'hat'], /top, bottom/],
+    [['--at', '1.5,0.2'], /--at.*Give fractions/],
+    [['--at', '0.5,0.2', '--as', 'top'], /cannot be used with/],
     [['--total', 'lots'], /--total.*Give an amount/],
     [['--size', 'shoes=39'], /with its system/],
     [['--size', 'top=M', '--size', 'top=L'], /one size for top/],
@@ -187,6 +189,14 @@ test("--as needs no Claude, there is no maximum unless given, and a feed's text 
     /^a\.jpg\n {2}1\. .* \(top\)\n +24\.00 USD {2}Red \[2J {2}top \(Test shop, score .*\n +https:\/\/shop\.example\/plain$/,
   );
   assert.deepEqual([notes, claude.requests.length], ['', 0]);
+});
+
+test('--at gives the piece at that point alone, with no Claude', { skip: needsData }, async () => {
+  const at = async (point) => (await scan([dataPath('looks/beach.jpg'), '--at', point, '--json'])).scans[0];
+  const { items, people } = await at('0.58,0.65');
+  assert.deepEqual([items.map(({ category }) => category), people.length], [['bottom'], 1]);
+  assert.deepEqual((await at('0.05,0.05')).items, []);
+  assert.deepEqual(claude.requests, []);
 });
 
 test('--total prints a shopping list that obeys the total, the size, the country and --new-only', async () => {

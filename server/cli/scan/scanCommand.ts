@@ -1,4 +1,5 @@
 import { InvalidArgumentError, Option, type Command } from 'commander';
+import type { Point } from '../../../core/api/scans.ts';
 import { MAX_BUDGET } from '../../../core/budget.ts';
 import { isCountry } from '../../../core/countries.ts';
 import { isCurrency } from '../../../core/money.ts';
@@ -19,6 +20,14 @@ function amount(text: string): number {
     throw new InvalidArgumentError('Give an amount such as 30 or 29.99.');
   }
   return Number(text);
+}
+
+function point(text: string): Point {
+  const [x, y] = /^[\d.]+, ?[\d.]+$/.test(text) ? text.split(',').map(Number) : [];
+  if (!(x! <= 1 && y! <= 1)) {
+    throw new InvalidArgumentError("Give fractions of the photo's width and height, such as 0.4,0.75.");
+  }
+  return { x: x!, y: y! };
 }
 
 function currency(text: string): string {
@@ -95,6 +104,11 @@ export function scanCommand(program: Command, context: CommandContext): void {
     .addOption(new Option('--style <style>', 'the tier to favour').choices(STYLES).default('bargain'))
     .addOption(
       new Option('--as <category>', 'each photo shows one item of this category').choices(CATEGORIES),
+    )
+    .addOption(
+      new Option('--at <x,y>', 'only the piece at this point, in fractions of the photo')
+        .argParser(point)
+        .conflicts('as'),
     )
     .option(
       '--size <category=size>',

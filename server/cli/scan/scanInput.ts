@@ -73,6 +73,7 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     budget: shopper.budget,
     style: shopper.style,
     items: [],
+    people: [],
     original: null,
   };
 
@@ -101,7 +102,8 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
       );
     const wishes = { limit: total, picks: [], skips: [] };
     const shopped = await shopLook(services, analysis, { shopper, rates, wishes, original });
-    return { scan: { ...scan, ...shopped, itemCount: shopped.items.length, original }, reason: null };
+    const { people } = analysis;
+    return { scan: { ...scan, ...shopped, itemCount: shopped.items.length, people, original }, reason: null };
   } catch (error) {
     signal.throwIfAborted();
     const unreadable = error instanceof Refusal ? error.code : 'internal';

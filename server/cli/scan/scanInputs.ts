@@ -1,4 +1,5 @@
 import pLimit from 'p-limit';
+import type { Point } from '../../../core/api/scans.ts';
 import { MAX_BUDGET } from '../../../core/budget.ts';
 import type { Sizes } from '../../../core/sizes.ts';
 import type { Category, Style } from '../../../core/taxonomy.ts';
@@ -22,12 +23,20 @@ export interface ScanOptions {
   style: Style;
   /** Each photo shows one item of this category. */
   as?: Category;
+  /** Only the piece at this point is wanted. */
+  at?: Point;
+}
+
+function directedDetector({ as: category, at: point }: ScanOptions): Detector | undefined {
+  if (category) return async (view) => [await view.detectAs(category)];
+  if (point) return async (view) => [await view.detectAt({ point })].filter((seen) => seen !== null);
+  return undefined;
 }
 
 /** Scans several inputs at once, so that all cores stay busy, and yields their results in order. */
 export async function* scanInputs(
   inputs: readonly string[],
-  { min, max = MAX_BUDGET, total, currency, style, size: sizes, country, newOnly, as: category }: ScanOptions,
+  options: ScanOptions,
   {
     services,
     vision,
@@ -35,6 +44,7 @@ export async function* scanInputs(
     signal,
   }: { services: CommandServices; vision: Vision; cwd: string; signal: AbortSignal },
 ): AsyncGenerator<InputResult & { input: string }> {
+  const { min, max = MAX_BUDGET, total, currency, style, size: sizes, country, newOnly } = options;
   // No worker may be running to start and end sales.
   await applySales(services.db, services.now());
   const rates = await currentRates(services.db);
@@ -51,10 +61,11 @@ export async function* scanInputs(
     dismissed: [],
   };
 
-  // A known category needs no detector, so the photo stays on this machine.
-  const settings = category ? { ...services.settings, OUTFIT_DETECTOR: 'local' as const } : services.settings;
+  // A known category or point needs no Claude, so the photo stays on this machine.
+  const directed = directedDetector(options);
+  const settings = directed ? { ...services.settings, OUTFIT_DETECTOR: 'local' as const } : services.settings;
   const chosen = await chooseDetector({ ...services, settings }, vision);
-  const detector: Detector = category ? async (view) => [await view.detectAs(category)] : chosen.detector();
+  const detector = directed ?? chosen.detector();
 
   const scanner = { services, vision, detector, shopper, total, rates, cwd, signal };
   const limit = pLimit(chosen.scansAtOnce);

@@ -55,7 +55,7 @@ export function BoxOverlay({
       {marks.map(({ id, number, description }, index) => {
         if (!badges[index]) return null;
         const place = [styles.target, badges[index]];
-        const badge = <NumberBadge number={number} chosen={id === openId} />;
+        const badge = <NumberBadge small number={number} chosen={id === openId} />;
         return onOpen ? (
           <Tappable
             key={id}

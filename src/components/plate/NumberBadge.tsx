@@ -3,10 +3,20 @@ import { StyleSheet, Text, View } from 'react-native';
 import { onPhoto } from '../../utils/theme/palette';
 import { radius } from '../../utils/theme/scales';
 
-export function NumberBadge({ number, chosen }: { number: number; chosen: boolean }): ReactElement {
+interface Props {
+  number: number;
+  chosen: boolean;
+  /** Over a piece, of which it should hide little. */
+  small?: boolean;
+}
+
+export function NumberBadge({ number, chosen, small }: Props): ReactElement {
   return (
-    <View style={[styles.badge, chosen && styles.chosen]}>
-      <Text allowFontScaling={false} style={[styles.number, chosen && styles.chosenNumber]}>
+    <View style={[styles.badge, small && styles.small, chosen && styles.chosen]}>
+      <Text
+        allowFontScaling={false}
+        style={[styles.number, small && styles.smallNumber, chosen && styles.chosenNumber]}
+      >
         {number}
       </Text>
     </View>
@@ -24,6 +34,8 @@ const styles = StyleSheet.create({
     borderColor: onPhoto.ink,
     backgroundColor: onPhoto.paper,
   },
+  small: { width: 19, height: 19 },
+  smallNumber: { fontSize: 11 },
   chosen: { borderColor: onPhoto.paper, backgroundColor: onPhoto.accent },
   number: { fontSize: 13, fontWeight: '700', color: onPhoto.ink },
   chosenNumber: { color: onPhoto.paper },

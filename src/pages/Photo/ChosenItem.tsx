@@ -1,6 +1,7 @@
 import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Match } from '../../../core/api/products';
 import { Chevron } from '../../components/Chevron';
 import { IconAction } from '../../components/IconAction';
 import { Picture } from '../../components/Picture';
@@ -8,6 +9,7 @@ import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { formatPrice } from '../../utils/format/money';
+import { useProductPicture } from '../../utils/store/pictureHooks';
 import type { ResultItem } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
 import { useCompact } from '../../utils/theme/useCompact';
@@ -20,6 +22,17 @@ interface Props {
 }
 
 const THUMB = 60;
+
+function Thumb({ match }: { match: Match }): ReactElement {
+  return (
+    <View>
+      <Picture uri={useProductPicture(match.id, match.imageUrl)} width={THUMB} />
+      <Type variant="fine" numberOfLines={1} style={styles.price}>
+        {formatPrice(match.displayPrice)}
+      </Type>
+    </View>
+  );
+}
 
 /** The piece that was pointed at, and a glimpse of its lookalikes. */
 export function ChosenItem({ item, onShop, onEdit, onClose }: Props): ReactElement {
@@ -36,13 +49,8 @@ export function ChosenItem({ item, onShop, onEdit, onClose }: Props): ReactEleme
         <IconAction icon="close" label="Point at something else" onPress={onClose} />
       </View>
       <Tappable aria-label={`Shop ${name}`} onPress={onShop} style={[styles.row, styles.glimpse]}>
-        {shown.map(({ id, imageUrl, displayPrice }) => (
-          <View key={id}>
-            <Picture uri={imageUrl} width={THUMB} />
-            <Type variant="fine" numberOfLines={1} style={styles.price}>
-              {formatPrice(displayPrice)}
-            </Type>
-          </View>
+        {shown.map((match) => (
+          <Thumb key={match.id} match={match} />
         ))}
         {shown.length === 0 && <Type tone="quiet">No lookalikes to show</Type>}
         <Type variant="strong" tone="accent" style={styles.shop}>

@@ -25,7 +25,7 @@ import { usePointing } from './usePointing';
 import { NO_ZOOM, onPhotoAt, placeZoomed } from './zoom';
 
 /** A tap this near a number's middle is meant for it. Any further, and it may be for a small piece beside it. */
-const ON_NUMBER = 16;
+const ON_NUMBER = 14;
 const BUTTON_SCALE = 2.5;
 const SPINNER = 36;
 /** Fixed, so that the photo never moves under a finger. */

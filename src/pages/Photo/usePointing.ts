@@ -50,6 +50,7 @@ export function usePointing(
     const outcome = await run({ scanId, change });
     isAsking.current = false;
     setAsked(undefined);
+    if (!outcome.ok && touched && itemAt(touched)) return setChoice(touched);
     if (!outcome.ok) return notify({ message: outcome.failure.message });
     setChoice(outcome.value ?? touched);
     setReboxing(false);
@@ -63,7 +64,7 @@ export function usePointing(
     const here = people.filter(({ box }) => holds(box, point));
     const person = minBy(here, ({ box }) => Math.abs(centreOf(box).x - point.x));
     if (person && !person.read && !listed) void ask(person.box, { person: people.indexOf(person) }, point);
-    else void ask({ ...point, w: 0, h: 0 }, { target: { point } });
+    else void ask({ ...point, w: 0, h: 0 }, { target: { point } }, point);
   }
 
   function draw(box: Box): void {

@@ -13,7 +13,7 @@ export interface Piece {
 }
 
 /** The badge, and a little air. On a crowded photo a target shrinks to this. */
-const LEAST_SIZE = 26;
+const LEAST_SIZE = 24;
 const GRID = range(0.1, 1, 0.1);
 
 const gap = (a: Point, b: Point): number => Math.max(Math.abs(a.x - b.x), Math.abs(a.y - b.y));
