@@ -9,6 +9,7 @@ import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space, TOUCH } from '../../utils/theme/scales';
 import { LookTotal } from './LookTotal';
 import { MarkedPhoto } from './MarkedPhoto';
+import { OriginalCard } from './OriginalCard';
 
 interface Props {
   uri: string | undefined;
@@ -20,16 +21,18 @@ interface Props {
 }
 
 const PHOTO_SHARE = 0.6;
+/** The original's name needs more room than a count does. */
+const PHOTO_SHARE_BESIDE_ORIGINAL = 0.48;
 const WIDEST_PHOTO = 300;
 
-/** The photo with its numbered boxes, and beside it what the look costs. */
+/** The photo with its numbered boxes, and beside it any original and what the look costs. */
 export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Props): ReactElement {
-  const { scanId, items, people } = result;
+  const { scanId, items, people, original } = result;
   const navigation = useNavigation();
   const openPhoto = useCallback(() => navigation.navigate('Photo', { scanId }), [navigation, scanId]);
   const others = people.filter(({ read }) => !read).map(({ box }) => box);
   const column = viewport.width - 2 * space.gutter;
-  const width = Math.min(column * PHOTO_SHARE, WIDEST_PHOTO);
+  const width = Math.min(column * (original ? PHOTO_SHARE_BESIDE_ORIGINAL : PHOTO_SHARE), WIDEST_PHOTO);
   const frame = { width, height: width / PICTURE_SHAPE };
   const marks = items.map(({ id, number, description, box, anchor }) => ({
     id,
@@ -53,7 +56,11 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
       />
       <View style={styles.summary}>
         <View>
-          <Type variant="heading">{itemsHeading(items.length)}</Type>
+          {original ? (
+            <OriginalCard original={original} />
+          ) : (
+            <Type variant="heading">{itemsHeading(items.length)}</Type>
+          )}
           {others.length > 0 ? (
             <Tappable onPress={openPhoto} style={styles.others}>
               <Type variant="small" tone="accent" style={styles.link}>
@@ -63,9 +70,11 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
               </Type>
             </Tappable>
           ) : (
-            <Type variant="small" tone="quiet">
-              Tap a number to shop it
-            </Type>
+            !original && (
+              <Type variant="small" tone="quiet">
+                Tap a number to shop it
+              </Type>
+            )
           )}
         </View>
         <LookTotal result={result} width={column - width - space.l} />

@@ -18,6 +18,7 @@ import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 const DETAILS = {
   still_reading: 'Matches will appear here as they are found.',
   nothing_close: 'The shops have nothing like this at any price.',
+  nothing_cheaper: 'The shops have nothing like this for less than the original.',
   all_dismissed: 'You have hidden all that the shops have like this.',
 };
 
@@ -57,6 +58,7 @@ export function NoMatches({ item, result }: { item: ResultItem; result: ScanResu
         </Hidden>
       );
     case 'nothing_close':
+    case 'nothing_cheaper':
     case 'all_dismissed':
       return (
         <EmptyState title={title} detail={DETAILS[empty]}>

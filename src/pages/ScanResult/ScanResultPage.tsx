@@ -12,6 +12,7 @@ import type { PageProps } from '../../components/navigation/routes';
 import { Overlay } from '../../components/Overlay';
 import { Page } from '../../components/Page';
 import { TopBar } from '../../components/TopBar';
+import { Type } from '../../components/Type';
 import { leftOutText } from '../../utils/format/look';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
 import { useScanResult } from '../../utils/store/useScanResult';
@@ -80,10 +81,15 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
         />
         <LookNotes result={result} />
         <SizesOffer />
-        {items.map((item) => {
+        {items.map((item, position) => {
           const out = look.leftOut.find(({ itemId }) => itemId === item.id);
           return (
             <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
+              {position === 1 && items[0]!.id === result.original?.itemId && (
+                <Type variant="heading" style={styles.also}>
+                  Also in this photo
+                </Type>
+              )}
               <ItemHeader
                 item={item}
                 uri={uri}
@@ -119,4 +125,5 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter },
+  also: { marginTop: space.l, marginBottom: space.s },
 });

@@ -30,6 +30,7 @@ export const EMPTY_TITLES: Record<NonNullable<ResultItem['empty']>, string> = {
   out_of_budget: 'No matches in budget',
   filtered: 'Hidden by your settings',
   nothing_close: 'Nothing close yet',
+  nothing_cheaper: 'Nothing cheaper yet',
   all_dismissed: 'Nothing else close',
 };
 

@@ -108,6 +108,7 @@ export function holdResult(scan: Scan, context: Context): HeldResult {
     items,
     matches,
     people: scan.people,
+    original: scan.original,
     answered: { done, budget, style, whole, stillReading, filters, ratesDate, at: Date.now() },
   };
 }

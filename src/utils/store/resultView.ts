@@ -2,10 +2,11 @@ import groupBy from 'lodash/groupBy';
 import minBy from 'lodash/minBy';
 import sortBy from 'lodash/sortBy';
 import type { Match, Snapshot } from '../../../core/api/products';
-import type { Item } from '../../../core/api/scans';
+import type { Item, Original } from '../../../core/api/scans';
 import { withinBudget, type Budget } from '../../../core/budget';
 import { displayPrice, toMinor, type DisplayPrice, type Rates } from '../../../core/money';
 import { rank, scoreOf } from '../../../core/ranking';
+import { withSaving } from '../../../core/saving';
 import type { Category, Style } from '../../../core/taxonomy';
 import { itemsOf } from './heldResult';
 import type { HeldItem, HeldResult } from './types';
@@ -21,6 +22,7 @@ export interface ResultItem extends Item {
     | 'out_of_budget'
     | 'filtered'
     | 'nothing_close'
+    | 'nothing_cheaper'
     | 'all_dismissed'
     | null;
 }
@@ -46,6 +48,16 @@ interface Taste {
 export const hasTodaysPrices = ({ answered }: HeldResult, currency: string, rates: Rates | null): boolean =>
   answered.budget.currency === currency && answered.ratesDate === (rates?.date ?? null);
 
+/** The product whose page was scanned, at today's rates. */
+export function originalOf(result: HeldResult, currency: string, rates: Rates | null): Original | null {
+  const { original = null } = result;
+  if (!original?.price || !original.currency || hasTodaysPrices(result, currency, rates)) return original;
+  return {
+    ...original,
+    displayPrice: priceIn(currency, { price: original.price, currency: original.currency }, rates),
+  };
+}
+
 /** Everything that does not depend on the slider: the items' order, and today's prices and scores. */
 export function prepareItems(
   result: HeldResult,
@@ -60,21 +72,30 @@ export function prepareItems(
     return pricesHold && score === match.score ? match : { ...match, displayPrice: price, score };
   }
 
-  return sortBy(itemsOf(result), ({ category }) => !preferredCategories.includes(category), 'index').map(
-    (item) => ({
-      ...item,
-      matches: item.matches.flatMap(update),
-      options: item.options?.flatMap(update),
-      nearestPrice:
-        pricesHold || !item.nearestPrice
-          ? item.nearestPrice
-          : priceIn(
-              currency,
-              { price: item.nearestPrice.amount, currency: item.nearestPrice.currency },
-              rates,
-            ),
-    }),
-  );
+  const original = originalOf(result, currency, rates);
+  /** Other rates change a saving, and may leave none. */
+  function updateAll(matches: Match[], itemId: string): Match[] {
+    const updated = matches.flatMap(update);
+    if (pricesHold || itemId !== original?.itemId) return updated;
+    const { displayPrice: price } = original;
+    if (!price) return updated.map((match) => ({ ...match, saving: undefined }));
+    return updated.map((match) => withSaving(match, price)).filter(({ saving }) => saving);
+  }
+
+  const order = [
+    ({ id }: HeldItem) => id !== original?.itemId,
+    ({ category }: HeldItem) => !preferredCategories.includes(category),
+    'index',
+  ];
+  return sortBy(itemsOf(result), order).map((item) => ({
+    ...item,
+    matches: updateAll(item.matches, item.id),
+    options: item.options && updateAll(item.options, item.id),
+    nearestPrice:
+      pricesHold || !item.nearestPrice
+        ? item.nearestPrice
+        : priceIn(currency, { price: item.nearestPrice.amount, currency: item.nearestPrice.currency }, rates),
+  }));
 }
 
 /** The server's rule on what the phone holds: in budget, one card per style in its closest colour, best twenty. */
@@ -95,6 +116,8 @@ interface Filter {
   /** The scan has its matches, found with the filters that the profile has now. */
   done: boolean;
   stillReading?: boolean;
+  /** The item of which only products below the original's price are shown. */
+  cheaperOnlyId?: string | null;
   /** The latest reply was for this budget, at today's prices. */
   answered: boolean;
   /** A reply is on its way. */
@@ -102,13 +125,17 @@ interface Filter {
 }
 
 /** What the phone holds cannot show that a budget has nothing, since a reply stops at twenty. */
-function whyEmpty(item: HeldItem, { done, stillReading, answered, searching }: Filter): ResultItem['empty'] {
+function whyEmpty(
+  item: HeldItem,
+  { done, stillReading, answered, searching, cheaperOnlyId }: Filter,
+): ResultItem['empty'] {
   const { matches, nearestPrice, foundNone = matches.length === 0 || nearestPrice !== null } = item;
   if (!done || !foundNone || (nearestPrice && !answered)) return searching ? 'searching' : 'unsearched';
   if (nearestPrice) return 'out_of_budget';
   if (stillReading) return 'still_reading';
   if (item.emptiedBy) return 'filtered';
-  return matches.length > 0 ? 'all_dismissed' : 'nothing_close';
+  if (matches.length > 0) return 'all_dismissed';
+  return item.id === cheaperOnlyId ? 'nothing_cheaper' : 'nothing_close';
 }
 
 export function filterItem(item: HeldItem, position: number, filter: Filter): ResultItem {

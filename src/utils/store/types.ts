@@ -1,7 +1,7 @@
 import type { Choices } from '../../../core/api/look';
 import type { Match, NewSignal, Snapshot } from '../../../core/api/products';
 import type { Collection, CollectionForm, Entry, Favourite } from '../../../core/api/saved';
-import type { Item, Person, ScanSummary } from '../../../core/api/scans';
+import type { Item, Original, Person, ScanSummary } from '../../../core/api/scans';
 import type { Budget } from '../../../core/budget';
 import type { DisplayPrice } from '../../../core/money';
 import type { Style } from '../../../core/taxonomy';
@@ -54,6 +54,7 @@ export interface HeldResult {
   items: Record<string, Omit<HeldItem, 'matches' | 'options'> & { matches: string[]; options?: string[] }>;
   matches: Record<string, Match>;
   people?: Person[];
+  original?: Original | null;
   /** What the latest reply answered, and the day of the rates that the phone had then. */
   answered: {
     done: boolean;

@@ -1,11 +1,11 @@
 import isEqual from 'lodash/isEqual';
 import { useEffect, useMemo } from 'react';
 import type { ScanLook } from '../../../core/api/look';
-import type { Person } from '../../../core/api/scans';
+import type { Original, Person } from '../../../core/api/scans';
 import { priceOfLook } from '../../../core/look';
 import { failureOf, type Failure } from '../api/failure';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { filterItem, hasTodaysPrices, prepareItems, type ResultItem } from './resultView';
+import { filterItem, hasTodaysPrices, originalOf, prepareItems, type ResultItem } from './resultView';
 import {
   selectDismissedStyles,
   selectFilters,
@@ -29,6 +29,7 @@ export interface ScanResult extends ScanChoices {
   scan: ScanRecord | undefined;
   items: ResultItem[];
   people: readonly Person[];
+  original: Original | null;
   look: ScanLook;
   /** There is nothing to show yet. */
   loading: boolean;
@@ -70,15 +71,18 @@ export function useScanResult(scanId: string): ScanResult {
     [held, currency, rates, style, preferredCategories],
   );
 
+  const original = held ? originalOf(held, currency, rates) : null;
+  const cheaperOnlyId = original?.displayPrice && original.itemId;
+
   const reply = held?.answered.done ? held.answered : undefined;
   const done = reply !== undefined && reply.filters === filters;
   const answered = done && hasTodaysPrices(held!, currency, rates) && isEqual(reply.budget, budget);
   const stillReading = reply?.stillReading ?? false;
   const searching = request.pending || !isDone;
   const items = useMemo(() => {
-    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching };
+    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching, cheaperOnlyId };
     return prepared.map((item, position) => filterItem(item, position, filter));
-  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching]);
+  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching, cheaperOnlyId]);
 
   const look = useLook(prepared, choices, dismissedStyles);
   const atRest = reply !== undefined && !searching && !choices.sliding;
@@ -93,6 +97,7 @@ export function useScanResult(scanId: string): ScanResult {
     scan,
     items,
     people: held?.people ?? [],
+    original,
     look,
     loading: isDone && !reply && !failure,
     failure,
