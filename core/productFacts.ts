@@ -37,7 +37,7 @@ export function priceBeforeSale({
 export function hiddenText(by: readonly Filter[] = [], country?: string | null): string {
   const reasons: Record<Filter, string> = {
     size: 'not in stock in your size',
-    country: `not shipped to ${countryName(country ?? '')}`,
+    country: `not shipped to your country (${countryName(country ?? '')})`,
     second_hand: 'second-hand',
   };
   return by.length > 0

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useNoticesAbove } from '../../components/Notices';
 import { Overlay } from '../../components/Overlay';
@@ -9,7 +9,7 @@ import { Type } from '../../components/Type';
 import { roundUp } from '../../utils/format/budgetStops';
 import { formatAmount, formatBudget } from '../../utils/format/money';
 import type { ScanResult } from '../../utils/store/useScanResult';
-import { space, TOUCH } from '../../utils/theme/scales';
+import { space, TOUCH, typeScale } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 import { BudgetSlider } from './BudgetSlider';
 import { LookStrip } from './LookStrip';
@@ -17,6 +17,7 @@ import { StyleChip } from './StyleChip';
 import { TotalSheet } from './TotalSheet';
 
 const MODES = { piece: 'Each piece', look: 'Whole look' };
+const LONGEST_AT_FULL_SIZE = 8;
 
 /** Stays under the thumb while the list scrolls. */
 export function FilterBar({ result }: { result: ScanResult }): ReactElement {
@@ -26,18 +27,18 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   const { saved, budget, limit, look } = result;
   // The first total takes in the look as it stands, so that the switch alone leaves nothing out.
   const firstTotal = result.lastTotal ?? roundUp(look.total || saved.max);
+  const latest = useRef({ firstTotal, setLimit: result.setLimit });
+  useEffect(() => void (latest.current = { firstTotal, setLimit: result.setLimit }));
+  const switchMode = useCallback(
+    (whole: boolean) => latest.current.setLimit(whole ? latest.current.firstTotal : null),
+    [],
+  );
 
   return (
     <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.bar}>
       {limit !== null && <LookStrip result={result} />}
       <View style={[styles.row, styles.switches]}>
-        <View style={styles.modes}>
-          <Segments
-            labels={MODES}
-            value={limit === null ? 'piece' : 'look'}
-            onChange={(mode) => result.setLimit(mode === 'look' ? firstTotal : null)}
-          />
-        </View>
+        <ModeSwitch whole={limit !== null} onChange={switchMode} />
         <StyleChip style={result.style} onChange={result.setStyle} />
       </View>
       {limit === null ? (
@@ -59,6 +60,25 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
     </View>
   );
 }
+
+/** Paper's segments are slow to draw, so the slider's moves pass them by. */
+const ModeSwitch = memo(function ModeSwitch({
+  whole,
+  onChange,
+}: {
+  whole: boolean;
+  onChange: (whole: boolean) => void;
+}): ReactElement {
+  return (
+    <View style={useStyles().modes}>
+      <Segments
+        labels={MODES}
+        value={whole ? 'look' : 'piece'}
+        onChange={(mode) => onChange(mode === 'look')}
+      />
+    </View>
+  );
+});
 
 function TotalRow({ limit, result }: { limit: number; result: ScanResult }): ReactElement {
   const styles = useStyles();
@@ -100,9 +120,16 @@ function Amount({
   editable?: boolean;
 }): ReactElement {
   const styles = useStyles();
+  // A number must not break in two.
+  const isLong = amount.split(' ').some((word) => word.length > LONGEST_AT_FULL_SIZE);
   return (
     <>
-      <Type testID="budget" variant="strong" maxFontSizeMultiplier={1.3} style={editable && styles.editable}>
+      <Type
+        testID="budget"
+        variant="strong"
+        maxFontSizeMultiplier={isLong ? 1 : 1.3}
+        style={[editable && styles.editable, isLong && styles.long]}
+      >
         {amount}
       </Type>
       <Type variant="fine" tone="quiet" maxFontSizeMultiplier={1.3}>
@@ -125,6 +152,7 @@ const useStyles = themedStyles((colours) =>
     modes: { flex: 1 },
     // A fixed width, so that the track stays put while the amount changes.
     amount: { width: 104, minHeight: TOUCH, justifyContent: 'center' },
+    long: { ...typeScale.fine },
     editable: { textDecorationLine: 'underline' },
   }),
 );

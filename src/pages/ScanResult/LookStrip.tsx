@@ -19,7 +19,7 @@ const GAP = 3;
 function statusOf({ look, items, failure, provisional }: ScanResult): string {
   const over = overText(look);
   if (over) return over;
-  if (look.lost.length > 0) return 'A pick has sold out';
+  if (look.lost.length > 0) return 'A pick is unavailable';
   if (failure) return 'From matches on this phone';
   if (provisional) return 'Finding the best set…';
   const count = look.picks.length;

@@ -215,7 +215,9 @@ test('sizes set from the offer search again', async () => {
 test('an empty list names the filters that emptied it, and offers to change them', async () => {
   phone.server.outfit = [{ ...garmentOf('top', 'shirt', []), emptiedBy: ['country', 'second_hand'] }];
   const server = await openResult({ status: 'trial', country: 'GB', newOnly: true });
-  expect(screen.getByText(/not shipped to United Kingdom, and second-hand/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/not shipped to your country \(United Kingdom\), and second-hand/),
+  ).toBeOnTheScreen();
   await tap('Show second-hand');
   await tap('Change country');
   await type('Search countries', 'japan');

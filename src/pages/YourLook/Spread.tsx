@@ -18,6 +18,8 @@ interface Props {
 }
 
 const GAP = space.xs;
+/** A tag's padding, and the most that one of its figures takes. */
+const TAG = { padding: 6, figure: 6.5 };
 
 /** How many picks stand beside the photo, in a grid of how many columns. The rest fill whole rows under it. */
 function gridFor(count: number): { columns: number; beside: number } {
@@ -34,13 +36,19 @@ export function Spread({ uri, photo, items, picks, width }: Props): ReactElement
     width: (cell + GAP) * (columns - 1) - GAP,
     height: (cell / PICTURE_SHAPE + GAP) * beside - GAP,
   };
+  // A price that is cut short would mislead, so a currency of long numbers leaves them to the list.
+  const tagged = picks.every(
+    ({ match }) => formatLookPrice(match.displayPrice).length * TAG.figure + 2 * TAG.padding <= cell,
+  );
   const cells = picks.map(({ itemId, match }) => (
     // The list under it says the same to a screen reader.
     <View key={itemId} aria-hidden>
       <PickPicture product={match} width={cell} />
-      <Text allowFontScaling={false} numberOfLines={1} style={styles.tag}>
-        {formatLookPrice(match.displayPrice)}
-      </Text>
+      {tagged && (
+        <Text allowFontScaling={false} style={styles.tag}>
+          {formatLookPrice(match.displayPrice)}
+        </Text>
+      )}
     </View>
   ));
   return (
@@ -66,8 +74,7 @@ const styles = StyleSheet.create({
     position: 'absolute',
     left: 0,
     bottom: 0,
-    maxWidth: '100%',
-    paddingHorizontal: 6,
+    paddingHorizontal: TAG.padding,
     paddingVertical: 2,
     fontWeight: '700',
     color: onPhoto.paper,

@@ -49,15 +49,15 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
         >
           <View>
             <Spread uri={uri} photo={scan.photo} items={items} picks={look.picks} width={width} />
-            <Type role="heading" aria-level={2} variant="heading" style={styles.name}>
-              {name}
-            </Type>
             <View style={styles.price}>
               {hasPicks && <BigPrice price={priceOfLook(look)} variant="display" width={width} />}
               <Type variant="small" tone="quiet">
                 {captionOf(result)}
               </Type>
             </View>
+            <Type role="heading" aria-level={2} variant="heading" style={styles.name}>
+              {name}
+            </Type>
             {over && <Note text={`${over} the total.`} />}
             {failure && (
               <Note text="Fitted from the matches on this phone. Prices and stock may have changed." />
@@ -76,12 +76,12 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
 
 const styles = StyleSheet.create({
   content: { gap: space.l, paddingHorizontal: space.gutter },
-  name: { marginTop: space.l, marginBottom: space.xs },
+  name: { marginBottom: space.s },
   price: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',
     columnGap: space.s,
-    marginBottom: space.s,
+    marginTop: space.m,
   },
 });
