@@ -34,8 +34,8 @@ export class Workbench {
 
   readonly run: RunPass = (model, inputs) => this.runner.run(model, inputs, { urgent: false });
 
-  async examine(path: string, models = this.models): Promise<Examiner> {
-    return new Examiner(await Picture.decode(await readPhoto(path)), models, this.run);
+  async examine(path: string): Promise<Examiner> {
+    return new Examiner(await Picture.decode(await readPhoto(path)), this.models, this.run);
   }
 
   /** Works through a list, enough at a time to fill the lanes, and says how far it is. */

@@ -3,7 +3,7 @@ import type { Traits } from '../server/vision/likeness/Likeness.ts';
 import { withSurroundings } from '../server/vision/likeness/withSurroundings.ts';
 import { productTraits } from '../server/vision/productTraits.ts';
 import type { ProductFacts } from '../server/vision/types.ts';
-import { sampleProducts, type SampleProduct } from './sampleProducts.ts';
+import type { SampleProduct } from './sampleProducts.ts';
 import { streetPhotos } from './streetPhotos.ts';
 import type { Workbench } from './Workbench.ts';
 
@@ -23,8 +23,11 @@ const KIND_OF_LABEL: Record<string, Kind> = {
   wedges: 'heels',
 };
 
-export async function productExamples(bench: Workbench): Promise<(Example & SampleProduct)[]> {
-  return bench.map('Products', await sampleProducts(), async (product) => ({
+export async function productExamples(
+  bench: Workbench,
+  products: SampleProduct[],
+): Promise<(Example & SampleProduct)[]> {
+  return bench.map('Products', products, async (product) => ({
     ...product,
     traits: await productTraits(await bench.examine(product.imagePath), product.category),
   }));

@@ -3,7 +3,8 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { dataPath } from '../server/testing/sharedData.ts';
 import { testModelStore } from '../server/vision/testing/testModelStore.ts';
-import { fitPrompts } from './fitPrompts.ts';
+import { fitColourPrompts, fitPrompts } from './fitPrompts.ts';
+import { arcadeProducts, sampleProducts } from './sampleProducts.ts';
 import { siglipText } from './siglipText.ts';
 import { Workbench } from './Workbench.ts';
 
@@ -17,14 +18,18 @@ if (!values['keep-head']) {
 }
 
 await using bench = await Workbench.open();
-await fitPrompts(await siglipText(bench.run, testModelStore));
+const embedText = await siglipText(bench.run, testModelStore);
+await fitPrompts(embedText);
+await fitColourPrompts(embedText);
 
 // These read the prompt vectors as they load.
 const { productExamples, streetExamples } = await import('./examples.ts');
 const { fitLikeness } = await import('./fitLikeness.ts');
 const { fitCalibration } = await import('./fitCalibration.ts');
 
-const [products, items] = await Promise.all([productExamples(bench), streetExamples(bench)]);
-await fitLikeness([...products, ...items]);
-await fitCalibration(products, items);
+const products = await productExamples(bench, await sampleProducts());
+const arcade = await productExamples(bench, await arcadeProducts());
+const items = await streetExamples(bench);
+await fitLikeness([...products, ...items], arcade);
+await fitCalibration([...products, ...arcade], items);
 console.log(`Fitted on ${products.length} products and ${items.length} street items`);

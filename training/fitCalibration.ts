@@ -9,13 +9,15 @@ import type { Calibration } from '../server/vision/types.ts';
 import type { Example } from './examples.ts';
 
 /** With fewer products, a category's best matches show how bare the sample shops are, not what a match is. */
-const WELL_STOCKED = 100;
+const WELL_STOCKED = 50;
 /** The floor aims to refuse this share of items when their family is taken out of the shops. */
-const REFUSED_WHEN_ABSENT = 0.95;
+const REFUSED_WHEN_ABSENT = 0.97;
 /** About what the same family in a similar colour scores with nothing else in common. */
-const LEAST_FLOOR = 0.5;
+const LEAST_FLOOR = 0.42;
 /** It gives way where it would refuse more items than this with their family in the shops. */
-const MOST_REFUSED = 0.08;
+const MOST_REFUSED = 0.05;
+/** Many labelled tops and coats are slivers under another layer, which the detector does not offer. */
+const MOST_REFUSED_OF: Partial<Record<Category, number>> = { top: 0.18, outerwear: 0.16 };
 const SIMILARITY_AT_FLOOR = 0.3;
 const SIMILARITY_OF_USUAL_BEST = 0.65;
 const SIMILARITY_OF_RARE_BEST = 0.9;
@@ -33,13 +35,13 @@ const quantile = (values: number[], share: number): number =>
  * Steep between the floor and the best matches that street photos get. A tier's fit is worth at most a third of
  * the scale in the ranking, which is less than lies between a weak match and a usual best one.
  */
-function calibrationOf(reaches: Reach[]): Calibration {
+function calibrationOf(reaches: Reach[], mostRefused = MOST_REFUSED): Calibration {
   const bests = reaches.map(({ best }) => best);
   const strangers = quantile(
     reaches.map((reach) => reach.bestOutsideFamily),
     REFUSED_WHEN_ABSENT,
   );
-  const floor = Math.min(quantile(bests, MOST_REFUSED), Math.max(LEAST_FLOOR, strangers));
+  const floor = Math.min(quantile(bests, mostRefused), Math.max(LEAST_FLOOR, strangers));
   const curve: Calibration['curve'] = [
     [0, 0],
     [floor, SIMILARITY_AT_FLOOR],
@@ -76,7 +78,10 @@ export async function fitCalibration(products: Example[], items: Example[]): Pro
   }
   const pooled = [...reaches.values()].flat();
   const calibration = Object.fromEntries(
-    CATEGORIES.map((category) => [category, calibrationOf(reaches.get(category) ?? pooled)]),
+    CATEGORIES.map((category) => [
+      category,
+      calibrationOf(reaches.get(category) ?? pooled, MOST_REFUSED_OF[category]),
+    ]),
   );
   await writeFile(fittedPath('calibration.json'), `${JSON.stringify(calibration)}\n`);
 }

@@ -1,3 +1,4 @@
+import { COLOURS } from '../core/colours.ts';
 import { ALL_KINDS, type Kind } from '../core/kinds.ts';
 import { fittedPath } from '../server/vision/fittedPath.ts';
 import { meanOf, unit } from '../server/vision/likeness/vectors.ts';
@@ -29,4 +30,16 @@ export async function fitPrompts(embedText: EmbedText): Promise<void> {
   for (const kind of ALL_KINDS)
     vectors[kind] = unit(meanOf(await Promise.all(promptsOf(kind).map(embedText))));
   await writeWeights(fittedPath('prompts.safetensors'), vectors);
+}
+
+const COLOURED = ['a # top', '# trousers', 'a # dress', 'a # jacket', '# shoes', 'a # bag', 'a # scarf'];
+
+/** Each colour's vector is the mean over the same few things in that colour. */
+export async function fitColourPrompts(embedText: EmbedText): Promise<void> {
+  const vectors: Record<string, Float32Array> = {};
+  for (const colour of COLOURS) {
+    const prompts = COLOURED.map((thing) => `a photo of ${thing.replace('#', colour)}`);
+    vectors[colour] = meanOf(await Promise.all(prompts.map(embedText)));
+  }
+  await writeWeights(fittedPath('colours.safetensors'), vectors);
 }

@@ -1,4 +1,5 @@
 import { fileURLToPath } from 'node:url';
+import type { Category } from '../core/taxonomy.ts';
 import { spoolFeed } from '../server/catalogue/importing/spoolFeed.ts';
 import type { Offer } from '../server/catalogue/offers/readOffer.ts';
 import { createGuardedFetch } from '../server/outbound/guardedFetch.ts';
@@ -9,13 +10,13 @@ export interface SampleProduct extends Offer {
   imagePath: string;
 }
 
-const FEEDS = { venia: 'feed.xml', luma: 'feed.tsv', thrift: 'feed.csv' };
+/** The other shops have few of these. */
+export const ARCADE_CATEGORIES: Category[] = ['shoes', 'bag', 'accessory', 'jewellery'];
 
-/** The sample shops as the importer reads them. */
-export async function sampleProducts(): Promise<SampleProduct[]> {
+async function readShops(feeds: Record<string, string>): Promise<SampleProduct[]> {
   const access = { fetch: createGuardedFetch([]), signal: new AbortController().signal };
   const products: SampleProduct[] = [];
-  for (const [shop, feed] of Object.entries(FEEDS)) {
+  for (const [shop, feed] of Object.entries(feeds)) {
     using spool = await spoolFeed({ source: dataPath('shops', shop, feed) }, access);
     for await (const { offer } of spool.listings()) {
       products.push({ ...offer, shop, imagePath: fileURLToPath(offer.image) });
@@ -23,3 +24,11 @@ export async function sampleProducts(): Promise<SampleProduct[]> {
   }
   return products;
 }
+
+/** The three shops that may be trained on, as the importer reads them. */
+export const sampleProducts = (): Promise<SampleProduct[]> =>
+  readShops({ venia: 'feed.xml', luma: 'feed.tsv', thrift: 'feed.csv' });
+
+/** Its rights are not stated, so it only calibrates and measures. */
+export const arcadeProducts = async (): Promise<SampleProduct[]> =>
+  (await readShops({ arcade: 'feed.tsv' })).filter(({ category }) => ARCADE_CATEGORIES.includes(category));

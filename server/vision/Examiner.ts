@@ -3,10 +3,12 @@ import { PATCH } from './detection/headGraph.ts';
 import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
 import { SIGLIP_PATCH, SIGLIP_SIDE } from './graphs/siglip.ts';
-import { garmentColours } from './likeness/garmentColours.ts';
+import { garmentColours, pixelsUnder } from './likeness/garmentColours.ts';
 import type { Framing, Traits } from './likeness/Likeness.ts';
+import { paintOver, withoutBehind, type Neighbours } from './likeness/neighbours.ts';
 import { patchCover } from './likeness/patchCover.ts';
 import { unit } from './likeness/vectors.ts';
+import { whiteOf } from './likeness/whiteOf.ts';
 import { memoised } from './memoised.ts';
 import type { Models } from './models.ts';
 import { WHOLE_PICTURE, type Picture } from './Picture.ts';
@@ -37,29 +39,40 @@ export class Examiner {
 
   /** SigLIP's embedding of a box, at unit length. */
   embed(box: Box): Promise<Float32Array> {
-    return this.#pool(box, EVERYWHERE);
+    return this.#pool(this.#tokens(box), EVERYWHERE);
   }
 
   /** Of the garment under `mask`, as seen in `box`. */
-  async traits(box: Box, mask: Mask): Promise<Traits> {
+  async traits(box: Box, mask: Mask, { inFront, behind }: Neighbours = {}): Promise<Traits> {
+    const { picture } = this;
     const framing = box === WHOLE_PICTURE ? 'whole' : 'crop';
     const focus = patchCover(mask, box, GRID).map((cover) => Math.max(cover, OFF_GARMENT_FOCUS[framing]));
-    const pooling = this.#pool(box, focus);
-    const colours = garmentColours(this.picture, mask);
+    const tokens = inFront
+      ? this.#read(box, (crop) => paintOver(crop, box, inFront, pixelsUnder(picture, mask)))
+      : this.#tokens(box);
+    const pooling = this.#pool(tokens, focus);
+    const white = whiteOf(picture, mask);
+    const colours = withoutBehind(
+      garmentColours(picture, mask, white),
+      behind ? garmentColours(picture, behind, white) : [],
+    );
     return { embedding: await pooling, framing, colours };
   }
 
-  readonly #tokens = memoised(async (box: Box): Promise<Tensor> => {
+  readonly #tokens = memoised((box: Box): Promise<Tensor> => this.#read(box));
+
+  async #read(box: Box, retouch?: (crop: Tensor<Uint8Array>) => void): Promise<Tensor> {
     const crop = this.picture.crop(box, SIGLIP_SIDE, SIGLIP_SIDE);
     this.#crops.push(crop);
     const pixels = await crop;
+    retouch?.(pixels);
     // Boxes that are asked for together reach the lanes together, so that the cores can be shared out among them.
     await Promise.all(this.#crops);
     return (await this.#run(this.#models.tower, { pixels })).tokens!;
-  });
+  }
 
-  async #pool(box: Box, focus: Float32Array): Promise<Float32Array> {
-    const inputs = { tokens: await this.#tokens(box), focus: { data: focus, dims: [1, 1, focus.length] } };
+  async #pool(tokens: Promise<Tensor>, focus: Float32Array): Promise<Float32Array> {
+    const inputs = { tokens: await tokens, focus: { data: focus, dims: [1, 1, focus.length] } };
     return unit((await this.#run(this.#models.pooling, inputs)).vectors!.data);
   }
 }

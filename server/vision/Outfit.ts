@@ -10,9 +10,11 @@ import { deepestPoint } from './detection/Mask.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
 import { wornItems, type Candidate } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
+import { Colouring } from './likeness/Colouring.ts';
 import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
-import type { Likeness, Traits } from './likeness/Likeness.ts';
+import { NAMED_BY_PLACE, type Likeness, type Traits } from './likeness/Likeness.ts';
+import { neighboursOf } from './likeness/neighbours.ts';
 import { rivalKind } from './likeness/rivalKind.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
@@ -23,8 +25,8 @@ import type { Probe, Sighting, Target } from './types.ts';
 const SUBJECT_AREA = 0.06;
 /** An item with a larger share is what the photo is of, whatever lies behind it. */
 const CLOSE_UP_AREA = 0.6;
-/** The detector knows a hat from a belt by where it is worn, which a crop does not show. */
-const NAMED_BY_PLACE: Category[] = ['accessory', 'jewellery'];
+/** Beside a piece that is this much larger, the whole picture would show mostly that one. */
+const LESSER_PIECE = 0.7;
 
 const SAME_ITEM = 0.5;
 
@@ -93,7 +95,8 @@ export class Outfit {
 
   /** What SigLIP reads. A photo like a shop's is read whole, as shops' are, so that its own product is found. */
   #frameOf(category: Category, box: Box): Box {
-    if (areaOf(box) >= (this.#isShopLike ? SUBJECT_AREA : CLOSE_UP_AREA)) return WHOLE_PICTURE;
+    const isOutshone = this.#worn.some((other) => areaOf(box) < LESSER_PIECE * areaOf(other.box));
+    if (areaOf(box) >= (this.#isShopLike && !isOutshone ? SUBJECT_AREA : CLOSE_UP_AREA)) return WHOLE_PICTURE;
     return withSurroundings(box, category, this.#examiner.picture);
   }
 
@@ -102,9 +105,11 @@ export class Outfit {
     wholePicture: async () => kindCosines(await this.#examiner.embed(WHOLE_PICTURE)),
   };
 
-  readonly #traits = memoised((category: Category, box: Box): Promise<Traits> =>
-    this.#examiner.traits(this.#frameOf(category, box), garmentMask(this.#segmentation, category, box)),
-  );
+  readonly #traits = memoised((category: Category, box: Box): Promise<Traits> => {
+    const mask = garmentMask(this.#segmentation, category, box);
+    const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
+    return this.#examiner.traits(this.#frameOf(category, box), mask, neighbours);
+  });
 
   async #describe(item: FoundItem): Promise<Sighting> {
     const { category, box } = item;
@@ -112,7 +117,7 @@ export class Outfit {
     const kind = NAMED_BY_PLACE.includes(category)
       ? item.kind
       : this.#likeness.kindChances(category, traits.embedding).likeliest();
-    const colour = this.#likeness.colourName(traits);
+    const colour = new Colouring(traits.colours, traits.embedding).name;
     return {
       category,
       kind,

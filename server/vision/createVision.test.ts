@@ -8,6 +8,8 @@ import { Shelf } from '../../bench/quality/Shelf.ts';
 import { sampleProducts } from '../../training/sampleProducts.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { visionOn } from './createVision.ts';
+import { corrected } from './corrected.ts';
+import { dot } from './likeness/vectors.ts';
 import { memoised } from './memoised.ts';
 import { prepareModels } from './models.ts';
 import { normalisePhoto } from './normalisePhoto.ts';
@@ -147,3 +149,33 @@ test('clothes worn outdoors find their own styles', { skip: needsData }, async (
   });
   assert.deepEqual(await stylesFound(shelf, scan), Object.keys(WORN_STYLES));
 });
+
+test('another colour finds the same piece in that colour', { skip: needsData }, async () => {
+  const colourways = (await sampleProducts()).filter(({ sku }) => sku.startsWith('mh01-'));
+  const photos = await Promise.all(colourways.map(({ imagePath }) => readPhoto(imagePath)));
+  const vectors = await Promise.all(
+    photos.map((photo, index) => vision.embedProduct(photo, colourways[index])),
+  );
+  const shelf = new Shelf(colourways, vectors, vision.recipe.calibration);
+  const view = open(photos[colourways.findIndex(({ sku }) => sku === 'mh01-black')]);
+  const hoodie = await view.detectAs('top');
+  const firstFor = async (sighting) =>
+    shelf.search(await view.probes(sighting)).find((hit) => hit.aboveFloor).product.sku;
+  assert.equal(await firstFor(hoodie), 'mh01-black');
+  assert.equal(await firstFor(corrected(hoodie, { colour: 'orange' })), 'mh01-orange');
+  assert.equal(await firstFor(corrected(hoodie, { colour: 'grey' })), 'mh01-gray');
+});
+
+test(
+  "a shopper's kind moves a probe further than Claude's, and our own not at all",
+  { skip: needsData },
+  async () => {
+    const view = await openSample('looks', 'vt10_look.jpg');
+    const top = await view.detectAs('top');
+    const [{ vector: seen }] = await view.probes(top);
+    const nearness = async (speaker) =>
+      dot(seen, (await view.probes({ ...top, kind: 'hoodie', statedBy: { kind: speaker } }))[0].vector);
+    const [ours, claude, shopper] = await Promise.all([undefined, 'claude', 'shopper'].map(nearness));
+    assert.ok(ours > 0.9999 && claude < 0.995 && shopper < claude - 0.1, `${[ours, claude, shopper]}`);
+  },
+);

@@ -5,11 +5,12 @@ import { DIMENSIONS } from './likeness/Likeness.ts';
 import type { Recipe } from './types.ts';
 
 /** Raise it with any change to the code or the models that moves a vector. Fitted files count by their hash. */
-const REVISION = 3;
+const REVISION = 4;
 const FITTED = [
   'adapters.safetensors',
   'head.safetensors',
   'prompts.safetensors',
+  'colours.safetensors',
   'likeness.safetensors',
   'calibration.json',
 ];

@@ -60,11 +60,6 @@ export class KindChances {
     });
   }
 
-  /** Less sure of itself, in the same order. */
-  softened(): KindChances {
-    return new KindChances(this.#category, (kind) => Math.sqrt(this.of(kind)));
-  }
-
   /** A unit vector of square roots. Categories share its places, since a search stays within one. */
   toVector(): Float32Array {
     const families = Float32Array.from(familiesIn(this.#category), (family) =>

@@ -1,14 +1,21 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { COLOURS } from '../../../core/colours.ts';
 import { Picture, WHOLE_PICTURE } from '../Picture.ts';
 import { colourHistogram } from './colourHistogram.ts';
-import { colourName } from './colourName.ts';
+import { Colouring } from './Colouring.ts';
 import { garmentColours } from './garmentColours.ts';
 import { labDistance, labOf } from './lab.ts';
+import { withoutBehind } from './neighbours.ts';
+import { coloursIn } from './shades.ts';
 import { dot } from './vectors.ts';
+import { whiteOf } from './whiteOf.ts';
 
 const lab = (hex) => labOf(Buffer.from(hex, 'hex'));
+const NO_OPINION = new Float32Array(768);
+const colourName = (colours, stated) => new Colouring(colours, NO_OPINION, stated).name;
+const many = (count, hex) => Array(count).fill(lab(hex));
 const alike = (a, b) => dot(colourHistogram(a.map(lab)), colourHistogram(b.map(lab)));
 
 function painted(side, hexAt) {
@@ -38,6 +45,51 @@ test('a print is named by its commonest colour, or as multicoloured', () => {
   const print = (...hexes) => hexes.flatMap((hex) => Array(50).fill(lab(hex)));
   assert.equal(colourName(print('c0202c', 'c0202c', '309050', '2854b0', 'f8f8f8')), 'red');
   assert.equal(colourName(print('c0202c', 'f0d840', '309050', '2854b0', 'f8f8f8')), 'multicoloured');
+});
+
+test("a white shirt in dim lamplight is white, against the photo's own white", () => {
+  const room = painted(64, (x, y) => (x < 32 ? 'b8a890' : y < 8 ? 'bcac94' : '504030'));
+  const shirt = { region: { x: 0, y: 0, w: 0.5, h: 1 }, width: 1, height: 1, weights: Float32Array.of(1) };
+  assert.equal(colourName(garmentColours(room, shirt)), 'beige');
+  assert.equal(colourName(garmentColours(room, shirt, whiteOf(room, shirt))), 'white');
+});
+
+test('cloth that fills the photo is not its own white', () => {
+  const all = { region: WHOLE_PICTURE, width: 1, height: 1, weights: Float32Array.of(1) };
+  for (const hex of ['808080', '000000'])
+    assert.deepEqual(
+      whiteOf(
+        painted(8, () => hex),
+        all,
+      ),
+      [1, 1, 1],
+    );
+});
+
+test("Claude's colour settles a doubt, in the name and in the pixels, and cannot make red blue", () => {
+  const shaded = many(60, 'bcbcbe');
+  assert.deepEqual([colourName(shaded), colourName(shaded, ['white'])], ['grey', 'white']);
+  assert.equal(colourName(many(60, 'c0202c'), ['blue']), 'red');
+  const blueness = (stated) => -new Colouring(many(60, '9098a4'), NO_OPINION, stated).asSeen()[0][2];
+  assert.ok(blueness(['light blue']) > blueness([]) + 1);
+});
+
+test('a dyed print takes the new colour and keeps its stripes', () => {
+  const dyed = new Colouring([...many(70, 'c0202c'), ...many(30, 'f8f8f8')], NO_OPINION).dyed('green');
+  assert.deepEqual([colourName(dyed), colourName(dyed.slice(70))], ['green', 'white']);
+});
+
+test('colours are read from everyday words', () => {
+  assert.deepEqual(coloursIn('Navy blue and off-white'), ['navy', 'cream']);
+  assert.deepEqual(coloursIn('dark gray'), ['charcoal']);
+  assert.deepEqual(coloursIn('tangerine, textured'), []);
+  for (const colour of COLOURS) assert.deepEqual(coloursIn(colour), [colour]);
+});
+
+test('a thin belt does not take the colour of the trousers, unless it shares it', () => {
+  const trousers = many(600, '202a4a');
+  const belt = (own) => withoutBehind([...many(600 - own, '202a4a'), ...many(own, 'f8f8f8')], trousers);
+  assert.deepEqual([colourName(belt(220)), colourName(belt(60))], ['white', 'navy']);
 });
 
 test('a colour is nearer to its shaded self than to another hue', () => {
