@@ -1,14 +1,6 @@
 import type { Updateable } from 'kysely';
-import type { ShopSize } from '../../core/sizesInText.ts';
-import { priceAt, type Pricing } from './offers/pricing.ts';
-import type { ProductTable } from './tables.ts';
-
-/** The prices and the page of a size, or of a product that has no sizes. */
-export interface Sale extends Omit<Pricing, 'currency'> {
-  productUrl: string;
-}
-
-export type OfferedSize = Sale & ShopSize;
+import { priceAt } from './offers/pricing.ts';
+import type { OfferedSize, ProductTable, Sale } from './tables.ts';
 
 type Prices = Required<
   Pick<

@@ -1,7 +1,9 @@
 import type { ColumnType, Generated } from 'kysely';
 import type { Kind } from '../../core/kinds.ts';
 import type { Rates } from '../../core/money.ts';
+import type { ShopSize } from '../../core/sizesInText.ts';
 import type { Category, Department, Tier } from '../../core/taxonomy.ts';
+import type { Pricing } from './offers/pricing.ts';
 
 export interface ShopTable {
   id: string;
@@ -32,16 +34,15 @@ export interface ShopTable {
   picturesToRetry: Generated<number>;
 }
 
-/** A size that is in stock. Amounts are minor units of its product's currency. */
-export interface StockedSize {
-  /** As the shop writes it. Empty if it states none. */
-  label: string;
-  /** Whom it fits, as `keysOfSizes` writes it. */
-  keys: string[];
-  price: number;
-  regularPrice: number;
+/** The prices and the page of a size, or of a product that has no sizes. */
+export interface Sale extends Omit<Pricing, 'currency'> {
   productUrl: string;
 }
+
+export type OfferedSize = Sale & ShopSize;
+
+/** A size that is in stock, with what it costs now. Amounts are minor units of its product's currency. */
+export type StockedSize = OfferedSize & { price: number };
 
 /** One colourway. Amounts are minor units of `currency`. */
 export interface ProductTable {

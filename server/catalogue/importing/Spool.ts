@@ -3,7 +3,7 @@ import { setImmediate as breathe } from 'node:timers/promises';
 import { cleanText } from '../offers/cleanText.ts';
 import type { Offer } from '../offers/readOffer.ts';
 import type { Skip } from '../offers/Skip.ts';
-import type { OfferedSize } from '../pricesAt.ts';
+import type { OfferedSize } from '../tables.ts';
 
 /** A colourway, as its cheapest size in stock. */
 export interface Listing {

@@ -3,10 +3,10 @@ import type { Insertable } from 'kysely';
 import { v5 as uuid } from 'uuid';
 import type { Offer } from '../offers/readOffer.ts';
 import { tierOf } from '../offers/tierOf.ts';
-import { pricesAt, type OfferedSize } from '../pricesAt.ts';
+import { pricesAt } from '../pricesAt.ts';
 import { SAMPLE_PAGE } from '../productLink.ts';
 import type { Shop } from '../shops.ts';
-import type { ProductTable } from '../tables.ts';
+import type { OfferedSize, ProductTable } from '../tables.ts';
 
 export type ProductRow = Insertable<ProductTable> & { digest: string };
 

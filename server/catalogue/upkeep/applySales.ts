@@ -1,6 +1,6 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import type { Db } from '../../db/tables.ts';
-import { pricesAt, type OfferedSize } from '../pricesAt.ts';
+import { pricesAt } from '../pricesAt.ts';
 
 const BATCH = 50;
 
@@ -23,7 +23,7 @@ async function repriceBatch(transaction: Db, now: Date): Promise<number> {
     };
     await transaction
       .updateTable('product')
-      .set(pricesAt(whole, sizes as unknown as OfferedSize[], now))
+      .set(pricesAt(whole, sizes, now))
       .where('id', '=', id)
       .execute();
   }

@@ -51,6 +51,9 @@ export function inSizes(
     keys: readShopSize(label, { category })!.keys,
     price,
     regularPrice: price,
+    salePrice: null,
+    saleStartsAt: null,
+    saleEndsAt: null,
     productUrl: `https://shop.example/size/${encodeURIComponent(label)}`,
   }));
   return { sizes, price: Math.min(...Object.values(prices)) };
