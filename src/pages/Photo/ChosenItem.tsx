@@ -48,7 +48,7 @@ export function ChosenItem({ item, onShop, onEdit, onClose }: Props): ReactEleme
         <IconAction icon="pencil-outline" label={`Edit ${name}`} onPress={onEdit} />
         <IconAction icon="close" label="Point at something else" onPress={onClose} />
       </View>
-      <Tappable aria-label={`Shop ${name}`} onPress={onShop} style={[styles.row, styles.glimpse]}>
+      <Tappable onPress={onShop} style={[styles.row, styles.glimpse]}>
         {shown.map((match) => (
           <Thumb key={match.id} match={match} />
         ))}
