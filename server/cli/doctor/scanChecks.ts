@@ -16,7 +16,7 @@ import { createClaudeDetector } from '../../vision/claude/createClaudeDetector.t
 import { modelSpecs } from '../../vision/models.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import { modelPath } from '../../vision/runtime/prepareModel.ts';
-import { isSealed } from '../../vision/runtime/seal.ts';
+import { isIntact } from '../../vision/runtime/seal.ts';
 import type { Detector } from '../../vision/types.ts';
 import type { CommandContext } from '../CommandContext.ts';
 import { failed, failedWith, ok, warning, type Verdict } from './Finding.ts';
@@ -38,12 +38,14 @@ export async function checkModels({ settings, vision }: CommandContext): Promise
     ...spec,
     path: modelPath(spec, OUTFIT_MODELS),
   }));
-  const damaged = specs.find(({ path }) => existsSync(path) && !isSealed(path));
-  if (damaged)
-    return failed(
-      `${damaged.path} is damaged, or from an earlier version`,
-      'Restart the worker, which makes it again.',
-    );
+  for (const { path } of specs) {
+    if (existsSync(path) && !(await isIntact(path))) {
+      return failed(
+        `${path} is damaged, or from an earlier version`,
+        'Restart the worker, which makes it again.',
+      );
+    }
+  }
 
   const absent = specs.find(({ path }) => !existsSync(path));
   if (!absent) {

@@ -4,6 +4,7 @@ import { siblingModule } from '../siblingModule.ts';
 import type { LaneReply, LaneRequest, Outputs } from './passes.ts';
 
 export class LaneCrash extends Error {}
+export class ModelDamaged extends Error {}
 
 /**
  * A process that makes one model pass at a time. A pass blocks its thread, and a native fault or a stop in
@@ -34,7 +35,10 @@ export class Lane {
     child.once('message', resolve).once('exit', crashed).once('error', crashed).send(request);
     try {
       const reply = await promise;
-      if ('error' in reply) throw new Error(`The model ${request.path} failed: ${reply.error}`);
+      if ('error' in reply)
+        throw new (reply.isDamaged ? ModelDamaged : Error)(
+          `The model ${request.path} failed: ${reply.error}`,
+        );
       return reply.outputs;
     } finally {
       child.off('exit', crashed).off('error', crashed);

@@ -1,5 +1,5 @@
-import { Lane, LaneCrash } from './Lane.ts';
-import type { Inputs, LaneRequest, Model, Outputs, PassOptions, Runner } from './passes.ts';
+import { Lane, LaneCrash, ModelDamaged } from './Lane.ts';
+import type { Inputs, Model, Outputs, PassOptions, Runner } from './passes.ts';
 
 /** Each lane holds its own copy of the models. Past this number, further cores go to wider lanes. */
 const MAX_LANES = 4;
@@ -38,9 +38,9 @@ export class LanePool implements Runner {
     const { all, aLane } = this.#threads;
     await Promise.all(
       this.#pool.map(async (lane, index) => {
-        for (const { path, isLight } of models) {
-          await lane.ask({ path, threads: aLane });
-          if (index === 0 && !isLight && all !== aLane) await lane.ask({ path, threads: all });
+        for (const model of models) {
+          await this.#askWithRetry(lane, model, aLane);
+          if (index === 0 && !model.isLight && all !== aLane) await this.#askWithRetry(lane, model, all);
         }
       }),
     );
@@ -100,8 +100,10 @@ export class LanePool implements Runner {
     lane.busy = true;
     if (queue === this.#urgent) this.#urgentRunning++;
     if (cores === 'all') this.#allCoresTaken = true;
-    const request = { path: pass.model.path, threads: this.#threads[cores], inputs: pass.inputs };
-    await this.#askWithRetry(lane, request).then(pass.resolve, pass.reject);
+    await this.#askWithRetry(lane, pass.model, this.#threads[cores], pass.inputs).then(
+      pass.resolve,
+      pass.reject,
+    );
     if (cores === 'all') this.#allCoresTaken = false;
     if (queue === this.#urgent) this.#urgentRunning--;
     lane.busy = false;
@@ -109,12 +111,14 @@ export class LanePool implements Runner {
     setImmediate(() => this.#dispatch());
   }
 
-  async #askWithRetry(lane: Lane, request: LaneRequest): Promise<Outputs> {
+  async #askWithRetry(lane: Lane, { path, mend }: Model, threads: number, inputs?: Inputs): Promise<Outputs> {
+    const request = { path, threads, inputs, check: mend !== undefined };
     try {
       return await lane.ask(request);
     } catch (error) {
+      if (error instanceof ModelDamaged) await mend?.();
       if (this.#closed) throw closedError();
-      if (error instanceof LaneCrash) return lane.ask(request);
+      if (error instanceof LaneCrash || error instanceof ModelDamaged) return lane.ask(request);
       throw error;
     }
   }

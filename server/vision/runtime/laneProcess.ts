@@ -2,11 +2,15 @@ import { constants, setPriority } from 'node:os';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { messageOf } from '../../errors.ts';
 import type { LaneReply, LaneRequest, Outputs } from './passes.ts';
+import { isIntact } from './seal.ts';
 
 const sessions = new Map<string, InferenceSession>();
 
-async function sessionOf(path: string, threads: number): Promise<InferenceSession> {
+const DAMAGED = new Error('its file is damaged');
+
+async function sessionOf({ path, threads, check }: LaneRequest): Promise<InferenceSession> {
   const key = `${threads} ${path}`;
+  if (check && !sessions.has(key) && !(await isIntact(path))) throw DAMAGED;
   const session =
     sessions.get(key) ??
     (await InferenceSession.create(path, {
@@ -21,9 +25,10 @@ async function sessionOf(path: string, threads: number): Promise<InferenceSessio
   return session;
 }
 
-async function answer({ path, threads, inputs }: LaneRequest): Promise<LaneReply> {
+async function answer(request: LaneRequest): Promise<LaneReply> {
+  const { inputs } = request;
   try {
-    const session = await sessionOf(path, threads);
+    const session = await sessionOf(request);
     const outputs: Outputs = {};
     if (!inputs) return { outputs };
     const feeds = Object.entries(inputs).map(([name, { data, dims }]) => [name, new Tensor(data, dims)]);
@@ -32,7 +37,7 @@ async function answer({ path, threads, inputs }: LaneRequest): Promise<LaneReply
     }
     return { outputs };
   } catch (error) {
-    return { error: messageOf(error) };
+    return { error: messageOf(error), isDamaged: error === DAMAGED };
   }
 }
 

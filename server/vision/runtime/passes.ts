@@ -3,6 +3,8 @@ export interface Model {
   path: string;
   /** Its passes take a few milliseconds, so they go ahead of all others. */
   isLight: boolean;
+  /** Writes the file again if it is damaged. A model that has this is checked each time that it is loaded. */
+  mend?: () => Promise<unknown>;
 }
 
 export interface Tensor<Data = Float32Array | Uint8Array | Int32Array> {
@@ -36,7 +38,8 @@ export interface Runner {
 export interface LaneRequest {
   path: string;
   threads: number;
+  check: boolean;
   inputs?: Inputs;
 }
 
-export type LaneReply = { outputs: Outputs } | { error: string };
+export type LaneReply = { outputs: Outputs } | { error: string; isDamaged: boolean };
