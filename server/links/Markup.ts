@@ -29,8 +29,13 @@ const LATE_SOURCE = /^data-(.*src|original|lazy)$/;
 const IMAGE_FILE = /\.(jpe?g|png|webp|avif)(\?|$)/i;
 
 function widest(srcset = ''): string | undefined {
-  const sources = [...srcset.matchAll(/(?:^|[\s,])([^\s,]\S{0,2000})\s+([\d.]+)[wx](?=\s*(?:,|$))/g)];
-  return sources.toSorted((a, b) => Number(b[2]) - Number(a[2]))[0]?.[1];
+  // An address may hold commas, but no space.
+  const words = srcset.trim().split(/\s+/);
+  const sources = words.slice(1).flatMap((word, before) => {
+    const size = /^([\d.]{1,6})[wx](,|$)/.exec(word)?.[1];
+    return size ? { size: Number(size), address: words[before]!.replace(/^([\d.]{1,6}[wx])?,/, '') } : [];
+  });
+  return sources.toSorted((a, b) => b.size - a.size)[0]?.address;
 }
 
 function sourceOf(image: Attributes): string | undefined {

@@ -42,10 +42,13 @@ const textOf = (thing: Thing, name: string): string =>
   textsOf(thing, name, ['name', '@value', '@id'])[0] ?? '';
 
 function productsIn(things: Thing[], level = 0): Thing[] {
-  return things.flatMap((thing) => {
-    if (textsOf(thing, '@type').some((type) => PRODUCT.test(type))) return [thing];
-    return level < MAX_LEVELS ? WRAPPERS.flatMap((name) => productsIn(thingsOf(thing, name), level + 1)) : [];
-  });
+  const isProduct = (thing: Thing): boolean => textsOf(thing, '@type').some((type) => PRODUCT.test(type));
+  const wrappers = level < MAX_LEVELS ? things.filter((thing) => !isProduct(thing)) : [];
+  const inner = new Set(wrappers.flatMap((thing) => WRAPPERS.flatMap((name) => thingsOf(thing, name))));
+  return [
+    ...things.filter(isProduct),
+    ...(inner.size > 0 ? productsIn([...inner].slice(0, MAX_VALUES), level + 1) : []),
+  ];
 }
 
 /** Several, where a page declares its product twice or once for each size. */
@@ -79,7 +82,9 @@ const openGraph = (markup: Markup, name: string): string =>
   markup.first(`product:${name}`) || markup.first(`og:${name}`);
 
 function offersOf(products: Thing[], url: URL): Thing[] {
-  const variants = products.flatMap((product) => [product, ...thingsOf(product, 'hasVariant')]);
+  const variants = products
+    .flatMap((product) => [product, ...thingsOf(product, 'hasVariant')])
+    .slice(0, MAX_VALUES);
   const direct = variants
     .flatMap((variant) => [variant, ...thingsOf(variant, 'offers')])
     .slice(0, MAX_VALUES);
@@ -127,7 +132,9 @@ function priceOf(markup: Markup, offers: Thing[]): Money | null {
     openGraph(markup, 'sale_price:currency') || currency,
   );
   const marked = offers
+    .slice(0, MAX_VALUES)
     .flatMap(statedPrices)
+    .slice(0, MAX_VALUES)
     .flatMap(([amount, stated]) => money(amount, stated || currency));
   const regular = marked.length > 0 ? marked : money(openGraph(markup, 'price:amount'), currency);
   const [first] = [...regular, ...onSale];
