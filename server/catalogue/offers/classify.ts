@@ -207,8 +207,8 @@ export function classify(wording: Wording): Classified | Skip {
   const isLongSleeved =
     group === 'top' && (kind ?? 't-shirt') === 't-shirt' && /\blong[- ]sleeve/i.test(title);
   const garment: Garment = { category: group, kind: isLongSleeved ? 'long-sleeve top' : kind };
-  const overruled = named ? undefined : senseOfTitle(clauses, shelf.senses)?.sense;
-  if (!overruled || isLeftOut(overruled)) return garment;
+  const overruled = senseOfTitle(clauses, shelf.senses)?.sense;
+  if (!overruled || isLeftOut(overruled) || groupOf(overruled) === group) return garment;
   return {
     ...garment,
     doubt: { category: groupOf(overruled) as Category, kind: isKind(overruled) ? overruled : null },

@@ -22,7 +22,7 @@ export const FIRM: Words = {
   skirt: 'skirt, miniskirt, skort, suit skirt',
   dress:
     'dress, sundress, shirtdress, minidress, gown, kaftan, caftan, pinafore, abaya, shirt dress, t shirt dress, tshirt dress, sweater dress, ' +
-    'jumper dress, blazer dress, co ord set, coord set, coordinated set, matching set, two piece set, 2 piece set',
+    'jumper dress, blazer dress, tank dress, tracksuit, track suit, co ord set, coord set, coordinated set, matching set, two piece set, 2 piece set',
   jumpsuit:
     'jumpsuit, playsuit, romper, dungaree, overalls, boilersuit, boiler suit, jump suit, catsuit, coverall',
   outerwear: 'outerwear, outwear, poncho',
@@ -58,14 +58,14 @@ export const FIRM: Words = {
   bracelet: 'bracelet, bangle',
   earrings: 'earring, ear cuff',
   underwear:
-    'underwear, lingerie, bra, bralette, briefs, boxers, boxer shorts, knickers, panties, panty, sock, hosiery, ' +
+    'underwear, lingerie, bra, bralette, briefs, boxers, boxer short, knickers, panties, panty, sock, hosiery, ' +
     'stockings, pantyhose, shapewear, undershirt, swimwear, swimsuit, sleepwear, nightwear, nightgown, ' +
     'nightdress, night dress, nightshirt, bathrobe, dressing gown, swim suit, swimming suit, bathing suit, wetsuit, wet suit, ' +
     'robe set, nightie, underpants, intimates',
   other:
     'gift card, giftcard, voucher, wallet, cardholder, card holder, keychain, keyring, key ring, lanyard, coin purse, ' +
     'mug, water bottle, beach towel, yoga mat, notebook, hanger, cleaner, bag charm, shoe bag, garment bag, dust bag, ' +
-    'shoe accessories, shoe horn, card case, laptop sleeve, ' +
+    'shoe accessories, shoe horn, umbrella, garden hose, mantel clock, card case, laptop sleeve, ' +
     'shoelace, shoe lace, shoe polish, shoe care, shoe tree, shoe rack, insole, watch strap, watch band, bag strap, ' +
     'belt buckle, jewellery box, jewelry box, phone case, suitcase, lunch bag, sleeping bag, wash bag, ' +
     'toiletry bag, laundry bag, bean bag, tea bag, table top, nail polish, perfume, soap, skincare, cosmetics, ' +
@@ -73,7 +73,7 @@ export const FIRM: Words = {
 };
 
 /** Things that are not worn, after which clothes are also named: "Blanket Coat", "Pillow Bag". */
-export const NAMESAKES = 'umbrella, bottle, towel, blanket, cushion, pillow, candle, poster, sticker, mat';
+export const NAMESAKES = 'bottle, towel, blanket, cushion, pillow, candle, poster, sticker, mat';
 
 /** Words that the shop's own filing decides. Without one they take their first sense. */
 export const LOOSE: Record<string, Sense[]> = {
@@ -96,6 +96,7 @@ export const LOOSE: Record<string, Sense[]> = {
   tuxedo: ['blazer'],
   'co ord': ['dress'],
   coord: ['dress'],
+  overall: ['jumpsuit'],
   bermuda: ['shorts'],
   cargos: ['trousers'],
   jean: ['jeans'],
@@ -156,4 +157,4 @@ export const DESCRIPTIONS =
   'short sleeve, short sleeved, cap sleeve, tie dye, tie front, tie waist, tie neck, tie back, boot cut, ' +
   'polo neck, shawl collar, cap toe, top stitch, zip top, roll top, flat top, bottle green, paper bag, ' +
   'black watch, o ring, d ring, ring spun, bell bottom, shelf bra, built in bra, pull on, pull up, pull over, basket weave, ' +
-  'shamrock, bedrock, hard rock, body con';
+  'hard rock, body con';

@@ -14,7 +14,7 @@ export const ROMANCE: Words = {
   hoodie: 'sweat a capuche, sudadera con capucha, felpa con cappuccio',
   jeans: 'vaquero, pantalon vaquero, pantalones vaqueros',
   trousers: 'pantalon, pantacourt, pantalone, pantaloni',
-  shorts: 'pantalon corto, pantalones cortos, pantaloncini, pantaloncino',
+  shorts: 'short en jean, pantalon corto, pantalones cortos, pantaloncini, pantaloncino',
   skirt: 'jupe, minijupe, falda, minifalda, gonne, minigonna, minigonne',
   dress: 'vestido, abito, abiti, vestito, vestiti',
   jumpsuit: 'combinaison, combishort, salopette, monopezzi',
@@ -91,7 +91,9 @@ export const GERMANIC: Words = {
   trousers: 'hose, hosen, broek, broeken',
   joggers: 'jogginghose, jogginghosen, joggingbroek',
   shorts: 'kurze hose, kurze hosen, korte broek, korte broeken',
-  skirt: 'rocke, rokje, rokken, minirock, midirock, maxirock, jeansrock, faltenrock, wickelrock, plisseerock',
+  skirt:
+    'rocke, rokje, rokken, minirock, midirock, maxirock, jeansrock, faltenrock, wickelrock, plisseerock, ' +
+    'lederrock, strickrock, bleistiftrock, sommerrock, damenrock, cordrock, hosenrock',
   dress: 'kleid, kleider, jurk, jurken, jurkje',
   jumpsuit: 'latzhose, einteiler, tuinbroek',
   outerwear: 'uberbekleidung, buitenkleding',

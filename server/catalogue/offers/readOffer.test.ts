@@ -161,6 +161,14 @@ for (const [fields, reason] of [
   test(`${JSON.stringify(fields)} is skipped`, () => assert.match(offer(fields).reason ?? 'kept', reason));
 }
 
+test('where the filing has overruled the title, the picture may still have its say', () => {
+  const doubt = (title, productType) => offer({ title, productType }).doubt?.kind;
+  assert.deepEqual(
+    [doubt('Dress Jacket', 'Dresses'), doubt('Blazer Low', 'Shoes'), doubt('Wool Coat', 'Coats')],
+    ['jacket', 'blazer', undefined],
+  );
+});
+
 test('a sale may leave out either of its dates', () => {
   const sale = (saleDates) => {
     const { salePrice, currency, saleStartsAt, saleEndsAt } = offer({

@@ -47,7 +47,7 @@ export function PasteLinkPage(): ReactElement {
           detail={
             preview
               ? null
-              : 'Copy the link of a public post on Instagram, TikTok, Pinterest, YouTube, X or Threads, or of any page with a picture.'
+              : 'Copy the link of a post on Instagram, TikTok, Pinterest, YouTube, X or Threads, or of a product that you want for less.'
           }
         />
         <Field
