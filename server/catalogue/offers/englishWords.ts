@@ -22,7 +22,7 @@ export const FIRM: Words = {
   skirt: 'skirt, miniskirt, skort, suit skirt',
   dress:
     'dress, sundress, shirtdress, minidress, gown, kaftan, caftan, pinafore, abaya, shirt dress, t shirt dress, tshirt dress, sweater dress, ' +
-    'jumper dress, blazer dress, tank dress, tracksuit, track suit, co ord set, coord set, coordinated set, matching set, two piece set, 2 piece set',
+    'jumper dress, blazer dress, tank dress, co ord set, coord set, coordinated set, matching set, two piece set, 2 piece set',
   jumpsuit:
     'jumpsuit, playsuit, romper, dungaree, overalls, boilersuit, boiler suit, jump suit, catsuit, coverall',
   outerwear: 'outerwear, outwear, poncho',
@@ -97,6 +97,8 @@ export const LOOSE: Record<string, Sense[]> = {
   'co ord': ['dress'],
   coord: ['dress'],
   overall: ['jumpsuit'],
+  tracksuit: ['dress'],
+  'track suit': ['dress'],
   bermuda: ['shorts'],
   cargos: ['trousers'],
   jean: ['jeans'],
