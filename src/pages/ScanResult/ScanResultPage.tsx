@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/Action';
 import { useCollectSheet } from '../../components/collections/useCollectSheet';
@@ -34,7 +34,10 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items, route.params.open);
   const [editingId, setEditingId] = useState<string>();
   const editing = items.find(({ id }) => id === editingId);
-  const openPhoto = (reboxId?: string) => navigation.navigate('Photo', { scanId, reboxId });
+  const openPhoto = useCallback(
+    (reboxId?: string) => navigation.navigate('Photo', { scanId, reboxId }),
+    [navigation, scanId],
+  );
 
   // The page renders on every move of the slider.
   const topBar = useMemo(
@@ -48,6 +51,15 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
       </TopBar>
     ),
     [collect, scanId],
+  );
+  const foot = useMemo(
+    () => (
+      <>
+        <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
+        <SmallPrint />
+      </>
+    ),
+    [openPhoto],
   );
 
   if (scan?.status === 'done' && scan.itemCount === 0) return <NoOutfit scan={scan} />;
@@ -104,8 +116,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
             </View>
           );
         })}
-        <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
-        <SmallPrint />
+        {foot}
       </ScrollView>
       <FilterBar result={result} />
       {sheet}
