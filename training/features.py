@@ -30,20 +30,21 @@ def plan_views(data: Path) -> Iterator[tuple[str, Callable[[Random], View]]]:
 
 
 @torch.inference_mode()
+def save_sample(backbone: Backbone, view: View, path: Path) -> None:
+    grid = torch.tensor([view.picture.height // PATCH, view.picture.width // PATCH])
+    tensors = {"tokens": backbone(pixels_of(view.picture))[0].half(), "grid": grid}
+    if view.mask:
+        tensors["mask"] = torch.from_numpy(np.array(view.mask))
+    else:
+        colours = view.picture.resize(cell_size(view.picture))
+        tensors["colours"] = torch.from_numpy(np.array(colours))
+    save_file(tensors, path, {"scene": view.scene, "product": view.product or ""})
+
+
 def cache_features(data: Path, cache: Path) -> None:
     cache.mkdir(parents=True, exist_ok=True)
     backbone = Backbone()
     for name, make in plan_views(data):
         path = cache / f"{name}.safetensors"
-        if path.exists():
-            continue
-        view = make(Random(name))
-        grid = torch.tensor([view.picture.height // PATCH, view.picture.width // PATCH])
-        tensors = {"tokens": backbone(pixels_of(view.picture))[0].half(), "grid": grid}
-        if view.mask:
-            tensors["mask"] = torch.from_numpy(np.array(view.mask))
-        else:
-            tensors["colours"] = torch.from_numpy(
-                np.array(view.picture.resize(cell_size(view.picture)))
-            )
-        save_file(tensors, path, {"scene": view.scene, "product": view.product or ""})
+        if not path.exists():
+            save_sample(backbone, make(Random(name)), path)

@@ -77,12 +77,16 @@ class Head(nn.Module):
         self.split = nn.ConvTranspose2d(WIDTH, FINE_WIDTH, 2, stride=2)
         self.classify = nn.Conv2d(FINE_WIDTH, len(CLASSES), 3, padding=1)
 
-    def forward(self, features: Tensor, rows: int) -> Reading:
+    def read(self, features: Tensor, rows: int) -> tuple[Tensor, Tensor]:
+        """The last tokens, and the features of half patches."""
         tokens = self.project(features)
         for block in self.blocks:
             tokens = block(tokens, rows)
         tokens = self.norm(tokens)
-        halves = functional.gelu(self.split(to_grid(tokens[:, 1:], rows)))
+        return tokens, functional.gelu(self.split(to_grid(tokens[:, 1:], rows)))
+
+    def forward(self, features: Tensor, rows: int) -> Reading:
+        tokens, halves = self.read(features, rows)
         presence = self.presence(tokens[:, 0])
         # One verdict for the whole picture keeps a garment from being half dress and half skirt.
         logits = self.classify(halves) + functional.logsigmoid(presence)[:, :, None, None]

@@ -11,6 +11,8 @@ from PIL import Image, ImageOps
 
 from views import GLANCE_PATCHES, PRODUCT_PATCHES, View, render
 
+# Arcade's rights are not stated, so no network learns from it.
+SHOPS = ["luma", "thrift", "venia"]
 WORN_IN_STUDIOS = {"top", "trousers", "skirt", "dress", "outerwear"}
 TYPES_OF_CLASS = {
     "top": [
@@ -42,10 +44,12 @@ class Product:
     def view_name(self) -> str:
         return f"shop_{self.name}_0"
 
+    def open(self) -> Image.Image:
+        return ImageOps.exif_transpose(Image.open(self.path)).convert("RGB")
+
     def view(self, rng: Random) -> View:
-        picture = ImageOps.exif_transpose(Image.open(self.path)).convert("RGB")
         patches = rng.choice([GLANCE_PATCHES, PRODUCT_PATCHES])
-        return render(View(picture, None, self.scene, self.shows), patches, rng)
+        return render(View(self.open(), None, self.scene, self.shows), patches, rng)
 
 
 def read_feed(path: Path) -> list[dict[str, str]]:
@@ -57,8 +61,8 @@ def read_feed(path: Path) -> list[dict[str, str]]:
 
 
 def list_products(folder: Path) -> Iterator[Product]:
-    for feed in sorted(folder.glob("*/feed.*")):
-        shop = feed.parent.name
+    for shop in SHOPS:
+        feed = next((folder / shop).glob("feed.*"))
         for row in read_feed(feed):
             # The other half of the thrift shop is kept for the Unworn measure.
             if shop == "thrift" and row["id"][0] > "7":

@@ -1,24 +1,30 @@
 """Views of the labelled street photos, framed as shoppers' photos are."""
 
 import json
-from collections.abc import Callable
+from collections.abc import Callable, Iterator
 from pathlib import Path
 from random import Random
+from typing import Any
 
 from PIL import Image, ImageOps
 
 from classes import INDEX_OF_STREET_LABEL
-from views import CLOSE_PATCHES, GLANCE_PATCHES, PRODUCT_PATCHES, View, render
+from views import CLOSE_PATCHES, GLANCE_PATCHES, PRODUCT_PATCHES, Corners, View, extent, render
 
-Corners = tuple[float, float, float, float]
+FRIEND = 0.15
+
+
+def has_bottom_on_top(photo: dict[str, Any]) -> bool:
+    """A few labels call a denim shirt jeans."""
+    bottoms = [item["box"] for item in photo["items"] if item["category"] == "bottom"]
+    return any(top < 0.23 * photo["height"] for _, top, _, _ in bottoms)
 
 
 class Street:
     def __init__(self, folder: Path) -> None:
         self.folder = folder
-        self.names = [
-            Path(p["image"]).stem for p in json.loads((folder / "train.json").read_text())
-        ]
+        photos = json.loads((folder / "train.json").read_text())
+        self.names = [Path(p["image"]).stem for p in photos if not has_bottom_on_top(p)]
         labels = json.loads((folder / "labels.json").read_text())
         self.classes = [INDEX_OF_STREET_LABEL[label] for label in labels]
 
@@ -26,6 +32,15 @@ class Street:
         picture = Image.open(self.folder / "photos" / f"{name}.jpg").convert("RGB")
         labels = Image.open(self.folder / "masks" / f"{name}.png")
         return picture, labels.point(self.classes + [0] * (256 - len(self.classes)))
+
+    def in_turn(self, rng: Random) -> Iterator[str]:
+        """Goes through the photos for ever, in a new order each time."""
+        while True:
+            yield from reversed(rng.sample(self.names, len(self.names)))
+
+    def cut_out(self, name: str) -> tuple[Image.Image, Image.Image]:
+        picture, mask = self.open(name)
+        return picture.crop(extent(mask)), silhouette(mask).crop(extent(mask))
 
     def close(self, name: str, rng: Random) -> View:
         """The whole person with a little margin, as in the product's second look."""
@@ -57,9 +72,9 @@ class Street:
         patches = rng.choice([GLANCE_PATCHES, PRODUCT_PATCHES, CLOSE_PATCHES])
         return render(cut(picture, mask, corners), patches, rng)
 
-    def glance(self, name: str, rng: Random) -> View:
+    def glance(self, name: str, rng: Random, friend: float = FRIEND) -> View:
         """The whole photo, often with the person small in a wider frame."""
-        picture, mask = self.restage(name, rng)
+        picture, mask = self.restage(name, rng, friend=friend)
         if rng.random() < 0.6:
             height = round(picture.height * rng.uniform(1, 2.6))
             size = (max(picture.width, round(height * rng.uniform(0.56, 1.8))), height)
@@ -85,14 +100,14 @@ class Street:
         return picture.crop((start, top, end, top + height))
 
     def restage(
-        self, name: str, rng: Random, plain: float = 0.12
+        self, name: str, rng: Random, plain: float = 0.12, friend: float = FRIEND
     ) -> tuple[Image.Image, Image.Image]:
         """Sometimes moves the person into a studio, or stands a companion behind them."""
         picture, mask = self.open(name)
         stage = picture.copy()
         if rng.random() < plain:
             stage = Image.new("RGB", picture.size, (rng.choice([255, 255, 235, 200]),) * 3)
-        if rng.random() < 0.15:
+        if rng.random() < friend:
             other, other_mask = self.open(rng.choice(self.names))
             scale = rng.uniform(0.7, 1)
             shift = rng.choice([-1, 1]) * rng.uniform(0.3, 0.5) + (1 - scale) / 2
@@ -109,13 +124,6 @@ class Street:
 
 def silhouette(mask: Image.Image) -> Image.Image:
     return mask.point([0] + [255] * 255)
-
-
-def extent(mask: Image.Image) -> Corners:
-    corners = mask.getbbox()
-    if corners is None:
-        raise ValueError("A street mask shows no person")
-    return corners
 
 
 def cut(picture: Image.Image, mask: Image.Image, corners: Corners) -> View:

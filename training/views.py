@@ -14,6 +14,8 @@ GLANCE_PATCHES = 160
 PRODUCT_PATCHES = 256
 CLOSE_PATCHES = 400
 
+Corners = tuple[float, float, float, float]
+
 
 @dataclass
 class View:
@@ -24,15 +26,25 @@ class View:
     """The class that a shop's photo is known to show."""
 
 
+def extent(mask: Image.Image) -> Corners:
+    corners = mask.getbbox()
+    if corners is None:
+        raise ValueError("A mask shows nothing")
+    return corners
+
+
 def cell_size(picture: Image.Image) -> tuple[int, int]:
     return picture.width // PATCH * CELLS_PER_PATCH, picture.height // PATCH * CELLS_PER_PATCH
 
 
+def fit(picture: Image.Image, patches: int) -> Image.Image:
+    cols = round(math.sqrt(patches * picture.width / picture.height))
+    return picture.resize((cols * PATCH, round(patches / cols) * PATCH), Image.Resampling.LANCZOS)
+
+
 def render(view: View, patches: int, rng: Random) -> View:
     """Scales a view to whole patches, and varies its colour, sharpness and handedness."""
-    cols = round(math.sqrt(patches * view.picture.width / view.picture.height))
-    rows = round(patches / cols)
-    picture = view.picture.resize((cols * PATCH, rows * PATCH), Image.Resampling.LANCZOS)
+    picture = fit(view.picture, patches)
     mask = view.mask.resize(cell_size(picture), Image.Resampling.NEAREST) if view.mask else None
     if rng.random() < 0.5:
         picture = ImageOps.mirror(picture)

@@ -4,7 +4,8 @@ import type { Category } from '../../core/taxonomy.ts';
 import type { Figure } from './detection/findFigures.ts';
 import { weightIn } from './detection/Mask.ts';
 import { around, frameAround, segmentOutfit, segmentPerson } from './detection/segment.ts';
-import { survey, type Survey } from './detection/survey.ts';
+import type { Segmentation } from './detection/Segmentation.ts';
+import { personAt, survey, type Survey } from './detection/survey.ts';
 import type { Examiner } from './Examiner.ts';
 import type { Likeness } from './likeness/Likeness.ts';
 import { memoised } from './memoised.ts';
@@ -76,7 +77,17 @@ export class PhotoReading {
       const sighting = await (await this.#outfit(wearer)).detectAt(target);
       if (sighting) return sighting;
     }
-    return 'box' in target ? (await this.#pieceIn(box)).detect() : null;
+    return 'box' in target ? (await this.#pieceIn(box)).detect() : this.#detectAfar(target.point);
+  }
+
+  /** On someone too far away for a glance at the whole photo. */
+  async #detectAfar(point: Point): Promise<Sighting | null> {
+    const { segment, picture } = this.#examiner;
+    if (this.#survey.people.some(({ box }) => holds(box, point))) return null;
+    const person = await personAt(segment, picture, point);
+    if (!person) return null;
+    const segmentation = await segmentPerson(segment, picture, person);
+    return new Outfit(this.#examiner, this.#likeness, segmentation, false).detectAt({ point });
   }
 
   async probes(sighting: Sighting): Promise<Probe[]> {
@@ -89,12 +100,13 @@ export class PhotoReading {
 
   async #readerOf(box: Box): Promise<Outfit | Piece> {
     const piece = this.#pieceLike(box);
-    const wearers = piece ? [] : this.#wearersOf(box);
-    for (const wearer of wearers) {
+    let likeliest: Outfit | undefined;
+    for (const wearer of piece ? [] : this.#wearersOf(box)) {
       const outfit = await this.#outfit(wearer);
       if (outfit.hasItemIn(box)) return outfit;
+      if (holds((await this.#lookAt(wearer)).region, centreOf(box))) likeliest ??= outfit;
     }
-    return wearers.length > 0 ? this.#outfit(wearers[0]!) : this.#pieceIn(piece?.box ?? box);
+    return likeliest ?? this.#pieceIn(piece?.box ?? box);
   }
 
   #pieceLike(box: Box): Figure | undefined {
@@ -113,17 +125,23 @@ export class PhotoReading {
     return [...new Set([...heaviestIn(box, near), ...near])].map((person) => people.indexOf(person));
   }
 
+  #isAlone(number: number): boolean {
+    return number === 0 && this.#survey.pieces.length === 0 && this.people().length <= 1;
+  }
+
   /** Number 0 also stands for a photo without people. */
-  readonly #outfit = memoised(async (number: number): Promise<Outfit> => {
-    const { glance, people, pieces } = this.#survey;
+  readonly #lookAt = memoised((number: number): Promise<Segmentation> => {
     const { segment, picture } = this.#examiner;
-    const person = people[number];
-    const isAlone = people.length + pieces.length <= 1;
-    const segmentation = await (person && !isAlone
+    const person = this.#survey.people[number];
+    return person && !this.#isAlone(number)
       ? segmentPerson(segment, picture, person)
-      : segmentOutfit(segment, picture, glance));
-    return new Outfit(this.#examiner, this.#likeness, segmentation, isAlone);
+      : segmentOutfit(segment, picture, this.#survey.glance);
   });
+
+  readonly #outfit = memoised(
+    async (number: number): Promise<Outfit> =>
+      new Outfit(this.#examiner, this.#likeness, await this.#lookAt(number), this.#isAlone(number)),
+  );
 
   readonly #pieceIn = memoised((box: Box): Promise<Piece> => {
     const { pieces } = this.#survey;

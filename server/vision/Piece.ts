@@ -29,8 +29,10 @@ export class Piece {
   ): Promise<Piece> {
     const { picture, frame } = await cutOut(photo, box, neighbours);
     const examiner = examine(picture);
-    const outfit = new Outfit(examiner, likeness, await glanceAt(examiner.segment, picture), true);
-    return new Piece(outfit, box, frame);
+    const glance = await glanceAt(examiner.segment, picture);
+    // With no floor or hanger to go by, the garment head takes a cut-out for a part of someone's outfit.
+    const scene = glance.layout.arrangement === 'people' ? glance.scene : 'unworn';
+    return new Piece(new Outfit(examiner, likeness, { ...glance, scene }, true), box, frame);
   }
 
   async detect(): Promise<Sighting | null> {

@@ -33,6 +33,8 @@ export interface Slot {
   classes: CellClass[];
   /** What an item found there may be called. */
   kinds: readonly Kind[];
+  /** It needs more proof than a garment does. */
+  isSmall?: boolean;
   /** Separate pieces there are separate things, as on two wrists, and not parts of one. */
   isOnePiece?: boolean;
 }
@@ -43,15 +45,15 @@ export const SLOTS: Slot[] = [
   { classes: ['dress'], kinds: KINDS.dress },
   { classes: ['trousers', 'skirt'], kinds: KINDS.bottom },
   { classes: ['shoes'], kinds: KINDS.shoes },
-  { classes: ['bag'], kinds: KINDS.bag },
-  { classes: ['hat'], kinds: ['hat'] },
-  { classes: ['glasses'], kinds: ['sunglasses'] },
-  { classes: ['scarf'], kinds: ['scarf'] },
-  { classes: ['tie'], kinds: ['tie'] },
-  { classes: ['belt'], kinds: ['belt'] },
-  { classes: ['gloves'], kinds: ['gloves'] },
-  { classes: ['necklace'], kinds: ['necklace'] },
-  { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'], isOnePiece: true },
+  { classes: ['bag'], kinds: KINDS.bag, isSmall: true },
+  { classes: ['hat'], kinds: ['hat'], isSmall: true },
+  { classes: ['glasses'], kinds: ['sunglasses'], isSmall: true },
+  { classes: ['scarf'], kinds: ['scarf'], isSmall: true },
+  { classes: ['tie'], kinds: ['tie'], isSmall: true },
+  { classes: ['belt'], kinds: ['belt'], isSmall: true },
+  { classes: ['gloves'], kinds: ['gloves'], isSmall: true },
+  { classes: ['necklace'], kinds: ['necklace'], isSmall: true },
+  { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'], isOnePiece: true, isSmall: true },
 ];
 
 export const ITEM_CLASSES = SLOTS.flatMap((slot) => slot.classes);

@@ -3,9 +3,11 @@ import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kin
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
 import type { Target } from '../types.ts';
+import { classesOf, ITEM_CLASSES, type Slot } from './classes.ts';
 import { locateGarment } from './garmentMask.ts';
+import { totalWeight } from './Mask.ts';
 import { itemAtPoint, itemInBox } from './pointedItem.ts';
-import type { Segmentation } from './Segmentation.ts';
+import { maskOf, type Segmentation } from './Segmentation.ts';
 import type { Candidate } from './wornItems.ts';
 
 /** SigLIP's cosines to the prompts of each kind. */
@@ -22,6 +24,11 @@ export interface FoundItem {
 
 /** A picture that is no nearer than this to any kind shows no clothing. */
 const LEAST_COSINE = 0.03;
+/** A hand, a phone or a shadow can lie where a small item would, so it must look like its own kind. */
+const LEAST_SMALL_COSINE = 0.035;
+const GARMENTS: Category[] = ['top', 'bottom', 'dress', 'outerwear'];
+const [HEADS_SAY, HEADS_DOUBT] = [0.008, 0.05];
+const CARRIED: Kind[] = [...KINDS.shoes, 'sunglasses', 'hat'];
 
 function nearestKind(kinds: readonly Kind[], cosines: KindCosines): Kind {
   return kinds.reduce((best, kind) => (cosines[kind] > cosines[best] ? kind : best));
@@ -35,20 +42,40 @@ function showsClothing(cosines: KindCosines): boolean {
   return Math.max(...Object.values(cosines)) >= LEAST_COSINE;
 }
 
-async function findWorn(candidates: readonly Candidate[], judge: Judge): Promise<FoundItem[]> {
-  const judged = candidates.map(async ({ slot, box }) => {
-    const category = CATEGORY_OF_KIND[slot.kinds[0]!];
-    const cosines = await judge.item(category, box);
-    return showsClothing(cosines) ? [{ category, kind: nearestKind(slot.kinds, cosines), box }] : [];
+/** The head calls whatever is in a hand a bag. */
+function kindIn({ kinds }: Slot, cosines: KindCosines): Kind {
+  const own = nearestKind(kinds, cosines);
+  if (CATEGORY_OF_KIND[own] !== 'bag' || cosines[own] >= LEAST_SMALL_COSINE) return own;
+  const other = nearestKind(ALL_KINDS, cosines);
+  return CARRIED.includes(other) && cosines[other] >= 2 * LEAST_COSINE ? other : own;
+}
+
+/** Proven items are those that need no shopper to point at them. */
+async function judgeWorn({ slot, box }: Candidate, judge: Judge): Promise<FoundItem & { isProven: boolean }> {
+  const cosines = await judge.item(CATEGORY_OF_KIND[slot.kinds[0]!], box);
+  const kind = kindIn(slot, cosines);
+  const isProven = slot.isSmall ? cosines[kind] >= LEAST_SMALL_COSINE : showsClothing(cosines);
+  return { category: CATEGORY_OF_KIND[kind], kind, box, isProven };
+}
+
+/** The head has learnt a short dress from a long top, so among garments it has a say. It knows few other goods. */
+function loneKind(segmentation: Segmentation, cosines: KindCosines): Kind {
+  const nearest = nearestKind(ALL_KINDS, cosines);
+  if (!GARMENTS.includes(CATEGORY_OF_KIND[nearest])) return nearest;
+  const whole = totalWeight(maskOf(segmentation, ITEM_CLASSES)) + 1;
+  const scored = GARMENTS.map((category) => {
+    const kind = nameItem(category, cosines);
+    const share = totalWeight(maskOf(segmentation, classesOf(category))) / whole;
+    return { kind, score: cosines[kind] + HEADS_SAY * Math.log(share + HEADS_DOUBT) };
   });
-  return (await Promise.all(judged)).flat();
+  return scored.sort((a, b) => b.score - a.score)[0]!.kind;
 }
 
 /** SigLIP reads the whole picture, since out of context a wine glass's rim passes for a bracelet. */
 async function findLone(segmentation: Segmentation, judge: Judge): Promise<FoundItem[]> {
   const cosines = await judge.wholePicture();
   if (!showsClothing(cosines)) return [];
-  const kind = nearestKind(ALL_KINDS, cosines);
+  const kind = loneKind(segmentation, cosines);
   const category = CATEGORY_OF_KIND[kind];
   return [{ category, kind, box: locateGarment(segmentation, category) }];
 }
@@ -59,7 +86,8 @@ export async function findItems(
   candidates: readonly Candidate[],
   judge: Judge,
 ): Promise<FoundItem[]> {
-  const worn = segmentation.scene === 'worn' ? await findWorn(candidates, judge) : [];
+  const judged = segmentation.scene === 'worn' ? candidates.map((one) => judgeWorn(one, judge)) : [];
+  const worn = (await Promise.all(judged)).filter(({ isProven }) => isProven);
   return worn.length > 0 ? worn : findLone(segmentation, judge);
 }
 
@@ -71,7 +99,8 @@ export async function findPointed(
 ): Promise<FoundItem | undefined> {
   const pointed =
     'box' in target ? itemInBox(segmentation, target.box) : itemAtPoint(segmentation, target.point);
-  if (pointed) return (await findItems(segmentation, [pointed], judge))[0];
+  if (pointed && segmentation.scene === 'worn') return judgeWorn(pointed, judge);
+  if (pointed) return (await findLone(segmentation, judge))[0];
   if (!('box' in target)) return undefined;
   // The head misses much jewellery, and whatever is unlike its training photos.
   const cosines = await judge.item('jewellery', target.box);

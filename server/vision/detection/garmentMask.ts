@@ -13,6 +13,8 @@ const MISTAKEN_FOR: Partial<Record<Category, CellClass[]>> = {
   outerwear: ['top', 'dress'],
   dress: ['top', 'skirt', 'trousers', 'outerwear'],
   bottom: ['underwear', 'dress'],
+  shoes: ['bag'],
+  accessory: ['bag'],
 };
 
 function choose(segmentation: Segmentation, category: Category, box?: Box): Mask {

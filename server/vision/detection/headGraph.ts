@@ -14,13 +14,22 @@ export interface Reading {
   logits: string;
   /** The features that the logits come from. */
   halves: string;
-  /** The logarithm of the probability that each class is there at all. */
-  presence: string;
+  /** The class token. */
+  summary: string;
   scene: string;
 }
 
-/** Writes the network of training/head.py on top of DINOv2's blocks. */
-export function addHead(layers: Layers, blocks: string[]): Reading {
+/** What the heads read of DINOv2's blocks. */
+export function headFeatures({ graph }: Layers, blocks: string[]): string {
+  const unscaled = graph.floats(...Array<number>(BACKBONE_WIDTH).fill(1));
+  const features = BACKBONE_BLOCKS.map((depth) =>
+    graph.op('LayerNormalization', [blocks[depth - 1]!, unscaled], { epsilon: { float: 1e-6 } }),
+  );
+  return graph.op('Concat', features, { axis: 2 });
+}
+
+/** Writes the network of training/head.py. */
+export function addHead(layers: Layers, features: string): Reading {
   const { graph } = layers;
   const pixelSize = graph.op('Shape', ['pixels'], { start: 1, end: 3 });
   const gridSize = graph.op('Div', [pixelSize, graph.ints(PATCH)]);
@@ -36,11 +45,7 @@ export function addHead(layers: Layers, blocks: string[]): Reading {
   const asTokens = (planes: string): string =>
     graph.op('Reshape', [channelsLast(planes), graph.ints(1, -1, WIDTH)]);
 
-  const unscaled = graph.floats(...Array<number>(BACKBONE_WIDTH).fill(1));
-  const features = BACKBONE_BLOCKS.map((depth) =>
-    graph.op('LayerNormalization', [blocks[depth - 1]!, unscaled], { epsilon: { float: 1e-6 } }),
-  );
-  let x = layers.linear(graph.op('Concat', features, { axis: 2 }), 'project');
+  let x = layers.linear(features, 'project');
 
   for (const [block, dilation] of DILATIONS.entries()) {
     const at = `blocks.${block}`;
@@ -73,7 +78,7 @@ export function addHead(layers: Layers, blocks: string[]): Reading {
   return {
     logits: graph.op('Conv', layers.withKernel(halves, 'classify'), { pads: [1, 1, 1, 1] }),
     halves,
-    presence: graph.op('Log', [graph.op('Sigmoid', [layers.linear(summary, 'presence')])]),
+    summary,
     scene: layers.linear(summary, 'scene'),
   };
 }

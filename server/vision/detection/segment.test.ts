@@ -23,6 +23,8 @@ async function looksAt(people, scene = 'worn') {
     }
     return {
       cells: { data: cells },
+      layout: { data: new Float32Array() },
+      arrangement: { data: Float32Array.of(0, 1, 0) },
       scene: { data: Float32Array.from(SCENES, (name) => Number(name === scene)) },
     };
   };

@@ -3,7 +3,7 @@ import { areaOf } from '../../../core/boxes.ts';
 import { WHOLE_PICTURE, type Size } from '../Picture.ts';
 import type { Outputs } from '../runtime/passes.ts';
 import { CLASSES, SCENES } from './classes.ts';
-import type { Figure } from './findFigures.ts';
+import { ARRANGEMENTS, type Figure, type Layout } from './findFigures.ts';
 import { CELLS_PER_PATCH } from './headGraph.ts';
 import { boxAround, islandsOf } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
@@ -16,10 +16,15 @@ export interface Grid {
 /** Runs DINOv2 and the head on a region of one photo, squashed to a grid of patches. */
 export type SegmentPass = (region: Box, grid: Grid) => Promise<Outputs>;
 
+/** What both heads see in one pass. */
+export interface Look extends Segmentation {
+  layout: Layout;
+}
+
 // The head is trained at these sizes: training/views.py.
 const GLANCE_PATCHES = 160;
 const PRODUCT_PATCHES = 256;
-const CLOSE_PATCHES = 400;
+export const CLOSE_PATCHES = 400;
 const FEWEST_PATCHES_A_SIDE = 4;
 
 /** Shares of the person's longer side. */
@@ -37,20 +42,23 @@ export function gridFor(aspect: number, patches: number): Grid {
   return { rows: Math.round(patches / cols), cols };
 }
 
+const likeliest = <Name>(names: readonly Name[], { data }: Outputs[string]): Name =>
+  names[data.indexOf(Math.max(...data))]!;
+
 export async function segmentRegion(
   pass: SegmentPass,
   photo: Size,
   region: Box,
   patches: number,
-): Promise<Segmentation> {
+): Promise<Look> {
   const grid = gridFor((region.w * photo.width) / (region.h * photo.height), patches);
-  const { cells, scene } = await pass(region, grid);
+  const { cells, scene, layout, arrangement } = await pass(region, grid);
+  const place = { region, width: grid.cols * CELLS_PER_PATCH, height: grid.rows * CELLS_PER_PATCH };
   return {
-    region,
-    width: grid.cols * CELLS_PER_PATCH,
-    height: grid.rows * CELLS_PER_PATCH,
+    ...place,
     cells: cells!.data,
-    scene: SCENES[scene!.data.indexOf(Math.max(...scene!.data))]!,
+    scene: likeliest(SCENES, scene!),
+    layout: { ...place, cells: layout!.data, arrangement: likeliest(ARRANGEMENTS, arrangement!) },
   };
 }
 
@@ -87,8 +95,8 @@ function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
   return frameAround(box, photo);
 }
 
-export const glanceAt = (pass: SegmentPass, photo: Size): Promise<Segmentation> =>
-  segmentRegion(pass, photo, WHOLE_PICTURE, GLANCE_PATCHES);
+export const glanceAt = (pass: SegmentPass, photo: Size, region = WHOLE_PICTURE): Promise<Look> =>
+  segmentRegion(pass, photo, region, GLANCE_PATCHES);
 
 /** A glance at the whole photo finds the person, so that the close look spends its patches on them alone. */
 export async function segmentOutfit(

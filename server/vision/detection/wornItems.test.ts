@@ -41,3 +41,9 @@ test('bracelets on two wrists are not one box across the body', () => {
     trinket: { x: 0.75, y: 0, w: 0.25, h: 1 },
   });
 });
+
+test('a small item needs more proof than a garment', () => {
+  const doubtful = (name) => Object.keys(boxes(['xx'], { x: { [name]: 0.75, background: 0.25 } }));
+  assert.deepEqual([doubtful('top'), doubtful('glasses')], [['top'], []]);
+  assert.deepEqual(boxes(['bb'], { b: { bag: 1 } }), {});
+});

@@ -11,8 +11,15 @@ export interface Candidate {
 
 /** Straps and collars are thinner than a patch, so their odds stay under a half. */
 export const THIN_PART = 0.3;
-const LEAST_CONFIDENCE = 0.74;
-const FEWEST_CELLS = 12;
+/** The mean odds of an item's cells, and how many it has of a close look's 6,400. */
+const PROOF = {
+  garment: { confidence: 0.72, cells: 12 },
+  small: { confidence: 0.8, cells: 16 },
+  bag: { confidence: 0.76, cells: 45 },
+};
+
+const proofFor = ({ classes, isSmall }: Slot): { confidence: number; cells: number } =>
+  PROOF[classes.includes('bag') ? 'bag' : isSmall ? 'small' : 'garment'];
 
 /** What the head sees a person wear: one box for each filled slot. */
 export function wornItems(segmentation: Segmentation): Candidate[] {
@@ -20,8 +27,9 @@ export function wornItems(segmentation: Segmentation): Candidate[] {
   return SLOTS.flatMap((slot) => {
     const mask = maskOf(settled, slot.classes);
     const cells = slot.isOnePiece ? (islandsOf(mask, THIN_PART)[0] ?? []) : mainCells(mask, THIN_PART);
-    if (cells.length < FEWEST_CELLS) return [];
+    const least = proofFor(slot);
+    if (cells.length < least.cells) return [];
     const confidence = cells.reduce((sum, cell) => sum + mask.weights[cell]!, 0) / cells.length;
-    return confidence < LEAST_CONFIDENCE ? [] : [{ slot, box: boxAround(cells, mask) }];
+    return confidence < least.confidence ? [] : [{ slot, box: boxAround(cells, mask) }];
   });
 }

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { addHead } from '../detection/headGraph.ts';
-import { addRefiner } from '../detection/refinerGraph.ts';
+import { addHead, headFeatures } from '../detection/headGraph.ts';
+import { addRefiner, doubled } from '../detection/refinerGraph.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { DINOV2_WEIGHTS } from '../runtime/modelFiles.ts';
 import type { ModelSpec } from '../runtime/prepareModel.ts';
@@ -10,27 +10,35 @@ import { dinov2Blocks, dinov2Pixels } from './dinov2Blocks.ts';
 import { Layers, type Precision } from './Layers.ts';
 import { Weights } from './Weights.ts';
 
+const fitted = (stem: string): Buffer => readFileSync(fittedPath(`${stem}.safetensors`));
+
 /**
- * `pixels`, with sides in multiples of 14, to two outputs of probabilities: `cells`, [1, 4 × rows, 4 × columns,
- * classes], and `scene`, [1, 1, scenes]. The precision is DINOv2's.
+ * From `pixels`, with sides in multiples of 14. The garment head gives probabilities: `cells`, [1, 4 × rows,
+ * 4 × columns, classes], and `scene`, [1, 1, scenes]. The layout head gives `layout`, on the same cells, and
+ * `arrangement`. The precision is that of DINOv2 and the layout head.
  */
 export function detector(precision: Precision): ModelSpec {
-  const [head, adapters] = [
-    readFileSync(fittedPath('head.safetensors')),
-    readFileSync(fittedPath('adapters.safetensors')),
-  ];
-  const hash = createHash('sha256').update(head).update(adapters).digest('hex');
+  const [head, adapters, layout] = [fitted('head'), fitted('adapters'), fitted('layout')];
+  const hash = createHash('sha256').update(head).update(adapters).update(layout).digest('hex');
   return {
-    name: `detector-${precision}-1-${hash.slice(0, 12)}`,
+    name: `detector-${precision}-2-${hash.slice(0, 12)}`,
     weights: DINOV2_WEIGHTS,
     build(graph, weights) {
+      const byCell = (planes: string): string => graph.op('Transpose', [planes], { perm: [0, 2, 3, 1] });
       const backbone = new Layers(graph, adapted(weights, new Weights(adapters)), precision);
-      const own = new Layers(graph, new Weights(head));
       const pixels = dinov2Pixels(backbone);
-      const reading = addHead(own, dinov2Blocks(backbone, pixels));
-      const logits = graph.op('Transpose', [addRefiner(own, reading, pixels)], { perm: [0, 2, 3, 1] });
-      graph.output('cells', graph.op('Softmax', [graph.op('Add', [logits, reading.presence])]));
-      graph.output('scene', graph.op('Softmax', [reading.scene]));
+      const features = headFeatures(backbone, dinov2Blocks(backbone, pixels));
+
+      const own = new Layers(graph, new Weights(head));
+      const garments = addHead(own, features);
+      const presence = graph.op('Log', [graph.op('Sigmoid', [own.linear(garments.summary, 'presence')])]);
+      const logits = graph.op('Add', [byCell(addRefiner(own, garments, pixels)), presence]);
+      graph.output('cells', graph.op('Softmax', [logits]));
+      graph.output('scene', graph.op('Softmax', [garments.scene]));
+
+      const figures = addHead(new Layers(graph, new Weights(layout), precision), features);
+      graph.output('layout', byCell(doubled(own, figures.logits)));
+      graph.output('arrangement', figures.scene);
     },
   };
 }
