@@ -48,7 +48,7 @@ export class Search {
     this.shelves = probes.flatMap(({ category, vector }) => {
       const probe = new Halfvec(vector);
       return TIERS.map((tier) => ({
-        table: sql.id(`${catalogue.prefix}_${category}_${tier}`),
+        table: `${catalogue.prefix}_${category}_${tier}`,
         category,
         tier,
         probe,
@@ -87,7 +87,7 @@ export class Search {
     const price = priceIn(sizeFor(shopper, category));
     const { rows } = await sql<Neighbour>`
       select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
-      from ${table}
+      from ${sql.id(table)}
       where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
       this.#services.db,
     );

@@ -1,6 +1,7 @@
 // The rules of search, as SQL over a row of `product_vector`.
 import { sql, type RawBuilder } from 'kysely';
 import { acceptedKeys, type Size } from '../../../core/sizes.ts';
+import type { PriceBand } from './priceBands.ts';
 import type { Shopper } from './types.ts';
 
 /** What the shopper would pay, or null if their size is sold out. */
@@ -8,6 +9,16 @@ export function priceIn(size: Size | undefined): RawBuilder<number | null> {
   if (!size) return sql`price`;
   const prices = acceptedKeys(size).map((key) => sql`size_prices -> ${key}::text`);
   return sql`case when size_prices is null then price else coalesce(${sql.join(prices)})::bigint end`;
+}
+
+export function withinBands(
+  price: RawBuilder<number | null>,
+  bands: readonly PriceBand[],
+): RawBuilder<boolean> {
+  const ranges = bands.map(
+    ({ currency, low, high }) => sql`when ${currency} then int8range(${low}, ${Math.max(low, high + 1)})`,
+  );
+  return sql`case currency ${sql.join(ranges, sql` `)} end @> ${price}`;
 }
 
 /** Every filter but those of price and size. */
