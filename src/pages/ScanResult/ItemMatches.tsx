@@ -26,11 +26,15 @@ const FIRST_SHOWN = 6;
 const LINGER_MS = 500;
 
 /** "Not for me". The cards keep their places for a moment, so that nothing slides under the finger. */
-function useDismissal(matches: Match[]): [Match[], ComponentProps<typeof ProductCard>['removal']] {
+function useDismissal(
+  matches: Match[],
+  fixed: Match | undefined,
+  chooseForItem: ReturnType<typeof useItemChoice>,
+): [Match[], ComponentProps<typeof ProductCard>['removal']] {
   const dispatch = useAppDispatch();
   const notify = useNotice();
-  const latest = useRef(matches);
-  useEffect(() => void (latest.current = matches), [matches]);
+  const latest = useRef({ matches, fixed });
+  useEffect(() => void (latest.current = { matches, fixed }), [matches, fixed]);
 
   const [lingering, setLingering] = useState<Match[]>();
   useEffect(() => {
@@ -43,22 +47,30 @@ function useDismissal(matches: Match[]): [Match[], ComponentProps<typeof Product
     () => ({
       label: 'Not for me',
       run({ id }: Product) {
-        const before = latest.current;
+        const { matches: before, fixed: pick } = latest.current;
         setLingering((shown) => shown ?? before);
         dispatch(dismissProduct(id));
-        notify({ message: "You won't see this again", undo: () => dispatch(undoDismiss(id)) });
+        // Left fixed, it would be named as no longer available.
+        const wasPicked = pick && pick.styleId === before.find((match) => match.id === id)?.styleId;
+        if (wasPicked) chooseForItem('best');
+        const undo = () => {
+          dispatch(undoDismiss(id));
+          if (wasPicked) chooseForItem(pick);
+        };
+        notify({ message: "You won't see this again", undo });
       },
     }),
-    [dispatch, notify],
+    [dispatch, notify, chooseForItem],
   );
   return [lingering ?? matches, removal];
 }
 
 export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
-  const [matches, removal] = useDismissal(item.matches);
   const [showAll, setShowAll] = useState(false);
   const chooseForItem = useItemChoice(result.scanId, item.id);
   const pick = result.look.picks.find(({ itemId }) => itemId === item.id);
+  const fixed = pick?.fixed ? pick.match : undefined;
+  const [matches, removal] = useDismissal(item.matches, fixed, chooseForItem);
   const pickRow = <PickRow item={item} result={result} />;
   if (matches.length === 0) {
     return (

@@ -56,6 +56,16 @@ test('a fixed pick refits the rest, says by how much it passes the total, and ca
   expect(strip()).toHaveTextContent(/\$93 of \$100/);
 });
 
+test('a fixed pick that is dismissed is not called unavailable, and Undo fixes it again', async () => {
+  await openWholeLook('100');
+  await tap('Use this one: shirt at 24');
+  await tap('Not for me: shirt at 24');
+  expect(strip()).toHaveTextContent(/\$93 of \$100See your look/);
+  await tap('Undo');
+  await happen();
+  expect(strip()).toHaveTextContent(/\$84 of \$100See your look/);
+});
+
 test('what does not fit is named with its least total, and the look is shared and saved', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const server = await openWholeLook('50');
