@@ -5,6 +5,7 @@ import sharp from 'sharp';
 import { openTestApp } from '../app/testing/openTestApp.ts';
 import { countedScans, drawnOutfit, eventually, storedPhotos } from '../scans/testing/scanning.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
+import { LINK_TURNS } from './readLink.ts';
 import { file, ogImage, page } from './testing/fakeWeb.ts';
 
 const picture = file(await drawnOutfit(1200, 1600));
@@ -88,6 +89,21 @@ test('a site that is down is a 503 that costs no scan, and the same request work
   assert.equal(await countedScans(api.services, user.userId), 0);
   answers['/down'] = picture;
   assert.deepEqual((await user.call('POST', '/scans', request)).body, { scanId: request.id });
+});
+
+test("one user's links are downloaded a few at a time, and hold up nobody else's", async () => {
+  const [user, other] = await Promise.all([api.signUp(), api.signUp()]);
+  const preview = ({ call }, path) => call('POST', '/links/preview', { url: site.url + path });
+  const held = [];
+  answers['/slow'] = (response) => held.push(response);
+  const flood = Array.from({ length: 8 }, () => preview(user, '/slow'));
+  await eventually(() => held.length >= LINK_TURNS.eachUser);
+  assert.equal((await preview(other, '/look')).status, 200);
+  assert.equal(held.length, LINK_TURNS.eachUser);
+
+  answers['/slow'] = picture;
+  held.forEach(picture);
+  assert.ok((await Promise.all(flood)).every(({ status }) => status === 200));
 });
 
 test('a shopper who leaves while the link is read stops the reading and gets no scan', async () => {

@@ -2,6 +2,7 @@ import { findLink } from '../../core/sharedText.ts';
 import { postOf, siteOf } from '../../core/socialPost.ts';
 import { Refusal } from '../errors.ts';
 import type { GuardedFetch } from '../outbound/guardedFetch.ts';
+import { Turns } from '../Turns.ts';
 import type { Photo } from '../vision/types.ts';
 import type { PageProduct } from './pageProduct.ts';
 import { postAddress, postPictures } from './postPictures.ts';
@@ -12,6 +13,10 @@ const LINK_MS = 10_000;
 const MAX_FORWARDS = 2;
 /** A picture with a shorter long edge is worth a look at the next. */
 const AMPLE_EDGE = 400;
+
+/** A visit holds its download in memory. The wait for a turn counts towards the link's time. */
+export const LINK_TURNS = { atOnce: Infinity, eachUser: 3, waiting: 120 };
+const turns = new Turns(LINK_TURNS);
 
 export interface LinkedPhoto {
   /** Where the link led, without tracking parameters. */
@@ -86,8 +91,8 @@ async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<Link
 
 /**
  * The picture behind a link, or behind shared text that holds one. A private address and a name that does not
- * exist get the same refusal, which so tells nothing about the network behind the server. `userId` is whose turn its
- * decoding takes.
+ * exist get the same refusal, which so tells nothing about the network behind the server. `userId` is whose turn it
+ * takes.
  */
 export async function readLink(
   fetch: GuardedFetch,
@@ -97,9 +102,10 @@ export async function readLink(
 ): Promise<LinkedPhoto> {
   const link = URL.parse(findLink(text) ?? '');
   const timeout = AbortSignal.timeout(LINK_MS);
-  const visit = new Visit(fetch, AbortSignal.any([signal, timeout]), userId);
+  const ended = AbortSignal.any([signal, timeout]);
+  const visit = new Visit(fetch, ended, userId);
   try {
-    const found = link && (await read(visit, link, MAX_FORWARDS));
+    const found = link && (await turns.take(userId, () => read(visit, link, MAX_FORWARDS), ended));
     if (found) return found;
   } catch (error) {
     if (!timeout.aborted) throw error;
