@@ -33,6 +33,9 @@ export const FAILING_DAYS = 3;
 /** A name stands for one shop in any case of letters, and a shop that is added again gets its old product ids. */
 export const shopIdOf = (name: string): string => uuid(name.trim().normalize().toLowerCase(), SHOP_NAMESPACE);
 
+/** The demo's sample shop whose pictures are drawn in code. */
+export const DRAWINGS = { id: shopIdOf('Drawings'), name: 'Drawings', sample: true };
+
 export const findShop = (db: Db, shopId: string): Promise<StoredShop | undefined> =>
   db.selectFrom('shop').selectAll().where('id', '=', shopId).executeTakeFirst();
 

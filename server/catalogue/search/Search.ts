@@ -7,6 +7,7 @@ import type { Services } from '../../services.ts';
 import type { Recipe } from '../../vision/types.ts';
 import { productLink } from '../productLink.ts';
 import { productPictureUrl } from '../productPicture.ts';
+import { DRAWINGS } from '../shops.ts';
 import { CLOSEST, closestOnShelf, type Neighbour, type Shelf } from './closestOnShelf.ts';
 import { Halfvec } from './Halfvec.ts';
 import { offersOf, sizeFor } from './offersOf.ts';
@@ -29,7 +30,15 @@ interface Catalogue {
   prefix: string;
   currencies: string[];
   hasGraph: boolean;
+  /** The ids of the demo's drawn products. */
+  drawings: ReadonlySet<string>;
 }
+
+/**
+ * To the models a drawing looks like no photo, whatever it shows, so only its colour and kind count and even the right
+ * one falls under the floor. It is credited with about what a lookalike's photo gets for its look.
+ */
+const DRAWING_CREDIT = 0.16;
 
 /**
  * The catalogue as one item sees it. Style fit and learned preference are the same for all products of a shelf, so
@@ -59,24 +68,30 @@ export class Search {
 
   /** Null if the item's recipe is not stored. */
   static async open(services: Searching, query: ItemQuery, rates: Rates): Promise<Search | null> {
-    const catalogue = await services.db
+    const { db } = services;
+    const found = await db
       .selectFrom('recipe')
       .select([
         'definition as recipe',
         sql<string>`vectors_table(version)`.as('prefix'),
         sql<string[]>`catalogue_currencies()`.as('currencies'),
         sql<boolean>`keeps_graphs()`.as('hasGraph'),
+        sql<boolean>`exists (select from shop where id = ${DRAWINGS.id} and sample)`.as('hasDrawings'),
       ])
       .where('version', '=', query.version)
       .executeTakeFirst();
-    return catalogue ? new Search(services, catalogue, query, rates) : null;
+    if (!found) return null;
+    const drawn = found.hasDrawings
+      ? await db.selectFrom('product').select('id').where('shopId', '=', DRAWINGS.id).execute()
+      : [];
+    return new Search(services, { ...found, drawings: new Set(drawn.map(({ id }) => id)) }, query, rates);
   }
 
   /** A shelf's closest products above the floor. `hasMore` says that it may hold further ones. */
   async closest(shelf: Shelf, shopper: Shopper): Promise<{ hits: Hit[]; hasMore: boolean }> {
     const { recipe, currencies } = this.#catalogue;
     const bands = priceBands(shopper.budget, currencies, this.#rates);
-    const neighbours = await closestOnShelf(this.#services.db, shelf, shopper, bands);
+    const neighbours = this.#credited(await closestOnShelf(this.#services.db, shelf, shopper, bands));
     const alike = neighbours.filter(({ likeness }) => likeness >= recipe.calibration[shelf.category].floor);
     return { hits: this.#score(alike, shelf, shopper), hasMore: alike.length === CLOSEST };
   }
@@ -91,7 +106,7 @@ export class Search {
       where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
       this.#services.db,
     );
-    return this.#score(rows, shelf, shopper);
+    return this.#score(this.#credited(rows), shelf, shopper);
   }
 
   /** Leaves out a product whose price changed since it was found, so that no card is over the budget. */
@@ -120,6 +135,14 @@ export class Search {
         preference,
       };
     });
+  }
+
+  #credited(neighbours: readonly Neighbour[]): Neighbour[] {
+    return neighbours.map((found) =>
+      this.#catalogue.drawings.has(found.id)
+        ? { ...found, likeness: found.likeness + DRAWING_CREDIT }
+        : found,
+    );
   }
 
   #score(neighbours: readonly Neighbour[], { category, tier }: Shelf, shopper: Shopper): Hit[] {
