@@ -5,9 +5,10 @@ import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import { agreedBox } from './agreedBox.ts';
 import { findItems, findPointed, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
-import { garmentMask, locateGarment } from './detection/garmentMask.ts';
-import { deepestPoint } from './detection/Mask.ts';
+import { garmentMask, isOverlooked, locateGarment } from './detection/garmentMask.ts';
+import { deepestPoint, type Mask } from './detection/Mask.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
+import { standingOut } from './detection/standingOut.ts';
 import { wornItems, type Candidate } from './detection/wornItems.ts';
 import type { Examiner } from './Examiner.ts';
 import { Colouring } from './likeness/Colouring.ts';
@@ -70,7 +71,7 @@ export class Outfit {
   }
 
   anchorOf({ category, box }: Pick<Sighting, 'category' | 'box'>): Point {
-    return deepestPoint(garmentMask(this.#segmentation, category, box));
+    return deepestPoint(this.#maskOf(category, box));
   }
 
   async probes(sighting: Sighting): Promise<Probe[]> {
@@ -105,8 +106,14 @@ export class Outfit {
     wholePicture: async () => kindCosines(await this.#examiner.embed(WHOLE_PICTURE)),
   };
 
+  readonly #maskOf = memoised((category: Category, box: Box): Mask =>
+    box !== WHOLE_PICTURE && isOverlooked(this.#segmentation, category, box)
+      ? standingOut(this.#examiner.picture, box)
+      : garmentMask(this.#segmentation, category, box),
+  );
+
   readonly #traits = memoised((category: Category, box: Box): Promise<Traits> => {
-    const mask = garmentMask(this.#segmentation, category, box);
+    const mask = this.#maskOf(category, box);
     const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
     return this.#examiner.traits(this.#frameOf(category, box), mask, neighbours);
   });

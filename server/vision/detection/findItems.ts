@@ -1,4 +1,5 @@
 import type { Box } from '../../../core/api/scans.ts';
+import { areaOf, centreOf } from '../../../core/boxes.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
@@ -28,6 +29,8 @@ const LEAST_COSINE = 0.03;
 const LEAST_SMALL_COSINE = 0.035;
 const GARMENTS: Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 const [HEADS_SAY, HEADS_DOUBT] = [0.008, 0.05];
+/** Of the close look. Nothing but an accessory or jewellery is as small. */
+const TINY = 0.008;
 const CARRIED: Kind[] = [...KINDS.shoes, 'sunglasses', 'hat'];
 
 function nearestKind(kinds: readonly Kind[], cosines: KindCosines): Kind {
@@ -91,6 +94,23 @@ export async function findItems(
   return worn.length > 0 ? worn : findLone(segmentation, judge);
 }
 
+/** The head misses much jewellery, and whatever is unlike its training photos, so SigLIP names what a box holds. */
+async function findOverlooked(
+  segmentation: Segmentation,
+  box: Box,
+  judge: Judge,
+): Promise<FoundItem | undefined> {
+  const cosines = await judge.item('jewellery', box);
+  if (Math.max(...Object.values(cosines)) < LEAST_SMALL_COSINE) return undefined;
+  const isWorn = segmentation.scene === 'worn';
+  const isTiny = isWorn && areaOf(box) < TINY * areaOf(segmentation.region);
+  const kind = nearestKind(isTiny ? [...KINDS.accessory, ...KINDS.jewellery] : ALL_KINDS, cosines);
+  const category = CATEGORY_OF_KIND[kind];
+  // A patch of cloth does not show what it is a part of.
+  const whole = isWorn && GARMENTS.includes(category) && itemAtPoint(segmentation, centreOf(box));
+  return whole ? judgeWorn(whole, judge) : { category, kind, box };
+}
+
 /** What a shopper points at. */
 export async function findPointed(
   segmentation: Segmentation,
@@ -99,11 +119,6 @@ export async function findPointed(
 ): Promise<FoundItem | undefined> {
   const pointed =
     'box' in target ? itemInBox(segmentation, target.box) : itemAtPoint(segmentation, target.point);
-  if (pointed && segmentation.scene === 'worn') return judgeWorn(pointed, judge);
-  if (pointed) return (await findLone(segmentation, judge))[0];
-  if (!('box' in target)) return undefined;
-  // The head misses much jewellery, and whatever is unlike its training photos.
-  const cosines = await judge.item('jewellery', target.box);
-  const kind = nearestKind(ALL_KINDS, cosines);
-  return showsClothing(cosines) ? { category: CATEGORY_OF_KIND[kind], kind, box: target.box } : undefined;
+  if (!pointed) return 'box' in target ? findOverlooked(segmentation, target.box, judge) : undefined;
+  return segmentation.scene === 'worn' ? judgeWorn(pointed, judge) : (await findLone(segmentation, judge))[0];
 }

@@ -45,3 +45,10 @@ export function locateGarment(segmentation: Segmentation, category: Category): B
   const mask = garmentMask(segmentation, category);
   return boxAround(mainCells(mask), mask);
 }
+
+/** Whether the head has overlooked a small worn item, so that its mask would be that of whatever lies behind it. */
+export function isOverlooked(segmentation: Segmentation, category: Category, box: Box): boolean {
+  if (segmentation.scene !== 'worn' || (category !== 'accessory' && category !== 'jewellery')) return false;
+  const classes = [...classesOf('accessory'), ...classesOf('jewellery'), ...classesOf('bag')];
+  return peakOf(within(maskOf(segmentation, classes), box)) < 0.5;
+}
