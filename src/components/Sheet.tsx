@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'r
 import { Modal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MOTION_MS, radius, space } from '../utils/theme/scales';
+import { MOTION_MS, radius, space, TOUCH } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
 import { IconAction } from './IconAction';
 import { MessageDialog } from './MessageDialog';
@@ -16,17 +16,30 @@ interface Props {
   onClose: () => void;
   /** There is typed text, so closing asks first. */
   unsaved?: boolean;
+  /** What is under way cannot be called back, and may yet fail, so the sheet stays. */
+  busy?: boolean;
   children: ReactNode;
   footer?: ReactNode;
 }
 
 /** A bottom sheet. Render it, or the form that owns it, inside an Overlay. */
-export function Sheet({ title, onClose, unsaved = false, children, footer }: Props): ReactElement | null {
+export function Sheet({
+  title,
+  onClose,
+  unsaved = false,
+  busy,
+  children,
+  footer,
+}: Props): ReactElement | null {
   const styles = useStyles();
   const singleTap = useSingleTap();
   const { top, bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
-  const close = unsaved ? () => setAsking(true) : onClose;
+  function close(): void {
+    if (busy) return;
+    if (unsaved) setAsking(true);
+    else onClose();
+  }
 
   const offset = useSharedValue<number>(space.huge);
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS })), [offset]);
@@ -34,7 +47,13 @@ export function Sheet({ title, onClose, unsaved = false, children, footer }: Pro
 
   if (useCovered()) return null;
   return (
-    <Modal visible onDismiss={close} style={styles.screen} contentContainerStyle={styles.surface}>
+    <Modal
+      visible
+      dismissable={!busy}
+      onDismiss={close}
+      style={styles.screen}
+      contentContainerStyle={styles.surface}
+    >
       <KeyboardAvoidingView behavior="padding" style={styles.dock}>
         {/* The surface covers Paper's backdrop, so this takes the taps beside the sheet. */}
         <Pressable
@@ -55,7 +74,7 @@ export function Sheet({ title, onClose, unsaved = false, children, footer }: Pro
             <Type role="heading" variant="heading" style={styles.title}>
               {title}
             </Type>
-            <IconAction icon="close" label="Close" onPress={close} />
+            {busy ? <View style={styles.gap} /> : <IconAction icon="close" label="Close" onPress={close} />}
           </View>
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
@@ -96,6 +115,7 @@ const useStyles = themedStyles((colours) =>
       paddingTop: space.m,
     },
     title: { flex: 1 },
+    gap: { width: TOUCH, height: TOUCH },
     content: { gap: space.l, paddingHorizontal: space.gutter, paddingVertical: space.s },
   }),
 );

@@ -37,7 +37,13 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
   }
   const changed = colour !== item.colour || kind !== item.kind;
   const save = () => (changed ? apply({ itemId: item.id, correction }) : onClose());
+  function askToRemove(): void {
+    if (task.busy) return;
+    task.reset();
+    setRemoving(true);
+  }
   function rebox(): void {
+    if (task.busy) return;
     onClose();
     onRebox();
   }
@@ -59,6 +65,7 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
   return (
     <Sheet
       title={upperFirst(item.description)}
+      busy={task.busy}
       onClose={onClose}
       footer={
         <>
@@ -69,7 +76,7 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
     >
       <View style={styles.row}>
         <Pill icon="crop-free" label="Box it anew" onPress={rebox} />
-        <Pill icon="trash-can-outline" label="Remove item" onPress={() => setRemoving(true)} />
+        <Pill icon="trash-can-outline" label="Remove item" onPress={askToRemove} />
       </View>
       <Section title={`The same, in ${colour}`}>
         <ColourSwatches

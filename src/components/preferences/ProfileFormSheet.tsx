@@ -6,7 +6,7 @@ import { Sheet } from '../Sheet';
 import { useTask } from '../../utils/store/hooks';
 import { updateProfile } from '../../utils/store/thunks/account';
 
-interface Props extends Omit<ComponentProps<typeof Sheet>, 'footer'> {
+interface Props extends Omit<ComponentProps<typeof Sheet>, 'footer' | 'busy'> {
   /** What Save sends; null when the form has errors. */
   read: () => ProfileChange | null;
 }
@@ -21,6 +21,7 @@ export function ProfileFormSheet({ read, ...sheet }: Props): ReactElement {
   return (
     <Sheet
       {...sheet}
+      busy={busy}
       footer={
         <>
           <ErrorText message={failure?.message} />

@@ -118,6 +118,7 @@ export function PhotoPage({ route, navigation }: PageProps<'Photo'>): ReactEleme
         />
       </TopBar>
       <View
+        testID="photo-room"
         style={styles.room}
         onLayout={({ nativeEvent: { layout } }) => setFrame({ width: layout.width, height: layout.height })}
       >

@@ -32,7 +32,7 @@ export function usePointing(
   const notify = useNotice();
   const canAsk = useAppSelector((state) => selectOnline(state) && selectHasAccess(state));
   const [choice, setChoice] = useState<string | Point | undefined>(reboxId);
-  const [reboxing, setReboxing] = useState(reboxId !== undefined);
+  const [wantsBox, setReboxing] = useState(reboxId !== undefined);
   const [asked, setAsked] = useState<Box>();
   const isAsking = useRef(false);
 
@@ -42,6 +42,7 @@ export function usePointing(
       ({ box }) => areaOf(box),
     );
   const chosen = typeof choice === 'object' ? itemAt(choice) : items.find(({ id }) => id === choice);
+  const reboxing = wantsBox && chosen !== undefined;
 
   async function ask(about: Box, change: ScanChange, touched?: Point): Promise<void> {
     if (isAsking.current) return;
@@ -50,10 +51,14 @@ export function usePointing(
     const outcome = await run({ scanId, change });
     isAsking.current = false;
     setAsked(undefined);
-    if (!outcome.ok && touched && itemAt(touched)) return setChoice(touched);
-    if (!outcome.ok) return notify({ message: outcome.failure.message });
-    setChoice(outcome.value ?? touched);
-    setReboxing(false);
+    if (outcome.ok) {
+      setChoice(outcome.value ?? touched);
+      return setReboxing(false);
+    }
+    // A tap in a listed box still opens that item. It may have been meant for a smaller piece, so a fault is told.
+    const listed = 'target' in change && touched && itemAt(touched);
+    if (listed) setChoice(listed.id);
+    if (!listed || outcome.failure.code !== 'nothing_there') notify({ message: outcome.failure.message });
   }
 
   function tap(point: Point): void {

@@ -2,18 +2,21 @@ import minBy from 'lodash/minBy';
 import type { Entitlement, Profile } from '../../../core/api/account';
 import type { Match, NewSignal } from '../../../core/api/products';
 import type { Collection, Entry, Favourite } from '../../../core/api/saved';
-import type { Scan, ScanQuery, ScanSummary } from '../../../core/api/scans';
+import type { Original, Person, Scan, ScanQuery, ScanSummary } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
 import type { EntitlementStatus, Plan } from '../../../core/entitlement';
 import { NO_CHOICES, termsOf } from '../../../core/choices';
 import { frontier, nameOfLook, planLooks, type Piece } from '../../../core/look';
 import { displayPrice, toMinor, type Rates } from '../../../core/money';
 import { rank, scoreOf } from '../../../core/ranking';
+import { cheaperThan, withSaving } from '../../../core/saving';
 import { newId } from '../api/newId';
 import { profileOf, type Garment } from './samples';
 
 export interface FakeScan extends ScanSummary {
   garments: (Garment & { id: string })[];
+  people?: Person[];
+  original?: Original;
   /** The URI of the uploaded file. */
   upload?: string;
   /** Out of the history, and kept for a collection. */
@@ -78,6 +81,7 @@ export class FakeAccount {
       .map((signal) => signal.productMatchId);
     const pieces: Piece<Match>[] = [];
     const items = scan.garments.map(({ products, ...garment }, index) => {
+      const toBeat = scan.original?.itemId === garment.id && scan.original.displayPrice;
       const priced = (scan.status === 'done' ? products : [])
         .filter(({ id }) => !dismissed.includes(id))
         .map((product) => {
@@ -87,8 +91,10 @@ export class FakeAccount {
             score: scoreOf(product, style),
             displayPrice: displayPrice(money, currency, rates)!,
           };
-        });
-      const candidates = priced.filter((product) => withinBudget(product.displayPrice, budget));
+        })
+        .map((match) => (toBeat ? withSaving(match, toBeat) : match));
+      const own = toBeat ? cheaperThan(toBeat, budget) : budget;
+      const candidates = priced.filter((product) => withinBudget(product.displayPrice, own));
       const matches = rank(candidates, style);
       const picked = choices.picks.find(({ itemId }) => itemId === garment.id);
       const fixed = priced.find(({ id }) => id === picked?.productId);

@@ -4,6 +4,7 @@ import { profileChangeSchema } from '../../../core/api/account';
 import { pageQuerySchema } from '../../../core/api/common';
 import type { ErrorCode } from '../../../core/api/errors';
 import { choicesSchema } from '../../../core/api/look';
+import { correctionSchema, personChoiceSchema, targetSchema } from '../../../core/api/pointing';
 import { newSignalSchema } from '../../../core/api/products';
 import {
   collectionChangeSchema,
@@ -15,8 +16,10 @@ import { linkScanSchema, photoScanFieldsSchema, scanQuerySchema } from '../../..
 import { roundBudgetIn } from '../../../core/budget';
 import { isLater } from '../../../core/choices';
 import { nameKey } from '../../../core/collectionName';
+import { describePiece } from '../../../core/colours';
 import { hasAccess } from '../../../core/entitlement';
-import type { FakeAccount } from './FakeAccount';
+import { newId } from '../api/newId';
+import type { FakeAccount, FakeScan } from './FakeAccount';
 import type { FakeServer } from './fakeServer';
 
 export interface Call {
@@ -70,6 +73,17 @@ function requireFreeName({ collections }: FakeAccount, name: string, id?: string
     refuse('duplicate_name');
 }
 
+/** Gives a scan the garments that `change` makes of its own, and answers with the scan as it then reads. */
+function changeItems({ server, account, ids }: Call, change: (scan: FakeScan) => FakeScan['garments']) {
+  const scan = find(account.scans, ids[0]);
+  if (!hasAccess(account.entitlement.status)) refuse('subscription_required');
+  const garments = change(scan);
+  return account.answer(server.changeScan(scan, { garments, itemCount: garments.length }), {}, server.rates);
+}
+
+/** Pointing finds the server's `outfit`, as a scan does. */
+const newGarments = ({ server }: Call) => server.outfit.map((garment) => ({ ...garment, id: newId() }));
+
 export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   'POST /auth/sign-out': ({ server }) => server.endSessions(),
   'DELETE /account': ({ account }) => void (account.deleted = true),
@@ -118,6 +132,28 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
     if (scan.status === 'analysing' && scan.revision <= after) await server.nextScanChange();
     return account.answer(scan, filter, server.rates);
   },
+  'POST /scans/:id/items': (call) => {
+    targetSchema.parse(call.body);
+    const found = newGarments(call)[0] ?? refuse('nothing_there');
+    return changeItems(call, ({ garments }) => [...garments, found]).items.at(-1);
+  },
+  'PATCH /scans/:id/items/:id': (call) => {
+    const { items } = changeItems(call, ({ garments }) => {
+      const garment = find(garments, call.ids[1]);
+      const { colour = garment.colour, kind = 'shirt' } = correctionSchema.parse(call.body);
+      const { products } = call.server.outfit[0]!;
+      const corrected = { ...garment, colour, description: describePiece(colour, kind), products };
+      return garments.with(garments.indexOf(garment), corrected);
+    });
+    return find(items, call.ids[1]);
+  },
+  'DELETE /scans/:id/items/:id': (call) =>
+    void changeItems(call, ({ garments }) => garments.filter(({ id }) => id !== call.ids[1])),
+  'POST /scans/:id/people': (call) =>
+    changeItems(call, ({ garments, people }) => {
+      people![personChoiceSchema.parse(call.body).index]!.read = true;
+      return [...garments, ...newGarments(call)];
+    }),
   'PUT /scans/:id/choices': ({ account, ids, body }) => {
     const [scan, sent] = [find(account.scans, ids[0]), choicesSchema.parse(body)];
     if (!scan.choices || !isLater(scan.choices, sent)) scan.choices = sent;

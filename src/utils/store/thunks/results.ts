@@ -1,3 +1,4 @@
+import isEmpty from 'lodash/isEmpty';
 import { scanSummarySchema, type Scan, type ScanQuery } from '../../../../core/api/scans';
 import { FailureError } from '../../api/failure';
 import { RESULT_PREFIX } from '../cache/sections';
@@ -39,11 +40,13 @@ export const restoreResult =
 const changesMatches = (edit: Edit): boolean =>
   edit.type === 'removeSignal' || (edit.type === 'addSignal' && edit.signal.event === 'dismiss');
 
-/** Waiting dismissals go first, so that the reply fills their places. */
+/** Waiting dismissals go first, so that the reply fills their places. An empty query asks by the scan's choices, so those do too. */
 export const refreshResult =
   (scanId: string, query: ScanQuery, signal?: AbortSignal): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
-    const unsent = getState().saved.outbox.some(changesMatches) && (await dispatch(sendEdits()));
+    const goesFirst = (edit: Edit): boolean =>
+      changesMatches(edit) || (edit.type === 'chooseLook' && isEmpty(query));
+    const unsent = getState().saved.outbox.some(goesFirst) && (await dispatch(sendEdits()));
     const scan = await api.scan(scanId, query, signal);
     dispatch(summaryReceived(scanSummarySchema.parse(scan)));
     dispatch(receiveResult(scan));

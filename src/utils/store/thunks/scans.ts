@@ -10,6 +10,7 @@ import { leftHistory, pageFailed, pageReceived, scanChanged } from '../slices/sc
 import { createTask, type Thunk } from '../thunk';
 import { addScan } from './addScan';
 import { refreshEntitlement } from './billing';
+import { refreshResult } from './results';
 import { runScan, startWaitingScans, stopRun } from './runScan';
 import { makeEdit } from './sendEdits';
 
@@ -89,9 +90,15 @@ export const refreshScans = createTask('scans/refresh', async (_, { dispatch, ge
   const cleared = knownToServer.filter(
     ({ id, createdAt }) => !listed.has(id) && Date.parse(createdAt) > oldest,
   );
+  // A finished scan's revision rises when its items are changed, as on another phone.
+  const changed = page.items.filter(({ id, revision }) => {
+    const known = selectScan(getState(), id);
+    return known?.status === 'done' && known.revision < revision;
+  });
   dispatch(leftHistory(cleared.map(({ id }) => id)));
   dispatch(pageReceived(page));
   dispatch(startWaitingScans());
+  void Promise.allSettled(changed.map(({ id }) => dispatch(refreshResult(id, {}))));
 });
 
 export const loadMoreScans = createTask('scans/loadMore', async (_, { dispatch, getState, extra }) => {
