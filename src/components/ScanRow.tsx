@@ -1,10 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import type { DisplayPrice } from '../../core/money';
 import { formatMoment } from '../utils/format/dates';
 import { countOf, siteOf, SOURCE_LABELS } from '../utils/format/labels';
 import { formatLookPrice } from '../utils/format/look';
+import { useAppSelector } from '../utils/store/hooks';
 import { useScanPhoto } from '../utils/store/pictureHooks';
+import { priceIn } from '../utils/store/resultView';
 import { scanFailure } from '../utils/store/scanFailure';
+import { selectProfile, selectRates } from '../utils/store/selectors';
 import type { ScanRecord } from '../utils/store/types';
 import { Chevron } from './Chevron';
 import { Picture } from './Picture';
@@ -23,6 +27,16 @@ function statusOf({ status, itemCount }: ScanRecord): string {
   return itemCount === 0 ? 'No outfit found' : countOf(itemCount, 'item');
 }
 
+/** The price was noted in the currency that the shopper had then. */
+function LookPrice({ price }: { price: DisplayPrice }): ReactElement {
+  const currency = useAppSelector((state) => selectProfile(state)?.currency) ?? price.currency;
+  const rates = useAppSelector(selectRates);
+  const converted =
+    currency !== price.currency &&
+    priceIn(currency, { price: price.amount, currency: price.currency }, rates);
+  return <Type variant="price">{formatLookPrice(converted || price)}</Type>;
+}
+
 export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElement }): ReactElement {
   const navigation = useNavigation();
   const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
@@ -37,7 +51,7 @@ export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElemen
       title={name ?? statusOf(scan)}
       tone={scan.status === 'failed' ? 'error' : 'ink'}
       detail={`${formatMoment(scan.createdAt)}\n${waitsFor ?? about}`}
-      trailing={price ? <Type variant="price">{formatLookPrice(price)}</Type> : !aside && <Chevron />}
+      trailing={price ? <LookPrice price={price} /> : !aside && <Chevron />}
       aside={aside}
       onPress={() =>
         navigation.navigate(scan.status === 'done' ? 'ScanResult' : 'Analysing', { scanId: scan.id })

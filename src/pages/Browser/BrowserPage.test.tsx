@@ -69,6 +69,17 @@ test('a favourite that leaves its shop while the app is open says so too, and so
   expect(screen.getByText('May be unavailable')).toBeOnTheScreen();
 });
 
+test('a favourite that is back in its shop is not said to be sold out in a size', async () => {
+  const server = await openResult();
+  await tap('Save shirt at 48');
+  Object.assign(server.account.favourites[0], { available: false, today: null });
+  await openApp();
+  await openTab('Saved');
+  await tap(/shirt at 48/, 'link');
+  await tap('Back');
+  expect(screen.getByTestId('product-card')).not.toHaveTextContent(/Sold out|unavailable/);
+});
+
 test('a redirect through an http:// hop is followed, and the shop that it ends at is named', async () => {
   await openProduct();
   await emit('shouldStartLoadWithRequest', { url: 'http://click.example/r?id=1', lockIdentifier: 7 });

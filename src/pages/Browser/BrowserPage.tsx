@@ -65,7 +65,7 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
                 ? "You're offline"
                 : productId
                   ? 'This product may no longer be available'
-                  : "Couldn't search"
+                  : "Couldn't open this page"
             }
             detail={
               state !== 'delisted'

@@ -6,6 +6,7 @@ import type { FixedPick } from '../../../core/api/look';
 import type { Match } from '../../../core/api/products';
 import type { Item, Scan } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
+import { isLoose } from '../../../core/look';
 import { MATCHES_PER_ITEM, scoreOf } from '../../../core/ranking';
 import type { HeldItem, HeldResult } from './types';
 
@@ -29,12 +30,21 @@ export const itemsOf = ({ itemIds, items, matches }: HeldResult): HeldItem[] =>
   });
 
 /** A reply is the whole truth about its budget, down to its last match. It says nothing of the rest. */
-function outlives(held: Match, { matches: reply, nearestPrice }: Item, { budget, style }: Scan): boolean {
+function outlives(
+  held: Match,
+  { matches: reply, nearestPrice, options }: Item,
+  { budget, style }: Scan,
+): boolean {
   if (reply.length === 0 && !nearestPrice) return false;
   if (!withinBudget(held.displayPrice, budget)) return true;
   if (reply.some(({ styleId }) => styleId === held.styleId)) return false;
+  const score = scoreOf(held, style);
   const last = reply[MATCHES_PER_ITEM - 1];
-  return last !== undefined && scoreOf(held, style) < last.score;
+  if (last === undefined || score >= last.score) return false;
+  // The options are the best at every price. One that would beat them is gone or dearer, and must not be picked.
+  const isAsGood = (option: Match): boolean =>
+    option.displayPrice.amount <= held.displayPrice.amount && option.score >= score;
+  return !options || isLoose(held) || options.some(isAsGood);
 }
 
 interface Context {

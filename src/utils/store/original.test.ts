@@ -45,7 +45,8 @@ test('the original piece comes first, and offline its savings follow the rates',
 });
 
 test('with no match it is only known that nothing is cheaper', () => {
-  const [jeans] = prepareItems(heldWith([]), { ...taste, rates: ratesAt(1.2) });
+  const held = heldWith([]);
+  const [jeans] = prepareItems(held, { ...taste, rates: ratesAt(1.2) });
   const filter = { budget, style: taste.style, dismissedStyles: new Set(), done: true, answered: true };
-  expect(filterItem(jeans, 0, { ...filter, cheaperOnlyId: jeans.id }).empty).toBe('nothing_cheaper');
+  expect(filterItem(jeans, 0, { ...filter, original: held.original }).empty).toBe('nothing_cheaper');
 });

@@ -6,7 +6,7 @@ import type { Item, Original } from '../../../core/api/scans';
 import { withinBudget, type Budget } from '../../../core/budget';
 import { displayPrice, toMinor, type DisplayPrice, type Rates } from '../../../core/money';
 import { rank, scoreOf } from '../../../core/ranking';
-import { withSaving } from '../../../core/saving';
+import { cheaperThan, withSaving } from '../../../core/saving';
 import type { Category, Style } from '../../../core/taxonomy';
 import { itemsOf } from './heldResult';
 import type { HeldItem, HeldResult } from './types';
@@ -56,6 +56,16 @@ export function originalOf(result: HeldResult, currency: string, rates: Rates | 
     ...original,
     displayPrice: priceIn(currency, { price: original.price, currency: original.currency }, rates),
   };
+}
+
+/** The price that an item's lookalikes must stay under, if it is the original's piece. */
+const priceToBeat = (itemId: string, original?: Original | null): DisplayPrice | null =>
+  original?.itemId === itemId ? original.displayPrice : null;
+
+/** As on the server, the minimum gives way to an original that costs less. */
+export function budgetOf(itemId: string, budget: Budget, original?: Original | null): Budget {
+  const price = priceToBeat(itemId, original);
+  return price ? cheaperThan(price, budget) : budget;
 }
 
 /** Everything that does not depend on the slider: the items' order, and today's prices and scores. */
@@ -116,8 +126,7 @@ interface Filter {
   /** The scan has its matches, found with the filters that the profile has now. */
   done: boolean;
   stillReading?: boolean;
-  /** The item of which only products below the original's price are shown. */
-  cheaperOnlyId?: string | null;
+  original?: Original | null;
   /** The latest reply was for this budget, at today's prices. */
   answered: boolean;
   /** A reply is on its way. */
@@ -127,7 +136,7 @@ interface Filter {
 /** What the phone holds cannot show that a budget has nothing, since a reply stops at twenty. */
 function whyEmpty(
   item: HeldItem,
-  { done, stillReading, answered, searching, cheaperOnlyId }: Filter,
+  { done, stillReading, answered, searching, original }: Filter,
 ): ResultItem['empty'] {
   const { matches, nearestPrice, foundNone = matches.length === 0 || nearestPrice !== null } = item;
   if (!done || !foundNone || (nearestPrice && !answered)) return searching ? 'searching' : 'unsearched';
@@ -135,11 +144,12 @@ function whyEmpty(
   if (stillReading) return 'still_reading';
   if (item.emptiedBy) return 'filtered';
   if (matches.length > 0) return 'all_dismissed';
-  return item.id === cheaperOnlyId ? 'nothing_cheaper' : 'nothing_close';
+  return priceToBeat(item.id, original) ? 'nothing_cheaper' : 'nothing_close';
 }
 
 export function filterItem(item: HeldItem, position: number, filter: Filter): ResultItem {
-  const { budget, style, dismissedStyles } = filter;
+  const { style, dismissedStyles } = filter;
+  const budget = budgetOf(item.id, filter.budget, filter.original);
   const wanted = item.matches.filter(({ styleId }) => !dismissedStyles.has(styleId));
   const matches = bestMatches(wanted, budget, style);
   const view = { ...item, number: position + 1, matches };

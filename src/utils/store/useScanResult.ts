@@ -71,8 +71,7 @@ export function useScanResult(scanId: string): ScanResult {
     [held, currency, rates, style, preferredCategories],
   );
 
-  const original = held ? originalOf(held, currency, rates) : null;
-  const cheaperOnlyId = original?.displayPrice && original.itemId;
+  const original = useMemo(() => (held ? originalOf(held, currency, rates) : null), [held, currency, rates]);
 
   const reply = held?.answered.done ? held.answered : undefined;
   const done = reply !== undefined && reply.filters === filters;
@@ -80,11 +79,11 @@ export function useScanResult(scanId: string): ScanResult {
   const stillReading = reply?.stillReading ?? false;
   const searching = request.pending || !isDone;
   const items = useMemo(() => {
-    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching, cheaperOnlyId };
+    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching, original };
     return prepared.map((item, position) => filterItem(item, position, filter));
-  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching, cheaperOnlyId]);
+  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching, original]);
 
-  const look = useLook(prepared, choices, dismissedStyles);
+  const look = useLook(prepared, choices, original);
   const atRest = reply !== undefined && !searching && !choices.sliding;
   useEffect(() => {
     if (atRest) dispatch(noteLookPrice(scanId, look.picks.length > 0 ? priceOfLook(look) : null));

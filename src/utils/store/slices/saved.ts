@@ -49,10 +49,15 @@ export const savedSlice = createSlice({
     ) {
       const { productId, available } = payload;
       const { favourites, entries } = original(confirmed);
-      const favourite = confirmed.favourites[favourites.findIndex((row) => row.productMatchId === productId)];
-      if (favourite) favourite.available = available;
+      // Of a product that has come back, today's price and sizes are not known.
+      const change = { available, today: undefined };
+      favourites.forEach((row, index) => {
+        if (row.productMatchId === productId && row.available !== available)
+          Object.assign(confirmed.favourites[index]!, change);
+      });
       entries.forEach((row, index) => {
-        if (row.refId === productId) Object.assign(confirmed.entries[index]!, { available });
+        if (row.kind === 'product' && row.refId === productId && row.available !== available)
+          Object.assign(confirmed.entries[index]!, change);
       });
     },
     dismissedChanged(state, { payload }: PayloadAction<Dismissal[]>) {
