@@ -218,6 +218,17 @@ export const TOURS: Record<string, Tour> = {
     await step('Remove item', 'Remove this item?', 'remove item');
   },
 
+  async 'product link'(shopper, see, postSite) {
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.button('Paste link').click();
+    await shopper.page.getByRole('textbox').fill(`${postSite}/shop/sweater`);
+    await shopper.button('Preview').click();
+    await step('Analyse', /^Save \$/, 'result, with the original');
+    await shopper.text('Also in this photo').scrollIntoViewIfNeeded();
+    await see('result, also in this photo');
+  },
+
   async sharing(shopper, see, postSite) {
     const { page } = shopper;
     const step = stepper(shopper, see);
