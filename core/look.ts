@@ -3,7 +3,7 @@ import { toMajor, toMinor, type DisplayPrice } from './money.ts';
 import type { Category } from './taxonomy.ts';
 
 /** Under this a card says "Loosely similar", and only the shopper can pick it. */
-export const LOOSE_SIMILARITY = 0.45;
+const LOOSE_SIMILARITY = 0.45;
 
 const EXTRAS: readonly Category[] = ['bag', 'accessory', 'jewellery'];
 const weightOf = (category: Category): number => (EXTRAS.includes(category) ? 1 : 2);

@@ -3,7 +3,7 @@ import * as z from 'zod';
 export const SIZED_CATEGORIES = ['top', 'bottom', 'dress', 'outerwear', 'shoes'] as const;
 export type SizedCategory = (typeof SIZED_CATEGORIES)[number];
 
-export const SIZE_SYSTEMS = ['letters', 'US', 'UK', 'EU', 'waist'] as const;
+const SIZE_SYSTEMS = ['letters', 'US', 'UK', 'EU', 'waist'] as const;
 export type SizeSystem = (typeof SIZE_SYSTEMS)[number];
 
 /** Sizes are never converted between systems, since every brand has its own table. */

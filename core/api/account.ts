@@ -16,7 +16,7 @@ export type AppleSignIn = z.infer<typeof appleSignInSchema>;
 export const sessionSchema = z.object({ userId: idSchema, sessionToken: z.string() });
 export type Session = z.infer<typeof sessionSchema>;
 
-export const budgetMaxSchema = amountSchema.refine((max) => max !== 0, 'Enter a maximum above 0');
+const budgetMaxSchema = amountSchema.refine((max) => max !== 0, 'Enter a maximum above 0');
 
 const settings = z.object({
   currency: currencySchema,

@@ -5,7 +5,7 @@ import { amountSchema, currencySchema, idSchema, textSchema, timeSchema } from '
 import { displayPriceSchema, matchSchema } from './products.ts';
 
 /** Twice the items that a scan can have. */
-export const MAX_CHOSEN = 48;
+const MAX_CHOSEN = 48;
 export const PICK_TITLE_LENGTH = 200;
 
 /** The title names the product once it has left its shop. */

@@ -6,11 +6,11 @@ import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts'
 import { choicesSchema, lookSchema } from './look.ts';
 import { displayPriceSchema, matchSchema } from './products.ts';
 
-export const PHOTO_SOURCES = ['camera', 'upload', 'share_image'] as const;
-export const SOURCE_TYPES = [...PHOTO_SOURCES, 'share_url'] as const;
+const PHOTO_SOURCES = ['camera', 'upload', 'share_image'] as const;
+const SOURCE_TYPES = [...PHOTO_SOURCES, 'share_url'] as const;
 export type SourceType = (typeof SOURCE_TYPES)[number];
 
-export const SCAN_STATUSES = ['pending', 'analysing', 'done', 'failed', 'cancelled'] as const;
+const SCAN_STATUSES = ['pending', 'analysing', 'done', 'failed', 'cancelled'] as const;
 export type ScanStatus = (typeof SCAN_STATUSES)[number];
 
 /** Why an accepted scan failed. None of these uses up one of the day's scans. */
@@ -18,10 +18,10 @@ export const SCAN_FAILURES = ['timeout', 'analysis_failed', 'service_busy', 'con
 export type ScanFailure = (typeof SCAN_FAILURES)[number];
 
 /** Fractions of the upright photo, from its top left corner. */
-export const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
+const boxSchema = z.object({ x: z.number(), y: z.number(), w: z.number(), h: z.number() });
 export type Box = z.infer<typeof boxSchema>;
 
-export const pointSchema = boxSchema.pick({ x: true, y: true });
+const pointSchema = boxSchema.pick({ x: true, y: true });
 export type Point = z.infer<typeof pointSchema>;
 
 export const FILTERS = ['size', 'country', 'second_hand'] as const;
@@ -53,7 +53,7 @@ export const itemSchema = z.object({
 export type Item = z.infer<typeof itemSchema>;
 
 /** Someone in the photo who is large enough to shop. `read` is true once their outfit is among the items. */
-export const personSchema = z.object({ box: boxSchema, read: z.boolean() });
+const personSchema = z.object({ box: boxSchema, read: z.boolean() });
 export type Person = z.infer<typeof personSchema>;
 
 /** A row of GET /scans, and the reply of POST /scans/:id/cancel and /retry. */
@@ -76,7 +76,7 @@ export const scanSummarySchema = z.object({
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
 
 /** The product whose page was scanned. `price` is the shop's own, and null unless the page leaves no doubt of it. */
-export const originalSchema = z.object({
+const originalSchema = z.object({
   title: z.string(),
   brand: z.string().nullable(),
   price: z.number().nullable(),

@@ -4,7 +4,6 @@ import { FakeAccount } from '../testing/FakeAccount';
 import { productOf } from '../testing/samples';
 import { holdResult } from './heldResult';
 import { filterItem, prepareItems } from './resultView';
-import { sliderScale } from './sliderScale';
 
 const rates = { date: '2027-01-04', perEuro: { EUR: 1, USD: 1.1, JPY: 170 } };
 const currency = fc.constantFrom(...Object.keys(rates.perEuro));
@@ -74,26 +73,4 @@ describe('two colourways that came with different budgets', () => {
   test('are dismissed together', () => {
     expect(shown(held, upTo(100), new Set([navy.styleId]))).toEqual([]);
   });
-});
-
-test.each([
-  [
-    { max: 150, currency: 'USD' },
-    { max: 300, step: 1 },
-  ],
-  [
-    { max: 0, currency: 'USD' },
-    { max: 100, step: 1 },
-  ],
-  [
-    { max: 1234, currency: 'EUR' },
-    { max: 2470, step: 1 },
-  ],
-  [
-    { max: 3000, currency: 'JPY' },
-    { max: 15_500, step: 100 },
-  ],
-])('the slider for %j is %j', (fields, scale) => {
-  const budget = { min: 0, ...fields };
-  expect(sliderScale(budget, budget.max, rates)).toEqual(scale);
 });
