@@ -23,7 +23,7 @@ async function shoot({ page }: Shopper, name: string): Promise<void> {
 async function shootTheLook(shopper: Shopper): Promise<void> {
   await shopper.button('Whole look').click();
   await shopper.button(/in total$/).click();
-  await shopper.page.getByRole('textbox').fill('200');
+  await shopper.page.getByRole('textbox').fill('250');
   await shopper.button('Fit the look').click();
   await shopper.all('look-strip').click();
   await shoot(shopper, 'look');
