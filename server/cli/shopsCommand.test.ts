@@ -37,6 +37,22 @@ test('check prints one JSON object, and touches neither the database nor a pictu
   });
 });
 
+test('a format with no place for a currency can be checked without one, but not added', async () => {
+  const files = {
+    'impact.csv': `Unique Merchant SKU,Product Name,Product URL,Image URL,Current Price\na,Skirt,${server.url}/a,${server.url}/a.jpg,32.50`,
+    'export.csv': `Handle,Title,Variant Price,Image Src\na,Skirt,32.50,${server.url}/a.jpg`,
+  };
+  for (const [name, content] of Object.entries(files)) {
+    await writeFile(join(cwd, name), content);
+    const checked = await shops(['check', name, '--json']);
+    assert.partialDeepStrictEqual(JSON.parse(checked.out).products, [{ category: 'bottom', price: 32.5 }]);
+    assert.match(checked.notes, /--currency\. This check takes them as USD/);
+    const added = await shops(['add', name, '--name', 'Acme', '--site', server.url]);
+    assert.deepEqual([added.code, await searchable()], [1, []]);
+    assert.match(added.notes, /give that with --currency/);
+  }
+});
+
 test('check of a long feed is still one JSON object, or a short summary', async () => {
   await writeFile(join(cwd, 'long.tsv'), table(Array.from({ length: 4000 }, (_, index) => row(`n${index}`))));
   assert.equal(JSON.parse((await shops(['check', 'long.tsv', '--json'])).out).products.length, 4000);

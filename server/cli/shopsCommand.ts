@@ -5,12 +5,14 @@ import { isCountry } from '../../core/countries.ts';
 import { isCurrency } from '../../core/money.ts';
 import { TIERS, type Tier } from '../../core/taxonomy.ts';
 import { describeShops } from '../catalogue/describeShops.ts';
+import { UnknownCurrency } from '../catalogue/feed/FeedError.ts';
 import { MAPPABLE } from '../catalogue/feed/FeedRow.ts';
 import { isAddress, type FeedSource } from '../catalogue/feed/FeedSource.ts';
 import { UnknownSite } from '../catalogue/feed/shopifyRows.ts';
 import type { ImportRun } from '../catalogue/importing/applyFeed.ts';
 import { describeReport, describeSkips } from '../catalogue/importing/describeReport.ts';
 import { addShop, refreshShop } from '../catalogue/importing/importShop.ts';
+import type { Spool } from '../catalogue/importing/Spool.ts';
 import { spoolFeed } from '../catalogue/importing/spoolFeed.ts';
 import { printCheckJson, printCheckSummary } from '../catalogue/printCheck.ts';
 import { findShop, removeShop, shopIdOf, type Shop } from '../catalogue/shops.ts';
@@ -114,19 +116,30 @@ async function add(
   context.print(describeReport(shop.name, await addShop(await importRun(context), shop, force)));
 }
 
-async function check(
-  { cwd, fetch, signal, note, print }: CommandContext,
-  feed: string,
-  { json, ...options }: FeedOptions & { json?: boolean },
-): Promise<void> {
-  const source = sourceOf(feed, cwd, options);
-  const access = { fetch, signal, onProgress: note };
-  using spool = await spoolFeed(source, access).catch((error) => {
+/** Some files lack a setting that only an import needs. A check names it, and goes on without. */
+async function spoolForCheck(source: FeedSource, context: CommandContext): Promise<Spool> {
+  const { fetch, signal, note } = context;
+  try {
+    return await spoolFeed(source, { fetch, signal, onProgress: note });
+  } catch (error) {
+    if (error instanceof UnknownCurrency) {
+      note(`${error.message} This check takes them as USD.`);
+      return spoolForCheck({ ...source, currency: 'USD' }, context);
+    }
     if (!(error instanceof UnknownSite)) throw error;
     // A check shows no links, so any address will do.
     note(error.message);
-    return spoolFeed({ ...source, site: 'https://shop.invalid' }, access);
-  });
+    return spoolForCheck({ ...source, site: 'https://shop.invalid' }, context);
+  }
+}
+
+async function check(
+  context: CommandContext,
+  feed: string,
+  { json, ...options }: FeedOptions & { json?: boolean },
+): Promise<void> {
+  const { cwd, note, print } = context;
+  using spool = await spoolForCheck(sourceOf(feed, cwd, options), context);
   await (json ? printCheckJson : printCheckSummary)(spool, print);
   if (json && spool.skipCounts().length > 0) note(describeSkips(spool.skipCounts()).join('\n'));
 }

@@ -19,3 +19,10 @@ export const tooManyRows = (): FeedError =>
 
 export const feedTooLarge = (): FeedError =>
   new FeedError(`The feed is larger than the limit of ${FEED_MAX_BYTES / 1e9} GB.`);
+
+/** Of a format that has no place for one, so that every row would be skipped. */
+export class UnknownCurrency extends FeedError {
+  constructor() {
+    super('This file does not say which currency its prices are in. To add it, give that with --currency.');
+  }
+}

@@ -112,4 +112,6 @@ export interface Reading {
   mapped: string[];
   /** The shop's address, which Shopify's files do not hold. */
   site: string | undefined;
+  /** For prices that name none. */
+  currency: string | undefined;
 }

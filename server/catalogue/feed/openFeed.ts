@@ -56,7 +56,11 @@ async function* rowsOf(bytes: Readable, reading: Reading): AsyncGenerator<FeedRo
 export async function openFeed(feed: FeedSource, access: FeedAccess): Promise<OpenFeed> {
   const address = sourceUrl(feed.source);
   const currency = feed.currency ?? undefined;
-  const reading = { columns: columnsWith(feed.columns ?? {}), mapped: Object.values(feed.columns ?? {}) };
+  const reading = {
+    columns: columnsWith(feed.columns ?? {}),
+    mapped: Object.values(feed.columns ?? {}),
+    currency,
+  };
   if (address.protocol === 'file:') {
     const bytes = await openFile(feed.source, access.signal);
     return { base: address, currency, rows: rowsOf(bytes, { ...reading, site: feed.site ?? undefined }) };

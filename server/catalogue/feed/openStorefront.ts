@@ -73,7 +73,7 @@ export async function openStorefront(
   }
 
   async function* rows(): AsyncGenerator<FeedRow> {
-    const reading = { columns: columnsWith(), mapped: [], site: address.origin };
+    const reading = { columns: columnsWith(), mapped: [], site: address.origin, currency };
     let row = 0;
     let previousStart = '';
     for (let page = 1; page <= MAX_PRODUCTS / PAGE_SIZE; page++) {

@@ -1,3 +1,4 @@
+import { UnknownCurrency } from './FeedError.ts';
 import { columnName, type Fields, type Reading } from './FeedRow.ts';
 import { optionFields, productLink, variantInStock } from './shopifyRows.ts';
 import type { Table } from './tableHeader.ts';
@@ -32,7 +33,8 @@ export const isShopifyExport = (names: string[]): boolean =>
     : names.includes('urlhandle') && names.includes('price');
 
 /** A product's first row holds what its variants share. Later rows add a variant, or only a picture. */
-export function shopifyExportTable(headings: string[], { site }: Reading): Table {
+export function shopifyExportTable(headings: string[], { site, currency }: Reading): Table {
+  if (!currency) throw new UnknownCurrency();
   const names = headings.map(columnName);
   const cell = (cells: string[], ...candidates: string[]): string | undefined =>
     candidates.map((name) => cells[names.indexOf(name)]?.trim()).find(Boolean);

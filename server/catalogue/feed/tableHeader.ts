@@ -1,5 +1,5 @@
 import { cleanText } from '../offers/cleanText.ts';
-import { FeedError } from './FeedError.ts';
+import { FeedError, UnknownCurrency } from './FeedError.ts';
 import { columnName, MAPPABLE, toFields, type FeedRow, type Reading } from './FeedRow.ts';
 import { RAKUTEN_HEADER, rakutenTable } from './rakuten.ts';
 import { isShopifyExport, shopifyExportTable } from './shopifyExport.ts';
@@ -42,7 +42,7 @@ function unpack(cell = ''): Map<string, string> {
   return new Map(pairs.map(([name = '', value = '']) => [columnName(name), value]));
 }
 
-function plainTable(headings: string[], { columns, mapped }: Reading): Table {
+function plainTable(headings: string[], { columns, mapped, currency }: Reading): Table {
   const names = headings.map(columnName);
   const absent = mapped.filter((heading) => !names.includes(columnName(heading)));
   if (absent.length > 0)
@@ -56,6 +56,9 @@ function plainTable(headings: string[], { columns, mapped }: Reading): Table {
     .filter(([, candidates]) => candidates.length > 0);
   const missing = REQUIRED.filter((name) => !present.some(([field]) => field === MAPPABLE[name]));
   if (missing.length > 0) throw missingColumns(missing, headings);
+  // Impact's prices are bare numbers, and its column for their currency is optional.
+  const isImpact = present.some(([field, [name]]) => field === 'price' && name === 'currentprice');
+  if (isImpact && !currency && !present.some(([field]) => field === 'currency')) throw new UnknownCurrency();
   for (const [field, [name]] of present) {
     // Google lets product_type repeat, and reads the first.
     if (
