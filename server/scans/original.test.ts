@@ -7,7 +7,7 @@ import { at, PROBE, recipeWithFloor } from '../catalogue/search/testing/searchTe
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { file, jsonLd, page } from '../links/testing/fakeWeb.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
-import { alsoFinding, originalOf, withItem } from './original.ts';
+import { alsoFinding, originalOf, toOriginal, withItem } from './original.ts';
 import { claimScan, finishScan, showItems } from './scanState.ts';
 import { drawnOutfit, startScan } from './testing/scanning.ts';
 
@@ -112,9 +112,21 @@ const named = (title) => originalOf({ title, brand: null, filing: '', price: nul
 
 test('a product that its page does not name is a piece only if one stands out', () => {
   const [coat, shoes, skirt] = [item('outerwear', 0.7), item('shoes', 0.1), item('bottom', 0.5)];
-  assert.equal(withItem(named('The Margot'), [shoes, coat]).itemId, coat.id);
-  assert.equal(withItem(named('The Margot'), [skirt, coat]).itemId, undefined);
-  assert.equal(withItem(named('Leather Wallet'), [coat]).itemId, undefined);
+  assert.equal(withItem(named('The Margot'), [shoes, coat]).piece.id, coat.id);
+  assert.equal(withItem(named('The Margot'), [skirt, coat]).piece, undefined);
+  assert.equal(withItem(named('Leather Wallet'), [coat]).piece, undefined);
+});
+
+test("the saving follows the product through a shopper's corrections, and never moves to another piece", () => {
+  const [dress, shoes] = [item('dress', 0.8), item('shoes', 0.1)];
+  const original = withItem(named('Slip Dress'), [dress, shoes]);
+  const pieceAmong = (...items) => toOriginal(original, { url: shop.url, items }, 'USD', null).itemId;
+  const pointedAgain = item('dress', 0.78);
+  assert.equal(pieceAmong({ ...dress, category: 'top' }, shoes), dress.id);
+  assert.equal(pieceAmong({ ...dress, box: item('dress', 0.3).box }, shoes), dress.id);
+  assert.equal(pieceAmong(shoes, pointedAgain), pointedAgain.id);
+  assert.equal(pieceAmong({ ...shoes, id: dress.id }), null);
+  assert.equal(pieceAmong(shoes, item('dress', 0.2)), null);
 });
 
 test('a named product that the detector took for something else replaces that', async () => {

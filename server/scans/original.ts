@@ -8,14 +8,16 @@ import type { PageProduct } from '../links/pageProduct.ts';
 import type { Detector } from '../vision/types.ts';
 import type { StoredItem } from './tables.ts';
 
+type Piece = Pick<StoredItem, 'id' | 'category' | 'box'>;
+
 export interface StoredOriginal {
   title: string;
   brand: string | null;
   price: Money | null;
   /** What the page's words say that it is. */
   garment: Garment | 'unnamed' | 'other';
-  /** Set when the scan is done, if one of its items is the product. */
-  itemId?: string;
+  /** Set when the scan is done, if one of its items is the product. The shopper may change that item afterwards. */
+  piece?: Piece;
 }
 
 /** A piece that overlaps the product's this much is the product under another name. */
@@ -42,21 +44,38 @@ export function alsoFinding(detector: Detector, original: StoredOriginal | null)
   };
 }
 
-export function withItem(original: StoredOriginal, items: readonly StoredItem[]): StoredOriginal {
-  const { garment } = original;
+function findPiece({ garment }: StoredOriginal, items: readonly StoredItem[]): StoredItem | undefined {
   const largestFirst = items.toSorted((a, b) => areaOf(b.box) - areaOf(a.box));
   if (typeof garment === 'object') {
     const alike = largestFirst.filter(({ category }) => category === garment.category);
-    return { ...original, itemId: (alike.find(({ kind }) => kind === garment.kind) ?? alike[0])?.id };
+    return alike.find(({ kind }) => kind === garment.kind) ?? alike[0];
   }
   const [largest, next] = largestFirst;
   const standsOut = largest && (!next || areaOf(largest.box) >= STANDS_OUT * areaOf(next.box));
-  return garment === 'unnamed' && standsOut ? { ...original, itemId: largest.id } : original;
+  return garment === 'unnamed' && standsOut ? largest : undefined;
+}
+
+export function withItem(original: StoredOriginal, items: readonly StoredItem[]): StoredOriginal {
+  const item = findPiece(original, items);
+  return item ? { ...original, piece: { id: item.id, category: item.category, box: item.box } } : original;
+}
+
+/**
+ * The item that is the product today has two of its id, category and place. So it may be renamed, boxed anew, or
+ * removed and pointed at again, but one whose box was moved to another piece claims no saving.
+ */
+function itemOf(piece: Piece, items: readonly StoredItem[]): StoredItem | undefined {
+  const isThere = ({ box }: StoredItem): boolean => overlapOf(box, piece.box) >= SAME_PIECE;
+  const isAlike = ({ category }: StoredItem): boolean => category === piece.category;
+  return (
+    items.find((item) => item.id === piece.id && (isThere(item) || isAlike(item))) ??
+    items.find((item) => isThere(item) && isAlike(item))
+  );
 }
 
 /** As the API gives it, for a shopper who pays in `currency`. */
 export function toOriginal(
-  { title, brand, price, itemId }: StoredOriginal,
+  { title, brand, price, piece }: StoredOriginal,
   { url, items }: { url: string; items: readonly StoredItem[] },
   currency: string,
   rates: Rates,
@@ -68,6 +87,6 @@ export function toOriginal(
     currency: price?.currency ?? null,
     url,
     displayPrice: price && displayPrice(price, currency, rates),
-    itemId: items.find(({ id }) => id === itemId)?.id ?? null,
+    itemId: (piece && itemOf(piece, items)?.id) ?? null,
   };
 }

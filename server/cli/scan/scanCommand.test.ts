@@ -261,4 +261,7 @@ test("a product's page is headed by the original, and opens on that piece with w
     out,
     /\n {2}The original: Wide Jeans, 890\.00 USD\n.*\/jeans\n.*\(bottom\)\n.*dupe.*save 850\.00 USD.*\n.*\n {2}Also in this photo\n/,
   );
+
+  const [pointed] = (await scan([`${site.url}/jeans`, '--at', '0.01,0.01', '--json'])).scans;
+  assert.deepEqual([pointed.items, pointed.original.itemId], [[], null]);
 });

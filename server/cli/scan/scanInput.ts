@@ -22,6 +22,8 @@ export interface InputScanner {
   services: Pick<Services, 'db' | 'publicUrl' | 'fetch' | 'now'>;
   vision: Vision;
   detector: Detector;
+  /** The detector gives only the piece at one point, which need not be a linked page's product. */
+  isPointed: boolean;
   shopper: Shopper;
   /** The most that the whole look may cost. */
   total?: number;
@@ -56,7 +58,7 @@ async function readPhotoFile(path: string): Promise<Photo> {
 
 /** A whole scan of a file or a link, with no account. Nothing of it is stored. */
 export async function scanInput(input: string, scanner: InputScanner): Promise<InputResult> {
-  const { services, vision, detector, shopper, total = null, rates, cwd, signal } = scanner;
+  const { services, vision, detector, isPointed, shopper, total = null, rates, cwd, signal } = scanner;
   signal.throwIfAborted();
   const path = resolve(cwd, input);
   const isLink = findLink(input) !== null && !existsSync(path);
@@ -89,13 +91,13 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     deadline = AbortSignal.timeout(SCAN_DEADLINE_MS);
     const analysis = await analysePhoto(photo, {
       vision,
-      detector: alsoFinding(detector, sold),
+      detector: isPointed ? detector : alsoFinding(detector, sold),
       signal: AbortSignal.any([signal, deadline]),
     });
     const original =
       sold &&
       toOriginal(
-        withItem(sold, analysis.items),
+        isPointed && sold.garment === 'unnamed' ? sold : withItem(sold, analysis.items),
         { url: url!, items: analysis.items },
         shopper.budget.currency,
         rates,

@@ -67,7 +67,7 @@ export async function* scanInputs(
   const chosen = await chooseDetector({ ...services, settings }, vision);
   const detector = directed ?? chosen.detector();
 
-  const scanner = { services, vision, detector, shopper, total, rates, cwd, signal };
+  const scanner = { services, vision, detector, isPointed: !!options.at, shopper, total, rates, cwd, signal };
   const limit = pLimit(chosen.scansAtOnce);
   const results = inputs.map((input) => limit(() => scanInput(input, scanner)));
   // An interruption rejects them all, and only the first is awaited.
