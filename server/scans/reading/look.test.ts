@@ -133,6 +133,13 @@ test('a fixed pick that sells out is named, and its item is fitted anew', async 
   assert.deepEqual([pricesOf(refitted), refitted.look.lost], [[30, 20, 60], picks]);
 });
 
+test('a pick from before its item became another kind of thing is not said to have sold out', async () => {
+  const { ids, read, choose } = await scanned();
+  await choose({ total: totalOf(130), picks: [pick(ids.top, jeans)] });
+  const refitted = await read();
+  assert.deepEqual([pricesOf(refitted), refitted.look.lost], [[30, 20, 60], []]);
+});
+
 test('choices made earlier do not replace later ones, whichever arrive first', async () => {
   const { choose } = await scanned();
   await choose({ total: totalOf(200), changedAt: '2027-01-05T12:00:00Z' });

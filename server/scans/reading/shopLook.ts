@@ -1,4 +1,4 @@
-import type { Choices, ScanLook } from '../../../core/api/look.ts';
+import type { Choices, FixedPick, ScanLook } from '../../../core/api/look.ts';
 import type { Match } from '../../../core/api/products.ts';
 import type { Item, Original } from '../../../core/api/scans.ts';
 import { planLooks } from '../../../core/look.ts';
@@ -9,6 +9,7 @@ import { findMatches } from '../../catalogue/search/findMatches.ts';
 import { findOptions, matchesOf } from '../../catalogue/search/findOptions.ts';
 import type { Searching } from '../../catalogue/search/Search.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
+import type { Db } from '../../db/tables.ts';
 import type { StoredItem } from '../tables.ts';
 import type { Analysis } from '../worker/analysePhoto.ts';
 
@@ -64,6 +65,29 @@ function fit(items: Item[], fixed: (Match | undefined)[], wishes: Wishes, curren
 export const unshopped = (items: StoredItem[], limit: number | null, currency: string): Shopped =>
   fit(items.map(toItem), [], { limit, picks: [], skips: [] }, currency);
 
+/** A pick from before its item was given another category is passed over. Calling it lost would be untrue. */
+async function picksThatStand(
+  db: Db,
+  { items, probes }: Pick<Analysis, 'items' | 'probes'>,
+  picks: FixedPick[],
+): Promise<FixedPick[]> {
+  if (picks.length === 0) return picks;
+  const products = await db
+    .selectFrom('product')
+    .select(['id', 'category'])
+    .where(
+      'id',
+      'in',
+      picks.map(({ productId }) => productId),
+    )
+    .execute();
+  return picks.filter(({ itemId, productId }) => {
+    const product = products.find(({ id }) => id === productId);
+    const searched = probes[items.findIndex(({ id }) => id === itemId)];
+    return !product || searched?.some(({ category }) => category === product.category);
+  });
+}
+
 /** Searches for each item's lookalikes and fits the look, with no model call. */
 export async function shopLook(
   services: Searching,
@@ -77,9 +101,10 @@ export async function shopLook(
 ): Promise<Shopped> {
   // Asked first: a reading that ends during the search must not pass an early result off as complete.
   const stillReading = await isStillReading(services.db, version);
+  const picks = await picksThatStand(services.db, { items, probes }, wishes.picks);
   const searches = items.map(async (stored, index) => {
     const query = { version, probes: probes[index]! };
-    const picked = wishes.picks.find(({ itemId }) => itemId === stored.id);
+    const picked = picks.find(({ itemId }) => itemId === stored.id);
     const toBeat = original?.itemId === stored.id ? original.displayPrice : null;
     const buyer = toBeat ? { ...shopper, budget: cheaperThan(toBeat, shopper.budget) } : shopper;
     const [found, options, [fixed]] = await Promise.all([
@@ -96,7 +121,7 @@ export async function shopLook(
   const shopped = fit(
     found.map(({ item }) => item),
     found.map(({ fixed }) => fixed),
-    wishes,
+    { ...wishes, picks },
     shopper.budget.currency,
   );
   return { ...shopped, stillReading };
