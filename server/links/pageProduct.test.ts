@@ -33,6 +33,7 @@ async function read(answer, link = LINK) {
 const TITLE = '<title>Silk Slip Dress | Maison</title>';
 const HEAD = TITLE + ogImage('/dress.jpg');
 const meta = (property, content) => `<meta property="${property}" content="${content}">`;
+const tagged = (amount) => meta('product:price:amount', amount) + meta('product:price:currency', 'USD');
 const offer = (price, more) => ({ '@type': 'Offer', price, priceCurrency: 'USD', ...more });
 const product = (offers, more) => ({ '@type': 'Product', name: 'Silk Slip Dress', offers, ...more });
 const related = product(offer(45), { name: 'Silk Dress', image: '/brand.jpg' });
@@ -136,6 +137,24 @@ for (const [what, expected, body, link] of [
     'in JSON-LD with a line break and a comment',
     8400,
     `<script type="application/ld+json">//<![CDATA[\n${JSON.stringify(product(offer(84))).replace('Slip ', 'Slip\n')}\n//]]></script>`,
+  ],
+  ['under a former one in Open Graph', 8400, jsonLd(product(offer(84))) + tagged(120)],
+  [
+    'above a sold-out size in Open Graph',
+    9000,
+    jsonLd(product([offer(80, { availability: 'OutOfStock' }), offer(90)])) + tagged(80),
+  ],
+  [
+    'that Open Graph gives as a deep sale',
+    3000,
+    jsonLd(product(offer(30))) + tagged(120) + meta('product:sale_price:amount', '30'),
+  ],
+  ['that Open Graph puts lower', null, jsonLd(product(offer(120))) + tagged(84)],
+  ['that Open Graph puts far higher', null, jsonLd(product(offer(90))) + tagged(400)],
+  [
+    'among others outside any item',
+    null,
+    `${meta('og:type', 'product')}<meta itemprop="priceCurrency" content="USD"><b itemprop="price">84</b><b itemprop="price">60</b>`,
   ],
   ['that is itself crossed out', null, `${jsonLd(product(offer(120)))}<s>$120</s> $84`],
   [

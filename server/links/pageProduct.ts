@@ -81,19 +81,22 @@ function ownProducts(markup: Markup, url: URL, headings: Headings): Thing[] {
 const openGraph = (markup: Markup, name: string): string =>
   markup.first(`product:${name}`) || markup.first(`og:${name}`);
 
-function offersOf(products: Thing[], url: URL): Thing[] {
+function offersOf(products: Thing[]): Thing[] {
   const variants = products
     .flatMap((product) => [product, ...thingsOf(product, 'hasVariant')])
     .slice(0, MAX_VALUES);
   const direct = variants
     .flatMap((variant) => [variant, ...thingsOf(variant, 'offers')])
     .slice(0, MAX_VALUES);
-  const offers = direct
+  return direct
     .flatMap((offer) => [offer, ...(variants.includes(offer) ? [] : thingsOf(offer, 'offers'))])
     .filter((offer) =>
       ['price', 'lowPrice', 'priceSpecification'].some((name) => valuesOf(offer, name).length > 0),
     );
-  // A link may name one size or colour.
+}
+
+/** The size or colour that the link names, or else those in stock. */
+function offersMeant(offers: Thing[], url: URL): Thing[] {
   const linked = offers.filter(
     (offer) => url.search && URL.parse(textOf(offer, 'url') || '/', url.href)?.search === url.search,
   );
@@ -124,19 +127,30 @@ function money(amount: string, currency: string): Money[] {
   return price instanceof Skip ? [] : [price];
 }
 
+/**
+ * Open Graph often keeps the price from before a sale. One far above the markup's is the price of something else, as
+ * a bid and an estimate are. One below it that no offer has is a sale that the markup has missed.
+ */
+function contradicts(tagged: number, lowest: number, offered: number[]): boolean {
+  return !offered.includes(tagged) && (tagged < lowest || tagged > WIDEST_RANGE * lowest);
+}
+
 /** The lowest that is asked today, so that a saving is never overstated. */
-function priceOf(markup: Markup, offers: Thing[]): Money | null {
+function priceOf(markup: Markup, offers: Thing[], url: URL): Money | null {
   const currency = openGraph(markup, 'price:currency');
   const onSale = money(
     openGraph(markup, 'sale_price:amount'),
     openGraph(markup, 'sale_price:currency') || currency,
   );
-  const marked = offers
-    .slice(0, MAX_VALUES)
-    .flatMap(statedPrices)
-    .slice(0, MAX_VALUES)
-    .flatMap(([amount, stated]) => money(amount, stated || currency));
-  const regular = marked.length > 0 ? marked : money(openGraph(markup, 'price:amount'), currency);
+  const pricesOf = (some: Thing[]): Money[] =>
+    some
+      .slice(0, MAX_VALUES)
+      .flatMap(statedPrices)
+      .slice(0, MAX_VALUES)
+      .flatMap(([amount, stated]) => money(amount, stated || currency));
+  const marked = pricesOf(offersMeant(offers, url));
+  const tagged = money(openGraph(markup, 'price:amount'), currency);
+  const regular = marked.length > 0 ? marked : tagged;
   const [first] = [...regular, ...onSale];
   if (!first) return null;
 
@@ -151,8 +165,12 @@ function priceOf(markup: Markup, offers: Thing[]): Money | null {
   const [sale = Infinity] = asked(onSale);
   const lowest = amounts.reduce((a, b) => Math.min(a, b), Infinity);
   if (sale < lowest) return { minor: sale, currency: first.currency };
-  const isOnePrice = amounts.length > 0 && amounts.every((amount) => amount <= WIDEST_RANGE * lowest);
-  return isOnePrice ? { minor: lowest, currency: first.currency } : null;
+  // Outside any item, nothing says that two prices are of one product.
+  const highest = offers.includes(markup.loose) ? lowest : WIDEST_RANGE * lowest;
+  const isOnePrice = amounts.length > 0 && amounts.every((amount) => amount <= highest);
+  const isDisputed =
+    sale !== lowest && asked(tagged).some((amount) => contradicts(amount, lowest, asked(pricesOf(offers))));
+  return isOnePrice && !isDisputed ? { minor: lowest, currency: first.currency } : null;
 }
 
 /** From schema.org markup, or else Open Graph. Null if the page is not that of one product. */
@@ -163,8 +181,8 @@ export function pageProduct(
 ): { product: PageProduct; pictures: string[] } | null {
   const own = ownProducts(markup, url, headings);
   const hasProducts = productsIn(markup.things).length > 0;
-  const offers = offersOf(own.length > 0 || hasProducts ? own : [markup.loose], url);
-  const price = priceOf(markup, offers);
+  const offers = offersOf(own.length > 0 || hasProducts ? own : [markup.loose]);
+  const price = priceOf(markup, offers, url);
   if (own.length === 0 && !price && !/^(og:)?product(\.item)?$/i.test(markup.first('og:type'))) return null;
 
   const firstOf = (name: string): string | undefined =>
