@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import type { Db } from '../../db/tables.ts';
 import { messageOf } from '../../errors.ts';
 import { FeedError } from '../feed/FeedError.ts';
@@ -119,16 +118,17 @@ export async function addShop(run: ImportRun, shop: Shop, force = false): Promis
   });
 }
 
-async function noteFailure(db: Db, shopId: string, error: unknown, now: Date): Promise<void> {
+/** `shop` is as it was before this refresh, which may have cleared `failingSince` and then failed to write. */
+async function noteFailure(db: Db, shop: StoredShop, error: unknown, now: Date): Promise<void> {
   await db
     .updateTable('shop')
     .set({
       error: messageOf(error),
       attemptedAt: now,
-      failingSince: sql`coalesce(failing_since, ${now})`,
+      failingSince: shop.failingSince ?? now,
       ...(error instanceof FeedShrank ? error.shrinkage : NOT_SHRUNK),
     })
-    .where('id', '=', shopId)
+    .where('id', '=', shop.id)
     .execute();
   await suspendFailingShops(db, now);
 }
@@ -146,7 +146,7 @@ async function refreshLocked(run: ImportRun, shopId: string, force: boolean): Pr
     return await importSpool(run, shop, spool, force);
   } catch (error) {
     if (run.signal.aborted) throw error;
-    await noteFailure(db, shopId, error, now());
+    await noteFailure(db, shop, error, now());
     throw error;
   }
 }

@@ -114,9 +114,13 @@ test('an import stops with the cause before the disk is full, and resumes once t
   syncBuiltinESMExports();
   publish([row('a'), row('b')]);
   const failure = await refreshShop(onDisk, shop.id).catch((error) => error);
+  const { failingSince } = await findShop(db, shop.id);
+  advanceClock(24 * HOUR);
+  await assert.rejects(refreshShop(onDisk, shop.id));
   nearlyFull.mock.restore();
   syncBuiltinESMExports();
   assert.match(failure.message, /nearly full, with 25 MB free/);
+  assert.deepEqual((await findShop(db, shop.id)).failingSince, failingSince);
   assert.equal(await skus(), 'a');
   await refreshShop(run, shop.id);
   assert.equal(await skus(), 'ab');
