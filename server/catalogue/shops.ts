@@ -60,6 +60,11 @@ export async function removeShop(db: Db, shopId: string, now: Date): Promise<voi
         .where('id', 'in', batch)
         .executeTakeFirstOrThrow();
       if (numUpdatedRows === BigInt(REMOVAL_BATCH)) return false;
+      // The queue goes with the shop, and nothing else says which vectors are of an earlier picture.
+      await sql`
+        delete from product_vector using vector_due due
+        where due.shop_id = ${shopId} and (product_vector.product_id, product_vector.version) = (due.product_id, due.version)
+      `.execute(transaction);
       await transaction.deleteFrom('shop').where('id', '=', shopId).execute();
       return true;
     });

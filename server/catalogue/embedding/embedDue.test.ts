@@ -3,10 +3,11 @@ import { test } from 'node:test';
 import { eventually } from '../../scans/testing/scanning.ts';
 import { addShop, refreshShop } from '../importing/importShop.ts';
 import { productPictureBlob } from '../productPicture.ts';
+import { removeShop } from '../shops.ts';
 import { row } from '../testing/feeds.ts';
 import { openTestCatalogue } from '../testing/openTestCatalogue.ts';
 import { embedDue } from './embedDue.ts';
-import { claim, dueRows, isStillReading } from './vectorsDue.ts';
+import { claim, dueRows, isStillReading, queueCatalogue } from './vectorsDue.ts';
 
 const { services, vision, run, embedded, publish, searchable } = await openTestCatalogue();
 const { db, blobs } = services;
@@ -75,6 +76,18 @@ test('a picture that changes while it is embedded ends with the vector of the ne
   );
   const { embedding } = await db.selectFrom('productVector').select('embedding').executeTakeFirstOrThrow();
   assert.equal(JSON.parse(embedding).indexOf(1), 1);
+});
+
+test('a shop that is removed with vectors still due gets them when it is added again', async () => {
+  const shop = publish([row('a')]);
+  await addShop(run, shop);
+  publish([row('a', { image_link: 'images/c.jpg' }), row('b')]);
+  await refreshShop(storeOnly, shop.id);
+  await removeShop(db, shop.id, new Date());
+  await queueCatalogue(db, version);
+  embedded.length = 0;
+  await addShop(run, shop);
+  assert.deepEqual([(await searchable()).length, embedded.length], [2, 2]);
 });
 
 test('a picture that is lost or damaged before it is embedded holds nothing up, and a refresh mends it', async () => {

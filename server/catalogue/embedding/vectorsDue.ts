@@ -35,7 +35,10 @@ const LACKS_VECTOR = sql`not exists (
   select from product_vector where product_id = product.id and version = recipe.version
 )`;
 
-/** Queues, for every recipe, the `changed` products and any of the others that has no vector. */
+/**
+ * Queues, for every recipe, the `changed` products and any of the others that has no vector. One that was queued
+ * while its shop was removed becomes that shop's again.
+ */
 export async function queueProducts(
   db: Db,
   { ids, changed, awaited }: { ids: string[]; changed: string[]; awaited: boolean },
@@ -44,8 +47,9 @@ export async function queueProducts(
     insert into vector_due (product_id, version, shop_id, awaited)
     select id, version, shop_id, ${awaited} from product, recipe
     where id = any(${ids}::uuid[]) and (id = any(${changed}::uuid[]) or ${LACKS_VECTOR})
-    on conflict (product_id, version) do update set turn = default, lost = false, claimed_until = null
-      where excluded.product_id = any(${changed}::uuid[])
+    on conflict (product_id, version) do update
+      set turn = default, lost = false, claimed_until = null, shop_id = excluded.shop_id, awaited = vector_due.awaited or excluded.awaited
+      where excluded.product_id = any(${changed}::uuid[]) or vector_due.shop_id is null
   `.execute(db);
 }
 
