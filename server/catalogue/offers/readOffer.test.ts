@@ -76,6 +76,7 @@ for (const [title, productType, category, kind, more] of [
   ['Leather Pouch', '', 'bag', 'clutch'],
   ['Wool Suit', '', 'outerwear', 'blazer'],
   ['Linen Co-ord Set', '', 'dress', 'dress'],
+  ['Velour Tracksuit', '', 'outerwear', null],
   ['Basket Bag', '', 'bag', null],
   ['Pull-On Jeans', '', 'bottom', 'jeans'],
   ['Bijou Dress', '', 'dress', 'dress'],
