@@ -1,12 +1,12 @@
 import { setImmediate as breathe } from 'node:timers/promises';
-import { NIL, v5 as uuid } from 'uuid';
+import { NIL, parse as uuidBytes, v5 as uuid } from 'uuid';
 import { FeedError, tooManyRows } from '../feed/FeedError.ts';
 import type { FeedAccess, FeedSource } from '../feed/FeedSource.ts';
 import { FEED_MAX_ROWS } from '../feed/limits.ts';
 import { openFeed } from '../feed/openFeed.ts';
 import { UNNAMED } from '../offers/classify.ts';
 import { priceAt } from '../offers/pricing.ts';
-import { readOffer } from '../offers/readOffer.ts';
+import { readOffer, type Offer } from '../offers/readOffer.ts';
 import { Skip } from '../offers/Skip.ts';
 import { Spool } from './Spool.ts';
 
@@ -25,15 +25,16 @@ const ROWS_BETWEEN_NOTES = 100_000;
 async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Promise<void> {
   const { shopId = NIL, now = new Date(), signal, onProgress } = options;
   const feed = await openFeed(source, options);
+  // The library turns text into bytes slowly.
+  const namespace = uuidBytes(shopId);
+  const idOf = ({ colourway }: Offer): string => uuid(Buffer.from(colourway), namespace);
   for await (const entry of feed.rows) {
     const { row } = entry;
     const offer = 'fault' in entry ? new Skip(entry.fault) : readOffer(entry.fields, feed);
     if (offer instanceof Skip) spool.skip(row, offer);
     else if (offer.doubt === 'unnamed' && !options.seesPictures)
       spool.skip(row, new Skip(`${UNNAMED}; an import will go by the picture`, offer.title));
-    else if (
-      !spool.add({ id: uuid(offer.colourway, shopId), row, offer }, priceAt(offer, now.getTime()).price)
-    ) {
+    else if (!spool.add({ id: idOf(offer), row, offer }, priceAt(offer, now.getTime()).price)) {
       spool.skip(row, new Skip('an earlier row gives this id to another product', offer.sku));
     }
 

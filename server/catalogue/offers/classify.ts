@@ -2,6 +2,7 @@ import { CATEGORY_OF_KIND, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import { taxonomySense } from './googleTaxonomy.ts';
 import { groupOf, LEFT_OUT, termsIn, type LeftOut, type Mention, type Sense } from './lexicon.ts';
+import { Remembered } from './Remembered.ts';
 import { Skip } from './Skip.ts';
 
 export interface Wording {
@@ -105,16 +106,7 @@ function findShelf({ productType, taxonomy, tags }: Wording, isFrench: boolean):
   return { senses: shelfOf(tags, isFrench).senses.filter((sense) => !isLeftOut(sense)), isOpen: true };
 }
 
-const SHELVES_KEPT = 2000;
-const shelves = new Map<string, Shelf>();
-
-/** A feed repeats a few filings over all its rows. */
-function keptShelf(wording: Wording, isFrench: boolean): Shelf {
-  const key = `${isFrench}\n${wording.productType}\n${wording.taxonomy}\n${wording.tags}`;
-  if (shelves.size >= SHELVES_KEPT) shelves.clear();
-  if (!shelves.has(key)) shelves.set(key, findShelf(wording, isFrench));
-  return shelves.get(key)!;
-}
+const shelves = new Remembered<Shelf>();
 
 /** What the title alone says, with the filing to choose among a word's senses. */
 function senseOfTitle(
@@ -187,7 +179,8 @@ export function classify(wording: Wording): Classified | Skip {
   // A brand may be named after a garment: "Pepe Jeans".
   const title = wording.brand ? wording.title.replace(wording.brand, ' ') : wording.title;
   const isFrench = FRENCH.test(`${title} ${wording.productType} ${wording.taxonomy}`);
-  const shelf = keptShelf(wording, isFrench);
+  const filing = `${isFrench}\n${wording.productType}\n${wording.taxonomy}\n${wording.tags}`;
+  const shelf = shelves.get(filing, () => findShelf(wording, isFrench));
   const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], wording.title);
   if (isAllLeftOut(shelf.senses)) return leftOut(shelf.senses[0]!);
 

@@ -9,6 +9,7 @@ import { classify, UNNAMED, type Garment, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
 import { LEFT_OUT } from './lexicon.ts';
 import { readPricing, type Pricing } from './pricing.ts';
+import { Remembered } from './Remembered.ts';
 import { Skip } from './Skip.ts';
 
 /** One row, understood. */
@@ -100,6 +101,8 @@ function garmentOf(
   return seemsWorn ? { category: 'top', kind: null, doubt: 'unnamed' } : named;
 }
 
+const sizes = new Remembered<ShopSize | null>();
+
 export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
   const text = (value: string | undefined): string => (value ? cleanText(value) : '');
   const sku = text(fields.id);
@@ -132,11 +135,10 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     wording.taxonomy,
     text(fields.tags),
   ]);
-  const size = readShopSize(sizeText, {
-    category: garment.category,
-    department,
-    system: fields.sizeSystem,
-  });
+  const sizing = { category: garment.category, department, system: text(fields.sizeSystem) };
+  const size = sizes.get(`${sizing.category} ${department} ${sizing.system}\n${sizeText}`, () =>
+    readShopSize(sizeText, sizing),
+  );
   if (!size) return new Skip(LEFT_OUT.children, `${title}, size ${sizeText}`);
   const pricing = readPricing(fields, feed.currency);
   if (pricing instanceof Skip) return pricing;
