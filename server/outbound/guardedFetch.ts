@@ -27,7 +27,7 @@ export interface Fetched {
 /** A GET to an address that came from outside. Any status is a reply; everything else is a FetchFailure. */
 export type GuardedFetch = (url: string | URL, limits: FetchLimits) => Promise<Fetched>;
 
-export const USER_AGENT = 'Mozilla/5.0 (compatible; OutfitFinder/1.0)';
+const USER_AGENT = 'Mozilla/5.0 (compatible; OutfitFinder/1.0)';
 const MAX_HOPS = 5;
 const REDIRECTS = [301, 302, 303, 307, 308];
 
