@@ -1,4 +1,4 @@
-import { sql } from 'kysely';
+import { sql, type RawBuilder } from 'kysely';
 import { Migrator, type Migration } from 'kysely/migration';
 import catalogue from './migrations/0001-catalogue.ts';
 import search from './migrations/0002-search.ts';
@@ -35,8 +35,19 @@ const asMigration = (script: string): Migration => ({
   },
 });
 
+/** Kysely would find out by listing every column of every partition, which takes a fifth of a second at each start. */
+async function isAtStep(db: Db, step: string): Promise<boolean> {
+  const ask = async (question: RawBuilder<unknown>): Promise<boolean> =>
+    (await sql`select 1 where ${question}`.execute(db)).rows.length > 0;
+  return (
+    (await ask(sql`to_regclass('kysely_migration') is not null`)) &&
+    ask(sql`(select max(name) from kysely_migration) = ${step}`)
+  );
+}
+
 /** Kysely runs all steps in one transaction under an advisory lock, so several processes may start at once. */
 export async function migrate(db: Db, last = Object.keys(STEPS).at(-1)!): Promise<void> {
+  if (await isAtStep(db, last)) return;
   const migrations = Object.fromEntries(
     Object.entries(STEPS).map(([name, step]) => [name, asMigration(step)]),
   );

@@ -1,3 +1,4 @@
+import { flushCompileCache } from 'node:module';
 import { constants, setPriority } from 'node:os';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { messageOf } from '../../errors.ts';
@@ -40,6 +41,9 @@ async function answer(request: LaneRequest): Promise<LaneReply> {
     return { error: messageOf(error), isDamaged: error === DAMAGED };
   }
 }
+
+// Node would write its cache of compiled code on exit, and a lane is killed instead.
+flushCompileCache();
 
 // Requests and the database need a core for a moment, and should not queue for one behind a pass.
 setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
