@@ -13,6 +13,8 @@ export const CLOSEST = 140;
 const FEW = 8000;
 /** How many candidates a walk keeps. A larger graph has more clusters in which a narrow walk would stay. */
 const BREADTH = { perProduct: 1 / 200, least: 400, most: 1000 };
+/** Once it has met this many products, a walk goes no further for the sake of a filter. */
+const LONGEST_WALK = 6000;
 
 /** One partition: the products of a category and tier, under one recipe. */
 export interface Shelf {
@@ -79,7 +81,9 @@ async function walkGraph(
     select ${columns}, embedding::halfvec(${sql.lit(probe.length)}) <#> ${probe}::halfvec as distance
     from ${sql.id(table)}
     where (
-      select set_config('hnsw.iterative_scan', 'relaxed_order', true) || set_config('hnsw.ef_search', ${String(breadth)}, true)
+      select set_config('hnsw.iterative_scan', 'relaxed_order', true)
+        || set_config('hnsw.ef_search', ${String(breadth)}, true)
+        || set_config('hnsw.max_scan_tuples', ${String(LONGEST_WALK)}, true)
     ) is not null and available and coalesce(${passes}, false)
     order by distance limit ${CLOSEST}`.execute(db);
   return rows.map(({ distance, ...row }) => ({ ...row, likeness: -distance }));
@@ -102,6 +106,6 @@ export async function closestOnShelf(
   const { priced, stocked } = rows[0]!;
   if (priced === 0) return [];
   const walked = priced < FEW ? [] : await walkGraph(db, shelf, terms, stocked);
-  // A walk gives up after 20,000 products, so it ends short when a filter passes very few.
+  // A walk ends short when a filter passes very few.
   return walked.length === CLOSEST ? walked : scoreAll(db, shelf, terms);
 }
