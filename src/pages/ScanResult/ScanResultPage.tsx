@@ -54,10 +54,10 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   );
   const foot = useMemo(
     () => (
-      <>
+      <View style={styles.foot}>
         <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
         <SmallPrint />
-      </>
+      </View>
     ),
     [openPhoto],
   );
@@ -136,5 +136,6 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter },
+  foot: { marginTop: space.m },
   also: { marginTop: space.l, marginBottom: space.s },
 });
