@@ -1,7 +1,7 @@
 // A prepared graph ends with the checksum of all that comes before, written as ONNX's own `doc_string` field. So the
 // file stays a valid model, and cannot part from its checksum.
 import { createReadStream } from 'node:fs';
-import { stat } from 'node:fs/promises';
+import { open, stat } from 'node:fs/promises';
 import { text } from 'node:stream/consumers';
 import { crc32 } from 'node:zlib';
 
@@ -25,7 +25,12 @@ export async function isIntact(path: string): Promise<boolean> {
   const { start, seal } = await ending(path);
   if (start === 0) return false;
   let checksum = 0;
-  for await (const chunk of createReadStream(path, { end: start - 1, highWaterMark: 1 << 20 }))
-    checksum = crc32(chunk, checksum);
+  // One buffer for all of it, since a stream's fresh ones take longer to come by than to read into.
+  const chunk = Buffer.allocUnsafe(1 << 20);
+  await using file = await open(path);
+  for (let at = 0; at < start; at += chunk.length) {
+    const { bytesRead } = await file.read(chunk, 0, Math.min(chunk.length, start - at), at);
+    checksum = crc32(chunk.subarray(0, bytesRead), checksum);
+  }
   return seal === sealOf(checksum);
 }
