@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { embedDue } from '../catalogue/embedding/embedDue.ts';
-import { isStillReading, retryLost } from '../catalogue/embedding/vectorsDue.ts';
+import { retryLost } from '../catalogue/embedding/vectorsDue.ts';
 import { productPictureBlob } from '../catalogue/productPicture.ts';
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
@@ -69,6 +69,7 @@ const old = release('old', 0);
 const next = release('next', 1, () => eventually(() => mayEmbed > 0 && mayEmbed--));
 const user = await api.signUp();
 const topsOf = async (scanId) => (await endedScan(user, scanId)).items[0].matches.map(({ id }) => id).sort();
+const isReading = async (scanId) => (await endedScan(user, scanId)).stillReading;
 const tops = [await addTop(old, 0), await addTop(old, 90), await addTop(old, 180)].sort();
 let oldScan;
 
@@ -95,13 +96,13 @@ test('with no old worker, scans search what is ready and say that the shops are 
   const finished = await started;
   const scanId = await startScan(user);
   assert.equal((await topsOf(scanId)).length, 1);
-  assert.deepEqual([await isStillReading(db, 'next'), await isStillReading(db, 'old')], [true, false]);
+  assert.deepEqual([await isReading(scanId), await isReading(oldScan)], [true, false]);
   // A scan from before keeps the whole catalogue meanwhile.
   await tendVectors(runOf(next));
   assert.deepEqual(await topsOf(oldScan), tops);
 
   mayEmbed = Infinity;
-  await eventually(async () => !(await isStillReading(db, 'next')));
+  await eventually(async () => !(await isReading(scanId)));
   assert.deepEqual(await topsOf(scanId), tops);
   upgrading.abort();
   await finished();
