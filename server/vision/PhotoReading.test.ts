@@ -97,3 +97,12 @@ test(
     assert.ok(cloth.category === 'dress' && cloth.box.h > 0.6);
   },
 );
+
+test('Claude’s box on a piece of a flat lay reads that piece alone', async () => {
+  const view = open(flatLay);
+  const bag = await view.detectAt({ point: { x: 0.17, y: 0.86 } });
+  const theirs = { ...bag, box: { x: 0.075, y: 0.72, w: 0.21, h: 0.22 }, statedBy: { box: 'claude' } };
+  const [[ours], [fromClaude]] = [await view.probes(bag), await view.probes(theirs)];
+  assert.ok(dot(ours.vector, fromClaude.vector) > 0.97);
+  assert.ok(holds(bag.box, await view.anchorOf(theirs)));
+});

@@ -1,10 +1,11 @@
 import type { Box, Point } from '../../core/api/scans.ts';
 import { centreOf, holds, overlapOf } from '../../core/boxes.ts';
 import type { Category } from '../../core/taxonomy.ts';
+import { ITEM_CLASSES } from './detection/classes.ts';
 import type { Figure } from './detection/findFigures.ts';
-import { weightIn } from './detection/Mask.ts';
+import { totalWeight, weightIn } from './detection/Mask.ts';
 import { around, frameAround, segmentOutfit, segmentPerson } from './detection/segment.ts';
-import type { Segmentation } from './detection/Segmentation.ts';
+import { maskOf, type Segmentation } from './detection/Segmentation.ts';
 import { personAt, survey, type Survey } from './detection/survey.ts';
 import type { Examiner } from './Examiner.ts';
 import type { Likeness } from './likeness/Likeness.ts';
@@ -16,6 +17,7 @@ import type { Probe, Sighting, Target } from './types.ts';
 
 /** A box that overlaps a piece's this much is a box of that piece. */
 const SAME_PIECE = 0.5;
+const MOST_OF_IT = 0.7;
 /** How far a finger may miss, as a share of the photo's longer side. */
 const FINGER = 0.015;
 
@@ -91,14 +93,15 @@ export class PhotoReading {
   }
 
   async probes(sighting: Sighting): Promise<Probe[]> {
-    return (await this.#readerOf(sighting.box)).probes(sighting);
+    return (await this.#readerOf(sighting)).probes(sighting);
   }
 
   async anchorOf(sighting: Sighting): Promise<Point> {
-    return (await this.#readerOf(sighting.box)).anchorOf(sighting);
+    return (await this.#readerOf(sighting)).anchorOf(sighting);
   }
 
-  async #readerOf(box: Box): Promise<Outfit | Piece> {
+  async #readerOf({ box, statedBy }: Sighting): Promise<Outfit | Piece> {
+    if (statedBy?.box && this.#isPartOfLone(box)) return this.#pieceIn(box);
     const piece = this.#pieceLike(box);
     let likeliest: Outfit | undefined;
     for (const wearer of piece ? [] : this.#wearersOf(box)) {
@@ -107,6 +110,14 @@ export class PhotoReading {
       if (holds((await this.#lookAt(wearer)).region, centreOf(box))) likeliest ??= outfit;
     }
     return likeliest ?? this.#pieceIn(piece?.box ?? box);
+  }
+
+  /** Claude or the shopper may see several pieces where we see one, and then the whole photo is none of them. */
+  #isPartOfLone(box: Box): boolean {
+    const { glance, people, pieces } = this.#survey;
+    if (people.length + pieces.length > 0 || glance.scene === 'worn') return false;
+    const clothing = maskOf(glance, ITEM_CLASSES);
+    return weightIn(clothing, box) < MOST_OF_IT * totalWeight(clothing);
   }
 
   #pieceLike(box: Box): Figure | undefined {

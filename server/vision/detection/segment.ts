@@ -113,8 +113,9 @@ export async function segmentOutfit(
 }
 
 /** One of several people. */
-export function segmentPerson(pass: SegmentPass, photo: Size, person: Figure): Promise<Segmentation> {
-  return segmentRegion(pass, photo, frameAround(person.box, photo), CLOSE_PATCHES);
+export async function segmentPerson(pass: SegmentPass, photo: Size, person: Figure): Promise<Segmentation> {
+  const close = await segmentRegion(pass, photo, frameAround(person.box, photo), CLOSE_PATCHES);
+  return { ...close, scene: 'worn' };
 }
 
 /** A shop's photo is framed on its product already. */
