@@ -29,7 +29,9 @@ async function copyToPostgres(dataDir, connectionString) {
   // As a restore does: no triggers, and so no order among the tables.
   await pool.query('set session_replication_role = replica');
   for (const { name, columns } of tables) {
-    const { rows } = await source.query(`select coalesce(json_agg(${name}), '[]')::text as json from ${name}`);
+    const { rows } = await source.query(
+      `select coalesce(json_agg(${name}), '[]')::text as json from ${name}`,
+    );
     await pool.query(
       `insert into ${name} (${columns}) overriding system value
        select ${columns} from json_populate_recordset(null::${name}, $1)`,
@@ -47,7 +49,10 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
     const { OUTFIT_HOME, DATABASE_URL } = installation.environment;
     execFileSync('tar', ['-xf', dataPath('released/8e8cf56/home.tar.xz'), '-C', OUTFIT_HOME]);
     if (DATABASE_URL) await copyToPostgres(join(OUTFIT_HOME, 'database'), DATABASE_URL);
-    [api, vision] = await Promise.all([openTestApp({ OUTFIT_HOME, DATABASE_URL, S3_BUCKET: '' }), openTestVision()]);
+    [api, vision] = await Promise.all([
+      openTestApp({ OUTFIT_HOME, DATABASE_URL, S3_BUCKET: '' }),
+      openTestVision(),
+    ]);
     const nonce = 'a nonce that is long enough';
     const credential = await api.standIns.apple.authorize(stored.account, nonce);
     const { body } = await api.call('POST', '/auth/apple', { ...credential, nonce });
@@ -80,7 +85,13 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
       assert.equal(hash('sha256', await get(`/scans/${id}/photo`)), photo);
       const scan = await get(`/scans/${id}`);
       assert.deepEqual(
-        scan.items.map(({ id, category, colour, description, box }) => ({ id, category, colour, description, box })),
+        scan.items.map(({ id, category, colour, description, box }) => ({
+          id,
+          category,
+          colour,
+          description,
+          box,
+        })),
         items,
       );
       for (const { description, matches } of scan.items) {
