@@ -16,8 +16,16 @@ const REFUSED_WHEN_ABSENT = 0.97;
 const LEAST_FLOOR = 0.42;
 /** It gives way where it would refuse more items than this with their family in the shops. */
 const MOST_REFUSED = 0.05;
-/** Many labelled tops and coats are slivers under another layer, which the detector does not offer. */
-const MOST_REFUSED_OF: Partial<Record<Category, number>> = { top: 0.18, outerwear: 0.16 };
+/**
+ * Many labelled tops and coats are slivers that the detector does not offer. Among shoes and bags, another family
+ * is better than nothing.
+ */
+const MOST_REFUSED_OF: Partial<Record<Category, number>> = {
+  top: 0.18,
+  outerwear: 0.16,
+  shoes: 0.02,
+  bag: 0.02,
+};
 const SIMILARITY_AT_FLOOR = 0.3;
 const SIMILARITY_OF_USUAL_BEST = 0.65;
 const SIMILARITY_OF_RARE_BEST = 0.9;

@@ -40,7 +40,7 @@ const KIND_WEIGHTS: Record<Category, number> = {
   bottom: 0.5,
   dress: 0.2,
   outerwear: 0.35,
-  shoes: 0.3,
+  shoes: 0.5,
   bag: 0.3,
   accessory: 0.6,
   jewellery: 0.6,
