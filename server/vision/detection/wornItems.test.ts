@@ -7,7 +7,7 @@ const boxes = (lines, legend) =>
   Object.fromEntries(wornItems(sketch(lines, legend)).map(({ slot, box }) => [slot.classes[0], box]));
 
 test('a pair of shoes is one item', () => {
-  assert.deepEqual(boxes(['....', 's..s'], { s: { shoes: 1 } }), { shoes: { x: 0, y: 0.5, w: 1, h: 0.5 } });
+  assert.deepEqual(boxes(['......', 'ss..ss'], { s: { shoes: 1 } }), { shoes: { x: 0, y: 0.5, w: 1, h: 0.5 } });
 });
 
 test('a speck far from a garment does not stretch its box', () => {
@@ -46,4 +46,8 @@ test('a small item needs more proof than a garment', () => {
   const doubtful = (name) => Object.keys(boxes(['xx'], { x: { [name]: 0.75, background: 0.25 } }));
   assert.deepEqual([doubtful('top'), doubtful('glasses')], [['top'], []]);
   assert.deepEqual(boxes(['bb'], { b: { bag: 1 } }), {});
+});
+
+test('a faint trace where shoes would be is bare feet', () => {
+  assert.deepEqual(boxes(['ssss'], { s: { shoes: 0.73, background: 0.27 } }), {});
 });

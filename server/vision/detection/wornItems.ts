@@ -16,10 +16,12 @@ const PROOF = {
   garment: { confidence: 0.72, cells: 12 },
   small: { confidence: 0.8, cells: 16 },
   bag: { confidence: 0.76, cells: 45 },
+  // Bare feet lie where shoes would, and pass for sandals.
+  shoes: { confidence: 0.75, cells: 30 },
 };
 
 const proofFor = ({ classes, isSmall }: Slot): { confidence: number; cells: number } =>
-  PROOF[classes.includes('bag') ? 'bag' : isSmall ? 'small' : 'garment'];
+  PROOF[classes.find((name) => name === 'bag' || name === 'shoes') ?? (isSmall ? 'small' : 'garment')];
 
 /** What the head sees a person wear: one box for each filled slot. */
 export function wornItems(segmentation: Segmentation): Candidate[] {
