@@ -17,8 +17,8 @@ async function everyShelf(search: Search, shopper: Shopper): Promise<Hit[]> {
 }
 
 /**
- * The price of the good match nearest to the budget. A search gives only the closest products of its range, so the
- * range narrows to leave out each nearest find, until nothing in it is alike.
+ * The price of the good match nearest to a budget that has none. A search gives only the closest products of its
+ * range, so the ranges on either side narrow to leave out each nearest find, until nothing in them is alike.
  */
 async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPrice | null> {
   const { min, max, currency } = shopper.budget;
@@ -27,11 +27,12 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
   let nearest: DisplayPrice | null = null;
 
   for (let gap = MAX_BUDGET; gap > 0; gap = gapTo(nearest) - halfUnit) {
-    const hits = await everyShelf(search, {
-      ...shopper,
-      budget: { min: min - gap, max: max + gap, currency },
-    });
-    const [found] = hits.map(({ displayPrice }) => displayPrice).sort((a, b) => gapTo(a) - gapTo(b));
+    const sides = [
+      { min: min - gap, max: min - halfUnit, currency },
+      { min: max + halfUnit, max: max + gap, currency },
+    ].filter((side) => side.max > 0);
+    const hits = await Promise.all(sides.map((budget) => everyShelf(search, { ...shopper, budget })));
+    const [found] = hits.flat().map(({ displayPrice }) => displayPrice).sort((a, b) => gapTo(a) - gapTo(b));
     if (!found) break;
     nearest = found;
   }
