@@ -54,6 +54,11 @@ test('in a desktop window the app is framed and marked as a demo, and its slider
   const slider = page.getByRole('slider');
   await slider.click({ position: { x: 2, y: 22 } });
   await expect(slider).toHaveAttribute('aria-valuetext', '$5');
+  await slider.hover({ position: { x: 10, y: 22 } });
+  await page.mouse.down();
+  await slider.hover();
+  await expect(slider).toHaveAttribute('aria-valuetext', /^\$[4-7]\d$/);
+  await page.mouse.up();
 });
 
 test('a tap beside a sheet closes it', async ({ shopper, page }) => {

@@ -1,6 +1,6 @@
-import Slider, { type SliderRef } from '@react-native-community/slider';
+import Slider from '@react-native-community/slider';
 import sortedIndex from 'lodash/sortedIndex';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Budget } from '../../../core/budget';
 import { budgetStops, sliderScale } from '../../utils/format/budgetStops';
@@ -35,12 +35,9 @@ export function BudgetSlider({ label, amount, saved, onChange }: Props): ReactEl
   };
   // Feeding the native slider its own moves makes the thumb jump back, so `value` rests during a drag.
   const [dragStart, setDragStart] = useState<number>();
-  // Without a ref of ours, the browser's slider can miss its own layout and misread every click.
-  const slider = useRef<SliderRef>(null);
 
   return (
     <Slider
-      ref={slider}
       accessibilityLabel={label}
       aria-valuemin={stops[0]}
       aria-valuemax={max}
