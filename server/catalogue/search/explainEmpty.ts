@@ -32,7 +32,10 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
       { min: max + halfUnit, max: max + gap, currency },
     ].filter((side) => side.max > 0);
     const hits = await Promise.all(sides.map((budget) => everyShelf(search, { ...shopper, budget })));
-    const [found] = hits.flat().map(({ displayPrice }) => displayPrice).sort((a, b) => gapTo(a) - gapTo(b));
+    const [found] = hits
+      .flat()
+      .map(({ displayPrice }) => displayPrice)
+      .sort((a, b) => gapTo(a) - gapTo(b));
     if (!found) break;
     nearest = found;
   }

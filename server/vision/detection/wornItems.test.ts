@@ -7,7 +7,9 @@ const boxes = (lines, legend) =>
   Object.fromEntries(wornItems(sketch(lines, legend)).map(({ slot, box }) => [slot.classes[0], box]));
 
 test('a pair of shoes is one item', () => {
-  assert.deepEqual(boxes(['......', 'ss..ss'], { s: { shoes: 1 } }), { shoes: { x: 0, y: 0.5, w: 1, h: 0.5 } });
+  assert.deepEqual(boxes(['......', 'ss..ss'], { s: { shoes: 1 } }), {
+    shoes: { x: 0, y: 0.5, w: 1, h: 0.5 },
+  });
 });
 
 test('a speck far from a garment does not stretch its box', () => {
