@@ -13,9 +13,12 @@ interface Props {
   onChange: (style: Style) => void;
 }
 
+/** On a narrower screen the longest name would cut the words of the switch. */
+const FITS_BESIDE_SWITCH = 375;
+
 export const StyleChip = memo(function StyleChip({ style, onChange }: Props): ReactElement {
   const [choosing, setChoosing] = useState(false);
-  const compact = useCompact();
+  const compact = useCompact(FITS_BESIDE_SWITCH);
   const { name } = STYLE_LABELS[style];
   const choose = (chosen: Style) => {
     onChange(chosen);
@@ -26,7 +29,7 @@ export const StyleChip = memo(function StyleChip({ style, onChange }: Props): Re
       {compact ? (
         <IconAction icon="tune-variant" label={`Style: ${name}`} onPress={() => setChoosing(true)} />
       ) : (
-        <Pill icon="tune-variant" label={name} name={`Style: ${name}`} onPress={() => setChoosing(true)} />
+        <Pill label={name} name={`Style: ${name}`} onPress={() => setChoosing(true)} />
       )}
       {choosing && (
         <Overlay>

@@ -10,7 +10,13 @@ const SHAPE = { width: 700, height: 760 };
 
 const ITEMS: MarkedItem[] = [
   { id: 'coat', number: 1, description: 'Coat', box: { x: 0.065, y: 0.065, w: 0.485, h: 0.58 } },
-  { id: 'trousers', number: 2, description: 'Trousers', box: { x: 0.62, y: 0.24, w: 0.32, h: 0.69 } },
+  {
+    id: 'trousers',
+    number: 2,
+    description: 'Trousers',
+    anchor: { x: 0.78, y: 0.38 },
+    box: { x: 0.62, y: 0.24, w: 0.32, h: 0.69 },
+  },
   { id: 'bag', number: 3, description: 'Bag', box: { x: 0.065, y: 0.705, w: 0.23, h: 0.225 } },
   { id: 'boot', number: 4, description: 'Boots', box: { x: 0.345, y: 0.705, w: 0.23, h: 0.225 } },
   { id: 'glasses', number: 5, description: 'Sunglasses', box: { x: 0.62, y: 0.065, w: 0.32, h: 0.125 } },
