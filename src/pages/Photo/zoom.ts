@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { Box, Point } from '../../../core/api/scans';
 import { boxAround } from '../../../core/boxes';
-import { placePhoto, WHOLE_PHOTO, type Rect, type Size } from '../../utils/format/plateLayout';
+import { centredOn, placePhoto, WHOLE_PHOTO, type Rect, type Size } from '../../utils/format/plateLayout';
 
 /** How far the photo is enlarged, and which point of it is in the middle of the frame. */
 export interface Zoom {
@@ -12,18 +12,10 @@ export interface Zoom {
 export const NO_ZOOM: Zoom = { scale: 1, centre: { x: 0.5, y: 0.5 } };
 export const MOST_SCALE = 6;
 
-/** Where the photo lies. It leaves no gap at an edge of the frame that it could cover. */
+/** Where the photo lies. */
 export function placeZoomed(photo: Size, frame: Size, { scale, centre }: Zoom): Rect {
   const whole = placePhoto(photo, frame, WHOLE_PHOTO);
-  const [width, height] = [whole.width * scale, whole.height * scale];
-  const offset = (room: number, length: number, middle: number) =>
-    length <= room ? (room - length) / 2 : clamp(room / 2 - middle * length, room - length, 0);
-  return {
-    left: offset(frame.width, width, centre.x),
-    top: offset(frame.height, height, centre.y),
-    width,
-    height,
-  };
+  return centredOn(centre, { width: whole.width * scale, height: whole.height * scale }, frame);
 }
 
 /** A place in the frame, as fractions of the photo. It can lie outside it. */

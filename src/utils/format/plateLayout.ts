@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp';
-import type { Box } from '../../../core/api/scans';
+import type { Box, Point } from '../../../core/api/scans';
+import { boxAround, centreOf } from '../../../core/boxes';
 
 export interface Size {
   width: number;
@@ -19,10 +20,16 @@ const MOST_ZOOM = 4;
 /** The boxes together, with room for a face above them and some air around them. */
 export function outfitBox(boxes: readonly Box[]): Box {
   if (boxes.length === 0) return WHOLE_PHOTO;
-  const [left, right] = [Math.min(...boxes.map(({ x }) => x)), Math.max(...boxes.map(({ x, w }) => x + w))];
-  const [top, bottom] = [Math.min(...boxes.map(({ y }) => y)), Math.max(...boxes.map(({ y, h }) => y + h))];
-  const [x, y] = [Math.max(0, left - 0.04), Math.max(0, top - 0.22)];
-  return { x, y, w: Math.min(1, right + 0.04) - x, h: Math.min(1, bottom + 0.04) - y };
+  const all = boxAround(boxes);
+  const [x, y] = [Math.max(0, all.x - 0.04), Math.max(0, all.y - 0.22)];
+  return { x, y, w: Math.min(1, all.x + all.w + 0.04) - x, h: Math.min(1, all.y + all.h + 0.04) - y };
+}
+
+/** Puts a point of the photo near the frame's middle, leaving no gap at an edge that the photo could cover. */
+export function centredOn({ x, y }: Point, { width, height }: Size, frame: Size): Rect {
+  const offset = (room: number, length: number, middle: number) =>
+    length <= room ? (room - length) / 2 : clamp(room / 2 - middle * length, room - length, 0);
+  return { left: offset(frame.width, width, x), top: offset(frame.height, height, y), width, height };
 }
 
 /** Where to draw the whole photo so that `focus` shows in full, as large as fits, near the frame's middle. */
@@ -30,15 +37,7 @@ export function placePhoto(photo: Size, frame: Size, focus: Box): Rect {
   const cover = Math.max(frame.width / photo.width, frame.height / photo.height);
   const fit = Math.min(frame.width / (photo.width * focus.w), frame.height / (photo.height * focus.h));
   const scale = Math.min(fit, cover * MOST_ZOOM);
-  const [width, height] = [photo.width * scale, photo.height * scale];
-  const offset = (room: number, length: number, middle: number) =>
-    length <= room ? (room - length) / 2 : clamp(room / 2 - middle * length, room - length, 0);
-  return {
-    left: offset(frame.width, width, focus.x + focus.w / 2),
-    top: offset(frame.height, height, focus.y + focus.h / 2),
-    width,
-    height,
-  };
+  return centredOn(centreOf(focus), { width: photo.width * scale, height: photo.height * scale }, frame);
 }
 
 export const placeBox = ({ x, y, w, h }: Box, photo: Rect): Rect => ({
