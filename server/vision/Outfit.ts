@@ -1,3 +1,4 @@
+import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
 import { areaOf, overlapOf } from '../../core/boxes.ts';
 import { describePiece } from '../../core/colours.ts';
@@ -20,7 +21,7 @@ import { rivalKind } from './likeness/rivalKind.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
-import type { Probe, Sighting, Target } from './types.ts';
+import type { Probe, Sighting } from './types.ts';
 
 /** An item whose box has a smaller share of its photo is too small to be read without cropping. */
 const SUBJECT_AREA = 0.06;

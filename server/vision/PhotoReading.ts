@@ -1,3 +1,4 @@
+import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
 import { centreOf, holds, overlapOf } from '../../core/boxes.ts';
 import type { Category } from '../../core/taxonomy.ts';
@@ -13,7 +14,7 @@ import { memoised } from './memoised.ts';
 import { Outfit } from './Outfit.ts';
 import type { Picture } from './Picture.ts';
 import { Piece } from './Piece.ts';
-import type { Probe, Sighting, Target } from './types.ts';
+import type { Probe, Sighting } from './types.ts';
 
 /** A box that overlaps a piece's this much is a box of that piece. */
 const SAME_PIECE = 0.5;

@@ -1,8 +1,7 @@
-import { describePiece, type Colour } from '../../core/colours.ts';
-import { CATEGORY_OF_KIND, type Kind } from '../../core/kinds.ts';
+import type { Correction } from '../../core/api/pointing.ts';
+import { describePiece } from '../../core/colours.ts';
+import { CATEGORY_OF_KIND } from '../../core/kinds.ts';
 import type { Sighting } from './types.ts';
-
-export type Correction = Partial<{ colour: Colour; kind: Kind; box: Sighting['box'] }>;
 
 /** The item as a shopper wants it. Its probes then seek the same piece in that colour, or as that kind. */
 export function corrected<Item extends Sighting>(item: Item, { colour, kind, box }: Correction): Item {

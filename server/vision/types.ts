@@ -1,3 +1,4 @@
+import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
 import type { Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
@@ -29,9 +30,6 @@ export interface Probe {
   category: Category;
   vector: Float32Array;
 }
-
-/** What a shopper points at, with a tap or a dragged box. */
-export type Target = { point: Point } | { box: Box };
 
 /** One photo under analysis. Each model pass is made once and shared by the calls below. */
 export interface PhotoView {

@@ -1,9 +1,9 @@
+import type { Target } from '../../../core/api/pointing.ts';
 import type { Box } from '../../../core/api/scans.ts';
 import { areaOf, centreOf } from '../../../core/boxes.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
-import type { Target } from '../types.ts';
 import { classesOf, ITEM_CLASSES, type Slot } from './classes.ts';
 import { locateGarment } from './garmentMask.ts';
 import { totalWeight } from './Mask.ts';
