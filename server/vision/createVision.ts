@@ -25,6 +25,10 @@ export function visionOn(runner: Runner, models: Models): Vision {
       return {
         photo,
         signal,
+        async untilSpare() {
+          await reading;
+          await runner.untilSpare?.();
+        },
         detect: async () => (await reading).detect(),
         detectAs: async (category) => (await reading).detectAs(category),
         people: async () => (await reading).people(),

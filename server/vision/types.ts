@@ -35,6 +35,8 @@ export interface Probe {
 export interface PhotoView {
   photo: Photo;
   signal: AbortSignal;
+  /** Resolves once further passes would hold up no other scan. Under a backlog that may be never. */
+  untilSpare(): Promise<void>;
   /** The local detector: the most prominent person's outfit, or the pieces that nobody wears. */
   detect(): Promise<Sighting[]>;
   /** The photo is known to show one item of this category. */

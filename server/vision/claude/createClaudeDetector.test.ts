@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
+import { setImmediate } from 'node:timers/promises';
 import * as fc from 'fast-check';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
 import { drawnOutfit } from '../../scans/testing/scanning.ts';
@@ -19,13 +20,20 @@ const blazer = {
   box: { x1: 300, y1: 400, x2: 900, y2: 800 },
 };
 
-const detect = (options = {}, signal = new AbortController().signal) =>
+const detect = (options = {}, signal = new AbortController().signal, view = {}) =>
   createClaudeDetector({
     apiKey: claude.apiKey,
     baseUrl: claude.url,
     model: 'claude-sonnet-5-6',
     ...options,
-  })({ photo, signal, detect: async () => [], anchorOf: async () => anchor });
+  })({
+    photo,
+    signal,
+    untilSpare: async () => {},
+    detect: async () => [],
+    anchorOf: async () => anchor,
+    ...view,
+  });
 const statedBy = { kind: 'claude', colour: 'claude', box: 'claude' };
 const anchor = { x: 0.5, y: 0.4 };
 
@@ -37,6 +45,18 @@ test('the photo is sent as it is, and pixel corners come back as fractions', asy
     claude.requests.map(({ image, model }) => [image, model]),
     [[photo.jpeg, 'claude-sonnet-5-6']],
   );
+});
+
+test('our own guess is made only if cores come free before the reply', async (t) => {
+  const guess = t.mock.fn(async () => []);
+  await detect({}, undefined, { detect: guess });
+  assert.equal(guess.mock.callCount(), 1);
+
+  const backlog = Promise.withResolvers();
+  assert.equal((await detect({}, undefined, { detect: guess, untilSpare: () => backlog.promise })).length, 1);
+  backlog.resolve();
+  await setImmediate();
+  assert.equal(guess.mock.callCount(), 1);
 });
 
 test('an untidy reply is mended', async () => {

@@ -52,11 +52,14 @@ export function createClaudeDetector({
 
   return async (view, onGuess) => {
     let isWaiting = true;
-    // The cores would idle until the reply. Where Claude's boxes agree, these passes are all that its items need.
-    view.detect().then(
-      (sightings) => isWaiting && onGuess?.(sightings),
-      () => {},
-    );
+    // Where Claude's boxes agree, these passes are all that its items need. The others are wasted, so they take only
+    // cores that would idle.
+    async function guess(): Promise<void> {
+      await view.untilSpare();
+      const sightings = isWaiting ? await view.detect() : [];
+      if (isWaiting) onGuess?.(sightings);
+    }
+    guess().catch(() => {});
     const message = await ask(view)
       .catch((error) => askAgain(view, error))
       .catch((error) => {

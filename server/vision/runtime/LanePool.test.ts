@@ -55,6 +55,20 @@ test("a shopper's passes that would leave most lanes idle take all the cores, an
   assert.equal(await threadsFor(1, false), '1');
 });
 
+test("a lane is spare once shoppers' passes are done, however many products wait", async (t) => {
+  const { pool, double } = await startPool(t);
+  await pool.untilSpare();
+  const order = [];
+  const note = async (x, urgent) => order.push((await double(x, { urgent })) / 2);
+  await Promise.all([
+    note(1, false),
+    note(2, true),
+    note(3, true),
+    pool.untilSpare().then(() => order.push('spare')),
+  ]);
+  assert.deepEqual(order, [2, 3, 'spare', 1]);
+});
+
 test('cancelling rejects running and waiting passes, and the lane carries on', async (t) => {
   const { double } = await startPool(t);
   const scan = new AbortController();

@@ -23,6 +23,7 @@ export class LanePool implements Runner {
   readonly #light = new Set<Pass>();
   readonly #urgent = new Set<Pass>();
   readonly #background = new Set<Pass>();
+  readonly #awaitingSpare: (() => void)[] = [];
   #urgentRunning = 0;
   #allCoresTaken = false;
   #closed = false;
@@ -68,6 +69,11 @@ export class LanePool implements Runner {
     }
   }
 
+  untilSpare(): Promise<void> {
+    setImmediate(() => this.#dispatch());
+    return new Promise((resolve) => this.#awaitingSpare.push(resolve));
+  }
+
   async close(): Promise<void> {
     this.#closed = true;
     for (const queue of [this.#light, this.#urgent, this.#background]) {
@@ -82,6 +88,9 @@ export class LanePool implements Runner {
       if (!lane.busy && this.#light.size > 0) void this.#occupy(lane, this.#light, 'aLane');
     }
     if (this.#allCoresTaken) return;
+    if (this.#urgent.size + this.#urgentRunning < this.lanes) {
+      for (const resolve of this.#awaitingSpare.splice(0)) resolve();
+    }
     const odd = this.#urgent.size % this.lanes;
     if (this.#urgentRunning === 0 && odd > 0 && odd <= this.lanes / 2) {
       // Only the first lane holds the models a second time, for all the cores.

@@ -31,6 +31,8 @@ export interface Runner {
   /** Loads the models in every lane, so that no scan waits for that. */
   load(models: Model[]): Promise<void>;
   run(model: Model, inputs: Inputs, options: PassOptions): Promise<Outputs>;
+  /** Resolves once shoppers' passes leave a lane free. A runner without it always has one to spare. */
+  untilSpare?(): Promise<void>;
   close(): Promise<void>;
 }
 
