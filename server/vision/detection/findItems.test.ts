@@ -1,10 +1,14 @@
 import assert from 'node:assert/strict';
 import { after, test } from 'node:test';
 import sharp from 'sharp';
+import { ALL_KINDS } from '../../../core/kinds.ts';
 import { readPhoto } from '../../../training/Workbench.ts';
 import { dataPath, needsData } from '../../testing/sharedData.ts';
 import { createVision } from '../createVision.ts';
 import { normalisePhoto } from '../normalisePhoto.ts';
+import { findItems } from './findItems.ts';
+import { sketch } from './testing/sketch.ts';
+import { wornItems } from './wornItems.ts';
 import { testModelStore } from '../testing/testModelStore.ts';
 
 const vision = await createVision({ ...testModelStore, threads: 1 });
@@ -50,4 +54,16 @@ test('of two people, only the more prominent one is described', { skip: needsDat
   const garments = await garmentsIn(await stage(['mp06_outfit.jpg', 450, 600], ['vd04_look.jpg', 800, 850]));
   assert.deepEqual(categories(garments), ['dress']);
   assert.ok(garments[0].box.x > 0.48);
+});
+
+test('one piece that looks like clothing vouches for the garments, but not for the small items', async () => {
+  const person = sketch(['hh', 'tt', 'll'], { h: { hat: 1 }, t: { top: 1 }, l: { trousers: 1 } });
+  const cosines = (jeans) => ({ ...Object.fromEntries(ALL_KINDS.map((kind) => [kind, 0.01])), jeans });
+  const found = (jeans) =>
+    findItems(person, wornItems(person), {
+      item: async (category) => cosines(category === 'bottom' ? jeans : 0),
+      wholePicture: async () => cosines(0),
+    });
+  assert.deepEqual(categories(await found(0.08)), ['top', 'bottom']);
+  assert.deepEqual(await found(0.01), []);
 });

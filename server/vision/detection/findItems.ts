@@ -90,8 +90,10 @@ export async function findItems(
   judge: Judge,
 ): Promise<FoundItem[]> {
   const judged = segmentation.scene === 'worn' ? candidates.map((one) => judgeWorn(one, judge)) : [];
-  const worn = (await Promise.all(judged)).filter(({ isProven }) => isProven);
-  return worn.length > 0 ? worn : findLone(segmentation, judge);
+  const worn = await Promise.all(judged);
+  if (!worn.some(({ isProven }) => isProven)) return findLone(segmentation, judge);
+  // One piece shows that this is someone dressed. A plain top, dim or seen from behind, is like no prompt.
+  return worn.filter(({ category, isProven }) => isProven || GARMENTS.includes(category));
 }
 
 /** The head misses much jewellery, and whatever is unlike its training photos, so SigLIP names what a box holds. */

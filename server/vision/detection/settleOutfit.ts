@@ -2,7 +2,7 @@ import { CLASSES, type CellClass } from './classes.ts';
 import { totalWeight } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
-const GARMENTS: CellClass[] = ['top', 'trousers', 'skirt', 'dress', 'outerwear'];
+export const GARMENTS: CellClass[] = ['top', 'trousers', 'skirt', 'dress', 'outerwear'];
 
 const RIVALS: Partial<Record<CellClass, CellClass[]>> = {
   dress: ['top', 'trousers', 'skirt'],
@@ -22,20 +22,29 @@ function verdictOn(garment: CellClass, segmentation: Segmentation): number {
   return held > WINNING_SHARE * totalWeight(own) ? WINNER_BOOST : 0;
 }
 
-/**
- * The head often splits a garment's odds between a dress and separates, or between a jacket and a shirt, so that
- * neither reading is sure enough to box. This picks one. Each cell stays as likely to be a garment as it was.
- */
-export function settleOutfit(segmentation: Segmentation): Segmentation {
+/** Multiplies each garment's odds. Each cell stays as likely to be a garment as it was. */
+export function reweighed(
+  segmentation: Segmentation,
+  factorOf: (garment: CellClass) => number,
+): Segmentation {
   const verdicts = GARMENTS.map((garment) => ({
     offset: CLASSES.indexOf(garment),
-    factor: verdictOn(garment, segmentation),
+    factor: factorOf(garment),
   }));
   const cells = segmentation.cells.slice();
-  for (const [cell, before] of maskOf(segmentation, GARMENTS).weights.entries()) {
-    const at = cell * CLASSES.length;
-    const after = verdicts.reduce((sum, { offset, factor }) => sum + cells[at + offset]! * factor, 0);
-    for (const { offset, factor } of verdicts) cells[at + offset]! *= after && (factor * before) / after;
+  const { weights } = maskOf(segmentation, GARMENTS);
+  for (let cell = 0, at = 0; cell < weights.length; cell++, at += CLASSES.length) {
+    let after = 0;
+    for (const { offset, factor } of verdicts) after += cells[at + offset]! * factor;
+    for (const { offset, factor } of verdicts)
+      cells[at + offset]! *= after && (factor * weights[cell]!) / after;
   }
   return { ...segmentation, cells };
 }
+
+/**
+ * The head often splits a garment's odds between a dress and separates, or between a jacket and a shirt, so that
+ * neither reading is sure enough to box. This picks one.
+ */
+export const settleOutfit = (segmentation: Segmentation): Segmentation =>
+  reweighed(segmentation, (garment) => verdictOn(garment, segmentation));

@@ -33,6 +33,15 @@ test('a likely dress or jacket is boxed, though the head is not sure of it', () 
   assert.deepEqual(Object.keys(boxes(['o', 'o'], { o: { outerwear: 0.6, top: 0.4 } })), ['outerwear']);
 });
 
+test('a garment that is part jacket and part shirt is one item, not none', () => {
+  const legend = {
+    o: { outerwear: 0.75, top: 0.25 },
+    t: { outerwear: 0.25, top: 0.75 },
+    '?': { outerwear: 0.4, top: 0.6 },
+  };
+  assert.deepEqual(boxes(['?oo????t'], legend), { top: { x: 0, y: 0, w: 1, h: 1 } });
+});
+
 test('a shirt under an open coat is an item of its own', () => {
   const found = boxes(['otto', 'otto'], { o: { outerwear: 1 }, t: { top: 1 } });
   assert.deepEqual(found, { outerwear: { x: 0, y: 0, w: 1, h: 1 }, top: { x: 0.25, y: 0, w: 0.5, h: 1 } });

@@ -1,6 +1,6 @@
 import type { Box } from '../../../core/api/scans.ts';
 import { SLOTS, type Slot } from './classes.ts';
-import { settleOutfit } from './settleOutfit.ts';
+import { GARMENTS, reweighed, settleOutfit } from './settleOutfit.ts';
 import { boxAround, islandsOf, mainCells } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
@@ -23,15 +23,30 @@ const PROOF = {
 const proofFor = ({ classes, isSmall }: Slot): { confidence: number; cells: number } =>
   PROOF[classes.find((name) => name === 'bag' || name === 'shoes') ?? (isSmall ? 'small' : 'garment')];
 
-/** What the head sees a person wear: one box for each filled slot. */
-export function wornItems(segmentation: Segmentation): Candidate[] {
-  const settled = settleOutfit(segmentation);
-  return SLOTS.flatMap((slot) => {
-    const mask = maskOf(settled, slot.classes);
-    const cells = slot.isOnePiece ? (islandsOf(mask, THIN_PART)[0] ?? []) : mainCells(mask, THIN_PART);
-    const least = proofFor(slot);
-    if (cells.length < least.cells) return [];
-    const confidence = cells.reduce((sum, cell) => sum + mask.weights[cell]!, 0) / cells.length;
-    return confidence < least.confidence ? [] : [{ slot, box: boxAround(cells, mask) }];
-  });
+interface Reading extends Candidate {
+  weight: number;
+  isSure: boolean;
 }
+
+function readSlot(segmentation: Segmentation, slot: Slot): Reading[] {
+  const mask = maskOf(segmentation, slot.classes);
+  const cells = slot.isOnePiece ? (islandsOf(mask, THIN_PART)[0] ?? []) : mainCells(mask, THIN_PART);
+  const least = proofFor(slot);
+  if (cells.length < least.cells) return [];
+  const weight = cells.reduce((sum, cell) => sum + mask.weights[cell]!, 0);
+  return [{ slot, box: boxAround(cells, mask), weight, isSure: weight >= least.confidence * cells.length }];
+}
+
+/** Two garments in doubt are mostly one piece of cloth, so the lesser gives way, or there would be neither. */
+function sureItems(segmentation: Segmentation): Candidate[] {
+  const readings = SLOTS.flatMap((slot) => readSlot(segmentation, slot));
+  const [lesser, rival] = readings
+    .filter(({ slot, isSure }) => !isSure && GARMENTS.includes(slot.classes[0]!))
+    .sort((a, b) => a.weight - b.weight);
+  if (lesser && rival)
+    return sureItems(reweighed(segmentation, (garment) => Number(!lesser.slot.classes.includes(garment))));
+  return readings.filter(({ isSure }) => isSure).map(({ slot, box }) => ({ slot, box }));
+}
+
+/** What the head sees a person wear: one box for each filled slot. */
+export const wornItems = (segmentation: Segmentation): Candidate[] => sureItems(settleOutfit(segmentation));
