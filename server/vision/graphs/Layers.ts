@@ -5,6 +5,8 @@ import type { Graph } from './Graph.ts';
 import type { Tensors } from './Weights.ts';
 
 export type Precision = 'fp32' | 'int8';
+/** Plain int8 has one scale for a layer's whole input, which is quicker to load and to share among cores. */
+type Arithmetic = Precision | 'int8 by token';
 type Floats = Tensor<Float32Array>;
 
 /** Seven bits, since products of 8-bit levels saturate on processors without VNNI. */
@@ -47,12 +49,12 @@ function quantised({ data, dims }: Floats): { levels: Tensor<Int8Array>; scales:
 export class Layers {
   readonly graph: Graph;
   readonly weights: Tensors;
-  readonly #precision: Precision;
+  readonly #arithmetic: Arithmetic;
 
-  constructor(graph: Graph, weights: Tensors, precision: Precision = 'fp32') {
+  constructor(graph: Graph, weights: Tensors, arithmetic: Arithmetic = 'fp32') {
     this.graph = graph;
     this.weights = weights;
-    this.#precision = precision;
+    this.#arithmetic = arithmetic;
   }
 
   weight(key: string): string {
@@ -64,24 +66,28 @@ export class Layers {
     return [x, this.weight(`${key}.weight`), this.weight(`${key}.bias`)];
   }
 
-  linear(x: string, key: string): string {
-    return this.graph.op('Add', [this.#product(x, key), this.weight(`${key}.bias`)]);
+  linear(x: string, key: string, isRectified = false): string {
+    return this.#product(x, key, isRectified, this.weight(`${key}.bias`));
   }
 
-  /** A linear layer without its bias, for the operators that add it on their way. */
-  #product(x: string, key: string, isRectified = false): string {
+  /** The bias is left out for the operators that add it on their way. */
+  #product(x: string, key: string, isRectified = false, bias = ''): string {
     const { graph } = this;
+    const biased = (product: string): string => (bias ? graph.op('Add', [product, bias]) : product);
     const matrix = transposed(this.weights.get(`${key}.weight`));
-    if (this.#precision === 'fp32') return graph.op('MatMul', [x, graph.constant(matrix)]);
-    const { levels, scales } = quantised(matrix);
+    if (this.#arithmetic === 'fp32') return biased(graph.op('MatMul', [x, graph.constant(matrix)]));
+    const rounded = quantised(matrix);
+    const [levels, scales] = [graph.constant(rounded.levels), graph.constant(rounded.scales)];
+    if (this.#arithmetic === 'int8')
+      return graph.op('ms.DynamicQuantizeMatMul', [x, levels, scales, '', bias]);
     const { bytes, steps, zero } = this.#tokenBytes(x, isRectified);
-    const operands = [bytes, graph.constant(levels), graph.floats(1), graph.constant(scales), zero];
-    return graph.op('Mul', [graph.op('ms.MatMulIntegerToFloat', operands), steps]);
+    const product = graph.op('ms.MatMulIntegerToFloat', [bytes, levels, graph.floats(1), scales, zero]);
+    return biased(graph.op('Mul', [product, steps]));
   }
 
   /**
-   * Each token has a scale of its own. A few tokens are far larger than the rest, and one scale for all of them, as
-   * ONNX Runtime's own quantisation takes, leaves the others with almost no levels.
+   * Each token has a scale of its own. A few of SigLIP's are far larger than the rest, and one scale for all of them
+   * leaves the others with almost no levels.
    */
   readonly #tokenBytes = memoised((x: string, isRectified: boolean): TokenBytes => {
     const { graph } = this;
@@ -119,7 +125,7 @@ export class Layers {
   mlp(x: string, key: string, activation: 'ms.BiasGelu' | 'ms.FastGelu'): string {
     const { graph } = this;
     const hidden = graph.op(activation, [this.#product(x, `${key}.fc1`), this.weight(`${key}.fc1.bias`)]);
-    return graph.op('Add', [this.#product(hidden, `${key}.fc2`, true), this.weight(`${key}.fc2.bias`)]);
+    return this.linear(hidden, `${key}.fc2`, true);
   }
 
   /** Declares the input `pixels`, RGB bytes as sharp gives them, and standardises it to [1, 3, height, width]. */

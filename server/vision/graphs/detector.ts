@@ -21,7 +21,7 @@ export function detector(precision: Precision): ModelSpec {
   const [head, adapters, layout] = [fitted('head'), fitted('adapters'), fitted('layout')];
   const hash = createHash('sha256').update(head).update(adapters).update(layout).digest('hex');
   return {
-    name: `detector-${precision}-2-${hash.slice(0, 12)}`,
+    name: `detector-${precision}-3-${hash.slice(0, 12)}`,
     weights: DINOV2_WEIGHTS,
     build(graph, weights) {
       const byCell = (planes: string): string => graph.op('Transpose', [planes], { perm: [0, 2, 3, 1] });

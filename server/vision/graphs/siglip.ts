@@ -28,7 +28,7 @@ export const siglipTower = (precision: Precision): ModelSpec => ({
   name: `siglip-tower-${precision}-2`,
   weights: SIGLIP_IMAGE_WEIGHTS,
   build(graph, weights) {
-    const layers = new Layers(graph, weights, precision);
+    const layers = new Layers(graph, weights, precision === 'int8' ? 'int8 by token' : precision);
     const patches = layers.patchTokens(
       layers.pixels([0.5, 0.5, 0.5], [0.5, 0.5, 0.5]),
       'vision_model.embeddings.patch_embedding',
