@@ -4,11 +4,12 @@ import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
 import { SIGLIP_PATCH, SIGLIP_SIDE } from './graphs/siglip.ts';
 import { garmentColours, pixelsUnder } from './likeness/garmentColours.ts';
+import type { Light } from './likeness/lab.ts';
 import type { Framing, Traits } from './likeness/Likeness.ts';
 import { paintOver, withoutBehind, type Neighbours } from './likeness/neighbours.ts';
 import { patchCover } from './likeness/patchCover.ts';
 import { unit } from './likeness/vectors.ts';
-import { whiteOf } from './likeness/whiteOf.ts';
+import { whiteFor, whiteOf } from './likeness/whiteOf.ts';
 import { memoised } from './memoised.ts';
 import type { Models } from './models.ts';
 import { WHOLE_PICTURE, type Picture } from './Picture.ts';
@@ -17,7 +18,7 @@ import type { RunPass, Tensor } from './runtime/passes.ts';
 const GRID = SIGLIP_SIDE / SIGLIP_PATCH;
 const EVERYWHERE = new Float32Array(GRID * GRID).fill(1);
 /** A shop's picture is about its product already, and masks are rough. A crop holds the rest of an outfit. */
-const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.01 };
+const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.003 };
 
 /** Makes the model passes over one picture. SigLIP's tower reads each box once. */
 export class Examiner {
@@ -51,13 +52,15 @@ export class Examiner {
       ? this.#read(box, (crop) => paintOver(crop, box, inFront, pixelsUnder(picture, mask)))
       : this.#tokens(box);
     const pooling = this.#pool(tokens, focus);
-    const white = whiteOf(picture, mask);
+    const white = whiteFor(mask, this.#white());
     const colours = withoutBehind(
       garmentColours(picture, mask, white),
       behind ? garmentColours(picture, behind, white) : [],
     );
     return { embedding: await pooling, framing, colours };
   }
+
+  readonly #white = memoised((): Light => whiteOf(this.picture));
 
   readonly #tokens = memoised((box: Box): Promise<Tensor> => this.#read(box));
 

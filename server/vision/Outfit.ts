@@ -17,7 +17,7 @@ import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
 import { NAMED_BY_PLACE, type Likeness, type Traits } from './likeness/Likeness.ts';
 import { neighboursOf } from './likeness/neighbours.ts';
-import { rivalKind } from './likeness/rivalKind.ts';
+import { rivalKinds } from './likeness/rivalKinds.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
@@ -80,9 +80,9 @@ export class Outfit {
     const box = statedBy?.box === 'claude' ? agreedBox(sighting, this.#worn) : sighting.box;
     const traits = await this.#traits(category, box);
     const readings = [sighting];
-    const rival = rivalKind(category, kindCosines(traits.embedding));
     // A top under a coat looks like a coat too, but there the coat is an item of its own.
-    if (rival && statedBy?.kind !== 'shopper' && !this.#wears([rival])) {
+    const rival = rivalKinds(category, kindCosines(traits.embedding)).find((kind) => !this.#wears([kind]));
+    if (rival && statedBy?.kind !== 'shopper') {
       readings.push({ ...sighting, category: CATEGORY_OF_KIND[rival], kind: rival });
     }
     return readings.map((reading) => ({
@@ -125,7 +125,7 @@ export class Outfit {
     const kind = NAMED_BY_PLACE.includes(category)
       ? item.kind
       : this.#likeness.kindChances(category, traits.embedding).likeliest();
-    const colour = new Colouring(traits.colours, traits.embedding).name;
+    const colour = new Colouring(traits, category).name;
     return {
       category,
       kind,

@@ -64,7 +64,9 @@ export function boxAround(cells: number[], { region, width, height }: Mask): Box
 }
 
 export function totalWeight({ weights }: Mask): number {
-  return weights.reduce((sum, weight) => sum + weight, 0);
+  let total = 0;
+  for (let cell = 0; cell < weights.length; cell++) total += weights[cell]!;
+  return total;
 }
 
 export function peakOf({ weights }: Mask): number {

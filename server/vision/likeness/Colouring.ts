@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { COLOURS, SWATCHES, type Colour } from '../../../core/colours.ts';
+import type { Category } from '../../../core/taxonomy.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { Weights } from '../graphs/Weights.ts';
 import { clothDistance, labOfHex, medianLab, type Lab } from './lab.ts';
@@ -16,9 +17,14 @@ const LEAST_SHARE = 0.3;
 const TRY_EVERY = 30;
 
 /** What a name's log-odds gain for each unit of its prompt's cosine, of its distance in Lab, and from Claude. */
-const LOG_ODDS = { prompt: 240, distance: -0.5, stated: 6, rare: -2 };
-/** People say black, grey and yellow far more often, which the prompts do not know. */
-const RARELY_SAID: Colour[] = ['charcoal', 'silver', 'gold'];
+const LOG_ODDS = { prompt: 240, distance: -0.5, stated: 6 };
+
+/** In log-odds. People say black, grey and yellow far more often, most of all of cloth, which the prompts do not know. */
+function rarity(name: Colour, category: Category): number {
+  if (name !== 'silver' && name !== 'gold') return name === 'charcoal' ? 2 : 0;
+  return category === 'accessory' || category === 'jewellery' ? 2 : 5;
+}
+
 /** Pixels this near a shade of their name stay as they are, which tells one product's navy from another's. */
 const NEAR_ENOUGH = 10;
 
@@ -38,7 +44,11 @@ export class Colouring {
   readonly #shades: Lab[];
   readonly #chances: Float32Array;
 
-  constructor(pixels: Lab[], embedding: Float32Array, stated: readonly Colour[] = []) {
+  constructor(
+    { colours: pixels, embedding }: { colours: Lab[]; embedding: Float32Array },
+    category: Category,
+    stated: readonly Colour[] = [],
+  ) {
     const commonest = pixels
       .filter((_, index) => index % TRY_EVERY === 0)
       .map((tried) => pixels.filter((pixel) => clothDistance(pixel, tried) < SAME_CLOTH))
@@ -54,8 +64,8 @@ export class Colouring {
         ({ name, prompt }, index) =>
           LOG_ODDS.prompt * dot(embedding, prompt) +
           LOG_ODDS.distance * gap(this.#shades[index]!) +
-          LOG_ODDS.rare * Number(RARELY_SAID.includes(name)) +
-          LOG_ODDS.stated * Number(stated.includes(name)),
+          LOG_ODDS.stated * Number(stated.includes(name)) -
+          rarity(name, category),
       ),
     );
   }

@@ -4,7 +4,7 @@ import * as fc from 'fast-check';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS } from '../../../core/kinds.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
 import { KindChances } from './KindChances.ts';
-import { rivalKind } from './rivalKind.ts';
+import { rivalKinds } from './rivalKinds.ts';
 import { dot } from './vectors.ts';
 
 const seen = (odds) => new KindChances(CATEGORY_OF_KIND[Object.keys(odds)[0]], (kind) => odds[kind] ?? 1e-9);
@@ -42,7 +42,10 @@ test('every category gives a unit vector, whatever is seen and stated', () => {
 
 test('a top that looks as much like a jacket has a rival, and a plain one has none', () => {
   const cosines = (high) => ({ ...Object.fromEntries(ALL_KINDS.map((kind) => [kind, 0])), ...high });
-  assert.equal(rivalKind('top', cosines({ hoodie: 0.09, jacket: 0.1 })), 'jacket');
-  assert.equal(rivalKind('top', cosines({ hoodie: 0.09, jacket: 0.03 })), undefined);
-  assert.equal(rivalKind('shoes', cosines({ jacket: 0.1 })), undefined);
+  assert.deepEqual(rivalKinds('top', cosines({ hoodie: 0.09, cardigan: 0.08, jacket: 0.1 })), [
+    'jacket',
+    'cardigan',
+  ]);
+  assert.deepEqual(rivalKinds('top', cosines({ hoodie: 0.09, jacket: 0.06 })), []);
+  assert.deepEqual(rivalKinds('shoes', cosines({ jacket: 0.1 })), []);
 });

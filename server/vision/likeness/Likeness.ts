@@ -33,7 +33,7 @@ export const DIMENSIONS = SIGLIP_WIDTH + COLOUR_DIMENSIONS + KIND_DIMENSIONS;
 export const NAMED_BY_PLACE: Category[] = ['accessory', 'jewellery'];
 
 /** What each part's cosine weighs in an inner product, where the look's weighs 1. */
-const COLOUR_WEIGHT = 0.4;
+const COLOUR_WEIGHT = 0.6;
 /** One shop's blouse is another's T-shirt, but nobody's skirt is a pair of trousers. */
 const KIND_WEIGHTS: Record<Category, number> = {
   top: 0.2,
@@ -46,7 +46,7 @@ const KIND_WEIGHTS: Record<Category, number> = {
   jewellery: 0.6,
 };
 /** How many times as much a part weighs once a shopper has corrected it. */
-const INSISTENCE = { colour: 2.5, kind: 4 };
+const INSISTENCE = { colour: 2, kind: 4 };
 /** How far the look is moved towards a colour that a shopper asks for, in steps between the colours' prompts. */
 const DYE_STRENGTH = 1.5;
 /** The share of the probability that goes to a stated kind's family. */
@@ -87,7 +87,7 @@ export class Likeness {
     return vectorOf({
       category,
       look: this.#look(traits, category),
-      colours: new Colouring(traits.colours, traits.embedding).asSeen(),
+      colours: new Colouring(traits, category).asSeen(),
       kinds: this.kindChances(category, traits.embedding).given(kind, TRUST.feed),
     });
   }
@@ -101,7 +101,7 @@ export class Likeness {
     const look = this.#look(traits, category);
     const stated = statedBy?.colour ? coloursIn(colour) : [];
     const wanted = statedBy?.colour === 'shopper' ? stated[0] : undefined;
-    const colouring = new Colouring(traits.colours, traits.embedding, wanted ? [] : stated);
+    const colouring = new Colouring(traits, category, wanted ? [] : stated);
     if (!wanted) return vectorOf({ category, look, colours: colouring.asSeen(), kinds }, statedBy);
     const dyed = unit(minus(look, scaled(colouring.stepTo(wanted), -DYE_STRENGTH)));
     return vectorOf({ category, look: dyed, colours: colouring.dyed(wanted), kinds }, statedBy);

@@ -10,11 +10,13 @@ import { labDistance, labOf } from './lab.ts';
 import { withoutBehind } from './neighbours.ts';
 import { coloursIn } from './shades.ts';
 import { dot } from './vectors.ts';
-import { whiteOf } from './whiteOf.ts';
+import { whiteFor, whiteOf } from './whiteOf.ts';
 
 const lab = (hex) => labOf(Buffer.from(hex, 'hex'));
 const NO_OPINION = new Float32Array(768);
-const colourName = (colours, stated) => new Colouring(colours, NO_OPINION, stated).name;
+const colouring = (colours, stated, category = 'top') =>
+  new Colouring({ colours, embedding: NO_OPINION }, category, stated);
+const colourName = (...given) => colouring(...given).name;
 const many = (count, hex) => Array(count).fill(lab(hex));
 const alike = (a, b) => dot(colourHistogram(a.map(lab)), colourHistogram(b.map(lab)));
 
@@ -51,31 +53,34 @@ test("a white shirt in dim lamplight is white, against the photo's own white", (
   const room = painted(64, (x, y) => (x < 32 ? 'b8a890' : y < 8 ? 'bcac94' : '504030'));
   const shirt = { region: { x: 0, y: 0, w: 0.5, h: 1 }, width: 1, height: 1, weights: Float32Array.of(1) };
   assert.equal(colourName(garmentColours(room, shirt)), 'beige');
-  assert.equal(colourName(garmentColours(room, shirt, whiteOf(room, shirt))), 'white');
+  assert.equal(colourName(garmentColours(room, shirt, whiteFor(shirt, whiteOf(room)))), 'white');
+});
+
+test('white cloth under a blue sky is white, and pale denim is not', () => {
+  assert.deepEqual([colourName([lab('c8ccdc')]), colourName([lab('a8c4e0')])], ['white', 'light blue']);
+});
+
+test('a bangle is gold where a coat is not', () => {
+  const named = (category) => colourName([lab('c4a45c')], [], category);
+  assert.deepEqual([named('jewellery'), named('outerwear')], ['gold', 'tan']);
 });
 
 test('cloth that fills the photo is not its own white', () => {
   const all = { region: WHOLE_PICTURE, width: 1, height: 1, weights: Float32Array.of(1) };
   for (const hex of ['808080', '000000'])
-    assert.deepEqual(
-      whiteOf(
-        painted(8, () => hex),
-        all,
-      ),
-      [1, 1, 1],
-    );
+    assert.deepEqual(whiteFor(all, whiteOf(painted(8, () => hex))), [1, 1, 1]);
 });
 
 test("Claude's colour settles a doubt, in the name and in the pixels, and cannot make red blue", () => {
   const shaded = many(60, 'bcbcbe');
   assert.deepEqual([colourName(shaded), colourName(shaded, ['white'])], ['grey', 'white']);
   assert.equal(colourName(many(60, 'c0202c'), ['blue']), 'red');
-  const blueness = (stated) => -new Colouring(many(60, '9098a4'), NO_OPINION, stated).asSeen()[0][2];
+  const blueness = (stated) => -colouring(many(60, 'a4acb8'), stated).asSeen()[0][2];
   assert.ok(blueness(['light blue']) > blueness([]) + 1);
 });
 
 test('a dyed print takes the new colour and keeps its stripes', () => {
-  const dyed = new Colouring([...many(70, 'c0202c'), ...many(30, 'f8f8f8')], NO_OPINION).dyed('green');
+  const dyed = colouring([...many(70, 'c0202c'), ...many(30, 'f8f8f8')]).dyed('green');
   assert.deepEqual([colourName(dyed), colourName(dyed.slice(70))], ['green', 'white']);
 });
 

@@ -1,13 +1,7 @@
 import type { Box } from '../../../core/api/scans.ts';
-import type { Mask } from '../detection/Mask.ts';
+import { weightAt, type Mask } from '../detection/Mask.ts';
 
 const SAMPLES_A_SIDE = 3;
-
-function weightAt({ region, width, height, weights }: Mask, x: number, y: number): number {
-  const column = Math.floor(((x - region.x) / region.w) * width);
-  const row = Math.floor(((y - region.y) / region.h) * height);
-  return column >= 0 && column < width && row >= 0 && row < height ? weights[row * width + column]! : 0;
-}
 
 /** How much of each patch the mask covers, by row, when `box` is cut into `side` × `side` patches. */
 export function patchCover(mask: Mask, box: Box, side: number): Float32Array {

@@ -1,13 +1,13 @@
 import { COLOURS, type Colour } from '../../../core/colours.ts';
 import { labOfHex, type Lab } from './lab.ts';
 
-/** Shades as cloth takes them in photos, which are duller than a screen's pure colours. */
+/** As cloth takes them in photos: duller than a screen's colours, and bluish where only the sky lights a white or a grey. */
 const HEXES: Record<Colour, string[]> = {
   black: ['0c0c0e', '222226', '262220'],
   charcoal: ['434448'],
-  grey: ['6c6c70', '929294', 'b0b0b2'],
+  grey: ['6c6c70', '929294', 'b0b0b2', '8c94a4'],
   silver: ['b8babe', '909296'],
-  white: ['f8f8f8', 'dcdce2', 'dad8d4'],
+  white: ['f8f8f8', 'dcdce2', 'dad8d4', 'c4c8dc'],
   cream: ['f0e6d0', 'e0d8c4'],
   beige: ['ccb8a0', 'ab9c88', 'e0c8b0'],
   tan: ['b88850', 'a06c40', 'c8a070'],
