@@ -9,10 +9,14 @@ import type { Shopper } from './types.ts';
 
 /** Far more than are shown, since they include each group's other colours, and a longer walk misses less. */
 export const CLOSEST = 140;
-/** With fewer products than this in the price band, scoring them all is as quick as walking the graph. */
-const FEW = 8000;
-/** How many candidates a walk keeps. A larger graph has more clusters in which a narrow walk would stay. */
-const BREADTH = { perProduct: 1 / 200, least: 400, most: 1000 };
+/**
+ * With fewer products than this in the price band, scoring them all is as quick as walking the graph. A walk is the
+ * longer, the more of the shelf it must pass over.
+ */
+const FEW = sql`least(greatest(reltuples / 2, 2000), 8000)::integer`;
+/** How many candidates a walk keeps, up to pgvector's limit. A larger graph has more clusters in which a narrow walk would stay. */
+const breadthFor = (stocked: number): number =>
+  Math.min(Math.round(2.2 * Math.sqrt(Math.max(stocked, 5000))), 1000);
 /** Once it has met this many products, a walk goes no further for the sake of a filter. */
 const LONGEST_WALK = 6000;
 
@@ -75,14 +79,13 @@ async function walkGraph(
   { columns, passes }: Terms,
   stocked: number,
 ): Promise<Neighbour[]> {
-  const breadth = Math.min(Math.max(Math.round(stocked * BREADTH.perProduct), BREADTH.least), BREADTH.most);
   // The settings last for this statement. The coalesce hides the filters from the planner, which would leave the graph.
   const { rows } = await sql<Omit<Neighbour, 'likeness'> & { distance: number }>`
     select ${columns}, embedding::halfvec(${sql.lit(probe.length)}) <#> ${probe}::halfvec as distance
     from ${sql.id(table)}
     where (
       select set_config('hnsw.iterative_scan', 'relaxed_order', true)
-        || set_config('hnsw.ef_search', ${String(breadth)}, true)
+        || set_config('hnsw.ef_search', ${String(breadthFor(stocked))}, true)
         || set_config('hnsw.max_scan_tuples', ${String(LONGEST_WALK)}, true)
     ) is not null and available and coalesce(${passes}, false)
     order by distance limit ${CLOSEST}`.execute(db);
@@ -100,12 +103,12 @@ export async function closestOnShelf(
   const terms = termsOf(shelf, shopper, bands);
   if (!shelf.hasGraph) return scoreAll(db, shelf, terms);
 
-  const { rows } = await sql<{ priced: number; stocked: number }>`
-    select (select count(*) from (select from ${terms.nearBudget} limit ${FEW}) counted) as priced, reltuples as stocked
+  const { rows } = await sql<{ priced: number; few: number; stocked: number }>`
+    select (select count(*) from (select from ${terms.nearBudget} limit ${FEW}) counted) as priced, ${FEW} as few, reltuples as stocked
     from pg_class where oid = ${shelf.table}::regclass`.execute(db);
-  const { priced, stocked } = rows[0]!;
+  const { priced, few, stocked } = rows[0]!;
   if (priced === 0) return [];
-  const walked = priced < FEW ? [] : await walkGraph(db, shelf, terms, stocked);
+  const walked = priced < few ? [] : await walkGraph(db, shelf, terms, stocked);
   // A walk ends short when a filter passes very few.
   return walked.length === CLOSEST ? walked : scoreAll(db, shelf, terms);
 }
