@@ -9,6 +9,8 @@ export const CATEGORIES = [
   'jewellery',
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
+/** Worn, these are small or thin, and lie on something else. */
+export const SMALL_CATEGORIES: readonly Category[] = ['accessory', 'jewellery'];
 
 /** From cheapest to dearest. */
 export const TIERS = ['budget', 'mid', 'designer'] as const;

@@ -40,7 +40,11 @@ export async function streetExamples(bench: Workbench): Promise<Example[]> {
     const examples = items.map(async ({ category, label, box, trueMask }) => ({
       category,
       kind: KIND_OF_LABEL[label] ?? null,
-      traits: await examiner.traits(withSurroundings(box, category, examiner.picture), await trueMask()),
+      traits: await examiner.traits(
+        category,
+        withSurroundings(box, category, examiner.picture),
+        await trueMask(),
+      ),
     }));
     return Promise.all(examples);
   });

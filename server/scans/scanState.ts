@@ -69,6 +69,7 @@ export async function finishScan(
   await change(db, heldBy(attempt))
     .set({
       status: 'done',
+      items: JSON.stringify(items),
       recipeVersion: version,
       probes: JSON.stringify(packed),
       people: JSON.stringify(people),

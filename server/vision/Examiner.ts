@@ -1,10 +1,12 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Box } from '../../core/api/scans.ts';
+import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
 import { PATCH } from './detection/headGraph.ts';
 import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
 import { SIGLIP_PATCH, SIGLIP_SIDE } from './graphs/siglip.ts';
 import { garmentColours, pixelsUnder } from './likeness/garmentColours.ts';
-import type { Light } from './likeness/lab.ts';
+import type { Lab, Light } from './likeness/lab.ts';
 import type { Framing, Traits } from './likeness/Likeness.ts';
 import { paintOver, withoutBehind, type Neighbours } from './likeness/neighbours.ts';
 import { patchCover } from './likeness/patchCover.ts';
@@ -15,8 +17,9 @@ import type { Models } from './models.ts';
 import { WHOLE_PICTURE, type Picture } from './Picture.ts';
 import type { RunPass, Tensor } from './runtime/passes.ts';
 
-const GRID = SIGLIP_SIDE / SIGLIP_PATCH;
-const EVERYWHERE = new Float32Array(GRID * GRID).fill(1);
+const EVERYWHERE = new Float32Array((SIGLIP_SIDE / SIGLIP_PATCH) ** 2).fill(1);
+/** A worn accessory or jewel has few pixels. At this size it finds its product as often, in half the time. */
+const SMALL_SIDE = 160;
 /** A shop's picture is about its product already, and masks are rough. A crop holds the rest of an outfit. */
 const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.003 };
 
@@ -40,32 +43,44 @@ export class Examiner {
 
   /** SigLIP's embedding of a box, at unit length. */
   embed(box: Box): Promise<Float32Array> {
-    return this.#pool(this.#tokens(box), EVERYWHERE);
+    return this.#pool(this.#tokens(box, SIGLIP_SIDE), EVERYWHERE);
   }
 
   /** Of the garment under `mask`, as seen in `box`. */
-  async traits(box: Box, mask: Mask, { inFront, behind }: Neighbours = {}): Promise<Traits> {
+  async traits(
+    category: Category,
+    box: Box,
+    mask: Mask,
+    { inFront, behind }: Neighbours = {},
+  ): Promise<Traits> {
     const { picture } = this;
     const framing = box === WHOLE_PICTURE ? 'whole' : 'crop';
-    const focus = patchCover(mask, box, GRID).map((cover) => Math.max(cover, OFF_GARMENT_FOCUS[framing]));
+    const side = framing === 'crop' && SMALL_CATEGORIES.includes(category) ? SMALL_SIDE : SIGLIP_SIDE;
     const tokens = inFront
-      ? this.#read(box, (crop) => paintOver(crop, box, inFront, pixelsUnder(picture, mask)))
-      : this.#tokens(box);
-    const pooling = this.#pool(tokens, focus);
-    const white = whiteFor(mask, this.#white());
-    const colours = withoutBehind(
-      garmentColours(picture, mask, white),
-      behind ? garmentColours(picture, behind, white) : [],
+      ? this.#read(box, side, (crop) => paintOver(crop, box, inFront, pixelsUnder(picture, mask)))
+      : this.#tokens(box, side);
+    const focus = patchCover(mask, box, side / SIGLIP_PATCH).map((cover) =>
+      Math.max(cover, OFF_GARMENT_FOCUS[framing]),
     );
-    return { embedding: await pooling, framing, colours };
+    const [embedding, colours] = await Promise.all([this.#pool(tokens, focus), this.#colours(mask, behind)]);
+    return { embedding, framing, colours };
+  }
+
+  /** It lets the passes set off first, and works while they run. */
+  async #colours(mask: Mask, behind?: Mask): Promise<Lab[]> {
+    await Promise.all(this.#crops);
+    await sleep(1);
+    const white = whiteFor(mask, this.#white());
+    const under = (cells: Mask): Lab[] => garmentColours(this.picture, cells, white);
+    return withoutBehind(under(mask), behind ? under(behind) : []);
   }
 
   readonly #white = memoised((): Light => whiteOf(this.picture));
 
-  readonly #tokens = memoised((box: Box): Promise<Tensor> => this.#read(box));
+  readonly #tokens = memoised((box: Box, side: number): Promise<Tensor> => this.#read(box, side));
 
-  async #read(box: Box, retouch?: (crop: Tensor<Uint8Array>) => void): Promise<Tensor> {
-    const crop = this.picture.crop(box, SIGLIP_SIDE, SIGLIP_SIDE);
+  async #read(box: Box, side: number, retouch?: (crop: Tensor<Uint8Array>) => void): Promise<Tensor> {
+    const crop = this.picture.crop(box, side, side);
     this.#crops.push(crop);
     const pixels = await crop;
     retouch?.(pixels);

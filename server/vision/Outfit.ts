@@ -116,7 +116,7 @@ export class Outfit {
   readonly #traits = memoised((category: Category, box: Box): Promise<Traits> => {
     const mask = this.#maskOf(category, box);
     const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
-    return this.#examiner.traits(this.#frameOf(category, box), mask, neighbours);
+    return this.#examiner.traits(category, this.#frameOf(category, box), mask, neighbours);
   });
 
   async #describe(item: FoundItem): Promise<Sighting> {

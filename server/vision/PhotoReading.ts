@@ -5,7 +5,7 @@ import type { Category } from '../../core/taxonomy.ts';
 import { ITEM_CLASSES } from './detection/classes.ts';
 import type { Figure } from './detection/findFigures.ts';
 import { totalWeight, weightIn } from './detection/Mask.ts';
-import { around, frameAround, segmentOutfit, segmentPerson } from './detection/segment.ts';
+import { around, frameAround, segmentOutfit, segmentPerson, type Look } from './detection/segment.ts';
 import { maskOf, type Segmentation } from './detection/Segmentation.ts';
 import { personAt, survey, type Survey } from './detection/survey.ts';
 import type { Examiner } from './Examiner.ts';
@@ -43,11 +43,12 @@ export class PhotoReading {
 
   static async open(
     picture: Picture,
+    glance: Look,
     examine: (picture: Picture) => Examiner,
     likeness: Likeness,
   ): Promise<PhotoReading> {
     const examiner = examine(picture);
-    return new PhotoReading(examiner, examine, likeness, await survey(examiner.segment, picture));
+    return new PhotoReading(examiner, examine, likeness, await survey(examiner.segment, picture, glance));
   }
 
   people(): Box[] {

@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import sharp, { type Sharp } from 'sharp';
 import type { Box } from '../../core/api/scans.ts';
 import type { Tensor } from './runtime/passes.ts';
 import type { Photo } from './types.ts';
@@ -17,6 +17,17 @@ function pixelSpan(start: number, length: number, size: number): [offset: number
   return [from, to - from];
 }
 
+/** Squashed to a size, as a model's `pixels`: RGB bytes, [1, height, width, 3]. */
+async function pixelsOf(image: Sharp, width: number, height: number): Promise<Tensor<Uint8Array>> {
+  const data = await image.resize(width, height, { fit: 'fill', kernel: 'cubic' }).raw().toBuffer();
+  // ONNX Runtime refuses a Buffer.
+  return { data: new Uint8Array(data), dims: [1, height, width, 3] };
+}
+
+/** The whole photo as a model's `pixels`. A JPEG decodes to a small size in a fraction of the time. */
+export const shrunk = ({ jpeg }: Photo, width: number, height: number): Promise<Tensor<Uint8Array>> =>
+  pixelsOf(sharp(jpeg), width, height);
+
 /** A photo decoded once, for all its crops. */
 export class Picture {
   readonly width: number;
@@ -33,17 +44,12 @@ export class Picture {
     return new Picture(await sharp(jpeg).raw().toBuffer(), width, height);
   }
 
-  /** The box squashed to a size, as a model's `pixels`: RGB bytes, [1, height, width, 3]. */
+  /** A box as a model's `pixels`. */
   async crop(box: Box, width: number, height: number): Promise<Tensor<Uint8Array>> {
     const [left, boxWidth] = pixelSpan(box.x, box.w, this.width);
     const [top, boxHeight] = pixelSpan(box.y, box.h, this.height);
-    const data = await sharp(this.#rgb, { raw: { width: this.width, height: this.height, channels: 3 } })
-      .extract({ left, top, width: boxWidth, height: boxHeight })
-      .resize(width, height, { fit: 'fill', kernel: 'cubic' })
-      .raw()
-      .toBuffer();
-    // ONNX Runtime refuses a Buffer.
-    return { data: new Uint8Array(data), dims: [1, height, width, 3] };
+    const whole = sharp(this.#rgb, { raw: { width: this.width, height: this.height, channels: 3 } });
+    return pixelsOf(whole.extract({ left, top, width: boxWidth, height: boxHeight }), width, height);
   }
 
   /** The red, green and blue bytes at a point given in fractions of the picture. */

@@ -1,8 +1,10 @@
+import { PATCH } from './detection/headGraph.ts';
+import { glanceAt, type SegmentPass } from './detection/segment.ts';
 import { Examiner } from './Examiner.ts';
 import { Likeness } from './likeness/Likeness.ts';
 import { prepareModels, type Models } from './models.ts';
 import { PhotoReading } from './PhotoReading.ts';
-import { Picture } from './Picture.ts';
+import { Picture, shrunk } from './Picture.ts';
 import { productTraits } from './productTraits.ts';
 import { RECIPE } from './recipe.ts';
 import { laneForEachModel, LanePool } from './runtime/LanePool.ts';
@@ -19,7 +21,12 @@ export function visionOn(runner: Runner, models: Models): Vision {
     open(photo, signal) {
       const urgently: RunPass = (model, inputs) => runner.run(model, inputs, { urgent: true, signal });
       const examine = (picture: Picture): Examiner => new Examiner(picture, models, urgently);
-      const reading = Picture.decode(photo).then((picture) => PhotoReading.open(picture, examine, likeness));
+      // The first glance does not wait for the whole photo to be decoded.
+      const onWhole: SegmentPass = async (_, { rows, cols }) =>
+        urgently(models.detector, { pixels: await shrunk(photo, cols * PATCH, rows * PATCH) });
+      const reading = Promise.all([glanceAt(onWhole, photo), Picture.decode(photo)]).then(
+        ([glance, picture]) => PhotoReading.open(picture, glance, examine, likeness),
+      );
       // When a remote detector fails or finds nothing, no call below awaits it.
       reading.catch(() => {});
       return {

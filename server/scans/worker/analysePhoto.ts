@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Box, Person, ScanFailure } from '../../../core/api/scans.ts';
 import { centreOf, holds } from '../../../core/boxes.ts';
 import { Refusal } from '../../errors.ts';
@@ -21,7 +22,7 @@ export interface AnalysisOptions {
   vision: Vision;
   detector: Detector;
   signal: AbortSignal;
-  /** Runs while the probes are being made, and before that with the detector's first guess, if it has one. */
+  /** Runs with the detector's first guess, if it has one, and with its answer, if the probes take a while. */
   onItems?: (items: StoredItem[]) => Promise<void>;
 }
 
@@ -52,10 +53,13 @@ export async function analysePhoto(
       if (guess.length > 0 && onItems) guessShown = onItems(withIds(guess)).catch(() => {});
     });
     const items = withIds(sightings);
+    const probing = Promise.all(sightings.map((sighting) => view.probes(sighting)));
+    // Probes that need no further pass are there within this turn.
+    const isSlow = await Promise.race([probing.then(() => false), setImmediate(true)]);
     const [probes, people] = await Promise.all([
-      Promise.all(sightings.map((sighting) => view.probes(sighting))),
+      probing,
       view.people(),
-      guessShown.then(() => onItems?.(items)),
+      guessShown.then(() => (isSlow ? onItems?.(items) : undefined)),
     ]);
     return { items, version: vision.recipe.version, probes, people: withWearer(people, items) };
   } finally {

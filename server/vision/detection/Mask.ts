@@ -125,6 +125,7 @@ export function deepestPoint(mask: Mask): Point {
     }
   }
   const most = peakOf({ ...mask, weights: depths });
-  const deepest = [...depths.keys()].filter((cell) => depths[cell] === most);
+  const deepest: number[] = [];
+  for (let cell = depths.indexOf(most); cell >= 0; cell = depths.indexOf(most, cell + 1)) deepest.push(cell);
   return centreOf(boxAround([deepest[deepest.length >> 1]!], mask));
 }

@@ -1,5 +1,5 @@
 import type { Box } from '../../../core/api/scans.ts';
-import type { Category } from '../../../core/taxonomy.ts';
+import { SMALL_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import { classesOf, ITEM_CLASSES, type CellClass } from './classes.ts';
 import { boxAround, mainCells, peakOf, totalWeight, within, type Mask } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
@@ -48,7 +48,7 @@ export function locateGarment(segmentation: Segmentation, category: Category): B
 
 /** Whether the head has overlooked a small worn item, so that its mask would be that of whatever lies behind it. */
 export function isOverlooked(segmentation: Segmentation, category: Category, box: Box): boolean {
-  if (segmentation.scene !== 'worn' || (category !== 'accessory' && category !== 'jewellery')) return false;
+  if (segmentation.scene !== 'worn' || !SMALL_CATEGORIES.includes(category)) return false;
   const classes = [...classesOf('accessory'), ...classesOf('jewellery'), ...classesOf('bag')];
   return peakOf(within(maskOf(segmentation, classes), box)) < 0.5;
 }

@@ -11,6 +11,8 @@ const RIVALS: Partial<Record<CellClass, CellClass[]>> = {
 /** Of the odds in the cells where the garment may be. */
 const WINNING_SHARE = 0.55;
 const WINNER_BOOST = 2;
+/** Most cells are plainly no garment, and no share of this could put one in a box. */
+const NEGLIGIBLE = 0.01;
 
 /** What a garment's odds are multiplied by. */
 function verdictOn(garment: CellClass, segmentation: Segmentation): number {
@@ -18,7 +20,8 @@ function verdictOn(garment: CellClass, segmentation: Segmentation): number {
   if (!rivals) return 1;
   const own = maskOf(segmentation, [garment]);
   const all = maskOf(segmentation, [garment, ...rivals]).weights;
-  const held = own.weights.reduce((sum, weight, cell) => sum + (weight && weight ** 2 / all[cell]!), 0);
+  let held = 0;
+  for (let cell = 0; cell < all.length; cell++) held += all[cell]! && own.weights[cell]! ** 2 / all[cell]!;
   return held > WINNING_SHARE * totalWeight(own) ? WINNER_BOOST : 0;
 }
 
@@ -34,6 +37,7 @@ export function reweighed(
   const cells = segmentation.cells.slice();
   const { weights } = maskOf(segmentation, GARMENTS);
   for (let cell = 0, at = 0; cell < weights.length; cell++, at += CLASSES.length) {
+    if (weights[cell]! < NEGLIGIBLE) continue;
     let after = 0;
     for (const { offset, factor } of verdicts) after += cells[at + offset]! * factor;
     for (const { offset, factor } of verdicts)

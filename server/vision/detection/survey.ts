@@ -54,8 +54,7 @@ function piecesAmong(figures: Figure[]): Figure[] {
   return pieces.slice(0, MAX_ITEMS).sort((a, b) => centreOf(a.box).y - centreOf(b.box).y);
 }
 
-export async function survey(pass: SegmentPass, photo: Size): Promise<Survey> {
-  const glance = await glanceAt(pass, photo);
+export async function survey(pass: SegmentPass, photo: Size, glance: Look): Promise<Survey> {
   if (glance.layout.arrangement === 'people')
     return { glance, people: peopleAmong(findFigures(glance.layout)), pieces: [] };
   if (glance.layout.arrangement === 'pieces') {

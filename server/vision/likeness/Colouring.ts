@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { COLOURS, SWATCHES, type Colour } from '../../../core/colours.ts';
-import type { Category } from '../../../core/taxonomy.ts';
+import { SMALL_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { Weights } from '../graphs/Weights.ts';
 import { clothDistance, labOfHex, medianLab, type Lab } from './lab.ts';
@@ -22,7 +22,7 @@ const LOG_ODDS = { prompt: 240, distance: -0.5, stated: 6 };
 /** In log-odds. People say black, grey and yellow far more often, most of all of cloth, which the prompts do not know. */
 function rarity(name: Colour, category: Category): number {
   if (name !== 'silver' && name !== 'gold') return name === 'charcoal' ? 2 : 0;
-  return category === 'accessory' || category === 'jewellery' ? 2 : 5;
+  return SMALL_CATEGORIES.includes(category) ? 2 : 5;
 }
 
 /** Pixels this near a shade of their name stay as they are, which tells one product's navy from another's. */
@@ -32,6 +32,17 @@ const NEAR_ENOUGH = 10;
 function deepened([l, a, b]: Lab): Lab {
   const gain = Math.sqrt(66 / (l + 16));
   return [l, gain * a, gain * b];
+}
+
+/** The largest group of pixels that could be one cloth. */
+function commonestOf(pixels: Lab[]): Lab[] {
+  let [centre, most] = [pixels[0]!, 0];
+  for (let tried = 0; tried < pixels.length; tried += TRY_EVERY) {
+    let count = 0;
+    for (const pixel of pixels) count += Number(clothDistance(pixel, pixels[tried]!) < SAME_CLOTH);
+    if (count > most) [centre, most] = [pixels[tried]!, count];
+  }
+  return pixels.filter((pixel) => clothDistance(pixel, centre) < SAME_CLOTH);
 }
 
 /** A garment's colour as a person sees it. Pixels alone take a white shirt in shade for grey, and SigLIP does not. */
@@ -49,10 +60,7 @@ export class Colouring {
     category: Category,
     stated: readonly Colour[] = [],
   ) {
-    const commonest = pixels
-      .filter((_, index) => index % TRY_EVERY === 0)
-      .map((tried) => pixels.filter((pixel) => clothDistance(pixel, tried) < SAME_CLOTH))
-      .reduce((most, group) => (group.length > most.length ? group : most));
+    const commonest = commonestOf(pixels);
     this.#pixels = pixels;
     this.#main = medianLab(commonest);
     this.#mainShare = commonest.length / pixels.length;

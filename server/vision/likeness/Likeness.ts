@@ -4,6 +4,7 @@ import type { Category } from '../../../core/taxonomy.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { SIGLIP_WIDTH } from '../graphs/siglip.ts';
 import { Weights } from '../graphs/Weights.ts';
+import { memoised } from '../memoised.ts';
 import type { ProductFacts, Sighting } from '../types.ts';
 import { COLOUR_DIMENSIONS, colourHistogram } from './colourHistogram.ts';
 import { Colouring } from './Colouring.ts';
@@ -73,11 +74,12 @@ function vectorOf({ category, look, colours, kinds }: Parts, statedBy?: Naming['
 /** Turns traits into vectors whose inner product says how alike two garments are. */
 export class Likeness {
   /** What training/fitLikeness.ts writes. */
-  readonly #fitted = new Weights(readFileSync(fittedPath('likeness.safetensors')));
+  readonly #weights = new Weights(readFileSync(fittedPath('likeness.safetensors')));
+  readonly #fitted = memoised((key: string): Float32Array => this.#weights.get(key).data);
 
   kindChances(category: Category, embedding: Float32Array): KindChances {
     const correction = (family: Kind): number => {
-      const { data } = this.#fitted.get(`correction.${family}`);
+      const data = this.#fitted(`correction.${family}`);
       return dot(embedding, data) + data.at(-1)!;
     };
     return KindChances.read(category, embedding, correction);
@@ -109,6 +111,6 @@ export class Likeness {
 
   /** Without its mean, the look says mostly "a street photo of a top", and the same products come back for all. */
   #look({ embedding, framing }: Traits, category: Category): Float32Array {
-    return unit(minus(embedding, this.#fitted.get(`mean.${framing}.${category}`).data));
+    return unit(minus(embedding, this.#fitted(`mean.${framing}.${category}`)));
   }
 }

@@ -29,16 +29,20 @@ function shareOut(values: Float64Array): void {
 
 /** A smooth histogram in Lab, as a unit vector of square roots, so that a print's lesser colours count too. */
 export function colourHistogram(colours: Lab[]): Float32Array {
-  const counts = new Float32Array(COLOUR_DIMENSIONS);
+  const counts = new Float64Array(COLOUR_DIMENSIONS);
   const [byLightness, byTint] = [new Float64Array(LIGHTNESSES.length), new Float64Array(TINTS.length)];
   for (const [l, a, b] of colours) {
-    LIGHTNESSES.forEach((level, i) => (byLightness[i] = ((l - level) / LIGHTNESS_WIDTH) ** 2));
-    TINTS.forEach((tint, i) => (byTint[i] = ((a - tint.a) ** 2 + (b - tint.b) ** 2) / tint.width ** 2));
+    for (let i = 0; i < LIGHTNESSES.length; i++)
+      byLightness[i] = ((l - LIGHTNESSES[i]!) / LIGHTNESS_WIDTH) ** 2;
+    for (let i = 0; i < TINTS.length; i++) {
+      const tint = TINTS[i]!;
+      byTint[i] = ((a - tint.a) ** 2 + (b - tint.b) ** 2) / tint.width ** 2;
+    }
     shareOut(byLightness);
     shareOut(byTint);
     for (let level = 0, bin = 0; level < byLightness.length; level++) {
       for (let tint = 0; tint < byTint.length; tint++) counts[bin++]! += byLightness[level]! * byTint[tint]!;
     }
   }
-  return unit(counts.map(Math.sqrt));
+  return unit(Float32Array.from(counts, Math.sqrt));
 }

@@ -1,6 +1,6 @@
 // Keeps one piece of an outfit from bleeding into another.
 import type { Box } from '../../../core/api/scans.ts';
-import type { Category } from '../../../core/taxonomy.ts';
+import { SMALL_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import type { CellClass } from '../detection/classes.ts';
 import { weightAt, weightIn, within, type Mask } from '../detection/Mask.ts';
 import { maskOf, type Segmentation } from '../detection/Segmentation.ts';
@@ -16,7 +16,6 @@ export interface Neighbours {
 }
 
 const GARMENTS: Category[] = ['top', 'bottom', 'dress', 'outerwear'];
-const THIN: Category[] = ['accessory', 'jewellery'];
 const CARRIED: CellClass[] = ['bag', 'scarf'];
 const LAIN_ON: CellClass[] = ['skin', 'top', 'trousers', 'skirt', 'dress', 'outerwear'];
 /** Of the garment's own size. Anything smaller does no harm. */
@@ -30,7 +29,7 @@ export function neighboursOf(
   { category, box, mask }: { category: Category; box: Box; mask: Mask },
 ): Neighbours {
   if (segmentation.scene !== 'worn') return {};
-  if (THIN.includes(category)) {
+  if (SMALL_CATEGORIES.includes(category)) {
     const around = { x: box.x - REACH, y: box.y - REACH, w: box.w + 2 * REACH, h: box.h + 2 * REACH };
     return { behind: within(maskOf(segmentation, LAIN_ON), around) };
   }

@@ -12,7 +12,7 @@ const folder = mkdtempSync(join(tmpdir(), 'outfit-lanes-'));
 after(() => rmSync(folder, { recursive: true }));
 
 const graph = new Graph();
-graph.output('y', graph.op('Mul', [graph.input('x', 'float32', [1]), graph.floats(2)]));
+graph.output('y', graph.op('Mul', [graph.input('x', 'float32', ['count']), graph.floats(2)]));
 const doubling = { path: join(folder, 'doubling.onnx') };
 writeFileSync(doubling.path, graph.toOnnx('doubling'));
 
@@ -53,6 +53,21 @@ test("a shopper's passes that would leave most lanes idle take all the cores, an
     assert.equal(await threadsFor(expected.length, true), expected);
   }
   assert.equal(await threadsFor(1, false), '1');
+});
+
+test('small passes share a lane, and the smallest is the one that takes all the cores', async (t) => {
+  const { pool } = await startPool(t, 4);
+  const ask = t.mock.method(Lane.prototype, 'ask');
+  async function plan(...sizes) {
+    ask.mock.resetCalls();
+    const inputs = sizes.map((size) => ({ x: { data: new Float32Array(size), dims: [size] } }));
+    await Promise.all(inputs.map((given) => pool.run(doubling, given, { urgent: true })));
+    return ask.mock.calls
+      .map(({ arguments: [{ threads, inputs }] }) => `${inputs.x.dims}@${threads}`)
+      .join(' ');
+  }
+  assert.equal(await plan(1, 1, 2, 2, 2), '2@1 2@1 2@1 1@1 1@1');
+  assert.equal(await plan(2, 2, 1, 2, 2), '1@4 2@1 2@1 2@1 2@1');
 });
 
 test("a lane is spare once shoppers' passes are done, however many products wait", async (t) => {

@@ -9,6 +9,14 @@ interface Pass extends PromiseWithResolvers<Outputs> {
   inputs: Inputs;
 }
 
+/** A model's time goes with its input. */
+const sizeOf = ({ inputs }: Pass): number =>
+  Object.values(inputs).reduce((sum, { data }) => sum + data.length, 0);
+
+/** How many lanes some passes fill for as long as the first and largest takes. A little over counts for nothing. */
+const lanesFilledBy = (passes: Pass[]): number =>
+  Math.ceil(passes.reduce((sum, pass) => sum + sizeOf(pass), 0) / sizeOf(passes[0]!) - 0.1);
+
 const closedError = (): Error => new Error('The models have been shut down');
 
 /**
@@ -91,20 +99,26 @@ export class LanePool implements Runner {
     if (this.#urgent.size + this.#urgentRunning < this.lanes) {
       for (const resolve of this.#awaitingSpare.splice(0)) resolve();
     }
-    const odd = this.#urgent.size % this.lanes;
-    if (this.#urgentRunning === 0 && odd > 0 && odd <= this.lanes / 2) {
+    // A round starts with its largest passes, so that small ones share a lane. Under a backlog, the oldest goes next.
+    const round = this.#urgentRunning === 0 ? [...this.#urgent].sort((a, b) => sizeOf(b) - sizeOf(a)) : [];
+    const odd = round.length > 0 ? lanesFilledBy(round) % this.lanes : 0;
+    if (odd > 0 && odd <= this.lanes / 2) {
       // Only the first lane holds the models a second time, for all the cores.
-      if (!this.#pool[0]!.busy) void this.#occupy(this.#pool[0]!, this.#urgent, 'all');
+      if (!this.#pool[0]!.busy) void this.#occupy(this.#pool[0]!, this.#urgent, 'all', round.pop());
       return;
     }
     for (const lane of this.#pool.filter(({ busy }) => !busy)) {
       const queue = this.#urgent.size + this.#urgentRunning > 0 ? this.#urgent : this.#background;
-      if (queue.size > 0) void this.#occupy(lane, queue, 'aLane');
+      if (queue.size > 0) void this.#occupy(lane, queue, 'aLane', round.shift());
     }
   }
 
-  async #occupy(lane: Lane, queue: Set<Pass>, cores: 'all' | 'aLane'): Promise<void> {
-    const pass = queue.values().next().value!;
+  async #occupy(
+    lane: Lane,
+    queue: Set<Pass>,
+    cores: 'all' | 'aLane',
+    pass = queue.values().next().value!,
+  ): Promise<void> {
     queue.delete(pass);
     lane.busy = true;
     if (queue === this.#urgent) this.#urgentRunning++;
