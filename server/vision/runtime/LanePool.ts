@@ -154,8 +154,10 @@ export class LanePool implements Runner {
  */
 export function laneForEachModel(threads: number): Runner {
   const lanes = new Map<Model, { pool: LanePool; loaded: Promise<void> }>();
+  // After an upgrade there is a catalogue to embed first. These lanes start only then.
+  const forProducts = new LanePool(threads);
   return {
-    lanes: 1,
+    lanes: forProducts.lanes,
     async load(models) {
       for (const model of models) {
         const pool = new LanePool(model.isLight ? 1 : threads, 1);
@@ -164,12 +166,13 @@ export function laneForEachModel(threads: number): Runner {
       }
     },
     async run(model, inputs, options) {
+      if (!options.urgent) return forProducts.run(model, inputs, options);
       const { pool, loaded } = lanes.get(model)!;
       await loaded;
       return pool.run(model, inputs, options);
     },
     async close() {
-      await Promise.all([...lanes.values()].map(({ pool }) => pool.close()));
+      await Promise.all([forProducts.close(), ...[...lanes.values()].map(({ pool }) => pool.close())]);
     },
   };
 }
