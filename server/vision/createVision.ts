@@ -34,7 +34,7 @@ export function visionOn(runner: Runner, models: Models): Vision {
         signal,
         async untilSpare() {
           await reading;
-          await runner.untilSpare?.();
+          await runner.untilSpare?.(signal);
         },
         detect: async () => (await reading).detect(),
         detectAs: async (category) => (await reading).detectAs(category),

@@ -35,7 +35,7 @@ export interface Probe {
 export interface PhotoView {
   photo: Photo;
   signal: AbortSignal;
-  /** Resolves once further passes would hold up no other scan. Under a backlog that may be never. */
+  /** Resolves once further passes would hold up no other scan. Under a backlog it rejects when the view's signal aborts. */
   untilSpare(): Promise<void>;
   /** The local detector: the most prominent person's outfit, or the pieces that nobody wears. */
   detect(): Promise<Sighting[]>;

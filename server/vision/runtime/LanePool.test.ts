@@ -72,16 +72,25 @@ test('small passes share a lane, and the smallest is the one that takes all the 
 
 test("a lane is spare once shoppers' passes are done, however many products wait", async (t) => {
   const { pool, double } = await startPool(t);
-  await pool.untilSpare();
+  await pool.untilSpare(t.signal);
   const order = [];
   const note = async (x, urgent) => order.push((await double(x, { urgent })) / 2);
   await Promise.all([
     note(1, false),
     note(2, true),
     note(3, true),
-    pool.untilSpare().then(() => order.push('spare')),
+    pool.untilSpare(t.signal).then(() => order.push('spare')),
   ]);
   assert.deepEqual(order, [2, 3, 'spare', 1]);
+});
+
+test('a scan that ends stops waiting for a spare lane, so a backlog does not keep its photo', async (t) => {
+  const { pool, double } = await startPool(t);
+  const scan = new AbortController();
+  const [busy, waiting] = [double(1, { urgent: true }), pool.untilSpare(scan.signal)];
+  scan.abort();
+  await assert.rejects(waiting, { name: 'AbortError' });
+  await busy;
 });
 
 test('cancelling rejects running and waiting passes, and the lane carries on', async (t) => {

@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { Lane, LaneCrash, ModelDamaged } from './Lane.ts';
 import type { Inputs, Model, Outputs, PassOptions, Runner } from './passes.ts';
 
@@ -31,7 +32,7 @@ export class LanePool implements Runner {
   readonly #light = new Set<Pass>();
   readonly #urgent = new Set<Pass>();
   readonly #background = new Set<Pass>();
-  readonly #awaitingSpare: (() => void)[] = [];
+  readonly #news = new EventEmitter().setMaxListeners(0);
   #urgentRunning = 0;
   #allCoresTaken = false;
   #closed = false;
@@ -77,9 +78,9 @@ export class LanePool implements Runner {
     }
   }
 
-  untilSpare(): Promise<void> {
+  async untilSpare(signal: AbortSignal): Promise<void> {
     setImmediate(() => this.#dispatch());
-    return new Promise((resolve) => this.#awaitingSpare.push(resolve));
+    await once(this.#news, 'spare', { signal });
   }
 
   async close(): Promise<void> {
@@ -96,9 +97,7 @@ export class LanePool implements Runner {
       if (!lane.busy && this.#light.size > 0) void this.#occupy(lane, this.#light, 'aLane');
     }
     if (this.#allCoresTaken) return;
-    if (this.#urgent.size + this.#urgentRunning < this.lanes) {
-      for (const resolve of this.#awaitingSpare.splice(0)) resolve();
-    }
+    if (this.#urgent.size + this.#urgentRunning < this.lanes) this.#news.emit('spare');
     // A round starts with its largest passes, so that small ones share a lane. Under a backlog, the oldest goes next.
     const round = this.#urgentRunning === 0 ? [...this.#urgent].sort((a, b) => sizeOf(b) - sizeOf(a)) : [];
     const odd = round.length > 0 ? lanesFilledBy(round) % this.lanes : 0;

@@ -32,7 +32,7 @@ export interface Runner {
   load(models: Model[]): Promise<void>;
   run(model: Model, inputs: Inputs, options: PassOptions): Promise<Outputs>;
   /** Resolves once shoppers' passes leave a lane free. A runner without it always has one to spare. */
-  untilSpare?(): Promise<void>;
+  untilSpare?(signal: AbortSignal): Promise<void>;
   close(): Promise<void>;
 }
 
