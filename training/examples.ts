@@ -1,4 +1,5 @@
 import { ALL_KINDS, type Kind } from '../core/kinds.ts';
+import { SMALL_CATEGORIES } from '../core/taxonomy.ts';
 import type { Traits } from '../server/vision/likeness/Likeness.ts';
 import { withSurroundings } from '../server/vision/likeness/withSurroundings.ts';
 import { productTraits } from '../server/vision/productTraits.ts';
@@ -40,11 +41,9 @@ export async function streetExamples(bench: Workbench): Promise<Example[]> {
     const examples = items.map(async ({ category, label, box, trueMask }) => ({
       category,
       kind: KIND_OF_LABEL[label] ?? null,
-      traits: await examiner.traits(
-        category,
-        withSurroundings(box, category, examiner.picture),
-        await trueMask(),
-      ),
+      traits: await examiner.traits(withSurroundings(box, category, examiner.picture), await trueMask(), {
+        isSmall: SMALL_CATEGORIES.includes(category),
+      }),
     }));
     return Promise.all(examples);
   });

@@ -1,6 +1,5 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Box } from '../../core/api/scans.ts';
-import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
 import { PATCH } from './detection/headGraph.ts';
 import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
@@ -48,14 +47,13 @@ export class Examiner {
 
   /** Of the garment under `mask`, as seen in `box`. */
   async traits(
-    category: Category,
     box: Box,
     mask: Mask,
-    { inFront, behind }: Neighbours = {},
+    { inFront, behind, isSmall }: Neighbours & { isSmall?: boolean } = {},
   ): Promise<Traits> {
     const { picture } = this;
     const framing = box === WHOLE_PICTURE ? 'whole' : 'crop';
-    const side = framing === 'crop' && SMALL_CATEGORIES.includes(category) ? SMALL_SIDE : SIGLIP_SIDE;
+    const side = framing === 'crop' && isSmall ? SMALL_SIDE : SIGLIP_SIDE;
     const tokens = inFront
       ? this.#read(box, side, (crop) => paintOver(crop, box, inFront, pixelsUnder(picture, mask)))
       : this.#tokens(box, side);

@@ -3,7 +3,7 @@ import type { Box, Point } from '../../core/api/scans.ts';
 import { areaOf, overlapOf } from '../../core/boxes.ts';
 import { describePiece } from '../../core/colours.ts';
 import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
-import type { Category } from '../../core/taxonomy.ts';
+import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
 import { agreedBox } from './agreedBox.ts';
 import { findItems, findPointed, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
 import { garmentMask, isOverlooked, locateGarment } from './detection/garmentMask.ts';
@@ -116,7 +116,10 @@ export class Outfit {
   readonly #traits = memoised((category: Category, box: Box): Promise<Traits> => {
     const mask = this.#maskOf(category, box);
     const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
-    return this.#examiner.traits(category, this.#frameOf(category, box), mask, neighbours);
+    // What the head has overlooked is named by SigLIP alone, which takes all its pixels.
+    const isSeen = this.#segmentation.scene === 'worn' && !isOverlooked(this.#segmentation, category, box);
+    const isSmall = SMALL_CATEGORIES.includes(category) && isSeen;
+    return this.#examiner.traits(this.#frameOf(category, box), mask, { ...neighbours, isSmall });
   });
 
   async #describe(item: FoundItem): Promise<Sighting> {

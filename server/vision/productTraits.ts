@@ -8,5 +8,5 @@ import { WHOLE_PICTURE } from './Picture.ts';
 /** A shop's picture is read whole, and the mask tells the product from whatever else the model wears. */
 export async function productTraits(examiner: Examiner, category: Category): Promise<Traits> {
   const segmentation = await segmentProduct(examiner.segment, examiner.picture);
-  return examiner.traits(category, WHOLE_PICTURE, garmentMask(segmentation, category));
+  return examiner.traits(WHOLE_PICTURE, garmentMask(segmentation, category));
 }
