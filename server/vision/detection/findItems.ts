@@ -122,5 +122,9 @@ export async function findPointed(
   const pointed =
     'box' in target ? itemInBox(segmentation, target.box) : itemAtPoint(segmentation, target.point);
   if (!pointed) return 'box' in target ? findOverlooked(segmentation, target.box, judge) : undefined;
-  return segmentation.scene === 'worn' ? judgeWorn(pointed, judge) : (await findLone(segmentation, judge))[0];
+  if (segmentation.scene !== 'worn') return (await findLone(segmentation, judge))[0];
+  const item = await judgeWorn(pointed, judge);
+  // The head may take a necklace for a bag's strap. A box lets SigLIP say otherwise.
+  const isDoubted = 'box' in target && pointed.slot.isSmall && !item.isProven;
+  return (isDoubted && (await findOverlooked(segmentation, target.box, judge))) || item;
 }
