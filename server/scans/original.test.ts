@@ -8,7 +8,7 @@ import { productWith, stockProducts } from '../catalogue/search/testing/stockPro
 import { file, jsonLd, page } from '../links/testing/fakeWeb.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
 import { alsoFinding, originalOf, toOriginal, withItem } from './original.ts';
-import { claimScan, finishScan, showItems } from './scanState.ts';
+import { claimScan, finishScan } from './scanState.ts';
 import { drawnOutfit, startScan } from './testing/scanning.ts';
 
 const picture = file(await drawnOutfit());
@@ -54,7 +54,6 @@ async function scanned(query) {
     .executeTakeFirst();
   const { original } = await claimScan(db, attempt, new Date());
   const items = [item('top', 0.6), item('bottom', 0.4)];
-  await showItems(db, attempt, items);
   const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
   await finishScan(db, attempt, { items, people: [], version: recipe.version, probes }, original);
   return { url, read: async (terms = '') => (await user.call('GET', `/scans/${scanId}${terms}`)).body };

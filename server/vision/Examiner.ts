@@ -1,11 +1,10 @@
-import { setTimeout as sleep } from 'node:timers/promises';
 import type { Box } from '../../core/api/scans.ts';
 import { PATCH } from './detection/headGraph.ts';
 import type { Mask } from './detection/Mask.ts';
 import type { SegmentPass } from './detection/segment.ts';
 import { SIGLIP_PATCH, SIGLIP_SIDE } from './graphs/siglip.ts';
 import { garmentColours, pixelsUnder } from './likeness/garmentColours.ts';
-import type { Lab, Light } from './likeness/lab.ts';
+import type { Light } from './likeness/lab.ts';
 import type { Framing, Traits } from './likeness/Likeness.ts';
 import { paintOver, withoutBehind, type Neighbours } from './likeness/neighbours.ts';
 import { patchCover } from './likeness/patchCover.ts';
@@ -17,7 +16,7 @@ import { WHOLE_PICTURE, type Picture } from './Picture.ts';
 import type { RunPass, Tensor } from './runtime/passes.ts';
 
 const EVERYWHERE = new Float32Array((SIGLIP_SIDE / SIGLIP_PATCH) ** 2).fill(1);
-/** A worn accessory or jewel has few pixels. At this size it finds its product as often, in half the time. */
+/** A worn accessory or jewel has few pixels. At this size an accessory finds its product as often, in half the time. */
 const SMALL_SIDE = 160;
 /** A shop's picture is about its product already, and masks are rough. A crop holds the rest of an outfit. */
 const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.003 };
@@ -60,17 +59,13 @@ export class Examiner {
     const focus = patchCover(mask, box, side / SIGLIP_PATCH).map((cover) =>
       Math.max(cover, OFF_GARMENT_FOCUS[framing]),
     );
-    const [embedding, colours] = await Promise.all([this.#pool(tokens, focus), this.#colours(mask, behind)]);
-    return { embedding, framing, colours };
-  }
-
-  /** It lets the passes set off first, and works while they run. */
-  async #colours(mask: Mask, behind?: Mask): Promise<Lab[]> {
-    await Promise.all(this.#crops);
-    await sleep(1);
+    const pooling = this.#pool(tokens, focus);
     const white = whiteFor(mask, this.#white());
-    const under = (cells: Mask): Lab[] => garmentColours(this.picture, cells, white);
-    return withoutBehind(under(mask), behind ? under(behind) : []);
+    const colours = withoutBehind(
+      garmentColours(picture, mask, white),
+      behind ? garmentColours(picture, behind, white) : [],
+    );
+    return { embedding: await pooling, framing, colours };
   }
 
   readonly #white = memoised((): Light => whiteOf(this.picture));

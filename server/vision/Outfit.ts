@@ -107,8 +107,12 @@ export class Outfit {
     wholePicture: async () => kindCosines(await this.#examiner.embed(WHOLE_PICTURE)),
   };
 
+  readonly #isOverlooked = memoised((category: Category, box: Box): boolean =>
+    isOverlooked(this.#segmentation, category, box),
+  );
+
   readonly #maskOf = memoised((category: Category, box: Box): Mask =>
-    box !== WHOLE_PICTURE && isOverlooked(this.#segmentation, category, box)
+    box !== WHOLE_PICTURE && this.#isOverlooked(category, box)
       ? standingOut(this.#examiner.picture, box)
       : garmentMask(this.#segmentation, category, box),
   );
@@ -117,7 +121,7 @@ export class Outfit {
     const mask = this.#maskOf(category, box);
     const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
     // What the head has overlooked is named by SigLIP alone, which takes all its pixels.
-    const isSeen = this.#segmentation.scene === 'worn' && !isOverlooked(this.#segmentation, category, box);
+    const isSeen = this.#segmentation.scene === 'worn' && !this.#isOverlooked(category, box);
     const isSmall = SMALL_CATEGORIES.includes(category) && isSeen;
     return this.#examiner.traits(this.#frameOf(category, box), mask, { ...neighbours, isSmall });
   });

@@ -5,7 +5,7 @@ import { after, test } from 'node:test';
 import { openTestApp } from '../../app/testing/openTestApp.ts';
 import { at, PROBE, recipeWithFloor } from '../../catalogue/search/testing/searchTerms.ts';
 import { inSizes, productWith, stockProducts } from '../../catalogue/search/testing/stockProducts.ts';
-import { claimScan, finishScan, showItems } from '../scanState.ts';
+import { claimScan, finishScan } from '../scanState.ts';
 import { startScan } from '../testing/scanning.ts';
 
 const api = await openTestApp();
@@ -40,7 +40,6 @@ async function scanned(profile = {}) {
     .where('id', '=', id)
     .executeTakeFirst();
   await claimScan(db, attempt, new Date());
-  await showItems(db, attempt, items);
   const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
   await finishScan(db, attempt, { items, version: recipe.version, probes });
   const [bag, top, bottom] = items.map((item) => item.id);

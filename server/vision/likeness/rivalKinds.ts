@@ -8,7 +8,7 @@ const RIVALS: Partial<Record<Category, Kind[]>> = {
   outerwear: ['sweater', 'sweatshirt', 'hoodie', 'shirt', 'blouse', 'tank top'],
   dress: ['coat', 'cardigan', 'blouse', 't-shirt', 'sweater', 'shirt'],
 };
-/** From behind, a jacket shows no zip. At twice this, most tops would be searched as coats too. */
+/** From behind, a jacket shows no zip. At twice this, three times as many items are searched in two categories. */
 const DOUBT = 0.02;
 
 /** Kinds of other categories that describe the item nearly as well as any of its own, the likeliest first. */
