@@ -32,6 +32,7 @@ const SERVER_ORDER = [
   'reembed',
   'saved',
   'scans',
+  'outside',
   'links',
   'billing',
   'accounts',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { COLOURS } from '../colours.ts';
 import { ALL_KINDS } from '../kinds.ts';
 import { idSchema } from './common.ts';
+import { cutSchema } from './cut.ts';
 import type { Box, Point } from './scans.ts';
 
 /** The least width and height of a box that a shopper draws. */
@@ -27,12 +28,12 @@ export const targetSchema = z
   .refine(({ point, box }) => !point !== !box, 'Send either point or box')
   .transform(({ point, box }): Target => (box ? { box } : { point: point! }));
 
-/** PATCH /scans/:id/items/:itemId. Another colour finds the same piece in that colour. */
+/** PATCH /scans/:id/items/:itemId. Another colour or cut finds the same piece in that colour or cut. */
 export const correctionSchema = z
-  .object({ box: drawnBoxSchema, kind: z.enum(ALL_KINDS), colour: z.enum(COLOURS) })
+  .object({ box: drawnBoxSchema, kind: z.enum(ALL_KINDS), colour: z.enum(COLOURS), ...cutSchema.shape })
   .partial()
   .strict()
-  .refine((change) => Object.keys(change).length > 0, 'Send box, kind or colour');
+  .refine((change) => Object.keys(change).length > 0, 'Send box, kind, colour, length, sleeves or pattern');
 export type Correction = z.infer<typeof correctionSchema>;
 
 export const itemParamsSchema = z.object({ id: idSchema, itemId: idSchema });

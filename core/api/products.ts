@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { DIFFERENCES } from '../cut.ts';
 import { SIGNAL_EVENTS } from '../ranking.ts';
 import { FITS } from '../sizes.ts';
 import { CATEGORIES, TIERS } from '../taxonomy.ts';
 import { amountSchema, idSchema, timeSchema } from './common.ts';
+import { cutSchema } from './cut.ts';
 
 export const displayPriceSchema = z.object({
   amount: z.number(),
@@ -40,6 +42,9 @@ export const matchSchema = snapshotSchema.extend({
     .nullable()
     .optional(),
   secondHand: z.boolean().optional(),
+  cut: cutSchema.optional(),
+  /** The plainest way in which its cut surely differs from the item's. */
+  difference: z.enum(DIFFERENCES).optional(),
   /** While it is on sale, the price before, in the shop's currency. */
   regularPrice: z.number().nullable().optional(),
   /** Against the scan's `original`, on that piece's matches only. */

@@ -3,6 +3,7 @@ import { ALL_KINDS } from '../kinds.ts';
 import { SHARED_TEXT_LENGTH } from '../limits.ts';
 import { CATEGORIES, STYLES } from '../taxonomy.ts';
 import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
+import { cutSchema } from './cut.ts';
 import { choicesSchema, lookSchema } from './look.ts';
 import { displayPriceSchema, matchSchema } from './products.ts';
 
@@ -36,6 +37,7 @@ export const itemSchema = z.object({
   box: boxSchema,
   /** Finer than the category, where it is known. */
   kind: z.enum(ALL_KINDS).optional(),
+  cut: cutSchema.optional(),
   /** A point on the piece itself, for its number. */
   anchor: pointSchema.optional(),
   /** Empty until the scan is done. */

@@ -1,4 +1,5 @@
 import type { ColumnType, Generated } from 'kysely';
+import type { Cut } from '../../core/cut.ts';
 import type { Kind } from '../../core/kinds.ts';
 import type { Rates } from '../../core/money.ts';
 import type { ShopSize } from '../../core/sizesInText.ts';
@@ -54,6 +55,10 @@ export interface ProductTable {
   retailer: string;
   category: Category;
   kind: Kind | null;
+  /** What its own words say of its cut. */
+  statedCut: ColumnType<Cut, string | undefined, string>;
+  /** What is sure of its cut, from its words and its picture. It is written with its vector. */
+  cut: ColumnType<Cut, never, string>;
   department: Department;
   tier: Tier;
   currency: string;

@@ -1,5 +1,6 @@
 import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
+import type { Cut } from '../../core/cut.ts';
 import type { Kind } from '../../core/kinds.ts';
 import type { Category } from '../../core/taxonomy.ts';
 
@@ -17,6 +18,7 @@ export interface Sighting {
   category: Category;
   kind: Kind | null;
   colour: string;
+  cut?: Cut;
   description: string;
   box: Box;
   /** A point well inside what shows of the piece itself, where its number can lie. */
@@ -76,6 +78,8 @@ export interface ProductFacts {
   category: Category;
   /** What the feed says, where it is that precise. */
   kind: Kind | null;
+  /** What the product's own words say. */
+  cut?: Cut;
 }
 
 export interface Vision {
