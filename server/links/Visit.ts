@@ -47,7 +47,7 @@ export class Visit {
   }
 
   /** Follows a link that may lead to a post, a page or a picture. */
-  arrive(link: URL): Promise<Arrival | null> {
+  arrive(link: string): Promise<Arrival | null> {
     const follow = (target: URL): boolean => !postOf(target.href) && !isWallAddress(target);
     return this.#get(link, { follow }, async (reply) => {
       const { url, headers } = reply;

@@ -1,3 +1,4 @@
+import { withoutTracking } from '../../core/linkIdentity.ts';
 import { findLink } from '../../core/sharedText.ts';
 import { postOf, siteOf } from '../../core/socialPost.ts';
 import { Refusal } from '../errors.ts';
@@ -26,22 +27,6 @@ export interface LinkedPhoto {
   product?: PageProduct;
 }
 
-const TRACKING_PARAMETER =
-  /^(utm_\w+|mc_[ce]id|_ga|_gl|(fb|g|d|tt|tw|y)clid|msclkid|[gw]braid|igsh|igshid|mibextid|epik|srsltid|si)(=|$)/i;
-
-/** Some parameters name the person who shared the link, so they are neither sent on nor stored. */
-function withoutTracking(link: URL): URL {
-  const url = new URL(link);
-  // Cut as text, because URLSearchParams would re-encode the rest and break a signed address.
-  const kept = url.search
-    .slice(1)
-    .split('&')
-    .filter((parameter) => !TRACKING_PARAMETER.test(parameter));
-  url.search = siteOf(url.href) ? '' : kept.join('&');
-  url.hash = '';
-  return url;
-}
-
 /** A product's markup may name a thumbnail before the full picture. One of another shape may be the shop's logo. */
 async function productPhoto(visit: Visit, pictures: URL[]): Promise<Photo | null> {
   const shape = ({ width, height }: Photo): number => Math.log(width / height);
@@ -68,7 +53,7 @@ async function firstPhoto(
 }
 
 async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<LinkedPhoto | null> {
-  const arrival = postOf(link.href) ? { url: link } : await visit.arrive(withoutTracking(link));
+  const arrival = postOf(link.href) ? { url: link } : await visit.arrive(withoutTracking(link.href));
   if (!arrival) return null;
 
   const post = postOf(arrival.url.href);
@@ -80,7 +65,7 @@ async function read(visit: Visit, link: URL, forwardsLeft: number): Promise<Link
   if (siteOf(arrival.url.href)) return null;
 
   const { page, photo } = arrival;
-  const url = withoutTracking(arrival.url).href;
+  const url = withoutTracking(arrival.url.href);
   if (page?.forwardsTo && forwardsLeft > 0) return read(visit, page.forwardsTo, forwardsLeft - 1);
   if (page?.product) {
     const shown = await productPhoto(visit, page.pictures);
