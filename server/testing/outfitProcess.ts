@@ -8,7 +8,8 @@ const MAIN = resolve(import.meta.dirname, '../cli/main.ts');
 const START_WAIT_MS = 120_000;
 
 // Only what Node and the model cache need: a developer's own keys and database must never reach a test.
-const INHERITED = /^(PATH|HOME|TMPDIR|NODE_EXTRA_CA_CERTS|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
+const INHERITED =
+  /^(PATH|HOME|TMPDIR|NODE_COMPILE_CACHE|NODE_EXTRA_CA_CERTS|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
 
 export interface Ended {
   code: number | null;

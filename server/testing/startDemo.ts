@@ -1,32 +1,16 @@
-import { createHash } from 'node:crypto';
-import { existsSync } from 'node:fs';
-import { cp, mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join, resolve } from 'node:path';
-import { setTimeout as sleep } from 'node:timers/promises';
+import { join } from 'node:path';
 import { pino } from 'pino';
 import { freePort } from '../cli/freePort.ts';
-import { FolderInUse, lockFolder } from '../db/lockFolder.ts';
 import { loadSampleShops } from '../demo/sampleShops.ts';
 import { openServices } from '../app/openServices.ts';
 import { readSettings, settingsSchema, type Environment } from '../settings.ts';
 import { RECIPE } from '../vision/recipe.ts';
+import { cachedHome } from './cachedHome.ts';
 import { openTestVision } from './openTestVision.ts';
 import { outfitProcess, untilHealthy, type Ended } from './outfitProcess.ts';
 import { writeSmallShops } from './smallShops.ts';
-
-const CACHE = resolve(import.meta.dirname, '../../node_modules/.cache/outfit');
-const MIGRATIONS = resolve(import.meta.dirname, '../db/migrations');
-
-async function whenUnlocked(folder: string): Promise<() => void> {
-  for (; ; await sleep(500)) {
-    try {
-      return lockFolder(folder);
-    } catch (error) {
-      if (!(error instanceof FolderInUse)) throw error;
-    }
-  }
-}
 
 async function importSamples(environment: Environment): Promise<void> {
   const settings = readSettings(settingsSchema, environment);
@@ -37,22 +21,13 @@ async function importSamples(environment: Environment): Promise<void> {
   await loadSampleShops(services, vision, { signal: new AbortController().signal, onProgress: () => {} });
 }
 
-/** A new home that holds the small shops. The import takes a minute, so it is kept per recipe and schema. */
+/** A new home that holds the small shops. */
 export async function stockedHome(): Promise<{ OUTFIT_HOME: string; OUTFIT_SAMPLES: string }> {
-  const hash = createHash('sha256').update(JSON.stringify(RECIPE));
-  for (const name of await readdir(MIGRATIONS)) hash.update(await readFile(join(MIGRATIONS, name)));
-  const folder = join(CACHE, hash.digest('hex').slice(0, 16));
-  const cached = { OUTFIT_HOME: join(folder, 'home'), OUTFIT_SAMPLES: join(folder, 'shops') };
-
-  const unlock = await whenUnlocked(folder);
-  try {
-    if (!existsSync(join(folder, 'complete'))) {
-      await importSamples(cached);
-      await writeFile(join(folder, 'complete'), '');
-    }
-  } finally {
-    unlock();
-  }
+  const within = (folder: string) => ({
+    OUTFIT_HOME: join(folder, 'home'),
+    OUTFIT_SAMPLES: join(folder, 'shops'),
+  });
+  const cached = within(await cachedHome(RECIPE, (folder) => importSamples(within(folder))));
   const home = await mkdtemp(join(tmpdir(), 'outfit-'));
   await cp(cached.OUTFIT_HOME, home, { recursive: true });
   return { ...cached, OUTFIT_HOME: home };
