@@ -60,6 +60,8 @@ export interface ProductTable {
   /** What is sure of its cut, from its words and its picture. It is written with its vector. */
   cut: ColumnType<Cut, never, string>;
   department: Department;
+  /** Its department is `all` because its shop says so, which its picture cannot overrule. */
+  unisex: Generated<boolean>;
   tier: Tier;
   currency: string;
   /** What it costs now, in its cheapest size. */

@@ -1,6 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pLimit from 'p-limit';
+import { ASPECTS, type Cut } from '../../../core/cut.ts';
 import type { Db } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import { requireRoom } from '../../storage/requireRoom.ts';
@@ -14,16 +15,16 @@ const BATCH = 25;
 type Writing = Pick<Services, 'db' | 'now' | 'settings'>;
 type Subject = Pick<ProductRow, 'id' | 'imageKey' | 'category' | 'kind'>;
 /** What a product's vector is made from. */
-const subjectOf = ({ id, imageKey, category, kind }: Subject): string =>
-  `${id} ${imageKey} ${category} ${kind}`;
+const subjectOf = ({ id, imageKey, category, kind }: Subject, cut: Cut): string =>
+  [id, imageKey, category, kind, ...ASPECTS.map((aspect) => cut[aspect])].join(' ');
 
 async function upsert(db: Db, rows: ProductRow[], awaited: boolean): Promise<void> {
   const ids = rows.map(({ id }) => id);
   const stored = db
     .selectFrom('product')
-    .select(['id', 'imageKey', 'category', 'kind'])
+    .select(['id', 'imageKey', 'category', 'kind', 'statedCut'])
     .where('id', 'in', ids);
-  const before = new Set((await stored.execute()).map(subjectOf));
+  const before = new Set((await stored.execute()).map((row) => subjectOf(row, row.statedCut)));
   const { id, ...columns } = rows[0]!;
   const incoming = Object.keys(columns).map((column) => [column, sql.ref(`excluded.${column}`)]);
   await db
@@ -32,7 +33,9 @@ async function upsert(db: Db, rows: ProductRow[], awaited: boolean): Promise<voi
     .values(rows.toSorted((a, b) => (a.id < b.id ? -1 : 1)))
     .onConflict((conflict) => conflict.column('id').doUpdateSet(Object.fromEntries(incoming)))
     .execute();
-  const changed = rows.filter((row) => !before.has(subjectOf(row))).map(({ id }) => id);
+  const changed = rows
+    .filter((row) => !before.has(subjectOf(row, JSON.parse(row.statedCut ?? '{}'))))
+    .map(({ id }) => id);
   await queueProducts(db, { ids, changed, awaited });
 }
 

@@ -1,6 +1,7 @@
 import { hash } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import { v5 as uuid } from 'uuid';
+import { aspectsOf } from '../../../core/cut.ts';
 import type { Offer } from '../offers/readOffer.ts';
 import { tierOf } from '../offers/tierOf.ts';
 import { pricesAt } from '../pricesAt.ts';
@@ -24,6 +25,8 @@ export function productRow(
   const { sku, title, category, kind, department, currency, regularPrice, secondHand } = offer;
   const linkOf = (link: string): string => (shop.sample ? SAMPLE_PAGE : link);
   const sizes = offeredSizes.map((size) => ({ ...size, productUrl: linkOf(size.productUrl) }));
+  // The picture may have changed the category since the words were read.
+  const cut = aspectsOf(offer).map((aspect) => [aspect, offer.statedCut[aspect]]);
   const facts = {
     shopId: shop.id,
     sku,
@@ -32,7 +35,9 @@ export function productRow(
     retailer: shop.sample ? `${shop.name} (sample)` : shop.name,
     category,
     kind,
+    statedCut: JSON.stringify(Object.fromEntries(cut)),
     department,
+    unisex: offer.unisex,
     tier: shop.tier ?? tierOf(category, { minor: regularPrice, currency }),
     currency,
     secondHand,

@@ -232,6 +232,21 @@ test("the stated gender beats the filing, and a network's category counts for no
   assert.equal(department({ networkCategory: "Men's Clothing" }), 'all');
 });
 
+test('with no department stated, only sure words give one', () => {
+  for (const [fields, department] of [
+    [{ title: 'Pleated Skirt' }, 'women'],
+    [{ title: 'Maternity Jeans' }, 'women'],
+    [{ page: 'https://shop.example/en/men/shirts/1' }, 'men'],
+    [{ page: 'https://shop.example/m/mad-men' }, 'all'],
+    [{ title: 'X-Men Tee' }, 'all'],
+    [{ title: 'Linen Co-ord Set' }, 'all'],
+    [{ title: 'Abito in lana' }, 'all'],
+  ]) {
+    assert.partialDeepStrictEqual(offer(fields), { department, unisex: false }, JSON.stringify(fields));
+  }
+  assert.partialDeepStrictEqual(offer({ title: 'Unisex Skirt' }), { department: 'all', unisex: true });
+});
+
 test('categories agree with the labels of the sample shops', { skip: needsData }, async () => {
   const labels = parse(readFileSync(dataPath('shops/labels.csv')), { columns: true });
   const feeds = ['venia/feed.xml', 'luma/feed.tsv', 'thrift/feed.csv'];

@@ -1,16 +1,18 @@
+import type { Cut } from '../../../core/cut.ts';
 import type { Kind } from '../../../core/kinds.ts';
 import { readShopSize, type ShopSize } from '../../../core/sizesInText.ts';
 import type { Category, Department } from '../../../core/taxonomy.ts';
 import type { Fields } from '../feed/FeedRow.ts';
 import type { OpenFeed } from '../feed/FeedSource.ts';
 import { readImageAddress, readProductAddress } from './addresses.ts';
-import { departmentOf, isForChildren } from './audience.ts';
+import { departmentOf, impliedDepartment, isForChildren } from './audience.ts';
 import { classify, UNNAMED, type Garment, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
 import { LEFT_OUT } from './lexicon.ts';
 import { readPricing, type Pricing } from './pricing.ts';
 import { Remembered } from './Remembered.ts';
 import { Skip } from './Skip.ts';
+import { statedCut } from './statedCut.ts';
 
 /** One row, understood. */
 export interface Offer extends Pricing {
@@ -24,7 +26,10 @@ export interface Offer extends Pricing {
   kind: Kind | null;
   /** For the picture to settle. An `unnamed` product's category only holds its place until then. */
   doubt?: Garment | 'unnamed';
+  statedCut: Cut;
   department: Department;
+  /** Its department is `all` because the shop says so. */
+  unisex: boolean;
   size: ShopSize;
   secondHand: boolean;
   inStock: boolean;
@@ -128,13 +133,9 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
   const garment = garmentOf(wording, !!fields.gender || LETTER_SIZE.test(sizeText));
   if (garment instanceof Skip) return garment;
   // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
-  const department = departmentOf([
-    text(fields.gender),
-    wording.productType,
-    title,
-    wording.taxonomy,
-    text(fields.tags),
-  ]);
+  const statements = [text(fields.gender), wording.productType, title, wording.taxonomy, text(fields.tags)];
+  const named = departmentOf(statements) ?? impliedDepartment(garment, title, fields.page);
+  const department = named ?? 'all';
   const sizing = { category: garment.category, department, system: text(fields.sizeSystem) };
   const size = sizes.get(`${sizing.category} ${department} ${sizing.system}\n${sizeText}`, () =>
     readShopSize(sizeText, sizing),
@@ -154,7 +155,14 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     ...variantKeys(fields, { sku, title, image, size }),
     title,
     ...garment,
+    statedCut: statedCut(garment, {
+      ...wording,
+      length: text(fields.length),
+      sleeves: text(fields.sleeves),
+      pattern: text(fields.pattern),
+    }),
     department,
+    unisex: named === 'all',
     size,
     secondHand: SECOND_HAND.test(fields.condition ?? ''),
     inStock: stock && readStock(fields.forSale) !== false,

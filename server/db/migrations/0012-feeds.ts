@@ -1,3 +1,3 @@
 export default /* sql */ `
-select 1;
+alter table product add unisex boolean not null default false;
 `;
