@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { findSamePiece, isSamePiece } from './boxes.ts';
 
 const jacket = { category: 'outerwear', kind: 'jacket', box: { x: 0.3, y: 0.2, w: 0.4, h: 0.35 } };

@@ -12,13 +12,14 @@ export const KINDS = {
     'sweater',
     'sweatshirt',
     'hoodie',
+    'kurta',
   ],
   bottom: ['jeans', 'trousers', 'leggings', 'joggers', 'shorts', 'skirt'],
-  dress: ['dress', 'jumpsuit'],
+  dress: ['dress', 'jumpsuit', 'sari', 'abaya', 'kaftan'],
   outerwear: ['jacket', 'blazer', 'coat', 'cardigan', 'vest'],
   shoes: ['sneakers', 'boots', 'heels', 'sandals', 'flats', 'loafers'],
   bag: ['handbag', 'tote bag', 'clutch', 'crossbody bag', 'backpack', 'duffel bag'],
-  accessory: ['hat', 'scarf', 'belt', 'sunglasses', 'watch', 'gloves', 'tie'],
+  accessory: ['hat', 'scarf', 'hijab', 'belt', 'sunglasses', 'watch', 'gloves', 'tie'],
   jewellery: ['necklace', 'bracelet', 'earrings', 'ring'],
 } as const satisfies Record<Category, readonly string[]>;
 

@@ -16,6 +16,7 @@ const WORDING: Partial<Record<Kind, string>> = {
   watch: 'a wrist watch',
   tie: 'a necktie',
   ring: 'a finger ring',
+  abaya: 'an abaya',
 };
 
 function promptsOf(kind: Kind): string[] {

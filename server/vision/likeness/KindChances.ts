@@ -4,7 +4,7 @@ import { familiesIn, familyOf, relativesOf } from './families.ts';
 import { kindCosines } from './kindCosines.ts';
 import { joined, scaled } from './vectors.ts';
 
-export const KIND_DIMENSIONS = 16;
+export const KIND_DIMENSIONS = 18;
 const PROMPT_SHARPNESS = 80;
 /** Of the kind part, what tells jeans from leggings. The rest tells both from skirts. */
 const FINE_SHARE = 0.3;

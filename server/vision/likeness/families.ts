@@ -8,9 +8,11 @@ const RELATED: Kind[][] = [
   ['sweater', 'long-sleeve top'],
   ['sweatshirt', 'hoodie'],
   ['trousers', 'jeans', 'leggings', 'joggers'],
+  ['abaya', 'kaftan'],
   ['jacket', 'coat'],
   ['flats', 'loafers'],
   ['handbag', 'tote bag', 'crossbody bag', 'clutch'],
+  ['scarf', 'hijab'],
 ];
 
 /** A family goes by the name of its first kind. */
