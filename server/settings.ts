@@ -38,6 +38,9 @@ export const settingsSchema = z.object({
   ANTHROPIC_API_KEY: text.optional(),
   ANTHROPIC_BASE_URL: address.optional(),
   ANTHROPIC_MODEL: text.default('claude-sonnet-5-6'),
+  CHANNEL3_API_KEY: text.regex(/^[!-~]+$/, 'must be the key alone, with no spaces').optional(),
+  CHANNEL3_URL: address.default('https://api.trychannel3.com'),
+  OUTFIT_OUTSIDE_DAILY_SEARCHES: count.min(0, 'must be 0 or more').default(2000),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent'], 'must be a log level').optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -40,7 +40,12 @@ const settings = z.object({
 });
 
 /** GET /profile, and the reply of PATCH /profile. */
-export const profileSchema = settings.extend({ id: idSchema, createdAt: timeSchema });
+export const profileSchema = settings.extend({
+  id: idSchema,
+  createdAt: timeSchema,
+  /** True if this server also looks items up, by words, in an outside product search. */
+  moreShops: z.boolean().optional(),
+});
 export type Profile = z.infer<typeof profileSchema>;
 
 /** PATCH /profile. A new currency converts each end of the budget that is not sent with it. */

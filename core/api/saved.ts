@@ -12,6 +12,13 @@ const todaySchema = snapshotSchema
   .nullable()
   .optional();
 
+/** Nobody has read this outside product for hours, so it only counts as available. GET /products/:id finds out. */
+const uncheckedSchema = z.boolean().optional();
+
+/** GET /products/:id. `available` is false for a product that is sold out, has left its shop or never was. */
+export const productTodaySchema = z.object({ available: z.boolean(), today: todaySchema });
+export type ProductToday = z.infer<typeof productTodaySchema>;
+
 /** A row of GET /favourites. `available` is false once the product is sold out or has left its shop. */
 export const favouriteSchema = z.object({
   id: idSchema,
@@ -19,6 +26,7 @@ export const favouriteSchema = z.object({
   snapshot: snapshotSchema,
   available: z.boolean(),
   today: todaySchema,
+  unchecked: uncheckedSchema,
   savedAt: timeSchema,
 });
 export type Favourite = z.infer<typeof favouriteSchema>;
@@ -76,6 +84,7 @@ export const entrySchema = z.discriminatedUnion('kind', [
     snapshot: snapshotSchema,
     available: z.boolean(),
     today: todaySchema,
+    unchecked: uncheckedSchema,
   }),
   entry.extend({ kind: z.literal('scan'), scan: scanSummarySchema }),
 ]);

@@ -18,10 +18,11 @@ export const SIGN_INS_PER_MINUTE = 30;
 
 export function accountRoutes(
   app: App,
-  services: Pick<Services, 'db' | 'boss' | 'blobs' | 'log' | 'now'>,
+  services: Pick<Services, 'db' | 'boss' | 'blobs' | 'log' | 'now' | 'settings'>,
   apple: Apple,
 ): void {
-  const { db } = services;
+  const { db, settings } = services;
+  const abilities = settings.CHANNEL3_API_KEY ? { moreShops: true } : {};
 
   app.post(
     '/auth/apple',
@@ -60,7 +61,7 @@ export function accountRoutes(
   app.get(
     '/profile',
     { schema: { summary: 'Read the profile', response: { 200: profileSchema } } },
-    ({ userId }) => readProfile(db, userId),
+    async ({ userId }) => ({ ...(await readProfile(db, userId)), ...abilities }),
   );
 
   app.patch(
@@ -68,7 +69,7 @@ export function accountRoutes(
     {
       schema: { summary: 'Change the profile', body: profileChangeSchema, response: { 200: profileSchema } },
     },
-    ({ userId, body }) => changeProfile(db, userId, body),
+    async ({ userId, body }) => ({ ...(await changeProfile(db, userId, body)), ...abilities }),
   );
 
   app.delete(
