@@ -78,3 +78,6 @@ export interface ShareInbox {
 }
 
 export type OpenSettings = () => Promise<void>;
+
+/** The region in the phone's settings. Null for one that is no country, such as Latin America. */
+export type PhoneCountry = () => string | null;

@@ -43,6 +43,8 @@ export const netInfo = {
   addEventListener: (listener) => listen('network', listener),
 };
 
+export const localize = { getCountry: () => phone.region };
+
 export const permissions = {
   RESULTS: {
     UNAVAILABLE: 'unavailable',

@@ -10,6 +10,7 @@ const MB = 1024 * 1024;
 const factorySettings = () => ({
   server: new FakeServer(),
   online: true,
+  region: 'US',
   /** The answer to any permission request. */
   permission: 'granted' as PermissionStatus,
   picked: { assets: [{ uri: 'file:///tmp/picked.heic' }] } as ImagePickerResponse,

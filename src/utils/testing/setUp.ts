@@ -10,6 +10,7 @@ jest.mock('@react-native-async-storage/async-storage', () => mockStandIns().asyn
 jest.mock('@react-native-community/netinfo', () => mockStandIns().netInfo);
 jest.mock('react-native-image-picker', () => mockStandIns().imagePicker);
 jest.mock('react-native-keychain', () => mockStandIns().keychain);
+jest.mock('react-native-localize', () => mockStandIns().localize);
 jest.mock('react-native-permissions', () => mockStandIns().permissions);
 jest.mock('react-native-purchases', () => jest.requireActual('./purchasesStandIn').purchases);
 jest.mock(
