@@ -133,7 +133,10 @@ test('an ended session drops all that the server can send again', async () => {
   await scan(store);
   server.endSessions();
   await run(refreshScans());
-  expect([[...phone.storage.keys()], phone.files.size]).toEqual([[expect.stringContaining('unsynced')], 0]);
+  expect([[...phone.storage.keys()].filter((key) => !key.includes('/unsynced#')), phone.files.size]).toEqual([
+    [],
+    0,
+  ]);
 });
 
 test.each(['request lost', 'subscription_required'])(

@@ -1,3 +1,4 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { CATEGORIES } from '../../../../core/taxonomy';
 import { newId } from '../../api/newId';
 import { launchApp, settle, storeSession } from '../../testing/launchApp';
@@ -9,7 +10,7 @@ import { selectNotice, selectRecentScans, selectStage } from '../selectors';
 import { signIn } from '../thunks/account';
 import { toggleFavourite } from '../thunks/products';
 import { refreshEverything } from '../thunks/sync';
-import { readValue, writeValue } from './storage';
+import { readOnlyCopy, readValue, writeOnlyCopy, writeValue } from './storage';
 
 const bytesStored = () => Buffer.byteLength([...phone.storage.values()].join(''));
 
@@ -112,6 +113,27 @@ test.each(['', 'x'])(
   },
 );
 
+test('wherever two writes in a row are interrupted, a whole copy of what only the phone has is left', async () => {
+  const [first, second, third] = ['a', 'b', 'c'].map((letter) => letter.repeat(700_000));
+  const { multiSet } = AsyncStorage;
+  /** As on iOS, where each key is a file of its own. */
+  async function writeKilled(value: string, keysLeft: number) {
+    AsyncStorage.multiSet = async (pairs) => {
+      for (const pair of pairs)
+        await (keysLeft-- > 0 ? multiSet([pair]) : Promise.reject(new Error('Killed')));
+    };
+    await Promise.allSettled([writeOnlyCopy('user', 'name', value)]);
+    AsyncStorage.multiSet = multiSet;
+    return readOnlyCopy('user', 'name');
+  }
+  for (let stops = 0; stops < 25; stops++) {
+    await writeOnlyCopy('user', 'name', first);
+    const left = await writeKilled(second, stops % 5);
+    const leftAgain = await writeKilled(third, Math.floor(stops / 5));
+    expect([[first, second].includes(left), [left, third].includes(leftAgain)]).toEqual([true, true]);
+  }
+});
+
 describe('unsent work that cannot be read at launch', () => {
   async function heartOffline() {
     const { store, server } = await launchApp({ status: 'trial' });
@@ -126,6 +148,25 @@ describe('unsent work that cannot be read at launch', () => {
     let reads = 0;
     phone.refusesRead = (key) => key.includes('unsynced') && reads++ === 0;
     expect((await launchApp()).server.account.favourites).toHaveLength(1);
+  });
+
+  function cutShort(part: string) {
+    for (const [key, value] of phone.storage)
+      if (key.includes(part)) phone.storage.set(key, value.slice(0, -5));
+  }
+
+  test('is taken from the spare copy if it is cut short', async () => {
+    await heartOffline();
+    cutShort('/unsynced#0');
+    const { store, server } = await launchApp();
+    expect([server.account.favourites.length, selectNotice(store.getState())]).toEqual([1, null]);
+  });
+
+  test('is reported once if no copy is whole', async () => {
+    await heartOffline();
+    cutShort('/unsynced#');
+    expect(selectNotice((await launchApp()).store.getState()).message).toMatch(/had not sent are lost/);
+    expect(selectNotice((await launchApp()).store.getState())).toBeNull();
   });
 
   test('is never overwritten, however long that lasts', async () => {

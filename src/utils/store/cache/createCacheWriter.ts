@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { failureOf, type Failure } from '../../api/failure';
 import type { RootState } from '../reducer';
 import { RESULT_PREFIX, SECTIONS } from './sections';
-import { removeValues, writeValue } from './storage';
+import { removeValues, writeOnlyCopy, writeValue } from './storage';
 
 function valuesOf(state: RootState): [name: string, value: unknown][] {
   const sections = Object.entries(SECTIONS).map(([name, select]): [string, unknown] => [name, select(state)]);
@@ -16,7 +16,7 @@ function valuesOf(state: RootState): [name: string, value: unknown][] {
 async function writeMakingRoom(userId: string, name: string, value: unknown): Promise<boolean> {
   const evictions = [(other: string) => other.startsWith(RESULT_PREFIX)];
   if (name === 'unsynced') evictions.push((other) => other === 'saved' || other === 'scans');
-  const write = (): Promise<void> => writeValue(userId, name, value);
+  const write = (): Promise<void> => (name === 'unsynced' ? writeOnlyCopy : writeValue)(userId, name, value);
   let attempt = write();
   for (const evicts of evictions)
     attempt = attempt.catch(() => removeValues((_, other) => evicts(other)).then(write));

@@ -3,7 +3,7 @@ import isEqual from 'lodash/isEqual';
 import pLimit from 'p-limit';
 import type { InboxShare } from '../../device/NativeOutfitFiles';
 import { shareInbox } from '../../device/shareInbox';
-import { readOnlyCopy, removeValues, writeValue } from './storage';
+import { readOnlyCopy, removeValues, writeOnlyCopy } from './storage';
 
 /** User ids by share id. The record belongs to the phone, and to none of its users. */
 type Owners = Record<string, string>;
@@ -20,7 +20,9 @@ async function claim(userId: string): Promise<{ shares: InboxShare[]; stored: bo
   const shares = inbox.filter(({ id }) => owners[id] === userId);
   if (isEqual(owners, before)) return { shares, stored: true };
   const [write] = await Promise.allSettled([
-    inbox.length > 0 ? writeValue(PHONE, NAME, owners) : removeValues((owner) => owner === PHONE),
+    inbox.length > 0
+      ? writeOnlyCopy(PHONE, NAME, owners)
+      : removeValues((owner, name) => owner === PHONE && name === NAME),
   ]);
   return { shares, stored: write.status === 'fulfilled' };
 }

@@ -4,7 +4,7 @@ import isError from 'lodash/isError';
 import range from 'lodash/range';
 import { FailureError } from '../../api/failure';
 
-/** A new field is optional and needs no new version. For any other change, raise this and convert in `readOnlyCopy`. */
+/** A new field is optional and needs no new version. For any other change, raise this and convert in `readCopy`. */
 const VERSION = 1;
 
 /** Android cannot read back a value over 2 MB. A UTF-16 unit takes at most three bytes there. */
@@ -13,7 +13,9 @@ const PART_LENGTH = 600_000;
 const READ_TRIES = 3;
 
 const KEY = /^outfit\/([^/]+)\/([^#]+)/;
-const keyOf = (userId: string, name: string, part = 0): string => `outfit/${userId}/${name}#${part}`;
+/** Each of these is followed by a part's number. */
+const mainOf = (userId: string, name: string): string => `outfit/${userId}/${name}#`;
+const spareOf = (userId: string, name: string): string => `${mainOf(userId, name)}spare`;
 
 const isHighSurrogate = (unit: number): boolean => unit >= 0xd800 && unit <= 0xdbff;
 
@@ -29,10 +31,25 @@ function split(text: string): string[] {
 }
 
 /** Stores JSON in as many parts as it needs. The first starts with `<version>,<number of parts>,`. */
-export async function writeValue(userId: string, name: string, value: unknown): Promise<void> {
-  const parts = split(JSON.stringify(value));
-  parts[0] = `${VERSION},${parts.length},${parts[0]}`;
-  await AsyncStorage.multiSet(parts.map((part, index) => [keyOf(userId, name, index), part]));
+async function writeCopy(copy: string, json: string): Promise<void> {
+  const [first, ...rest] = split(json);
+  // iOS writes each key by itself, and parts of two writes might read as one value. So the first part comes last.
+  if (rest.length > 0) {
+    await AsyncStorage.multiRemove([copy + 0]);
+    await AsyncStorage.multiSet(rest.map((part, index) => [copy + (index + 1), part]));
+  }
+  await AsyncStorage.multiSet([[copy + 0, `${VERSION},${rest.length + 1},${first}`]]);
+}
+
+/** For what the server can send again. */
+export const writeValue = (userId: string, name: string, value: unknown): Promise<void> =>
+  writeCopy(mainOf(userId, name), JSON.stringify(value));
+
+/** For what only this phone has. It is stored twice, so that one copy is whole wherever the writing stops. */
+export async function writeOnlyCopy(userId: string, name: string, value: unknown): Promise<void> {
+  const json = JSON.stringify(value);
+  await writeCopy(spareOf(userId, name), json);
+  await writeCopy(mainOf(userId, name), json);
 }
 
 /** A read can fail for a moment, as while the database is locked. */
@@ -45,19 +62,29 @@ async function readPart(key: string, tries = READ_TRIES): Promise<string> {
   }
 }
 
-/** Undefined for a value that is missing, damaged or of another version. Fails if the storage does. */
-export async function readOnlyCopy<T>(userId: string, name: string): Promise<T | undefined> {
-  const first = await readPart(keyOf(userId, name));
+/** Undefined for a copy that is missing, damaged or of another version. */
+async function readCopy<T>(copy: string): Promise<T | undefined> {
+  const first = await readPart(copy + 0);
   const [header = '', version, count] = /^(\d+),(\d+),/.exec(first) ?? [];
   if (Number(version) !== VERSION) return undefined;
-  const rest = await Promise.all(range(1, Number(count)).map((part) => readPart(keyOf(userId, name, part))));
+  const rest = await Promise.all(range(1, Number(count)).map((part) => readPart(copy + part)));
   const value: unknown = attempt(JSON.parse, first.slice(header.length) + rest.join(''));
   return isError(value) ? undefined : (value as T);
 }
 
-/** For what the server can send again, so that an unreadable value is as good as a missing one. */
+/** Undefined if neither copy is whole. Fails if the storage does. */
+export async function readOnlyCopy<T>(userId: string, name: string): Promise<T | undefined> {
+  const main = await readCopy<T>(mainOf(userId, name));
+  if (main !== undefined) return main;
+  const spare = await readCopy<T>(spareOf(userId, name));
+  // The next write starts with the spare, which must not be the only whole copy then.
+  if (spare !== undefined) await Promise.allSettled([writeValue(userId, name, spare)]);
+  return spare;
+}
+
+/** An unreadable value is as good as a missing one, since the server can send it again. */
 export const readValue = <T>(userId: string, name: string): Promise<T | undefined> =>
-  readOnlyCopy<T>(userId, name).catch(() => undefined);
+  readCopy<T>(mainOf(userId, name)).catch(() => undefined);
 
 export async function namesOfValues(userId: string): Promise<Set<string | undefined>> {
   const keys = (await AsyncStorage.getAllKeys()).map((key) => KEY.exec(key) ?? []);

@@ -8,6 +8,7 @@ import { evictUsers, wipeUser } from '../cache/eviction';
 import { ownerOfPicture } from '../cache/pictureName';
 import { readSections } from '../cache/sections';
 import { setSharesAside } from '../cache/shareOwners';
+import { namesOfValues } from '../cache/storage';
 import type { AccountState } from '../slices/account';
 import { noticed } from '../slices/app';
 import { sessionClosed, sessionOpened } from '../slices/session';
@@ -15,6 +16,9 @@ import type { Thunk } from '../thunk';
 import { stopRuns } from './runScan';
 import { readShareInbox } from './shares';
 import { refreshEverything } from './sync';
+
+const UNSENT_WORK_LOST =
+  "This phone's storage was damaged. Any changes or scans that it had not sent are lost.";
 
 /** Shows what the cache holds at once. Only a user who is new to this phone has to wait for the server. */
 export const openSession =
@@ -37,7 +41,9 @@ export const openSession =
       const [cached, stored] = await Promise.all([readSections(userId), files.list()]);
       const account = cached.account ?? (await fetchAccount());
       const pictures = pickBy(stored, (_uri, name) => ownerOfPicture(name) === userId);
+      const damaged = !cached.unsynced && (await namesOfValues(userId)).has('unsynced');
       dispatch(sessionOpened({ ...cached, userId, account, pictures }));
+      if (damaged) dispatch(noticed(UNSENT_WORK_LOST));
     } catch (error) {
       services.session = null;
       throw error;
