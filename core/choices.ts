@@ -1,4 +1,5 @@
-import type { Choices } from './api/look.ts';
+import { MAX_CHOSEN, type ChoiceChange, type Choices } from './api/look.ts';
+import type { Filters } from './api/scans.ts';
 import { convertBudget, type Budget } from './budget.ts';
 import type { Rates } from './money.ts';
 import type { Style } from './taxonomy.ts';
@@ -45,6 +46,32 @@ export function termsOf(
     style: choices.style ?? profile.style,
     total: converted(total && { min: 0, max: total.amount, currency: total.currency })?.max ?? null,
   };
+}
+
+/** A profile's filters as a reply states them. */
+export const filtersOf = ({
+  department,
+  sizes = {},
+  knownSizeOnly = false,
+  country = null,
+  newOnly = false,
+}: Pick<Filters, 'department'> & Partial<Filters>): Filters => ({
+  department,
+  sizes,
+  knownSizeOnly,
+  country,
+  newOnly,
+});
+
+/** Makes each choice in `change`, whatever its date, and leaves the others as they are. */
+export function applyChange(choices: Choices, { items = {}, ...rest }: ChoiceChange): Choices {
+  const picks = choices.picks.filter(({ itemId }) => !items[itemId]);
+  const skips = choices.skips.filter((itemId) => !items[itemId]);
+  for (const [itemId, choice] of Object.entries(items)) {
+    if (choice === 'skip') skips.push(itemId);
+    else if (choice !== 'best') picks.push({ itemId, ...choice });
+  }
+  return { ...choices, ...rest, picks: picks.slice(-MAX_CHOSEN), skips: skips.slice(-MAX_CHOSEN) };
 }
 
 export const isLater = (one: Choices, other: Choices): boolean =>

@@ -1,4 +1,5 @@
 // The best set of products for one total. The server, the command line and the offline phone share this rule.
+import type { LeftOut } from './api/look.ts';
 import { toMajor, toMinor, type DisplayPrice } from './money.ts';
 import type { Category } from './taxonomy.ts';
 
@@ -23,9 +24,9 @@ export interface Piece<T extends Candidate> {
   /** The shopper's own pick, which stays whatever it costs. */
   fixed?: T;
   skipped?: boolean;
+  /** The price of a match that the band for one piece keeps out. */
+  nearestPrice?: DisplayPrice | null;
 }
-
-export const LEFT_OUT_REASONS = ['skipped', 'over_limit', 'no_match'] as const;
 
 export interface Look<T> {
   /** What the picks cost together. */
@@ -35,8 +36,8 @@ export interface Look<T> {
   /** The total that was asked for, if any. Only fixed picks can pass it. */
   limit: number | null;
   picks: { itemId: string; match: T; fixed: boolean }[];
-  /** `leastLimit` is the lowest limit above this one whose look has the item. */
-  leftOut: { itemId: string; reason: (typeof LEFT_OUT_REASONS)[number]; leastLimit: number | null }[];
+  leftOut: LeftOut[];
+  sizesToCheck?: number;
 }
 
 export const isLoose = ({ similarity }: Pick<Candidate, 'similarity'>): boolean =>

@@ -37,6 +37,7 @@ export const correctionSchema = z
 export type Correction = z.infer<typeof correctionSchema>;
 
 export const itemParamsSchema = z.object({ id: idSchema, itemId: idSchema });
+export const similarParamsSchema = itemParamsSchema.extend({ productId: idSchema });
 
 /** POST /scans/:id/people, where `index` counts the scan's `people` from 0. */
 export const personChoiceSchema = z.object({ index: z.number().int().min(0) });

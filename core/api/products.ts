@@ -6,11 +6,20 @@ import { CATEGORIES, TIERS } from '../taxonomy.ts';
 import { amountSchema, idSchema, timeSchema } from './common.ts';
 import { cutSchema } from './cut.ts';
 
+/** What a profile can rule out, besides a department. */
+export const FILTERS = ['size', 'unknown_size', 'country', 'second_hand'] as const;
+
+/** `other` is never sent. A reader takes a newer server's filter for it. */
+export const filterSchema = z.enum([...FILTERS, 'other']).catch('other');
+
 export const displayPriceSchema = z.object({
   amount: z.number(),
   currency: z.string(),
   approximate: z.boolean(),
 });
+
+/** A cut with a value that the reader does not know counts as unknown. */
+export const sentCutSchema = cutSchema.optional().catch(undefined);
 
 /** What a favourite or a collection keeps of a product. `price` is the shop's own, in major units. */
 export const snapshotSchema = z.object({
@@ -38,13 +47,13 @@ export const matchSchema = snapshotSchema.extend({
   preference: z.number(),
   /** Null unless the shopper has a size for this category. The price and the link are then this size's. */
   size: z
-    .object({ fit: z.enum(FITS), label: z.string().nullable() })
+    .object({ fit: z.enum(FITS).catch('unknown'), label: z.string().nullable() })
     .nullable()
     .optional(),
   secondHand: z.boolean().optional(),
-  cut: cutSchema.optional(),
+  cut: sentCutSchema,
   /** The plainest way in which its cut surely differs from the item's. */
-  difference: z.enum(DIFFERENCES).optional(),
+  difference: z.enum(DIFFERENCES).optional().catch(undefined),
   /** While it is on sale, the price before, in the shop's currency. */
   regularPrice: z.number().nullable().optional(),
   /** Against the scan's `original`, on that piece's matches only. */
@@ -61,10 +70,11 @@ export const newSignalSchema = z.object({
 });
 export type NewSignal = z.infer<typeof newSignalSchema>;
 
-/** GET /products/:id/similar. The budget is the profile's, but for the ends that the query gives. */
+/** GET /products/:id/similar, in the profile's terms, and GET /scans/:id/items/:itemId/similar/:productId, in the scan's. */
 export const similarSchema = z.object({
   matches: z.array(matchSchema),
   nearestPrice: displayPriceSchema.nullable(),
+  emptiedBy: z.array(filterSchema).optional(),
 });
 export type Similar = z.infer<typeof similarSchema>;
 

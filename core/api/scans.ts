@@ -1,11 +1,19 @@
 import * as z from 'zod';
 import { ALL_KINDS } from '../kinds.ts';
 import { SHARED_TEXT_LENGTH } from '../limits.ts';
-import { CATEGORIES, STYLES } from '../taxonomy.ts';
-import { amountSchema, currencySchema, idSchema, timeSchema } from './common.ts';
-import { cutSchema } from './cut.ts';
-import { choicesSchema, lookSchema } from './look.ts';
-import { displayPriceSchema, matchSchema } from './products.ts';
+import { sizesSchema } from '../sizes.ts';
+import { CATEGORIES, DEPARTMENTS, STYLES } from '../taxonomy.ts';
+import {
+  amountSchema,
+  currencySchema,
+  idSchema,
+  MAX_PAGE_SIZE,
+  pageQuerySchema,
+  timeSchema,
+} from './common.ts';
+import { choicesSchema, lookSchema, lostPickSchema } from './look.ts';
+import { moreShopsSchema } from './outside.ts';
+import { displayPriceSchema, filterSchema, matchSchema, sentCutSchema } from './products.ts';
 
 const PHOTO_SOURCES = ['camera', 'upload', 'share_image'] as const;
 const SOURCE_TYPES = [...PHOTO_SOURCES, 'share_url'] as const;
@@ -25,8 +33,7 @@ export type Box = z.infer<typeof boxSchema>;
 const pointSchema = boxSchema.pick({ x: true, y: true });
 export type Point = z.infer<typeof pointSchema>;
 
-export const FILTERS = ['size', 'country', 'second_hand'] as const;
-export type Filter = (typeof FILTERS)[number];
+export type Filter = z.infer<typeof filterSchema>;
 
 export const itemSchema = z.object({
   id: idSchema,
@@ -36,11 +43,11 @@ export const itemSchema = z.object({
   description: z.string(),
   box: boxSchema,
   /** Finer than the category, where it is known. */
-  kind: z.enum(ALL_KINDS).optional(),
-  cut: cutSchema.optional(),
+  kind: z.enum(ALL_KINDS).optional().catch(undefined),
+  cut: sentCutSchema,
   /** A point on the piece itself, for its number. */
   anchor: pointSchema.optional(),
-  /** Empty until the scan is done. */
+  /** While the scan is `analysing` they are those of a first guess, or there are none. */
   matches: z.array(matchSchema),
   /**
    * For a done scan's item without matches: the price of the good match nearest to the budget
@@ -48,14 +55,28 @@ export const itemSchema = z.object({
    */
   nearestPrice: displayPriceSchema.nullable(),
   /** For an item without matches: the fewest of the shopper's filters that hide one. Absent when none does. */
-  emptiedBy: z.array(z.enum(FILTERS)).optional(),
-  /** Under a total: its best product at every price, cheapest first. The look for any other total is among these. */
+  emptiedBy: z.array(filterSchema).optional(),
+  /**
+   * Its best close product at every price, cheapest first: within the budget under a total, and also outside it with
+   * `options=all`. The look for any other total is among these and the matches.
+   */
   options: z.array(matchSchema).optional(),
+  /** Today's card for the shopper's fixed pick, whatever it costs. */
+  pick: matchSchema.optional(),
+  /** In place of `pick`, when the shopper can no longer buy it. */
+  lost: lostPickSchema.optional(),
+  moreShops: moreShopsSchema.optional().catch(undefined),
 });
 export type Item = z.infer<typeof itemSchema>;
 
-/** Someone in the photo who is large enough to shop. `read` is true once their outfit is among the items. */
-const personSchema = z.object({ box: boxSchema, read: z.boolean() });
+/** Someone in the photo who is large enough to shop. */
+const personSchema = z.object({
+  box: boxSchema,
+  /** Their outfit has been found, so choosing them again needs no model. */
+  read: z.boolean(),
+  /** The items, the look and the name are this person's. */
+  chosen: z.boolean().optional(),
+});
 export type Person = z.infer<typeof personSchema>;
 
 /** A row of GET /scans, and the reply of POST /scans/:id/cancel and /retry. */
@@ -63,7 +84,7 @@ export const scanSummarySchema = z.object({
   id: idSchema,
   status: z.enum(SCAN_STATUSES),
   errorCode: z.string().nullable(),
-  sourceType: z.enum(SOURCE_TYPES),
+  sourceType: z.enum(SOURCE_TYPES).catch('upload'),
   sourceUrl: z.string().nullable(),
   createdAt: timeSchema,
   photo: z.object({ width: z.number().int(), height: z.number().int() }),
@@ -72,10 +93,21 @@ export const scanSummarySchema = z.object({
   revision: z.number().int(),
   /** After its main pieces. Absent while it has none. */
   name: z.string().optional(),
+  /** A piece that the name leaves out, which can tell it from a scan of the same name. */
+  nextPiece: z.string().optional(),
   /** Absent until some are stored. */
   choices: choicesSchema.optional(),
 });
 export type ScanSummary = z.infer<typeof scanSummarySchema>;
+
+/** The query of GET /scans. With `ids`, it gives those that still exist, also if only a collection holds them. */
+export const scanListQuerySchema = pageQuerySchema.extend({
+  ids: z
+    .string()
+    .transform((list) => list.split(','))
+    .pipe(z.array(idSchema).max(MAX_PAGE_SIZE))
+    .optional(),
+});
 
 /** The product whose page was scanned. `price` is the shop's own, and null unless the page leaves no doubt of it. */
 const originalSchema = z.object({
@@ -87,13 +119,28 @@ const originalSchema = z.object({
   displayPrice: displayPriceSchema.nullable(),
   /** The item that is this product. Its matches cost less than `displayPrice`, and each has a `saving`. */
   itemId: idSchema.nullable(),
+  /** No item is known to be this product, so a done scan asks "Which piece is it?". */
+  inDoubt: z.boolean().optional(),
 });
 export type Original = z.infer<typeof originalSchema>;
 
-/** GET /scans/:id. `budget` and `style` are those that the matches were found with. */
+/** What the profile ruled out of a search. */
+const filtersSchema = z.object({
+  department: z.enum(DEPARTMENTS),
+  sizes: sizesSchema,
+  knownSizeOnly: z.boolean(),
+  country: z.string().nullable(),
+  newOnly: z.boolean(),
+});
+export type Filters = z.infer<typeof filtersSchema>;
+
+/** GET /scans/:id. `budget`, `style`, `filters`, `ratesDate` and the look's `limit` are the terms that it answers. */
 export const scanSchema = scanSummarySchema.extend({
   budget: z.object({ min: z.number(), max: z.number(), currency: z.string() }),
   style: z.enum(STYLES),
+  filters: filtersSchema.optional().catch(undefined),
+  /** The day of the exchange rates behind each `displayPrice`. */
+  ratesDate: z.string().optional(),
   items: z.array(itemSchema),
   people: z.array(personSchema).optional(),
   look: lookSchema.optional(),
@@ -103,9 +150,18 @@ export const scanSchema = scanSummarySchema.extend({
 });
 export type Scan = z.infer<typeof scanSchema>;
 
+/** The reply to a change of one item: the item, and the rest of the scan, of which nothing else was searched. */
+export const changedItemSchema = itemSchema.extend({
+  scan: scanSchema.omit({ items: true, look: true }).extend({ itemIds: z.array(idSchema) }),
+});
+export type ChangedItem = z.infer<typeof changedItemSchema>;
+
 export const MAX_WAIT_SECONDS = 25;
 
-/** The query of GET /scans/:id. What is left out comes from the scan's choices, then the profile. Neither changes. */
+/**
+ * The query of each route that searches for a scan's items. What is left out comes from the scan's choices, then the
+ * profile. Neither changes.
+ */
 export const scanQuerySchema = z
   .object({
     min: z.coerce.number().pipe(amountSchema),
@@ -114,6 +170,10 @@ export const scanQuerySchema = z
     style: z.enum(STYLES),
     /** The most that the whole look may cost. */
     total: z.coerce.number('Give an amount such as 150').pipe(amountSchema),
+    /** Gives each item its `options` at every price, so that a slider can show another budget at once. */
+    options: z.literal('all'),
+    /** The open item. Items with too few close matches are also looked up in the outside search, this one first. */
+    moreShops: idSchema,
     /** Hold the reply of an unfinished scan until its revision is past this one, for at most `wait` seconds. */
     after: z.coerce.number().int().min(0),
     wait: z.coerce.number().min(0).max(MAX_WAIT_SECONDS),

@@ -1,12 +1,15 @@
-import { FILTERS, type Filter } from '../../../core/api/scans.ts';
+import { FILTERS } from '../../../core/api/products.ts';
 import { MAX_BUDGET } from '../../../core/budget.ts';
 import { toMajor, type DisplayPrice } from '../../../core/money.ts';
 import { sizeFor } from './offersOf.ts';
 import type { Hit, Search } from './Search.ts';
 import type { Found, Shopper } from './types.ts';
 
+type Filter = (typeof FILTERS)[number];
+
 const LIFTED: Record<Filter, Partial<Shopper>> = {
   size: { sizes: {} },
+  unknown_size: { knownSizeOnly: false },
   country: { country: null },
   second_hand: { newOnly: false },
 };
@@ -46,6 +49,7 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
 async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[]> {
   const isSet: Record<Filter, unknown> = {
     size: search.shelves.some(({ category }) => sizeFor(shopper, category)),
+    unknown_size: shopper.knownSizeOnly,
     country: shopper.country,
     second_hand: shopper.newOnly,
   };

@@ -17,6 +17,8 @@ export interface Shopper {
   /** Ids of the products marked "Not for me". */
   dismissed: readonly string[];
   sizes?: Sizes;
+  /** Leaves out what would say "Check size". */
+  knownSizeOnly?: boolean;
   /** An ISO 3166 code. Shops that say that they do not ship there are left out. */
   country?: string | null;
   newOnly?: boolean;

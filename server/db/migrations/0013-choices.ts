@@ -1,3 +1,7 @@
 export default /* sql */ `
-select 1;
+alter table account add known_size_only boolean not null default false;
+
+alter table scan
+  add choice_times jsonb not null default '{}',
+  add person integer;
 `;
