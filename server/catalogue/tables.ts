@@ -86,6 +86,12 @@ export interface ProductTable {
   repriceAt: Date | null;
   /** Since when it is not available. */
   goneAt: Date | null;
+  /** For a product of the outside search: the country for which it was found, and the only one that it ships to. */
+  foundFor: string | null;
+  /** Its tracked link, which soon expires. Its `productUrl` leads to a fresh one. */
+  foundUrl: string | null;
+  /** When the outside search last told of it. Null once its words, price and picture have been erased. */
+  foundAt: Date | null;
 }
 
 declare module '../db/tables.ts' {

@@ -118,3 +118,13 @@ export interface Reading {
   /** For prices that name none. */
   currency: string | undefined;
 }
+
+/** Reads the rows below a header, in order. */
+export interface Table {
+  /** How many cells a whole row has. */
+  width: number;
+  /** Null for a row that is no product. */
+  read(cells: string[], row: number): FeedRow | null;
+  /** For a format that marks its end. Throws if that was not reached. */
+  end?(): void;
+}

@@ -1,9 +1,9 @@
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
 import { cutOff, FeedError, rowTooLong, tooManyRows } from './FeedError.ts';
-import type { FeedRow, Reading } from './FeedRow.ts';
+import type { FeedRow, Reading, Table } from './FeedRow.ts';
 import { FEED_MAX_ROWS, ROW_MAX_CHARACTERS } from './limits.ts';
-import { findHeader, type Table } from './tableHeader.ts';
+import { findHeader } from './tableHeader.ts';
 
 const isBlank = (cell: string): boolean => cell.trim() === '';
 

@@ -6,7 +6,7 @@ const BUSY = new Set([429, 430, 503]);
 const LONGEST_WAIT_MS = 120_000;
 
 /** Retry-After holds seconds or a date. */
-function requestedWait({ headers }: Fetched): number | null {
+export function requestedWait({ headers }: { headers: { get(name: string): string | null } }): number | null {
   const value = headers.get('retry-after') ?? '';
   const wait = /^[\d.]+$/.test(value) ? Number(value) * 1000 : Date.parse(value) - Date.now();
   return Number.isNaN(wait) ? null : Math.max(wait, 0);

@@ -1,6 +1,5 @@
 import { cutOff } from './FeedError.ts';
-import type { Field, Fields } from './FeedRow.ts';
-import type { Table } from './tableHeader.ts';
+import type { Field, Fields, Table } from './FeedRow.ts';
 
 /** Rakuten's text files name no columns. They open with the advertiser's id and close with a count of rows. */
 export const RAKUTEN_HEADER = /^HDR\|\d+\|/;

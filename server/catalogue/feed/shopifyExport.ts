@@ -1,7 +1,6 @@
 import { UnknownCurrency } from './FeedError.ts';
-import { columnName, type Fields, type Reading } from './FeedRow.ts';
+import { columnName, type Fields, type Reading, type Table } from './FeedRow.ts';
 import { optionFields, productLink, variantInStock } from './shopifyRows.ts';
-import type { Table } from './tableHeader.ts';
 
 /** The headings of the admin's product CSV: its long-standing ones, then those of its newer template. */
 const HEADINGS = {

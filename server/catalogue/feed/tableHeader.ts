@@ -1,18 +1,8 @@
 import { cleanText } from '../offers/cleanText.ts';
 import { FeedError, UnknownCurrency } from './FeedError.ts';
-import { columnName, MAPPABLE, toFields, type FeedRow, type Reading } from './FeedRow.ts';
+import { columnName, MAPPABLE, toFields, type Reading, type Table } from './FeedRow.ts';
 import { RAKUTEN_HEADER, rakutenTable } from './rakuten.ts';
 import { isShopifyExport, shopifyExportTable } from './shopifyExport.ts';
-
-/** Reads the rows below a header, in order. */
-export interface Table {
-  /** How many cells a whole row has. */
-  width: number;
-  /** Null for a row that is no product. */
-  read(cells: string[], row: number): FeedRow | null;
-  /** For a format that marks its end. Throws if that was not reached. */
-  end?(): void;
-}
 
 export interface Header {
   line: number;

@@ -2,13 +2,16 @@ import { readFile, realpath, stat } from 'node:fs/promises';
 import { dirname, sep } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
+import { sql } from 'kysely';
 import { Refusal } from '../../errors.ts';
 import { FetchFailure } from '../../outbound/FetchFailure.ts';
+import type { Services } from '../../services.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Photo } from '../../vision/types.ts';
 import type { FeedAccess } from '../feed/FeedSource.ts';
 import { politeFetch } from '../feed/politeFetch.ts';
 import { Skip } from '../offers/Skip.ts';
+import { productPictureBlob } from '../productPicture.ts';
 import { fingerprint } from './productRow.ts';
 
 const PICTURE_LONG_EDGE = 640;
@@ -26,6 +29,22 @@ const isFile = (address: string): boolean => address.startsWith('file:');
 export async function pictureVersion(address: string): Promise<string> {
   const file = isFile(address) ? await stat(new URL(address)).catch(() => null) : null;
   return fingerprint(file ? `${address} ${file.size} ${file.mtimeMs}` : address);
+}
+
+export async function storePicture(
+  { db, blobs, now }: Pick<Services, 'db' | 'blobs' | 'now'>,
+  photo: Photo,
+): Promise<{ key: string; isNew: boolean }> {
+  const key = fingerprint(photo.jpeg);
+  // Noted first, so that a file is pruned even if its product is never written.
+  const { isNew } = await db
+    .insertInto('picture')
+    .values({ key, storedAt: now() })
+    .onConflict((conflict) => conflict.column('key').doUpdateSet({ storedAt: now() }))
+    .returning(sql<boolean>`xmax = 0`.as('isNew'))
+    .executeTakeFirstOrThrow();
+  await blobs.put(productPictureBlob(key), photo.jpeg);
+  return { key, isNew };
 }
 
 /** Gets the pictures of one import, as the small copies that are stored. */

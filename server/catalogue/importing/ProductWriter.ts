@@ -18,7 +18,7 @@ type Subject = Pick<ProductRow, 'id' | 'imageKey' | 'category' | 'kind'>;
 const subjectOf = ({ id, imageKey, category, kind }: Subject, cut: Cut): string =>
   [id, imageKey, category, kind, ...ASPECTS.map((aspect) => cut[aspect])].join(' ');
 
-async function upsert(db: Db, rows: ProductRow[], awaited: boolean): Promise<void> {
+export async function upsertProducts(db: Db, rows: ProductRow[], awaited: boolean): Promise<void> {
   const ids = rows.map(({ id }) => id);
   const stored = db
     .selectFrom('product')
@@ -86,7 +86,7 @@ export class ProductWriter {
           .where('id', 'in', gone)
           .execute();
       }
-      if (rows.length > 0) await upsert(transaction, rows, refreshedAt === null);
+      if (rows.length > 0) await upsertProducts(transaction, rows, refreshedAt === null);
     });
     await breathe();
   }

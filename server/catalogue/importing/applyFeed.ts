@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import pLimit from 'p-limit';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { Services } from '../../services.ts';
@@ -11,8 +10,8 @@ import { Skip } from '../offers/Skip.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import type { Shop } from '../shops.ts';
 import { goneProducts, storedFor, type KnownProduct } from './matchStored.ts';
-import { PictureLoader, pictureVersion, UNREACHABLE } from './PictureLoader.ts';
-import { fingerprint, productRow, type ProductRow } from './productRow.ts';
+import { PictureLoader, pictureVersion, storePicture, UNREACHABLE } from './PictureLoader.ts';
+import { productRow, type ProductRow } from './productRow.ts';
 import { ProductWriter } from './ProductWriter.ts';
 import { doubtMark, settleCategory, settledBefore } from './settleCategory.ts';
 import type { Listing, Spool } from './Spool.ts';
@@ -42,7 +41,7 @@ const REMEMBERED_ADDRESSES = 256;
 
 /** Brings a shop's products in line with its spooled feed, once `matchStored` has paired the two. */
 export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promise<Tally> {
-  const { db, blobs, fetch, now, settings } = run.services;
+  const { blobs, fetch, now, settings } = run.services;
   const tally: Tally = {
     added: 0,
     changed: 0,
@@ -107,19 +106,11 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
   }
 
   /** Returns the stored picture's key. */
-  async function storePicture(address: string): Promise<string | Skip> {
+  async function fetchPicture(address: string): Promise<string | Skip> {
     await requireRoom(settings);
     const photo = await loader.load(address);
     if (photo instanceof Skip) return photo;
-    const key = fingerprint(photo.jpeg);
-    // Noted first, so that a file is pruned even if its product is never written.
-    const { isNew } = await db
-      .insertInto('picture')
-      .values({ key, storedAt: now() })
-      .onConflict((conflict) => conflict.column('key').doUpdateSet({ storedAt: now() }))
-      .returning(sql<boolean>`xmax = 0`.as('isNew'))
-      .executeTakeFirstOrThrow();
-    await blobs.put(productPictureBlob(key), photo.jpeg);
+    const { key, isNew } = await storePicture(run.services, photo);
     if (isNew) tally.embedded++;
     return key;
   }
@@ -132,7 +123,7 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
     const old = stored && (await blobs.has(productPictureBlob(stored.imageKey))) ? stored : null;
     if (old?.imageVersion === imageVersion) return old;
 
-    const fetching = fetched.get(offer.image) ?? storePicture(offer.image);
+    const fetching = fetched.get(offer.image) ?? fetchPicture(offer.image);
     fetched.set(offer.image, fetching);
     if (fetched.size > REMEMBERED_ADDRESSES) fetched.delete(fetched.keys().next().value!);
     const imageKey = await fetching;

@@ -1,5 +1,10 @@
-import type { ImportReport } from './importShop.ts';
+import type { Tally } from './applyFeed.ts';
 import type { SkipCount, SkippedRow } from './Spool.ts';
+
+export interface ImportReport extends Tally {
+  rows: number;
+  skipped: SkipCount[];
+}
 
 export const counted = (count: number, noun: string): string => `${count} ${noun}${count === 1 ? '' : 's'}`;
 

@@ -11,17 +11,12 @@ import {
   type Shop,
   type StoredShop,
 } from '../shops.ts';
-import { applyFeed, type ImportRun, type Tally } from './applyFeed.ts';
-import { describeSkips } from './describeReport.ts';
+import { applyFeed, type ImportRun } from './applyFeed.ts';
+import { describeSkips, type ImportReport } from './describeReport.ts';
 import { matchStored, type Losses } from './matchStored.ts';
-import type { SkipCount, Spool } from './Spool.ts';
+import type { Spool } from './Spool.ts';
 import { spoolFeed } from './spoolFeed.ts';
 import { BUSY, tryShopLock, withShopLock } from './withShopLock.ts';
-
-export interface ImportReport extends Tally {
-  rows: number;
-  skipped: SkipCount[];
-}
 
 /** A daily refresh comes a little early, and a second try by hand confirms nothing. */
 const NEXT_DAY_MS = 20 * 3_600_000;

@@ -21,12 +21,20 @@ const CHILDREN_TAG =
 const ADULT_NAMES =
   /\b(baby ?(tees?|t-shirts?|dolls?|blue|pink|alpaca|cashmere)|boy (shorts?|bags?)|kid (mohair|leather))\b/g;
 
-const WOMENS_KINDS: readonly (Kind | null)[] = ['dress', 'skirt', 'blouse', 'heels'];
+const WOMENS_KINDS: readonly (Kind | null)[] = [
+  'dress',
+  'skirt',
+  'blouse',
+  'heels',
+  'sari',
+  'abaya',
+  'hijab',
+];
 // These two read folded text.
 const WOMENS_WORDS =
-  /\b(maternity|camisole|bustier|peplum|bardot|sweetheart neck\w*|(mom|boyfriend) jeans|jeggings|playsuit|umstands\w+|grossesse|premama|premaman|zwangerschaps\w+)\b/;
+  /\b(maternity|camisole|bustier|peplum|bardot|sweetheart neck\w*|(mom|boyfriend) jeans|jeggings|kurtis?|dupattas?|playsuit|umstands\w+|grossesse|premama|premaman|zwangerschaps\w+)\b/;
 /** Filed with dresses, and also made for men. An Italian "abito" or "completo" may be a suit. */
-const SETS = /\b(sets?|co ?-?ords?|conjunto|ensemble|complet[oi]|abit[oi])\b/;
+const SETS = /\b(sets?|co ?-?ords?|kameez|conjunto|ensemble|complet[oi]|abit[oi])\b/;
 
 const isGendered = (statement: string): boolean => (departmentOf([statement]) ?? 'all') !== 'all';
 

@@ -1,8 +1,9 @@
 import { CATEGORY_OF_KIND, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import { taxonomySense } from './googleTaxonomy.ts';
-import { groupOf, LEFT_OUT, termsIn, type LeftOut, type Mention, type Sense } from './lexicon.ts';
+import { termsIn, type Mention } from './lexicon.ts';
 import { Remembered } from './Remembered.ts';
+import { groupOf, LEFT_OUT, type LeftOut, type Sense } from './senses.ts';
 import { Skip } from './Skip.ts';
 
 export interface Wording {

@@ -1,4 +1,4 @@
-import type { Sense, Words } from './lexicon.ts';
+import type { Sense, Words } from './senses.ts';
 
 /** Words that mean one thing wherever a shop files them. Plurals in -s and -es are implied. */
 export const FIRM: Words = {
@@ -12,19 +12,24 @@ export const FIRM: Words = {
   sweater: 'sweater, jumper, sweater vest',
   sweatshirt: 'sweatshirt, sweat shirt',
   hoodie: 'hoodie, hoody, hooded sweatshirt, hooded top',
+  kurta: 'kurta, kurti, kurtha, kameez',
   bottom: 'bottoms, capris',
   jeans: 'jeans',
   trousers:
-    'trouser, pant, chino, slacks, culottes, suit trouser, suit pant, dress pant, dress trouser, tuxedo trouser, tuxedo pant',
+    'trouser, pant, chino, slacks, culottes, churidar, suit trouser, suit pant, dress pant, dress trouser, tuxedo trouser, tuxedo pant',
   leggings: 'legging, jegging, running tight, yoga tight, training tight',
   joggers: 'jogger, sweatpant, sweat pant, track pant, jogging pant, jogging bottoms, tracksuit bottoms',
   shorts: 'shorts, bermudas, boardshorts',
   skirt: 'skirt, miniskirt, skort, suit skirt',
   dress:
-    'dress, sundress, shirtdress, minidress, gown, kaftan, caftan, pinafore, abaya, shirt dress, t shirt dress, tshirt dress, sweater dress, ' +
+    'dress, sundress, shirtdress, minidress, gown, pinafore, lehenga, lehnga, lehenga choli, salwar kameez, shalwar kameez, salwar suit, anarkali, shirt dress, t shirt dress, tshirt dress, sweater dress, ' +
     'jumper dress, blazer dress, tank dress, co ord set, coord set, coordinated set, matching set, two piece set, 2 piece set',
   jumpsuit:
     'jumpsuit, playsuit, romper, dungaree, overalls, boilersuit, boiler suit, jump suit, catsuit, coverall',
+  sari: 'saree',
+  abaya: 'abaya, abayah, jilbab, abaya dress, abaya maxi dress',
+  kaftan:
+    'kaftan, caftan, kaftan dress, caftan dress, kaftan maxi dress, caftan maxi dress, kaftankleid, kaftano, caftano, jalabiya, djellaba, boubou',
   outerwear: 'outerwear, outwear, poncho',
   jacket: 'jacket, anorak, windbreaker, shacket, blouson jacket, jean jacket, jeans jacket',
   blazer: 'blazer, suit jacket, sport coat, sportcoat, pantsuit, trouser suit, pant suit, skirt suit',
@@ -47,7 +52,8 @@ export const FIRM: Words = {
   'duffel bag': 'duffel bag, duffle bag, holdall, weekender bag',
   accessory: 'headband, scrunchie, hair clip, earmuffs, cufflink, suspenders, pocket square',
   hat: 'hat, beanie, bucket hat, toque, beret, fedora, snapback, baseball cap, balaclava',
-  scarf: 'scarf, scarves, snood, bandana, pashmina',
+  scarf: 'scarf, scarves, snood, bandana, pashmina, dupatta, headscarf',
+  hijab: 'hijab, hijaab, hidjab, hiyab, hijab scarf, khimar, kopftuch, hoofddoek',
   belt: 'belt',
   sunglasses: 'sunglasses',
   watch: 'watch, wristwatch',
@@ -92,6 +98,7 @@ export const LOOSE: Record<string, Sense[]> = {
   crewneck: ['sweatshirt'],
   corset: ['top'],
   knits: ['sweater'],
+  sari: ['sari'],
   suit: ['blazer'],
   tuxedo: ['blazer'],
   'co ord': ['dress'],

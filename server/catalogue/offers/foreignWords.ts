@@ -1,4 +1,4 @@
-import type { Words } from './lexicon.ts';
+import type { Words } from './senses.ts';
 
 // Lower case, with no accents. Plurals in -s and -es are implied, and others are written out.
 

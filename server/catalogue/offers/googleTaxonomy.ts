@@ -1,4 +1,5 @@
-import { folded, type Sense } from './lexicon.ts';
+import { folded } from './lexicon.ts';
+import type { Sense } from './senses.ts';
 
 /** Ids of Google's product taxonomy (2021-09-21): Apparel & Accessories, and the bags of Luggage & Bags. */
 const IDS: Partial<Record<Sense, number[]>> = {
@@ -44,7 +45,7 @@ const IDS: Partial<Record<Sense, number[]>> = {
 /** Apparel, Clothing, Activewear, Loungewear, Suits and the like, where the title has to say what it is. */
 const BROAD = new Set([
   166, 1604, 5322, 5697, 5460, 5517, 5713, 7313, 1594, 5183, 1516, 1580, 5388, 5343, 2306, 3598, 5909, 6551,
-  5181,
+  5181, 5483, 8248,
 ]);
 
 const SENSE_OF_ID = new Map(

@@ -8,9 +8,9 @@ import { readImageAddress, readProductAddress } from './addresses.ts';
 import { departmentOf, impliedDepartment, isForChildren } from './audience.ts';
 import { classify, UNNAMED, type Garment, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
-import { LEFT_OUT } from './lexicon.ts';
 import { readPricing, type Pricing } from './pricing.ts';
 import { Remembered } from './Remembered.ts';
+import { LEFT_OUT } from './senses.ts';
 import { Skip } from './Skip.ts';
 import { statedCut } from './statedCut.ts';
 

@@ -39,6 +39,28 @@ async function pruneProducts(db: Db, before: Date, signal: AbortSignal): Promise
   }
 }
 
+/** The files go while their rows are locked, so an import that stores one again waits and then rewrites it. */
+export async function removeUnusedPictures(
+  { db, blobs }: Pick<Services, 'db' | 'blobs'>,
+  keys: string[],
+  storedBefore: Date,
+): Promise<void> {
+  if (keys.length === 0) return;
+  await db.transaction().execute(async (transaction) => {
+    let unused = transaction
+      .deleteFrom('picture')
+      .where('key', 'in', keys)
+      .where('storedAt', '<', storedBefore);
+    for (const table of ['product', 'favourite', 'collectionEntry'] as const) {
+      unused = unused.where(({ not, exists, selectFrom }) =>
+        not(exists(selectFrom(table).select('imageKey').whereRef('imageKey', '=', 'picture.key'))),
+      );
+    }
+    const removed = await unused.returning('key').execute();
+    await Promise.all(removed.map(({ key }) => blobs.remove(productPictureBlob(key))));
+  });
+}
+
 async function prunePictures(db: Db, blobs: BlobStore, before: Date, signal: AbortSignal): Promise<void> {
   for (let after: string | undefined = ''; after !== undefined; await breathe(undefined, { signal })) {
     const page: { key: string }[] = await db
@@ -50,24 +72,8 @@ async function prunePictures(db: Db, blobs: BlobStore, before: Date, signal: Abo
       .execute();
     if (page.length === 0) return;
     after = page[BATCH - 1]?.key;
-    // The files go while their rows are locked, so an import that stores one again waits and then rewrites it.
-    await db.transaction().execute(async (transaction) => {
-      let unused = transaction
-        .deleteFrom('picture')
-        .where(
-          'key',
-          'in',
-          page.map(({ key }) => key),
-        )
-        .where('storedAt', '<', before);
-      for (const table of ['product', 'favourite', 'collectionEntry'] as const) {
-        unused = unused.where(({ not, exists, selectFrom }) =>
-          not(exists(selectFrom(table).select('imageKey').whereRef('imageKey', '=', 'picture.key'))),
-        );
-      }
-      const removed = await unused.returning('key').execute();
-      await Promise.all(removed.map(({ key }) => blobs.remove(productPictureBlob(key))));
-    });
+    const keys = page.map(({ key }) => key);
+    await removeUnusedPictures({ db, blobs }, keys, before);
   }
 }
 
