@@ -1,4 +1,4 @@
-// What a shopper stored with release 8e8cf56 must open whole in every later one.
+// What a shopper stored with a release must open whole in every later one.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
 import { hash } from 'node:crypto';
@@ -18,16 +18,25 @@ import { embedIfNobodyDoes, tendVectors } from './upkeepVectors.ts';
 
 const DAY = 86_400_000;
 
+/** Each release's last migration, and the garments of its home that have matches. */
+const RELEASES = {
+  '8e8cf56': {
+    step: '0005-saved',
+    garments: { 'Mint dress': 'dress', 'Beige sweater': 'top', 'White trousers': 'bottom' },
+  },
+  '8cdbf2c': { step: '0011-people', garments: { 'Mint dress': 'dress', 'Cream sweater': 'top' } },
+};
+
 /** Gives a PostgreSQL database the released schema, and then the rows of the released embedded one. */
-async function copyToPostgres(dataDir, connectionString) {
+async function copyToPostgres(dataDir, connectionString, step) {
   const pool = new pg.Pool({ connectionString, max: 1 });
-  await migrate(new Kysely({ dialect: new PostgresDialect({ pool }) }), '0005-saved');
+  await migrate(new Kysely({ dialect: new PostgresDialect({ pool }) }), step);
   await using source = await PGlite.create({ dataDir, extensions: { vector } });
   const { rows: tables } = await source.query(`
     select table_name as name, string_agg(quote_ident(column_name), ', ') as columns from information_schema.columns
-    where table_schema = 'public' and table_name not like 'kysely%' and is_generated = 'NEVER' group by table_name`);
-  // As a restore does: no triggers, and so no order among the tables.
-  await pool.query('set session_replication_role = replica');
+    where table_schema = 'public' and table_name not like 'kysely%' and table_name not like 'vectors%' and is_generated = 'NEVER'
+      and table_name <> 'product_terms'
+    group by table_name order by table_name <> 'recipe'`);
   for (const { name, columns } of tables) {
     const { rows } = await source.query(
       `select coalesce(json_agg(${name}), '[]')::text as json from ${name}`,
@@ -37,18 +46,20 @@ async function copyToPostgres(dataDir, connectionString) {
        select ${columns} from json_populate_recordset(null::${name}, $1)`,
       [rows[0].json],
     );
+    // Recipes come first, since their trigger makes the vectors' partitions. The rest go in as a restore does it.
+    await pool.query('set session_replication_role = replica');
   }
   await pool.end();
 }
 
-describe('the home of release 8e8cf56', { skip: needsData }, () => {
+function opensWhole(release, { step, garments }) {
   let stored, installation, api, vision, call;
   before(async () => {
-    stored = JSON.parse(await readFile(dataPath('released/8e8cf56/stored.json'), 'utf8'));
+    stored = JSON.parse(await readFile(dataPath('released', release, 'stored.json'), 'utf8'));
     installation = await testEnvironment({ postgresUrl: process.env.TEST_DATABASE_URL });
     const { OUTFIT_HOME, DATABASE_URL } = installation.environment;
-    execFileSync('tar', ['-xf', dataPath('released/8e8cf56/home.tar.xz'), '-C', OUTFIT_HOME]);
-    if (DATABASE_URL) await copyToPostgres(join(OUTFIT_HOME, 'database'), DATABASE_URL);
+    execFileSync('tar', ['-xf', dataPath('released', release, 'home.tar.xz'), '-C', OUTFIT_HOME]);
+    if (DATABASE_URL) await copyToPostgres(join(OUTFIT_HOME, 'database'), DATABASE_URL, step);
     [api, vision] = await Promise.all([
       openTestApp({ OUTFIT_HOME, DATABASE_URL, S3_BUCKET: '' }),
       openTestVision(),
@@ -81,7 +92,7 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
       for (const url of JSON.stringify(items).match(/\/images\/\w+\.jpg/g) ?? []) await get(url);
     }
     const best = {};
-    for (const { id, photo, items } of stored.scans) {
+    for (const { id, photo, items, original, look } of stored.scans) {
       assert.equal(hash('sha256', await get(`/scans/${id}/photo`)), photo);
       const scan = await get(`/scans/${id}`);
       assert.deepEqual(
@@ -94,6 +105,15 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
         })),
         items,
       );
+      if (original) assert.partialDeepStrictEqual(scan.original, original);
+      if (look) {
+        const fixed = scan.look.picks.find((pick) => pick.fixed);
+        assert.deepEqual({ itemId: fixed.itemId, productId: fixed.match.id }, look.fixed);
+        assert.partialDeepStrictEqual(scan.look, {
+          limit: look.limit,
+          leftOut: [{ itemId: look.skipped, reason: 'skipped' }],
+        });
+      }
       for (const { description, matches } of scan.items) {
         assert.ok(matches.every((match) => match.id !== stored.dismissed));
         if (matches.length > 0) best[description] = matches[0].category;
@@ -101,10 +121,9 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
     }
     return best;
   }
-  const GARMENTS = { 'Mint dress': 'dress', 'Beige sweater': 'top', 'White trousers': 'bottom' };
 
   test('opens with all that it held, and its scans find matches by their own vectors', async () => {
-    assert.partialDeepStrictEqual(await assertWhole(), GARMENTS);
+    assert.partialDeepStrictEqual(await assertWhole(), garments);
     const { db } = api.services;
     const dismissals = db.selectFrom('signal').select('productId').where('event', '=', 'dismiss');
     assert.deepEqual(await dismissals.execute(), [{ productId: stored.dismissed }]);
@@ -128,6 +147,9 @@ describe('the home of release 8e8cf56', { skip: needsData }, () => {
     );
     const scans = await db.selectFrom('scan').select('recipeVersion').distinct().execute();
     assert.deepEqual(scans, [{ recipeVersion: version }]);
-    assert.partialDeepStrictEqual(await assertWhole(), GARMENTS);
+    assert.partialDeepStrictEqual(await assertWhole(), garments);
   });
-});
+}
+
+for (const [release, held] of Object.entries(RELEASES))
+  describe(`the home of release ${release}`, { skip: needsData }, () => opensWhole(release, held));
