@@ -22,6 +22,16 @@ test('the link is cut out of the words around it', () => {
     ['http://[::1]:8080/a', 'http://[::1]:8080/a'],
     ['instagram.com/p/Abc_1/', 'https://instagram.com/p/Abc_1/'],
     ['(www.shop.example/dress)', 'https://www.shop.example/dress'],
+    ['Details at liketk.it/0aaaa #ootd', 'https://liketk.it/0aaaa'],
+    ['m.shein.com/Example-Top-p-1.html', 'https://m.shein.com/Example-Top-p-1.html'],
+    ['Link:shop.example/a', 'https://shop.example/a'],
+    ['Love.it/hate it? https://shop.example/a', 'https://shop.example/a'],
+    ['見てhttps://pin.example/a1これ可愛い', 'https://pin.example/a1'],
+    ['https://pin.example/a1에서', 'https://pin.example/a1'],
+    ['https://pin.example/a1!見てhttps://ads.example/', 'https://pin.example/a1'],
+    ['https://a.example/商品/tシャツ', 'https://a.example/商品/tシャツ'],
+    ['https://a.example/tシャツ/12', 'https://a.example/tシャツ/12'],
+    ['https://a.example/search?q=원피스', 'https://a.example/search?q=원피스'],
   ];
   for (const [text, link] of cases) assert.equal(findLink(text), link);
 });
@@ -30,6 +40,8 @@ test('text without a web link gives null', () => {
   for (const text of [
     '',
     'this.or/that',
+    '19.99/each',
+    'ftp://shop.example/a',
     'https://',
     'https://...',
     'javascript:alert(1)',
