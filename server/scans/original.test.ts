@@ -13,10 +13,14 @@ import { drawnOutfit, startScan } from './testing/scanning.ts';
 
 const picture = file(await drawnOutfit());
 const shop = await loopbackServer(({ url }, response) => {
-  const { price, priceCurrency } = Object.fromEntries(new URL(url, 'http://shop').searchParams);
+  const {
+    price,
+    priceCurrency,
+    name = 'Wide Jeans',
+  } = Object.fromEntries(new URL(url, 'http://shop').searchParams);
   const product = {
     '@type': 'Product',
-    name: 'Wide Jeans',
+    name,
     brand: 'Maison',
     image: '/a.jpg',
     offers: { price, priceCurrency },
@@ -56,7 +60,11 @@ async function scanned(query) {
   const items = [item('top', 0.6), item('bottom', 0.4)];
   const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
   await finishScan(db, attempt, { items, people: [], version: recipe.version, probes }, original);
-  return { url, read: async (terms = '') => (await user.call('GET', `/scans/${scanId}${terms}`)).body };
+  return {
+    url,
+    read: async (terms = '') => (await user.call('GET', `/scans/${scanId}${terms}`)).body,
+    answer: (itemId, who = user) => who.call('PUT', `/scans/${scanId}/original`, { itemId }),
+  };
 }
 
 const savings = (matches) => matches.map(({ displayPrice, saving }) => [displayPrice.amount, saving?.amount]);
@@ -73,6 +81,7 @@ test("the page's own piece has only cheaper matches, each with its saving, and t
     url,
     displayPrice,
     itemId: items[1].id,
+    inDoubt: false,
   });
   assert.deepEqual(
     items.map(({ matches }) => savings(matches)),
@@ -102,26 +111,65 @@ test('with nothing cheaper no wider budget is offered, and with no price nothing
   assert.ok(items[1].matches.every(({ saving }) => !saving));
 });
 
+test('a doubtful piece claims no saving until the shopper says which it is', async () => {
+  const { read, answer } = await scanned('name=Hanna&price=90&priceCurrency=USD');
+  const claims = ({ original, items }) => [
+    original.inDoubt,
+    original.itemId,
+    items.flatMap(({ matches }) => matches.flatMap(({ saving }) => saving?.amount ?? [])),
+  ];
+  const asked = await read();
+  const jeans = asked.items[1].id;
+  assert.deepEqual(claims(asked), [true, null, []]);
+
+  assert.equal((await answer(jeans, await api.signUp())).status, 404);
+  assert.equal((await answer(randomUUID())).status, 404);
+  assert.deepEqual(claims((await answer(jeans)).body), [false, jeans, [60]]);
+  assert.ok((await read()).revision > asked.revision);
+  assert.deepEqual(claims((await answer(null)).body), [false, null, []]);
+});
+
 test('a photo has no original', async () => {
   const user = await api.signUp();
   assert.equal((await user.call('GET', `/scans/${await startScan(user)}`)).body.original, null);
 });
 
-const named = (title) => originalOf({ title, brand: null, filing: '', price: null });
+const named = (title, filing = '') => originalOf({ title, brand: null, filing, price: null });
 
-test('a product that its page does not name is a piece only if one stands out', () => {
-  const [coat, shoes, skirt] = [item('outerwear', 0.7), item('shoes', 0.1), item('bottom', 0.5)];
-  assert.equal(withItem(named('The Margot'), [shoes, coat]).piece.id, coat.id);
-  assert.equal(withItem(named('The Margot'), [skirt, coat]).piece, undefined);
-  assert.equal(withItem(named('Leather Wallet'), [coat]).piece, undefined);
+const WORN = [{ box: { x: 0, y: 0, w: 1, h: 1 }, read: true }];
+
+test('a product that its page does not name is known only when it is shown alone and unworn', () => {
+  const [coat, shoes] = [item('outerwear', 0.7), item('shoes', 0.1)];
+  assert.equal(withItem(named('The Margot'), [coat], []).piece.id, coat.id);
+  assert.equal(withItem(named('Chuck 70'), [shoes, coat], WORN).piece, undefined);
+  assert.equal(withItem(named('Chuck 70'), [coat], WORN).piece, undefined);
+  assert.equal(withItem(named('Chuck 70', 'Shoes'), [shoes, coat], WORN).piece.id, shoes.id);
+});
+
+test('another kind stands for the product only where the two could be mistaken', () => {
+  const [earrings, blouse, hoodie] = [
+    item('jewellery', 0.1, 'earrings'),
+    item('top', 0.4, 'blouse'),
+    item('top', 0.6, 'hoodie'),
+  ];
+  assert.equal(withItem(named('Bead Necklace'), [earrings, blouse], WORN).piece, undefined);
+  assert.equal(withItem(named('Linen Shirt'), [earrings, blouse], WORN).piece.id, blouse.id);
+  assert.equal(withItem(named('Linen Shirt'), [hoodie, blouse], WORN).piece, undefined);
+});
+
+test('nobody is asked which piece a wallet is', () => {
+  const items = [item('outerwear', 0.7)];
+  const original = withItem(named('Leather Wallet'), items, []);
+  const { itemId, inDoubt } = toOriginal(original, { url: shop.url, items }, 'USD', null);
+  assert.deepEqual([itemId, inDoubt], [null, false]);
 });
 
 test("the saving follows the product through a shopper's corrections, and never moves to another piece", () => {
   const [dress, shoes] = [item('dress', 0.8), item('shoes', 0.1)];
-  const original = withItem(named('Slip Dress'), [dress, shoes]);
+  const original = withItem(named('Slip Dress'), [dress, shoes], WORN);
   const pieceAmong = (...items) => toOriginal(original, { url: shop.url, items }, 'USD', null).itemId;
   const pointedAgain = item('dress', 0.78);
-  assert.equal(pieceAmong({ ...dress, category: 'top' }, shoes), dress.id);
+  assert.equal(pieceAmong({ ...dress, category: 'top' }, shoes), null);
   assert.equal(pieceAmong({ ...dress, box: item('dress', 0.3).box }, shoes), dress.id);
   assert.equal(pieceAmong(shoes, pointedAgain), pointedAgain.id);
   assert.equal(pieceAmong({ ...shoes, id: dress.id }), null);
@@ -132,4 +180,13 @@ test('a named product that the detector took for something else replaces that', 
   const [top, shoes, dress] = [item('top', 0.8), item('shoes', 0.1), item('dress', 0.85)];
   const detector = alsoFinding(async () => [top, shoes], named('Slip Dress'));
   assert.deepEqual(await detector({ detectAs: async () => dress }), [dress, shoes]);
+});
+
+test('a necklace that the detector has missed is never the dress under another name', async () => {
+  const dress = item('dress', 0.9);
+  const view = { detectAs: async (category) => item(category, 1) };
+  const found = (title, ...seen) => alsoFinding(async () => seen, named(title))(view);
+  assert.deepEqual(await found('Coral Bead Necklace', dress), [dress]);
+  assert.deepEqual(await found('Ribbed Leggings', dress), [dress]);
+  assert.equal((await found('Coral Bead Necklace'))[0].category, 'jewellery');
 });

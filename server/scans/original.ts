@@ -1,14 +1,15 @@
 // A scan of a product's page: what is kept of the product, and which piece of the picture it is.
-import type { Original } from '../../core/api/scans.ts';
-import { areaOf, overlapOf } from '../../core/boxes.ts';
+import type { Original, Person } from '../../core/api/scans.ts';
+import { areaOf, isSamePiece, overlapOf } from '../../core/boxes.ts';
 import { displayPrice, toMajor, type Money, type Rates } from '../../core/money.ts';
+import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
 import { classify, UNNAMED, type Garment } from '../catalogue/offers/classify.ts';
 import { Skip } from '../catalogue/offers/Skip.ts';
 import type { PageProduct } from '../links/pageProduct.ts';
-import type { Detector } from '../vision/types.ts';
-import type { StoredItem } from './tables.ts';
+import type { Detector, Sighting } from '../vision/types.ts';
 
-type Piece = Pick<StoredItem, 'id' | 'category' | 'box'>;
+type ListedItem = Pick<Sighting, 'category' | 'kind' | 'box'> & { id: string };
+type Piece = Omit<ListedItem, 'kind'>;
 
 export interface StoredOriginal {
   title: string;
@@ -16,14 +17,12 @@ export interface StoredOriginal {
   price: Money | null;
   /** What the page's words say that it is. */
   garment: Garment | 'unnamed' | 'other';
-  /** Set when the scan is done, if one of its items is the product. The shopper may change that item afterwards. */
-  piece?: Piece;
+  /** The item that was the product when the scan ended or the shopper answered. Null if they said that none is. */
+  piece?: Piece | null;
 }
 
-/** A piece that overlaps the product's this much is the product under another name. */
-const SAME_PIECE = 0.6;
-/** A product that the page does not name is taken to be a piece only if that is this much larger than any other. */
-const STANDS_OUT = 2;
+/** The detector takes these for one another, where a page's word is the better one. */
+const CLOTHES: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 
 export function originalOf({ title, brand, filing, price }: PageProduct): StoredOriginal {
   const named = classify({ title, brand: brand ?? '', productType: filing, taxonomy: '', tags: '' });
@@ -32,54 +31,79 @@ export function originalOf({ title, brand, filing, price }: PageProduct): Stored
   return { title, brand, price, garment: named.reason === UNNAMED ? 'unnamed' : 'other' };
 }
 
-/** The page says that its product is in the picture, so it is looked for where the detector has missed it. */
+const isClothing = ({ category }: Pick<Sighting, 'category'>): boolean => CLOTHES.includes(category);
+
+/**
+ * The page says that its product is in the picture, so it is looked for where the detector has missed it. That
+ * search always gives a box, the whole picture at worst. Among clothes, such a box would only rename one of them,
+ * so there it is trusted just for other clothes, and only if it found a place.
+ */
 export function alsoFinding(detector: Detector, original: StoredOriginal | null): Detector {
   if (typeof original?.garment !== 'object') return detector;
   const { category } = original.garment;
   return async (view, ...rest) => {
     const sightings = await detector(view, ...rest);
+    const showsClothes = sightings.some(isClothing);
     if (sightings.some((sighting) => sighting.category === category)) return sightings;
+    if (showsClothes && !isClothing({ category })) return sightings;
     const piece = await view.detectAs(category);
-    return [piece, ...sightings.filter(({ box }) => overlapOf(box, piece.box) < SAME_PIECE)];
+    if (showsClothes && areaOf(piece.box) === 1) return sightings;
+    return [piece, ...sightings.filter(({ box }) => !isSamePiece({ box }, { box: piece.box }))];
   };
 }
 
-function findPiece({ garment }: StoredOriginal, items: readonly StoredItem[]): StoredItem | undefined {
-  const largestFirst = items.toSorted((a, b) => areaOf(b.box) - areaOf(a.box));
-  if (typeof garment === 'object') {
-    const alike = largestFirst.filter(({ category }) => category === garment.category);
-    return alike.find(({ kind }) => kind === garment.kind) ?? alike[0];
-  }
-  const [largest, next] = largestFirst;
-  const standsOut = largest && (!next || areaOf(largest.box) >= STANDS_OUT * areaOf(next.box));
-  return garment === 'unnamed' && standsOut ? largest : undefined;
+/** Only where there is no doubt. Size says nothing: the coat is the largest piece on a page that sells the shoes. */
+function findPiece(
+  { garment }: StoredOriginal,
+  items: readonly ListedItem[],
+  isUnworn: boolean,
+): ListedItem | undefined {
+  const alone = isUnworn && items.length === 1 ? items[0] : undefined;
+  if (typeof garment !== 'object') return garment === 'unnamed' ? alone : undefined;
+  const { category, kind } = garment;
+  const alike = items.filter((item) => item.category === category);
+  const [largestOfKind] = alike
+    .filter((item) => kind && item.kind === kind)
+    .sort((a, b) => areaOf(b.box) - areaOf(a.box));
+  // A shirt may be read as a blouse, but worn earrings are no necklace.
+  const mayBeMisread = !kind || !SMALL_CATEGORIES.includes(category) || !!alone;
+  return largestOfKind ?? (alike.length === 1 && mayBeMisread ? alike[0] : undefined);
 }
 
-export function withItem(original: StoredOriginal, items: readonly StoredItem[]): StoredOriginal {
-  const item = findPiece(original, items);
-  return item ? { ...original, piece: { id: item.id, category: item.category, box: item.box } } : original;
+export const withAnswer = (original: StoredOriginal, item: Piece | null): StoredOriginal => ({
+  ...original,
+  piece: item && { id: item.id, category: item.category, box: item.box },
+});
+
+export function withItem(
+  original: StoredOriginal,
+  items: readonly ListedItem[],
+  people?: readonly Person[],
+): StoredOriginal {
+  const item = findPiece(original, items, people?.length === 0);
+  return item ? withAnswer(original, item) : original;
 }
 
 /**
- * The item that is the product today has two of its id, category and place. So it may be renamed, boxed anew, or
- * removed and pointed at again, but one whose box was moved to another piece claims no saving.
+ * The item that is the product today. It may have been boxed anew, or removed and pointed at again, but one that
+ * was given another category, or whose box was moved elsewhere, claims no saving.
  */
-function itemOf(piece: Piece, items: readonly StoredItem[]): StoredItem | undefined {
-  const isThere = ({ box }: StoredItem): boolean => overlapOf(box, piece.box) >= SAME_PIECE;
-  const isAlike = ({ category }: StoredItem): boolean => category === piece.category;
+function itemOf({ id, category, box }: Piece, items: readonly ListedItem[]): ListedItem | undefined {
+  const alike = items.filter((item) => item.category === category);
   return (
-    items.find((item) => item.id === piece.id && (isThere(item) || isAlike(item))) ??
-    items.find((item) => isThere(item) && isAlike(item))
+    alike.find((item) => item.id === id && overlapOf(item.box, box) > 0) ??
+    alike.find((item) => isSamePiece({ box: item.box }, { box }))
   );
 }
 
 /** As the API gives it, for a shopper who pays in `currency`. */
 export function toOriginal(
-  { title, brand, price, piece }: StoredOriginal,
-  { url, items }: { url: string; items: readonly StoredItem[] },
+  { title, brand, price, garment, piece }: StoredOriginal,
+  { url, items }: { url: string; items: readonly ListedItem[] },
   currency: string,
   rates: Rates,
 ): Original {
+  const itemId = (piece && itemOf(piece, items)?.id) ?? null;
   return {
     title,
     brand,
@@ -87,6 +111,7 @@ export function toOriginal(
     currency: price?.currency ?? null,
     url,
     displayPrice: price && displayPrice(price, currency, rates),
-    itemId: (piece && itemOf(piece, items)?.id) ?? null,
+    itemId,
+    inDoubt: !itemId && piece !== null && garment !== 'other',
   };
 }
