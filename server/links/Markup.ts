@@ -1,7 +1,7 @@
 import { Parser, type Handler } from 'htmlparser2';
-
-/** A schema.org item, as JSON-LD writes it. Microdata is brought into the same shape. */
-export type Thing = Record<string, unknown>;
+import { imageSource } from './imageSource.ts';
+import { parseJsonLd } from './jsonLd.ts';
+import { MAX_FOUND, MAX_VALUE_LENGTH, type Thing } from './things.ts';
 
 type Attributes = Record<string, string>;
 
@@ -9,6 +9,8 @@ interface Element {
   /** The item whose properties this element's children are. */
   scope: Thing;
   isLinked?: boolean;
+  /** Its text is not shown as the page's own and today's. */
+  isAside?: boolean;
   /** Takes the element's text when it closes. */
   finish?: (text: string) => void;
 }
@@ -16,37 +18,20 @@ interface Element {
 /** The picture on Instagram's embed page, which is larger than its preview and not cropped. */
 export const EMBEDDED = 'EmbeddedMediaImage';
 
-const MAX_DEPTH = 1000;
+/** As in browsers. */
+const MAX_DEPTH = 512;
 const MAX_VALUES = 5;
-const MAX_FOUND = 500;
-const ADDRESS_LENGTH = 8000;
 const TEXT_LENGTH = 300;
 const STRUCK = /^(s|del|strike)$/;
 const STRUCK_STYLE = /line-through|strike|crossed/i;
-/** Where a page that loads its pictures late, or zooms them, keeps the large one. */
-const LARGE_SOURCE = /^data-.*(zoom|hi-?res|large|full)/;
-const LATE_SOURCE = /^data-(.*src|original|lazy)$/;
-const IMAGE_FILE = /\.(jpe?g|png|webp|avif)(\?|$)/i;
-
-function widest(srcset = ''): string | undefined {
-  // An address may hold commas, but no space.
-  const words = srcset.trim().split(/\s+/);
-  const sources = words.slice(1).flatMap((word, before) => {
-    const size = /^([\d.]{1,6})[wx](,|$)/.exec(word)?.[1];
-    return size ? { size: Number(size), address: words[before]!.replace(/^([\d.]{1,6}[wx])?,/, '') } : [];
-  });
-  return sources.toSorted((a, b) => b.size - a.size)[0]?.address;
-}
-
-function sourceOf(image: Attributes): string | undefined {
-  const named = (pattern: RegExp): string[] =>
-    Object.keys(image).flatMap((name) => (pattern.test(name) ? image[name]! : []));
-  const large = named(LARGE_SOURCE).filter((address) => IMAGE_FILE.test(address));
-  const srcset = (image.srcset ?? image['data-srcset'])?.slice(0, ADDRESS_LENGTH);
-  return [...large, widest(srcset), ...named(LATE_SOURCE), image.src].find(
-    (address) => address && !/^\s*data:/.test(address),
-  );
-}
+/** A copy of a crossed-out price for screen readers is no more today's than the price is. */
+const FORMER_STYLE =
+  /sr-only|visually-?hidden|offscreen|screen-?reader|compare-?at|(old|was|former|original)[-_]*price|price[-_]*(old|was|former|original)/i;
+/** A price and no word, but for a currency's. A bare whole number could be a size. */
+const ONLY_A_PRICE =
+  /^(?!\d+$)(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})? ?\d[\d.,' ]{0,15}(?:\p{Sc}|[A-Z]{3}|\p{Ll}{2}\.?)?$/u;
+/** Their text is not shown on the page. */
+const UNSHOWN = /^(script|style|svg|template|noscript)$/;
 
 /** The parser's cost grows with the square of a page's nesting, so once that is too deep every further element is taken as empty. */
 class ShallowParser extends Parser {
@@ -75,21 +60,23 @@ export class Markup {
   readonly images: { alt: string; address: string }[] = [];
   /** Texts that are shown crossed out beside the page's heading. */
   readonly struck: string[] = [];
+  /** Prices that are shown there, and not crossed out. */
+  readonly plain: string[] = [];
+  /** The text of the scripts that are not JSON-LD. */
+  scripts = '';
   inBody = false;
 
   /** False from the first subheading or linked picture after an `h1`: other products' tiles may follow. */
   #isBesideHeading = true;
+  /** The plain text since the last tag. */
+  #run = '';
   readonly #open: Element[] = [];
   /** The texts being gathered, innermost last. */
   readonly #texts: { text: string; limit: number }[] = [];
   readonly #parser = new ShallowParser(
     {
       onopentag: (name, attributes) => this.#enter(name, attributes),
-      ontext: (text) => {
-        const gathered = this.#texts.at(-1);
-        // Indentation would use up the limit.
-        if (gathered && gathered.text.length < gathered.limit) gathered.text += text.replace(/\s+/g, ' ');
-      },
+      ontext: (text) => this.#take(text),
       onclosetag: () => this.#leave(),
     },
     () => this.#open.length,
@@ -107,16 +94,44 @@ export class Markup {
     return this.all(name)[0] ?? '';
   }
 
+  /** One of Open Graph's facts about a product, such as `price:amount`. */
+  openGraph(name: string): string {
+    return this.first(`product:${name}`) || this.first(`og:${name}`);
+  }
+
+  #take(text: string): void {
+    const gathered = this.#texts.at(-1);
+    // Indentation would use up the limit.
+    const line = (): string => text.replace(/\s+/g, ' ');
+    if (gathered && gathered.text.length < gathered.limit) gathered.text += line();
+    const isPlain = this.#isBesideHeading && !this.#open.at(-1)?.isAside;
+    if (isPlain && this.#run.length < TEXT_LENGTH) this.#run += line();
+  }
+
+  #endRun(): void {
+    const run = this.#run.trim();
+    if (ONLY_A_PRICE.test(run)) keep(this.plain, run);
+    this.#run = '';
+  }
+
   #note(name: string, value = ''): void {
     const values = this.all(name);
-    const usable = value.trim() !== '' && value.length <= ADDRESS_LENGTH;
+    const usable = value.trim() !== '' && value.length <= MAX_VALUE_LENGTH;
     if (usable && values.length < MAX_VALUES && this.tags.size < MAX_FOUND)
       this.tags.set(name, [...values, value.trim()]);
   }
 
   #enter(name: string, attributes: Attributes): void {
-    const outer = this.#open.at(-1)?.scope ?? this.loose;
-    const element: Element = { scope: outer, isLinked: name === 'a' || this.#open.at(-1)?.isLinked };
+    this.#endRun();
+    const parent = this.#open.at(-1);
+    const outer = parent?.scope ?? this.loose;
+    const style = `${attributes.class} ${attributes.style}`;
+    const isStruck = STRUCK.test(name) || STRUCK_STYLE.test(style);
+    const element: Element = {
+      scope: outer,
+      isLinked: name === 'a' || parent?.isLinked,
+      isAside: parent?.isAside || isStruck || UNSHOWN.test(name) || FORMER_STYLE.test(style),
+    };
     const takers: ((text: string) => void)[] = [];
     this.#open.push(element);
     this.inBody ||= name === 'body';
@@ -127,16 +142,14 @@ export class Markup {
       this.#note(attributes.rel ?? name, attributes.href);
     }
     if (name === 'img') this.#noteImage(attributes);
-    if (name === 'h1' || (name === 'title' && !this.inBody)) takers.push((text) => this.#note(name, text));
+    if (name === 'h1' || (name === 'title' && !parent?.isAside))
+      takers.push((text) => this.#note(name, text));
     if (/^h[1-3]$/.test(name) || (name === 'img' && element.isLinked)) this.#isBesideHeading = name === 'h1';
-    if (
-      this.#isBesideHeading &&
-      (STRUCK.test(name) || STRUCK_STYLE.test(`${attributes.class} ${attributes.style}`))
-    ) {
-      takers.push((text) => keep(this.struck, text));
+    if (this.#isBesideHeading && isStruck) takers.push((text) => keep(this.struck, text));
+    if (name === 'script') {
+      const isJsonLd = /ld\+json/i.test(attributes.type ?? '');
+      takers.push((text) => (isJsonLd ? keep(this.things, parseJsonLd(text)) : (this.scripts += text)));
     }
-    const isJsonLd = name === 'script' && /ld\+json/i.test(attributes.type ?? '');
-    if (isJsonLd) takers.push((text) => keep(this.things, { '@graph': parseJsonLd(text) }));
 
     const properties = attributes.itemprop?.toLowerCase().split(/\s+/, MAX_VALUES) ?? [];
     const give = (value: unknown): void => {
@@ -147,7 +160,7 @@ export class Markup {
       if (properties.length === 0 || outer === this.loose) keep(this.things, element.scope);
       give(element.scope);
     } else if (properties.length > 0) {
-      const value = attributes.content || (name === 'img' ? sourceOf(attributes) : undefined);
+      const value = attributes.content || (name === 'img' ? imageSource(attributes) : undefined);
       const address =
         properties.includes('name') || properties.includes('brand') ? undefined : attributes.href;
       if (value ?? address) give(value ?? address);
@@ -155,17 +168,18 @@ export class Markup {
     }
 
     if (takers.length === 0) return;
-    this.#texts.push({ text: '', limit: isJsonLd ? Infinity : TEXT_LENGTH });
+    this.#texts.push({ text: '', limit: name === 'script' ? Infinity : TEXT_LENGTH });
     element.finish = (text) => takers.forEach((take) => take(text));
   }
 
   #noteImage(attributes: Attributes): void {
     if (attributes.class?.includes(EMBEDDED)) this.#note(EMBEDDED, attributes.src);
-    const address = attributes.alt?.trim() && sourceOf(attributes);
+    const address = attributes.alt?.trim() && imageSource(attributes);
     if (address) keep(this.images, { alt: attributes.alt!.slice(0, TEXT_LENGTH), address });
   }
 
   #leave(): void {
+    this.#endRun();
     const finish = this.#open.pop()?.finish;
     if (!finish) return;
     const { text, limit } = this.#texts.pop()!;
@@ -178,13 +192,4 @@ export class Markup {
 
 function keep<Value>(list: Value[], value: Value): void {
   if (list.length < MAX_FOUND) list.push(value);
-}
-
-/** Its line breaks are gone by now, which mends the strings that shops' templates leave them in. */
-function parseJsonLd(text: string): unknown {
-  try {
-    return JSON.parse(text.replace(/(\/\*|\/\/)? ?(<!\[CDATA\[|\]\]>|<!--|-->)( ?\*\/)?|; ?$/g, ''));
-  } catch {
-    return null;
-  }
 }

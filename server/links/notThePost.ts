@@ -15,7 +15,7 @@ export const isWallTitle = (title: string): boolean => WALL_TITLE.test(title);
 const LOGO_AND_AVATAR_PLACES = [
   /^(static\.cdninstagram\.com|abs\.twimg\.com|s\.pinimg\.com|yt3\.(ggpht|googleusercontent)\.com)\//,
   /\/rsrc\.php\//,
-  /\/(profile_images|profile_banners|avatars?|logos?)\//,
+  /\/(profile_images|profile_banners|avatars?|logos?|(share|social)[-_]icons?)\//,
   // How Instagram, Threads and TikTok file profile pictures.
   /\/t51\.\d+-19\//,
   /^[^/]*tiktokcdn[^/]*\/.*-avt-/,
@@ -30,10 +30,12 @@ const GARMENT_WORDS = new Set([
   'pants',
 ]);
 
-export function isLogoOrAvatar({ hostname, pathname }: URL): boolean {
+/** `siteName` is in lower case and without spaces. A file of just that name is the site's emblem. */
+export function isLogoOrAvatar({ hostname, pathname }: URL, siteName?: string | null): boolean {
   if (LOGO_AND_AVATAR_PLACES.some((place) => place.test(hostname + pathname))) return true;
   const fileName = pathname.slice(pathname.lastIndexOf('/') + 1);
   const words = fileName.toLowerCase().split(/[^a-z]+/);
+  if (words.slice(0, -1).join('') === siteName && !/\d/.test(fileName)) return true;
   // "logo-hoodie.jpg" is something to wear.
   return words.some((word) => LOGO_WORDS.has(word)) && !words.some((word) => GARMENT_WORDS.has(word));
 }

@@ -1,9 +1,11 @@
 // Every page here is written for the test and served on loopback. A picture is told from the others by its width.
 import assert from 'node:assert/strict';
-import { after, test } from 'node:test';
+import { readFile } from 'node:fs/promises';
+import { after, describe, test } from 'node:test';
 import * as fc from 'fast-check';
 import sharp from 'sharp';
 import { drawnOutfit } from '../scans/testing/scanning.ts';
+import { dataPath, needsData } from '../testing/sharedData.ts';
 import { readLink } from './readLink.ts';
 import { fakeWeb, file, jsonLd, ogImage, page } from './testing/fakeWeb.ts';
 
@@ -162,6 +164,30 @@ for (const [what, expected, body, link] of [
     null,
     jsonLd(product({ '@type': 'AggregateOffer', lowPrice: 45, highPrice: 890, priceCurrency: 'USD' })),
   ],
+  [
+    'that is crossed out, and repeated for screen readers',
+    null,
+    `${jsonLd(product(offer(120)))}<span class="sr-only">$120</span><s>$120</s><b>$84</b>`,
+  ],
+  [
+    'that is crossed out, and named as the former one',
+    null,
+    `${jsonLd(product(offer(120)))}<s>$120</s><b>$84</b><p>Was $120</p><button>120</button>`,
+  ],
+  [
+    "with a theme's spare crossed-out copy",
+    8400,
+    `${jsonLd(product(offer(84)))}<h1>Silk Slip Dress</h1><p>$<!-- -->84.00&nbsp;USD</p><s>$84.00 USD</s>`,
+  ],
+  ['of most sizes, with one far dearer', 9500, jsonLd(product([offer(95), offer(310), offer(95)]))],
+  ['of two far apart', null, jsonLd(product([offer(95), offer(310)]))],
+  ['of two far apart, which Open Graph settles', 9500, jsonLd(product([offer(95), offer(310)])) + tagged(95)],
+  [
+    "in the page's own currency",
+    8400,
+    jsonLd(product([offer(70, { priceCurrency: 'GBP' }), offer(84)])) + tagged(84),
+  ],
+  ['after a trailing comma', 8400, jsonLd(product([offer(84)])).replace('}]', '},\n]')],
   ['with no currency', null, jsonLd(product({ price: '$890' }))],
   ['that reads two ways', null, jsonLd(product(offer('1.290')))],
   ['of zero', null, jsonLd(product(offer(0)))],
@@ -172,12 +198,120 @@ for (const [what, expected, body, link] of [
   });
 }
 
+const script = (text) => `<script>${text}</script>`;
+const flight = (text) => script(`self.__next_f.push([1,${JSON.stringify(text)}])`);
+const SCRIPTED = JSON.stringify(product(offer(84), { description: 'A 40" hem, {lined \\' }));
+
+for (const [where, body] of [
+  ['as an object', script(`window.state = {"seo":${SCRIPTED}};`)],
+  ['in a string', flight(`7:T4a2,${SCRIPTED}`)],
+  ['in a string in a string', flight(`7:${JSON.stringify(['$', 'script', { __html: SCRIPTED }])}`)],
+  ['cut in two', flight(SCRIPTED.slice(0, 30)) + flight(SCRIPTED.slice(30))],
+  ['after a related one', flight(JSON.stringify(related)) + flight(SCRIPTED)],
+  ['while the markup has only its reviews', jsonLd(product(null)) + flight(SCRIPTED)],
+]) {
+  test(`a product that a script holds ${where} is read`, async () => {
+    const { title, price } = (await read(page(HEAD, body))).product;
+    assert.deepEqual([title, price.minor], ['Silk Slip Dress', 8400]);
+  });
+}
+
+const colours = (red, white) => ({
+  ...product(null, { image: '/brand.jpg' }),
+  '@type': 'ProductGroup',
+  hasVariant: [
+    product(offer(60, white.offer), { image: '/brand.jpg', ...white.variant }),
+    product(offer(70, red.offer), { image: '/dress.jpg', ...red.variant }),
+  ],
+});
+
+for (const [how, query, red, white] of [
+  [
+    'one parameter of several',
+    '?country=US&v=2',
+    { offer: { url: '?v=2&c=USD' } },
+    { offer: { url: '?v=1&c=USD' } },
+  ],
+  [
+    'its id',
+    '?v=2',
+    { variant: { '@id': '/p/slip?v=2#variant' } },
+    { variant: { '@id': '/p/slip?v=1#variant' } },
+  ],
+  ['its stock number', '?pid=R2', { variant: { sku: 'R2' } }, { variant: { sku: 'W1' } }],
+  ['a page of its own', '', { offer: { url: LINK } }, { offer: { url: `${LINK}-white` } }],
+]) {
+  test(`the colour that a link names by ${how} gives the picture and the price`, async () => {
+    const { photo, product } = await read(page(TITLE, jsonLd(colours(red, white))), LINK + query);
+    assert.deepEqual([photo.width, product.price.minor], [WIDTHS.dress, 7000]);
+  });
+}
+
+test("the page's breadcrumbs file a product that has no category", async () => {
+  const itemListElement = ['Home', 'Women', 'Dresses', 'Silk Slip Dress'].map((name) => ({ item: { name } }));
+  const body = jsonLd([{ '@type': 'BreadcrumbList', itemListElement }, product(null)]);
+  assert.equal((await read(page(HEAD, body))).product.filing, 'Women > Dresses');
+});
+
+test("a marketplace's emblem is passed over for the picture that has the page's name", async () => {
+  const head = `${meta('og:title', 'Brand')}${ogImage('/brand.jpg')}`;
+  const body = `<title>Brand.com: Silk Slip Dress, Red : Clothing</title><h1>Keyboard help</h1><h1>Silk Slip Dress</h1>`;
+  const { photo, product } = await read(page(head, `${body}<img alt="Silk Slip Dress" src="/dress.jpg">`));
+  assert.deepEqual([photo.width, product.title, product.price], [WIDTHS.dress, 'Silk Slip Dress', null]);
+  await assert.rejects(read(page(head, body)), { code: 'unreadable_url' });
+});
+
+describe("small forms of real shops' pages", { skip: needsData }, () => {
+  const files = ['skirt', 'tee', 'bomber', 'polo', 'shirt-red'].map((name) => `pictures/${name}.jpg`);
+  const others = [
+    'pictures/skirt-small.jpg',
+    'pictures/shirt-white.jpg',
+    'images/share-icons/preview/bigshop.png',
+  ];
+  const served = (paths, name) =>
+    paths.map((path) => [`https://shop.example/${path}`, pictures[`https://shop.example/${name}.jpg`]]);
+  async function readCase(name, query = '', edit = (html) => html) {
+    const html = edit(await readFile(dataPath('cases', `page-${name}.html`), 'utf8'));
+    const answers = [
+      ...served(files, 'dress'),
+      ...served(others, 'brand'),
+      [LINK + query, file(html, 'text/html')],
+    ];
+    web.serve(Object.fromEntries(answers));
+    return readLink(web.fetch, LINK + query, new AbortController().signal);
+  }
+
+  for (const [name, query, title, minor, currency] of [
+    ['emblem-as-preview', '', 'Example Goods Pleated Midi Skirt'],
+    ['product-in-script', '', 'Waffle Polo', 4800, 'USD'],
+    ['hidden-crossed-out', '', 'Jersey Tee', 1799, 'EUR'],
+    ['variant-colour', '?variant=12', 'Linen Shirt', 7000, 'USD'],
+    ['variant-colour', '?variant=12&country=US', 'Linen Shirt', 7000, 'USD'],
+    ['one-dear-size', '', 'Satin Bomber Jacket', 9500, 'USD'],
+  ]) {
+    test(name + query, async () => {
+      const { photo, product } = await readCase(name, query);
+      assert.deepEqual(
+        [photo.width, product.title, product.price],
+        [WIDTHS.dress, title, minor ? { minor, currency } : null],
+      );
+    });
+  }
+
+  test('an emblem alone is unreadable', () =>
+    assert.rejects(
+      readCase('emblem-as-preview', '', (html) => html.replace(/<img[^>]*>/, '')),
+      { code: 'unreadable_url' },
+    ));
+});
+
 test('a list of products and an article are not the page of one', async () => {
   const head = `<title>New in</title>${ogImage('/dress.jpg')}`;
   for (const body of [
     item('Scarf', priced(45)) + item('Coat', priced(90)),
     jsonLd({ '@type': 'ItemList', itemListElement: [related] }),
     meta('og:type', 'article') + jsonLd(related),
+    flight(JSON.stringify(related)),
   ]) {
     assert.equal((await read(page(head, body))).product, undefined);
   }

@@ -1,10 +1,12 @@
-// Which of the products that a page declares is its own, and what that one costs.
+// Which of the products that a page declares is its own.
 import type { Money } from '../../core/money.ts';
 import { cleanText } from '../catalogue/offers/cleanText.ts';
-import { readPrice } from '../catalogue/offers/readPrice.ts';
-import { Skip } from '../catalogue/offers/Skip.ts';
-import type { Markup, Thing } from './Markup.ts';
 import type { Headings } from './Headings.ts';
+import { thingsInScripts } from './jsonLd.ts';
+import type { Markup } from './Markup.ts';
+import { inStock, linkedOffers, offersOf } from './pageOffers.ts';
+import { pagePrice } from './pagePrice.ts';
+import { textOf, textsOf, thingsOf, thingsOfType, type Thing } from './things.ts';
 
 export interface PageProduct {
   title: string;
@@ -16,47 +18,16 @@ export interface PageProduct {
 }
 
 const PRODUCT = /(^|[/:])(Product|ProductGroup|ProductModel|IndividualProduct)\/?$/i;
-/** The ways from a page's top to its own item. Lists and related products lie under other properties. */
-const WRAPPERS = ['@graph', 'mainEntity', 'itemOffered'];
-const MAX_LEVELS = 5;
-const MAX_VALUES = 500;
-/** Sizes and colours may cost more than the cheapest. Beyond this, the prices are those of different things. */
-const WIDEST_RANGE = 2;
-const FORMER_PRICE = /strikethrough|list|msrp|srp/i;
-const SOLD_OUT = /OutOfStock|SoldOut|Discontinued/i;
+const BREADCRUMBS = /(^|[/:])BreadcrumbList$/i;
+const MAX_CRUMBS = 10;
 
-const isThing = (value: unknown): value is Thing => typeof value === 'object' && value !== null;
-/** Microdata's names are kept in lower case, since pages get their case wrong. */
-const valuesOf = (thing: Thing, name: string): unknown[] =>
-  [thing[name] ?? thing[name.toLowerCase()] ?? []].flat().slice(0, MAX_VALUES);
-const thingsOf = (thing: Thing, name: string): Thing[] => valuesOf(thing, name).filter(isThing);
+const nameOf = (product: Thing): string => cleanText(textOf(product, 'name'));
 
-/** A value may be an item in its turn, as a brand or a picture often is. `inner` are the properties to read then. */
-function textsOf(thing: Thing, name: string, inner: string[] = []): string[] {
-  return valuesOf(thing, name)
-    .flatMap((value) => (isThing(value) ? inner.flatMap((one) => valuesOf(value, one)) : [value]))
-    .flatMap((value) => (typeof value === 'string' || typeof value === 'number' ? String(value).trim() : []))
-    .filter(Boolean);
-}
-const textOf = (thing: Thing, name: string): string =>
-  textsOf(thing, name, ['name', '@value', '@id'])[0] ?? '';
-
-function productsIn(things: Thing[], level = 0): Thing[] {
-  const isProduct = (thing: Thing): boolean => textsOf(thing, '@type').some((type) => PRODUCT.test(type));
-  const wrappers = level < MAX_LEVELS ? things.filter((thing) => !isProduct(thing)) : [];
-  const inner = new Set(wrappers.flatMap((thing) => WRAPPERS.flatMap((name) => thingsOf(thing, name))));
-  return [
-    ...things.filter(isProduct),
-    ...(inner.size > 0 ? productsIn([...inner].slice(0, MAX_VALUES), level + 1) : []),
-  ];
-}
-
-/** Several, where a page declares its product twice or once for each size. */
-function ownProducts(markup: Markup, url: URL, headings: Headings): Thing[] {
-  const products = productsIn(markup.things).slice(0, MAX_VALUES);
+/** Those with the page's name or address. Several, where it declares its product twice or once for each size. */
+function tiedToPage(products: Thing[], markup: Markup, url: URL, headings: Headings): Thing[] {
   const here = [url, URL.parse(markup.first('canonical') || url.href, url.href)];
   const rated = products.map((product) => {
-    const name = cleanText(textOf(product, 'name'));
+    const name = nameOf(product);
     const [address] = textsOf(product, 'url');
     const target = address && !address.startsWith('#') ? URL.parse(address, url.href) : null;
     const isHere = here.some(
@@ -65,112 +36,26 @@ function ownProducts(markup: Markup, url: URL, headings: Headings): Thing[] {
     return { product, name, rating: headings.rate(name) + Number(!!target && isHere) };
   });
   const [best] = rated.toSorted((a, b) => b.rating - a.rating);
-  if (!best) return [];
-  if (best.rating > 0) {
-    return rated
-      .filter(({ name, rating }) => name === best.name || rating === best.rating)
-      .map(({ product }) => product);
-  }
-  // Nothing ties it to the page. It is still the page's own if it is alone, and Open Graph tells of no other.
-  const isAlone = new Set(rated.map(({ name }) => name)).size === 1;
-  return isAlone && markup.first('og:type') !== 'article' && !openGraph(markup, 'price:amount')
-    ? products
-    : [];
+  if (!best?.rating) return [];
+  return rated
+    .filter(({ name, rating }) => name === best.name || rating === best.rating)
+    .map(({ product }) => product);
 }
 
-const openGraph = (markup: Markup, name: string): string =>
-  markup.first(`product:${name}`) || markup.first(`og:${name}`);
+/** A product that nothing ties to the page is still its own if it is alone, and Open Graph tells of no other. */
+const isAlone = (products: Thing[], markup: Markup): boolean =>
+  new Set(products.map(nameOf)).size === 1 &&
+  markup.first('og:type') !== 'article' &&
+  !markup.openGraph('price:amount');
 
-function offersOf(products: Thing[]): Thing[] {
-  const variants = products
-    .flatMap((product) => [product, ...thingsOf(product, 'hasVariant')])
-    .slice(0, MAX_VALUES);
-  const direct = variants
-    .flatMap((variant) => [variant, ...thingsOf(variant, 'offers')])
-    .slice(0, MAX_VALUES);
-  return direct
-    .flatMap((offer) => [offer, ...(variants.includes(offer) ? [] : thingsOf(offer, 'offers'))])
-    .filter((offer) =>
-      ['price', 'lowPrice', 'priceSpecification'].some((name) => valuesOf(offer, name).length > 0),
-    );
-}
-
-/** The size or colour that the link names, or else those in stock. */
-function offersMeant(offers: Thing[], url: URL): Thing[] {
-  const linked = offers.filter(
-    (offer) => url.search && URL.parse(textOf(offer, 'url') || '/', url.href)?.search === url.search,
-  );
-  const inStock = offers.filter((offer) => !SOLD_OUT.test(textOf(offer, 'availability')));
-  return [linked, inStock].find((some) => some.length > 0) ?? offers;
-}
-
-/** Each as an amount and its currency. Prices of before, for members, by the month or by the kilo are left out. */
-function statedPrices(offer: Thing): [string, string][] {
-  const isPlain = (part: Thing): boolean =>
-    !FORMER_PRICE.test(textOf(part, 'priceType')) &&
-    !/Delivery|Payment/.test(textOf(part, '@type')) &&
-    ['validForMemberTier', 'billingDuration', 'priceComponentType', 'referenceQuantity'].every(
-      (name) => valuesOf(part, name).length === 0,
-    );
-  const amounts = (part: Thing): [string, string][] => {
-    const prices = textsOf(part, 'price');
-    const range = prices.length > 0 ? prices : [...textsOf(part, 'lowPrice'), ...textsOf(part, 'highPrice')];
-    return range.map((amount) => [amount, textOf(part, 'priceCurrency') || textOf(offer, 'priceCurrency')]);
-  };
-  const own = amounts(offer);
-  return own.length > 0 ? own : thingsOf(offer, 'priceSpecification').filter(isPlain).flatMap(amounts);
-}
-
-function money(amount: string, currency: string): Money[] {
-  // The rouble's code until 1998 is still in wide use.
-  const price = readPrice(amount.trim(), undefined, currency.replace(/^RUR$/i, 'RUB'));
-  return price instanceof Skip ? [] : [price];
-}
-
-/**
- * Open Graph often keeps the price from before a sale. One far above the markup's is the price of something else, as
- * a bid and an estimate are. One below it that no offer has is a sale that the markup has missed.
- */
-function contradicts(tagged: number, lowest: number, offered: number[]): boolean {
-  return !offered.includes(tagged) && (tagged < lowest || tagged > WIDEST_RANGE * lowest);
-}
-
-/** The lowest that is asked today, so that a saving is never overstated. */
-function priceOf(markup: Markup, offers: Thing[], url: URL): Money | null {
-  const currency = openGraph(markup, 'price:currency');
-  const onSale = money(
-    openGraph(markup, 'sale_price:amount'),
-    openGraph(markup, 'sale_price:currency') || currency,
-  );
-  const pricesOf = (some: Thing[]): Money[] =>
-    some
-      .slice(0, MAX_VALUES)
-      .flatMap(statedPrices)
-      .slice(0, MAX_VALUES)
-      .flatMap(([amount, stated]) => money(amount, stated || currency));
-  const marked = pricesOf(offersMeant(offers, url));
-  const tagged = money(openGraph(markup, 'price:amount'), currency);
-  const regular = marked.length > 0 ? marked : tagged;
-  const [first] = [...regular, ...onSale];
-  if (!first) return null;
-
-  const struck = new Set(
-    markup.struck
-      .flatMap((text) => money(/\d([\d.,' \u00a0\u202f]*\d)?/.exec(text)?.[0] ?? '', first.currency))
-      .map(({ minor }) => minor),
-  );
-  const asked = (prices: Money[]): number[] =>
-    prices.flatMap(({ minor, currency }) => (currency === first.currency && !struck.has(minor) ? minor : []));
-  const amounts = asked(regular);
-  const [sale = Infinity] = asked(onSale);
-  const lowest = amounts.reduce((a, b) => Math.min(a, b), Infinity);
-  if (sale < lowest) return { minor: sale, currency: first.currency };
-  // Outside any item, nothing says that two prices are of one product.
-  const highest = offers.includes(markup.loose) ? lowest : WIDEST_RANGE * lowest;
-  const isOnePrice = amounts.length > 0 && amounts.every((amount) => amount <= highest);
-  const isDisputed =
-    sale !== lowest && asked(tagged).some((amount) => contradicts(amount, lowest, asked(pricesOf(offers))));
-  return isOnePrice && !isDisputed ? { minor: lowest, currency: first.currency } : null;
+/** The way to the page through the shop's categories, which may end in the product itself. */
+function breadcrumbs(things: Thing[], title: string): string {
+  const [list = {}] = thingsOfType(BREADCRUMBS, things);
+  return thingsOf(list, 'itemListElement')
+    .slice(0, MAX_CRUMBS)
+    .map((crumb) => nameOf(crumb) || nameOf(thingsOf(crumb, 'item')[0] ?? {}))
+    .filter((name, place) => name && place > 0 && !name.toLowerCase().includes(title.toLowerCase()))
+    .join(' > ');
 }
 
 /** From schema.org markup, or else Open Graph. Null if the page is not that of one product. */
@@ -179,22 +64,35 @@ export function pageProduct(
   url: URL,
   headings: Headings,
 ): { product: PageProduct; pictures: string[] } | null {
-  const own = ownProducts(markup, url, headings);
-  const hasProducts = productsIn(markup.things).length > 0;
-  const offers = offersOf(own.length > 0 || hasProducts ? own : [markup.loose]);
-  const price = priceOf(markup, offers, url);
+  const declared = thingsOfType(PRODUCT, markup.things);
+  const tied = tiedToPage(declared, markup, url, headings);
+  const ownDeclared = tied.length === 0 && isAlone(declared, markup) ? declared : tied;
+  // Scripts also hold other pages' products, so they come last, and being alone there is not enough.
+  const scripted = offersOf(ownDeclared).length > 0 ? [] : thingsInScripts(markup.scripts);
+  const own = [...ownDeclared, ...tiedToPage(thingsOfType(PRODUCT, scripted), markup, url, headings)];
+
+  const offers = offersOf(own.length > 0 || declared.length > 0 ? own : [markup.loose]);
+  const linked = linkedOffers(offers, url);
+  const meant = inStock(linked.length > 0 ? linked : offers);
+  const price = pagePrice(markup, meant, offers);
   if (own.length === 0 && !price && !/^(og:)?product(\.item)?$/i.test(markup.first('og:type'))) return null;
 
   const firstOf = (name: string): string | undefined =>
     own.map((product) => textOf(product, name)).find(Boolean);
   const title = cleanText(firstOf('name') ?? headings.main);
-  const brand = cleanText(firstOf('brand') ?? openGraph(markup, 'brand')) || null;
-  const pictures = own
-    .flatMap((product) => [product, ...thingsOf(product, 'hasVariant').slice(0, 1)])
-    .flatMap((product) => textsOf(product, 'image', ['contentUrl', 'url']))
+  if (!title) return null;
+  const brand = cleanText(firstOf('brand') ?? markup.openGraph('brand')) || null;
+  const category = firstOf('category') ?? markup.openGraph('category');
+  const filing = cleanText(category || breadcrumbs([...markup.things, ...scripted], title));
+
+  const pictured = [
+    ...linked.slice(0, 1).flatMap(({ offer, variant }) => [offer, variant]),
+    ...own.flatMap((product) => [product, ...thingsOf(product, 'hasVariant').slice(0, 1)]),
+    ...meant.slice(0, 1).map(({ offer }) => offer),
+  ];
+  const pictures = pictured
+    .flatMap((thing) => textsOf(thing, 'image', ['contentUrl', 'url']))
     // Templates escape for HTML inside JSON too.
     .map((address) => address.replaceAll('&amp;', '&'));
-  return title
-    ? { product: { title, brand, filing: cleanText(firstOf('category') ?? ''), price }, pictures }
-    : null;
+  return { product: { title, brand, filing, price }, pictures };
 }

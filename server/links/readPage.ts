@@ -6,7 +6,7 @@ import { cleanText } from '../catalogue/offers/cleanText.ts';
 import type { Fetched } from '../outbound/guardedFetch.ts';
 import { Headings } from './Headings.ts';
 import { EMBEDDED, Markup } from './Markup.ts';
-import { isWallTitle } from './notThePost.ts';
+import { isLogoOrAvatar, isWallTitle } from './notThePost.ts';
 import { pageProduct, type PageProduct } from './pageProduct.ts';
 
 const MAX_CHARACTERS = 3_000_000;
@@ -63,8 +63,9 @@ async function readMarkup({ headers, body }: Fetched, isPost: boolean): Promise<
 /** The pictures that the page describes with its own heading, as a shop that declares nothing does its product's. */
 function namedPictures({ images }: Markup, headings: Headings): string[] {
   return images
-    .map(({ alt, address }) => ({ address, rating: headings.rate(cleanText(alt), false) }))
-    .filter(({ rating }) => rating > 0)
+    .map(({ alt, address }) => ({ address, alt: cleanText(alt) }))
+    .map(({ alt, address }) => ({ address, alt, rating: headings.rate(alt, false) }))
+    .filter(({ alt, rating }) => rating > 0 || headings.isIn(alt))
     .toSorted((a, b) => b.rating - a.rating)
     .map(({ address }) => address);
 }
@@ -81,21 +82,28 @@ export async function readPage(reply: Fetched): Promise<Page> {
   const headings = new Headings(markup);
   const own = isPost ? null : pageProduct(markup, url, headings);
   const firstOf = (addresses: string[], count: number): string[] => [...new Set(addresses)].slice(0, count);
+  const tagged = firstOf(
+    PICTURE_TAGS.flatMap((name) => markup.all(name)),
+    TRIED.tags,
+  );
+  const named = firstOf(isPost ? [] : namedPictures(markup, headings), TRIED.named);
+  const site = isPost ? null : headings.previewedSite;
   const addresses = [
     // Before og:image, which many shops fill with their logo.
     ...firstOf(own?.pictures ?? [], TRIED.product),
-    ...firstOf(
-      PICTURE_TAGS.flatMap((name) => markup.all(name)),
-      TRIED.tags,
-    ),
-    ...firstOf(isPost ? [] : namedPictures(markup, headings), TRIED.named),
+    ...(site ? [...named, ...tagged] : [...tagged, ...named]),
   ];
   const base = URL.parse(markup.first('base'), url.href) ?? url;
-  const pictures = [...new Set(addresses)].flatMap((address) => URL.parse(address, base.href) ?? []);
+  const pictures = [...new Set(addresses)]
+    .flatMap((address) => URL.parse(address, base.href) ?? [])
+    .filter((picture) => !isLogoOrAvatar(picture, site));
+  // A marketplace that keeps its markup from robots still heads the page with its product's name and picture.
+  const isUndeclared = site && named.length > 0 && markup.first('og:type') !== 'article';
+  const undeclared = isUndeclared ? { title: headings.main, brand: null, filing: '', price: null } : null;
   const target = /^\d+\s*;\s*url=['"]?([^'"]+)/i.exec(markup.first('refresh'))?.[1];
   return {
     pictures,
-    product: own?.product ?? null,
+    product: own?.product ?? undeclared,
     forwardsTo: target && pictures.length === 0 ? URL.parse(target, base.href) : null,
   };
 }
