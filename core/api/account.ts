@@ -28,7 +28,7 @@ const settings = z.object({
   onboarded: z.boolean(),
   /** The shopper allows photos to go to Anthropic. */
   consent: z.boolean(),
-  // The server always sends these four, but a profile that an older app stored lacks them.
+  // The server always sends these, but a profile that an older app stored lacks them.
   /** A change replaces them all. */
   sizes: sizesSchema.optional(),
   /** The app has made its one offer to set sizes. */
@@ -37,6 +37,8 @@ const settings = z.object({
   country: countrySchema.nullable().optional(),
   /** Leaves second-hand products out. */
   newOnly: z.boolean().optional(),
+  /** Leaves out products marked "Check size". */
+  knownSizeOnly: z.boolean().optional(),
 });
 
 /** GET /profile, and the reply of PATCH /profile. */

@@ -21,6 +21,7 @@ export interface AccountTable {
   sizesOffered: Generated<boolean>;
   country: string | null;
   newOnly: Generated<boolean>;
+  knownSizeOnly: Generated<boolean>;
 }
 
 /** Kept only so that it can be revoked. It is of no use without the team's private key. */
