@@ -8,6 +8,7 @@ import { billingRoutes } from '../billing/billingRoutes.ts';
 import { createBilling } from '../billing/createBilling.ts';
 import { catalogueRoutes } from '../catalogue/catalogueRoutes.ts';
 import { linkRoutes } from '../links/linkRoutes.ts';
+import { keepErasing } from '../outside/lifetime.ts';
 import { savedRoutes } from '../saved/savedRoutes.ts';
 import { scanRoutes } from '../scans/scanRoutes.ts';
 import type { Services } from '../services.ts';
@@ -19,6 +20,7 @@ import { pageRoutes } from './pages/pageRoutes.ts';
 import { publishOpenApi } from '../http/publishOpenApi.ts';
 import { MAX_BODY_BYTES, readJsonBodies } from '../http/readJsonBodies.ts';
 import { sendClientError, sendError } from '../http/sendError.ts';
+import { shopLinkRoute } from './shopLinkRoute.ts';
 import { statusRoutes } from './statusRoutes.ts';
 
 export interface AppOptions {
@@ -69,6 +71,17 @@ function createServer({ log, settings, now }: Pick<Services, 'log' | 'settings' 
   return app;
 }
 
+/** Every server erases outside products in time, so that none is shown past its lifetime while no worker runs. */
+function eraseWhileOpen(app: App, services: Services): void {
+  const closing = new AbortController();
+  let finished: (() => Promise<void>) | undefined;
+  app.addHook('onReady', async () => void (finished = await keepErasing(services, closing.signal)));
+  app.addHook('preClose', async () => {
+    closing.abort();
+    await finished?.();
+  });
+}
+
 /** The whole API, not yet listening. A route needs a session unless its config says `public`. */
 export async function createApp(services: Services, { outside, isReady }: AppOptions): Promise<App> {
   const app = createServer(services);
@@ -91,5 +104,7 @@ export async function createApp(services: Services, { outside, isReady }: AppOpt
   await scanRoutes(app, services, billing);
   linkRoutes(app, services);
   await catalogueRoutes(app, services);
+  shopLinkRoute(app, services);
+  eraseWhileOpen(app, services);
   return app;
 }

@@ -21,6 +21,7 @@ const PUBLIC = [
   'GET /images/{key}.jpg',
   'GET /openapi.json',
   'GET /privacy',
+  'GET /shop',
   'GET /terms',
   'POST /auth/apple',
   'POST /webhooks/apple',

@@ -1,27 +1,10 @@
 import * as z from 'zod';
-import { idParamsSchema } from '../../core/api/common.ts';
-import { availabilitySchema } from '../../core/api/products.ts';
 import { Refusal } from '../errors.ts';
 import type { App } from '../http/App.ts';
 import type { Services } from '../services.ts';
 import { productPictureBlob } from './productPicture.ts';
 
-export function catalogueRoutes(app: App, { db, blobs }: Pick<Services, 'db' | 'blobs'>): void {
-  app.get(
-    '/products/:id',
-    {
-      schema: {
-        summary: 'Whether a product is still on offer',
-        params: idParamsSchema,
-        response: { 200: availabilitySchema },
-      },
-    },
-    async ({ params }) =>
-      (await db.selectFrom('product').select('available').where('id', '=', params.id).executeTakeFirst()) ?? {
-        available: false,
-      },
-  );
-
+export function catalogueRoutes(app: App, { blobs }: Pick<Services, 'blobs'>): void {
   app.get(
     '/images/:key.jpg',
     {

@@ -27,7 +27,13 @@ function addServers(program: Command): void {
   program
     .command('demo')
     .description('run everything in one process, with sample shops and the app in a browser')
-    .action(async () => (await import('./demo.ts')).demo(process.env, { signal, print, note }));
+    .option(
+      '--more-shops',
+      'load no sample shop, and find their products through a stand-in for the outside search',
+    )
+    .action(async (options) =>
+      (await import('./demo.ts')).demo(process.env, { signal, print, note }, options),
+    );
   program
     .command('serve')
     .description('run the API for the phone app')

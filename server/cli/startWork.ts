@@ -1,6 +1,7 @@
 import { workAccountJobs } from '../accounts/workAccountJobs.ts';
 import { createRevenueCat } from '../billing/createRevenueCat.ts';
 import { workCatalogue } from '../catalogue/workCatalogue.ts';
+import { workOutside } from '../outside/workOutside.ts';
 import { untilBestPlaced, upkeepVectors, type Reembedding } from '../reembed/upkeepVectors.ts';
 import { workScans } from '../scans/worker/workScans.ts';
 import type { Services } from '../services.ts';
@@ -24,5 +25,6 @@ export async function startWork(
   const finished = await upkeepVectors(reembedding);
   await untilBestPlaced(reembedding);
   await workScans(services, vision);
-  return finished;
+  const finishedOutside = await workOutside(services, vision, signal);
+  return () => Promise.all([finished(), finishedOutside()]);
 }

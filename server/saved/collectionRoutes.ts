@@ -16,6 +16,7 @@ import {
   readCollection,
 } from './collections.ts';
 import { addEntry, listEntries, removeEntry } from './entries.ts';
+import { prepareSnapshot } from './snapshots.ts';
 
 export function collectionRoutes(app: App, services: Services): void {
   const [params, querystring] = [idParamsSchema, pageQuerySchema];
@@ -88,6 +89,7 @@ export function collectionRoutes(app: App, services: Services): void {
         body: newEntrySchema,
         response: { 201: entrySchema },
       },
+      preHandler: ({ userId, body }) => prepareSnapshot(services, userId, body.refId),
     },
     async ({ userId, params, body }, reply) =>
       reply.code(201).send(await addEntry(services, { userId, collectionId: params.id }, body)),

@@ -12,7 +12,7 @@ import { scanSummaries, scanSummary } from '../scans/scanSummary.ts';
 import type { Services } from '../services.ts';
 import { noSuchCollection } from './collections.ts';
 import { limitReached } from './limits.ts';
-import { pricesToday, stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import { productsToday, takeSnapshot, toSnapshot, type Saving } from './snapshots.ts';
 import type { CollectionEntryTable } from './tables.ts';
 
 export interface CollectionKey {
@@ -20,13 +20,10 @@ export interface CollectionKey {
   collectionId: string;
 }
 
-type Row = Selectable<CollectionEntryTable> & { available: boolean };
-
 const entriesOf = (db: Db, key: CollectionKey) =>
   db
     .selectFrom('collectionEntry')
     .selectAll()
-    .select(stillAvailable.as('available'))
     .where((eb) => eb.and(key));
 
 const collectionOf = (db: Db, { userId, collectionId }: CollectionKey) =>
@@ -35,19 +32,23 @@ const collectionOf = (db: Db, { userId, collectionId }: CollectionKey) =>
     .select('entryCount')
     .where((eb) => eb.and({ userId, id: collectionId }));
 
-async function toEntries(db: Db, publicUrl: string, userId: string, rows: Row[]): Promise<Entry[]> {
+async function toEntries(
+  services: Saving,
+  userId: string,
+  rows: Selectable<CollectionEntryTable>[],
+): Promise<Entry[]> {
+  const { db, publicUrl } = services;
   const scans = await scanSummaries(
     db,
     userId,
     rows.flatMap(({ scanId }) => scanId ?? []),
   );
-  const today = await pricesToday(
-    db,
-    publicUrl,
+  const today = await productsToday(
+    services,
     userId,
     rows.flatMap(({ productId }) => productId ?? []),
   );
-  return rows.flatMap(({ id, collectionId, refId, addedAt, snapshot, imageKey, available }): Entry[] => {
+  return rows.flatMap(({ id, collectionId, refId, addedAt, snapshot, imageKey }): Entry[] => {
     const entry = { id, collectionId, refId, addedAt: addedAt.toISOString() };
     if (snapshot && imageKey) {
       return [
@@ -55,8 +56,7 @@ async function toEntries(db: Db, publicUrl: string, userId: string, rows: Row[])
           ...entry,
           kind: 'product',
           snapshot: toSnapshot({ snapshot, imageKey }, publicUrl),
-          available,
-          today: today(refId),
+          ...today(refId),
         },
       ];
     }
@@ -80,20 +80,22 @@ async function countChange(
 }
 
 export async function listEntries(
-  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  services: Saving,
   key: CollectionKey,
   query: PageQuery,
 ): Promise<Page<Entry>> {
+  const { db } = services;
   const page = await readPage(entriesOf(db, key), { time: 'addedAt', id: 'id' }, query);
   if (page.items.length === 0) await collectionOf(db, key).executeTakeFirstOrThrow(noSuchCollection);
-  return { ...page, items: await toEntries(db, publicUrl, key.userId, page.items) };
+  return { ...page, items: await toEntries(services, key.userId, page.items) };
 }
 
 export function addEntry(
-  { db, publicUrl, now }: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  services: Saving,
   key: CollectionKey,
   { id = randomUUID(), kind, refId }: NewEntry,
 ): Promise<Entry> {
+  const { db, now } = services;
   return db.transaction().execute(async (transaction) => {
     // Every change to a collection's entries takes this lock first.
     const { entryCount } = await collectionOf(transaction, key)
@@ -114,7 +116,7 @@ export function addEntry(
     if (added) await countChange(transaction, key, 1, now());
 
     const rows = await entriesOf(transaction, key).where('refId', '=', refId).execute();
-    const [entry] = await toEntries(transaction, publicUrl, key.userId, rows);
+    const [entry] = await toEntries({ ...services, db: transaction }, key.userId, rows);
     if (entry?.kind !== kind) throw new Refusal('conflict', 'id: This id belongs to another entry');
     return entry;
   });

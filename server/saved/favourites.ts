@@ -6,57 +6,47 @@ import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import { readPage } from '../http/paging.ts';
-import type { Services } from '../services.ts';
 import { countOwn, limitReached } from './limits.ts';
-import { pricesToday, stillAvailable, takeSnapshot, toSnapshot } from './snapshots.ts';
+import { productsToday, takeSnapshot, toSnapshot, type Saving } from './snapshots.ts';
 import type { FavouriteTable } from './tables.ts';
 
-const COLUMNS = [
-  'id',
-  'productId',
-  'snapshot',
-  'imageKey',
-  'savedAt',
-  stillAvailable.as('available'),
-] as const;
+const COLUMNS = ['id', 'productId', 'snapshot', 'imageKey', 'savedAt'] as const;
 
 async function toFavourites(
-  db: Db,
-  publicUrl: string,
+  services: Saving,
   userId: string,
-  rows: (Omit<FavouriteTable, 'userId'> & { available: boolean })[],
+  rows: Omit<FavouriteTable, 'userId'>[],
 ): Promise<Favourite[]> {
-  const today = await pricesToday(
-    db,
-    publicUrl,
+  const today = await productsToday(
+    services,
     userId,
     rows.map(({ productId }) => productId),
   );
   return rows.map((row) => ({
     id: row.id,
     productMatchId: row.productId,
-    snapshot: toSnapshot(row, publicUrl),
-    available: row.available,
-    today: today(row.productId),
+    snapshot: toSnapshot(row, services.publicUrl),
+    ...today(row.productId),
     savedAt: row.savedAt.toISOString(),
   }));
 }
 
 export async function listFavourites(
-  { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
+  services: Saving,
   userId: string,
   query: PageQuery,
 ): Promise<Page<Favourite>> {
-  const own = db.selectFrom('favourite').select(COLUMNS).where('userId', '=', userId);
+  const own = services.db.selectFrom('favourite').select(COLUMNS).where('userId', '=', userId);
   const page = await readPage(own, { time: 'savedAt', id: 'id' }, query);
-  return { ...page, items: await toFavourites(db, publicUrl, userId, page.items) };
+  return { ...page, items: await toFavourites(services, userId, page.items) };
 }
 
 export async function addFavourite(
-  { db, publicUrl, now }: Pick<Services, 'db' | 'publicUrl' | 'now'>,
+  services: Saving,
   userId: string,
   { id = randomUUID(), productMatchId: productId }: NewFavourite,
 ): Promise<Favourite> {
+  const { db, now } = services;
   const added = await withAccountLocked(db, userId, async (transaction) => {
     const inserted = await transaction
       .insertInto('favourite')
@@ -84,7 +74,7 @@ export async function addFavourite(
       .executeTakeFirst());
   if (!row) throw new Refusal('duplicate_favourite', 'This product is already a favourite.');
   if (row.productId !== productId) throw new Refusal('conflict', 'id: This id belongs to another favourite');
-  return (await toFavourites(db, publicUrl, userId, [row]))[0]!;
+  return (await toFavourites(services, userId, [row]))[0]!;
 }
 
 /** `id` is the favourite's or the product's. A heart that is taken back teaches nothing, so its saves go with it. */

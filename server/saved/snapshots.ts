@@ -1,4 +1,3 @@
-import { sql, type RawBuilder } from 'kysely';
 import type { Snapshot } from '../../core/api/products.ts';
 import type { Favourite } from '../../core/api/saved.ts';
 import { toMajor } from '../../core/money.ts';
@@ -7,7 +6,11 @@ import { productPictureUrl } from '../catalogue/productPicture.ts';
 import { offersOf, type SizedOffer } from '../catalogue/search/offersOf.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
+import { IS_UNCHECKED, requireProduct, type Rereading } from '../outside/readAgain.ts';
+import type { Services } from '../services.ts';
 import type { StoredSnapshot } from './tables.ts';
+
+export type Saving = Pick<Services, 'db' | 'publicUrl' | 'now' | 'settings'>;
 
 interface Kept {
   snapshot: StoredSnapshot;
@@ -21,34 +24,41 @@ async function offersFor(db: Db, userId: string, productIds: string[]): Promise<
   return offersOf(db, productIds, shopper ?? {});
 }
 
-/** Answers with the function that gives each of these products' price and link today, in this user's size. */
-export async function pricesToday(
-  db: Db,
-  publicUrl: string,
+/** Answers with the function that says whether each of these products is on offer, and at what in this user's size. */
+export async function productsToday(
+  { db, publicUrl, settings }: Saving,
   userId: string,
   productIds: string[],
-): Promise<(productId: string) => Favourite['today']> {
+): Promise<(productId: string) => Pick<Favourite, 'available' | 'today' | 'unchecked'>> {
   const offers = await offersFor(db, userId, productIds);
+  const notOffered = productIds.filter((id) => !offers.has(id));
+  const others =
+    notOffered.length === 0
+      ? []
+      : await db
+          .selectFrom('product')
+          .select(['id', 'available', IS_UNCHECKED.as('isUnchecked')])
+          .where('id', 'in', notOffered)
+          .execute();
   return (productId) => {
     const offer = offers.get(productId);
-    if (!offer) return null;
-    const { price: minor, currency, productUrl } = offer;
-    return { price: toMajor({ minor, currency }), currency, productUrl: productLink(publicUrl, productUrl) };
+    if (offer) {
+      const { price: minor, currency, productUrl } = offer;
+      const today = {
+        price: toMajor({ minor, currency }),
+        currency,
+        productUrl: productLink(publicUrl, productUrl),
+      };
+      return { available: true, today };
+    }
+    const { available = false, isUnchecked } = others.find(({ id }) => id === productId) ?? {};
+    return isUnchecked && settings.CHANNEL3_API_KEY
+      ? { available: true, unchecked: true }
+      : { available, today: null };
   };
 }
 
-/** The product as it is now in this user's size or, once it has left the catalogue, as they saved it before. */
-export async function takeSnapshot(db: Db, userId: string, productId: string): Promise<Kept> {
-  const product = await db
-    .selectFrom('product')
-    .select(['title', 'retailer', 'price', 'currency', 'productUrl', 'imageKey'])
-    .where('id', '=', productId)
-    .executeTakeFirst();
-  if (product) {
-    const { imageKey, ...snapshot } = product;
-    const { price, productUrl } = (await offersFor(db, userId, [productId])).get(productId) ?? snapshot;
-    return { snapshot: { ...snapshot, price, productUrl }, imageKey };
-  }
+function earlierSnapshot(db: Db, userId: string, productId: string): Promise<Kept | undefined> {
   const columns = ['snapshot', 'imageKey'] as const;
   return db
     .selectFrom('favourite')
@@ -62,11 +72,34 @@ export async function takeSnapshot(db: Db, userId: string, productId: string): P
         .$castTo<Kept>(),
     )
     .limit(1)
-    .executeTakeFirstOrThrow(noSuchProduct);
+    .executeTakeFirst();
 }
 
-/** For a table with a `product_id`. As a subquery it is looked up for the page's rows alone. */
-export const stillAvailable: RawBuilder<boolean> = sql`coalesce((select available from product where id = product_id), false)`;
+/** Brings back an outside product that was saved late, as by a phone that was offline. */
+export async function prepareSnapshot(services: Rereading, userId: string, productId: string): Promise<void> {
+  await requireProduct(services, productId).catch(async (error) => {
+    if (!(await earlierSnapshot(services.db, userId, productId))) throw error;
+  });
+}
+
+/** The product as it is now in this user's size or, once it has left the catalogue, as they saved it before. */
+export async function takeSnapshot(db: Db, userId: string, productId: string): Promise<Kept> {
+  const product = await db
+    .selectFrom('product')
+    .select(['title', 'retailer', 'price', 'currency', 'productUrl', 'imageKey'])
+    .where('id', '=', productId)
+    // An outside product that has been erased has none.
+    .where('imageKey', '!=', '')
+    .executeTakeFirst();
+  if (product) {
+    const { imageKey, ...snapshot } = product;
+    const { price, productUrl } = (await offersFor(db, userId, [productId])).get(productId) ?? snapshot;
+    return { snapshot: { ...snapshot, price, productUrl }, imageKey };
+  }
+  const earlier = await earlierSnapshot(db, userId, productId);
+  if (!earlier) throw noSuchProduct();
+  return earlier;
+}
 
 export const toSnapshot = ({ snapshot, imageKey }: Kept, publicUrl: string): Snapshot => ({
   ...snapshot,

@@ -6,7 +6,8 @@ import type { Vision } from '../../vision/types.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import { readHalfvec } from '../search/Halfvec.ts';
 import { storeVectors } from '../search/storeVectors.ts';
-import { claim, dueRows, type Claim } from './vectorsDue.ts';
+import { behindShopsOwn } from './behindShopsOwn.ts';
+import { claim, dueRows, IS_OUTSIDE, type Claim } from './vectorsDue.ts';
 
 export interface Embedding {
   services: Pick<Services, 'db' | 'blobs'>;
@@ -17,6 +18,8 @@ export interface Embedding {
 interface Scope {
   /** Only this shop's products. */
   shopId?: string;
+  /** Only the products that the outside search has just found. */
+  isOutside?: boolean;
   /** Asked whenever there is nothing to take. While it says no, more is waited for. */
   isFinished?: () => Promise<boolean>;
 }
@@ -97,9 +100,14 @@ async function settle(
  * Makes the vectors that are due, beside any other process that does, and returns how many it made.
  * On a stop or a failure it first finishes those in hand.
  */
-export async function embedDue(run: Embedding, { shopId, isFinished }: Scope = {}): Promise<number> {
+export async function embedDue(
+  run: Embedding,
+  { shopId, isOutside = false, isFinished }: Scope = {},
+): Promise<number> {
   const { services, vision } = run;
-  const due = dueRows(services.db, vision.recipe.version, shopId);
+  const due = dueRows(services.db, vision.recipe.version, shopId).$if(isOutside, (rows) =>
+    rows.where(IS_OUTSIDE),
+  );
   // Two a lane keeps each busy while its next picture is prepared, and leaves little to wait for on a stop.
   const room = 2 * vision.lanes;
   const failed = new AbortController();
@@ -111,7 +119,9 @@ export async function embedDue(run: Embedding, { shopId, isFinished }: Scope = {
   async function embed(product: Claim): Promise<void> {
     const subject = `${product.category} ${product.kind} ${product.imageKey}`;
     if (!beingMade.has(subject)) beingMade.set(subject, vectorOf(run, product));
-    const vector = await beingMade.get(subject)!;
+    let vector = await beingMade.get(subject)!;
+    if (vector && product.isOutside)
+      vector = await behindShopsOwn(services.db, vision.recipe.version, product, vector);
     await settle(run, product, vector);
     beingMade.delete(subject);
     if (vector) made++;

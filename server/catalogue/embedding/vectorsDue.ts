@@ -10,7 +10,7 @@ declare module '../../db/tables.ts' {
       productId: string;
       version: string;
       shopId: string | null;
-      /** Rises when the product changes again, which voids the work in hand. */
+      /** Changes when the product does, which voids the work in hand. The outside search's are negative, to come first. */
       turn: Generated<number>;
       /** Part of a first import or a new recipe, so results are incomplete without it. A day's few changes are not. */
       awaited: boolean;
@@ -25,6 +25,7 @@ export interface Claim extends ProductFacts {
   productId: string;
   turn: number;
   imageKey: string;
+  isOutside: boolean;
 }
 
 type DueRows = SelectQueryBuilder<Tables, 'vectorDue', object>;
@@ -58,7 +59,7 @@ export async function queueCatalogue(db: Db, version: string): Promise<void> {
   await sql`
     insert into vector_due (product_id, version, shop_id, awaited)
     select id, version, shop_id, available from product, recipe
-    where version = ${version} and ${LACKS_VECTOR}
+    where version = ${version} and ${LACKS_VECTOR} and (found_for is null or available)
     order by available desc, id
     on conflict do nothing
   `.execute(db);
@@ -100,6 +101,7 @@ export const hasAny = async (rows: DueRows): Promise<boolean> =>
 export const countOf = async (rows: DueRows): Promise<number> =>
   (await rows.select(sql<number>`count(*)`.as('count')).executeTakeFirstOrThrow()).count;
 
+export const IS_OUTSIDE = sql<boolean>`turn < 0`;
 export const IS_CLAIMED = sql<boolean>`coalesce(claimed_until > now(), false)`;
 
 /** Takes the first of `rows` that no process has in hand. */
@@ -122,7 +124,14 @@ export const claim = (db: Db, rows: DueRows, count: number): Promise<Claim[]> =>
     .whereRef('vectorDue.productId', '=', 'free.productId')
     .whereRef('vectorDue.version', '=', 'free.version')
     .whereRef('product.id', '=', 'free.productId')
-    .returning(['vectorDue.productId', 'turn', 'imageKey', 'category', 'kind'])
+    .returning([
+      'vectorDue.productId',
+      'turn',
+      'imageKey',
+      'category',
+      'kind',
+      sql<boolean>`found_for is not null`.as('isOutside'),
+    ])
     .execute();
 
 /** Whether a search by this recipe sees only a part of the shops, as during a first import or after an upgrade. */

@@ -4,7 +4,8 @@ create index on product (found_at) where found_at is not null;
 
 create or replace view product_terms as
   select id as product_id, group_id, shop_id, price, coalesce(dearest, price) as dearest, available, second_hand,
-    category, tier, department, currency, size_prices, found_for
+    category, tier, case when department = 'all' and not unisex then seen_department else department end as department,
+    currency, size_prices, found_for
   from product cross join lateral (
     select max(price) as dearest, jsonb_object_agg(key, price) as size_prices from (
       select key, min((size -> 'price')::bigint) as price
