@@ -7,6 +7,7 @@ import { checkIdentifiers } from './checkIdentifiers.ts';
 import { checkIosProject } from './checkIosProject.ts';
 import { checkNativeModule } from './checkNativeModule.ts';
 import { Checkout } from './Checkout.ts';
+import { checkResizer } from './checkResizer.ts';
 import { checkSyntax } from './checkSyntax.ts';
 
 const CHECKS: Record<string, (checkout: Checkout) => void | Promise<void>> = {
@@ -15,6 +16,7 @@ const CHECKS: Record<string, (checkout: Checkout) => void | Promise<void>> = {
   'Android project': checkAndroidProject,
   'Ids, names and the App Group': checkIdentifiers,
   Autolinking: checkAutolinking,
+  'Transparent pictures on Android': checkResizer,
   'Codegen and the native module': checkNativeModule,
   'iOS release bundle': (checkout) => checkBundle(checkout, 'ios'),
   'Android release bundle': (checkout) => checkBundle(checkout, 'android'),
