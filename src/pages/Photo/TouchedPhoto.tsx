@@ -70,8 +70,9 @@ export function TouchedPhoto({
     usePanGesture({
       disableReanimated: true,
       minDistance: DRAG_FROM,
-      onBegin: ({ x, y }) => (stroke.current = { start: { x, y }, isPinch: false }),
-      onTouchesDown: ({ numberOfTouches }) => (stroke.current.isPinch ||= numberOfTouches > 1),
+      onBegin: ({ x, y }) => (stroke.current.start = { x, y }),
+      // Only a lone finger starts afresh. On iOS `onBegin` comes after this, even for two that land together.
+      onTouchesDown: ({ numberOfTouches }) => (stroke.current.isPinch = numberOfTouches > 1),
       onUpdate({ x, y, changeX, changeY }) {
         if (stroke.current.isPinch) follow(1, { x: x - changeX, y: y - changeY }, { x, y });
         else setDraft(boxBetween([stroke.current.start, { x, y }], placed));
