@@ -1,5 +1,5 @@
-import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useEffect, type ReactElement } from 'react';
+import { Keyboard, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { radius, space, TOUCH } from '../utils/theme/scales';
 import { Action, type ActionProps } from './Action';
@@ -30,7 +30,12 @@ export function MessageDialog({
 }: Props): ReactElement | null {
   const maxHeight = useWindowDimensions().height * 0.8;
   const singleTap = useSingleTap();
-  if (useCovered()) return null;
+  const covered = useCovered();
+  // The keyboard would hide the dialog's buttons.
+  useEffect(() => {
+    if (!covered && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [covered]);
+  if (covered) return null;
   return (
     <Overlay>
       <Dialog

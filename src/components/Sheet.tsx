@@ -1,11 +1,12 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, radius, space, TOUCH } from '../utils/theme/scales';
 import { themedStyles } from '../utils/theme/themedStyles';
 import { IconAction } from './IconAction';
+import { KeyboardClearance } from './KeyboardClearance';
 import { MessageDialog } from './MessageDialog';
 import { useCovered } from './Overlay';
 import { useSingleTap } from './TapGuard';
@@ -54,7 +55,7 @@ export function Sheet({
       style={styles.screen}
       contentContainerStyle={styles.surface}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.dock}>
+      <KeyboardClearance>
         {/* The surface covers Paper's backdrop, so this takes the taps beside the sheet. */}
         <Pressable
           aria-hidden
@@ -81,7 +82,7 @@ export function Sheet({
           </ScrollView>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>
-      </KeyboardAvoidingView>
+      </KeyboardClearance>
       {asking && (
         <MessageDialog
           title="Discard your changes?"
@@ -100,7 +101,6 @@ const useStyles = themedStyles((colours) =>
     screen: { marginTop: 0, marginBottom: 0 },
     // On iOS Paper splits its surface in two, and only a height makes the inner half fill the outer.
     surface: { height: '100%' },
-    dock: { flex: 1 },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radius.sheet,
