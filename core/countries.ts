@@ -13,6 +13,10 @@ export const countrySchema = z
 
 export const countryName = (code: string): string => (isCountry(code) ? countries[code].name : code);
 
+/** ISO 4217 codes, the usual one first. */
+export const currenciesOf = (code: string): readonly string[] =>
+  isCountry(code) ? countries[code].currency : [];
+
 /** The region of a language tag: "GB" of "en-GB", and "TW" of "zh-Hant-TW". A region that was set apart wins. */
 export function countryOfLocale(tag: string): string | null {
   const [, region = ''] =

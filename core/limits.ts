@@ -11,3 +11,5 @@ export const MAX_COLLECTIONS = 500;
 export const MAX_COLLECTION_ENTRIES = 2000;
 export const MAX_FAVOURITES = 10_000;
 export const MAX_DISMISSALS = 2000;
+/** How long a phone keeps the unsent photos of an account that has signed out. */
+export const SIGNED_OUT_PHOTO_DAYS = 30;

@@ -4,6 +4,7 @@ import { expect, test } from './testing/fixtures.ts';
 test('acceptance 1: a fresh sign-in and onboarding lead to the paywall', async ({ page, shopper }) => {
   await page.goto(shopper.url);
   await shopper.button('Continue with Apple').click();
+  await page.getByRole('radio', { name: 'Women', exact: true }).click();
   await page.getByRole('radio', { name: /^Bargain/ }).click();
   await page.getByRole('textbox', { name: 'Maximum' }).fill('80');
   await page.getByRole('switch', { name: 'Allow photo analysis' }).click();

@@ -46,6 +46,7 @@ for (const gap of [0, 300]) {
 
     await page.goto(shopper.url);
     await signIn();
+    await twice(page.getByRole('radio', { name: 'All', exact: true }));
     await twice(page.getByRole('switch', { name: 'Allow photo analysis' }));
     await twice('Save and continue', 'PATCH /profile');
     await twice('Start trial', 'POST /demo/store/customers/:id/purchase');

@@ -3,20 +3,21 @@ import { useTask } from '../utils/store/hooks';
 import { updateProfile } from '../utils/store/thunks/account';
 import { MessageDialog } from './MessageDialog';
 import { useNotice } from './Notices';
-import { CONSENT_TERMS } from './preferences/ConsentSwitch';
+import { useConsentTerms } from './preferences/ConsentSwitch';
 
 export function ConsentDialog({ onClose }: { onClose: () => void }): ReactElement {
   const update = useTask(updateProfile);
   const notify = useNotice();
+  const terms = useConsentTerms();
   const allow = async () => {
     if (!(await update.run({ consent: true })).ok) return;
     onClose();
-    notify({ message: 'Photo analysis is on. You can scan now.' });
+    notify({ message: 'Photo analysis is on' });
   };
   return (
     <MessageDialog
       title="Allow photo analysis?"
-      message={CONSENT_TERMS}
+      message={terms}
       action={{ label: 'Allow', busy: update.busy, onPress: allow }}
       error={update.failure?.message}
       closeLabel="Not now"

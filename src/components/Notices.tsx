@@ -19,6 +19,8 @@ import { useSingleTap } from './TapGuard';
 interface Notice {
   message: string;
   undo?: () => void;
+  /** The part that cannot be undone. It runs once Undo is no longer offered, unless Undo was tapped. */
+  confirm?: () => void;
 }
 
 interface Queued extends Notice {
@@ -74,6 +76,18 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
     if (shown) AccessibilityInfo.announceForAccessibility(shown.message);
   }, [shown]);
 
+  const undone = useRef<Queued>(undefined);
+  useEffect(
+    () => () => {
+      if (shown !== undone.current) shown?.confirm?.();
+    },
+    [shown],
+  );
+  function undo(): void {
+    undone.current = shown;
+    shown?.undo?.();
+  }
+
   const fromStore = useAppSelector(selectNotice);
   useEffect(() => {
     if (!fromStore) return;
@@ -91,7 +105,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
           elevation={0}
           duration={shown.undo ? SHOWN_MS.withUndo : SHOWN_MS.plain}
           onDismiss={() => setQueue((waiting) => waiting.filter((notice) => notice !== shown))}
-          action={shown.undo && { label: 'Undo', onPress: singleTap(shown.undo), contentStyle: styles.undo }}
+          action={shown.undo && { label: 'Undo', onPress: singleTap(undo), contentStyle: styles.undo }}
           wrapperStyle={{ bottom: Math.max(clearance, LEAST_CLEARANCE) }}
         >
           {shown.message}

@@ -9,10 +9,11 @@ export interface SwitchRowProps {
   title: string;
   detail?: string;
   value: boolean;
+  busy?: boolean;
   onChange: (value: boolean) => void;
 }
 
-export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): ReactElement {
+export function SwitchRow({ title, detail, value, busy, onChange }: SwitchRowProps): ReactElement {
   const { accent, edge } = usePalette();
   return (
     <Row
@@ -20,6 +21,7 @@ export function SwitchRow({ title, detail, value, onChange }: SwitchRowProps): R
       aria-checked={value}
       title={title}
       detail={detail}
+      busy={busy}
       onPress={() => onChange(!value)}
       trailing={
         // The whole row is the control, so the switch only shows its state.

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { openSettings } from '../utils/device/settings';
 import type { PhotoSource } from '../utils/device/types';
-import { useTask } from '../utils/store/hooks';
 import { scanPhoto } from '../utils/store/thunks/scans';
 import { FailureDialog } from './FailureDialog';
 import { MessageDialog } from './MessageDialog';
 import { useShowScan } from './navigation/useShowScan';
+import { useScanTask } from './useScanTask';
 
 type Source = 'camera' | 'upload';
 
@@ -30,7 +30,7 @@ interface ScanPicker {
 
 export function useScanPicker(): ScanPicker {
   const showScan = useShowScan();
-  const scan = useTask(scanPhoto);
+  const scan = useScanTask(scanPhoto);
   const [denied, setDenied] = useState<Source>();
 
   const pick = async (source: PhotoSource) => {

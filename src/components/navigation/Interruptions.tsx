@@ -1,8 +1,8 @@
-import { NavigationContext, useNavigation, useNavigationState } from '@react-navigation/native';
+import { NavigationContext, useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement } from 'react';
 import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { selectNextShare, selectPrompt } from '../../utils/store/selectors';
-import { promptShown } from '../../utils/store/slices/app';
+import { promptClosed } from '../../utils/store/slices/app';
 import type { Share } from '../../utils/store/types';
 import { ConsentDialog } from '../ConsentDialog';
 
@@ -13,28 +13,25 @@ export function Interruptions(): ReactElement | null {
 
   const prompt = useAppSelector(selectPrompt);
   useEffect(() => {
-    if (prompt !== 'paywall') return;
-    navigation.navigate('Paywall');
-    dispatch(promptShown());
-  }, [prompt, navigation, dispatch]);
+    if (prompt === 'paywall') navigation.navigate('Paywall');
+  }, [prompt, navigation]);
 
-  // A share that has just come shows at once. One that a newer share pushed aside waits for the tabs.
+  // A share that has just come shows at once. One that was pushed aside shows again from Home.
   const share = useAppSelector(selectNextShare);
   const shares = useAppSelector(({ app }) => app.shares);
   const known = useRef<readonly Share[]>([]);
-  const onTabs = useNavigationState(({ routes, index }) => routes[index]?.name === 'Tabs');
   useEffect(() => {
-    if (share && (onTabs || !known.current.includes(share))) {
-      dispatch(promptShown());
+    if (share && !known.current.includes(share)) {
+      dispatch(promptClosed());
       navigation.navigate('ShareIntake', { share });
     }
     known.current = shares;
-  }, [share, shares, onTabs, navigation, dispatch]);
+  }, [share, shares, navigation, dispatch]);
 
   // The dialog belongs to no page, so that it shows over any.
   return prompt === 'consent' ? (
     <NavigationContext value={undefined}>
-      <ConsentDialog onClose={() => dispatch(promptShown())} />
+      <ConsentDialog onClose={() => dispatch(promptClosed('consent'))} />
     </NavigationContext>
   ) : null;
 }

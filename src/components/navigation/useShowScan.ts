@@ -16,8 +16,11 @@ function leaveForTabs(state: NavigationState): CommonActions.Action {
 export function useShowScan(): (started: { scanId: string; queued?: boolean }) => void {
   const navigation = useNavigation();
   const fromHome = useRoute().name === 'Home';
-  return ({ scanId, queued }) =>
+  return ({ scanId, queued }) => {
+    // The page that asked is gone if the shopper has subscribed meanwhile, which leads Home.
+    const onTabs = fromHome || navigation.getState()?.index === 0;
     navigation.dispatch(
-      queued ? leaveForTabs : StackActions[fromHome ? 'push' : 'replace']('Analysing', { scanId }),
+      queued ? leaveForTabs : StackActions[onTabs ? 'push' : 'replace']('Analysing', { scanId }),
     );
+  };
 }

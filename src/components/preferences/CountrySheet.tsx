@@ -13,19 +13,35 @@ const answersTo = (code: string, wanted: string): boolean =>
   deburr(countryName(code)).toLowerCase().includes(deburr(wanted)) ||
   code === (wanted === 'uk' ? 'GB' : wanted.toUpperCase());
 
-export function CountrySheet({ onClose }: { onClose: () => void }): ReactElement {
-  const country = useAppSelector(selectProfile)?.country ?? undefined;
-  const save = useSaveProfile();
+interface Props {
+  value: string | null | undefined;
+  onChange: (country: string) => void;
+  onClose: () => void;
+}
+
+export function CountrySearchSheet({ value, ...choice }: Props): ReactElement {
   return (
     <SearchSheet
       title="Deliver to"
       searchLabel="Search countries"
       noneFound="No country has that name."
-      options={[country ?? [], COMMON, sortBy(COUNTRIES, countryName)].flat()}
+      options={[value ?? [], COMMON, sortBy(COUNTRIES, countryName)].flat()}
       describe={(code) => ({ name: countryName(code) })}
       answersTo={answersTo}
-      value={country}
-      onChange={(code) => save({ country: code })}
+      value={value ?? undefined}
+      {...choice}
+    />
+  );
+}
+
+/** Changes the profile's country at a tap. */
+export function CountrySheet({ onClose }: Pick<Props, 'onClose'>): ReactElement {
+  const profile = useAppSelector(selectProfile);
+  const save = useSaveProfile();
+  return (
+    <CountrySearchSheet
+      value={profile?.country}
+      onChange={(country) => save({ country })}
       onClose={onClose}
     />
   );

@@ -10,6 +10,7 @@ interface Props {
   value: string;
   /** For a row that unfolds in place. */
   open?: boolean;
+  busy?: boolean;
   onPress: () => void;
 }
 

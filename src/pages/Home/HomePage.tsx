@@ -1,4 +1,5 @@
-import type { ReactElement } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ListFallback } from '../../components/ListFallback';
@@ -7,12 +8,29 @@ import { ScanRow } from '../../components/ScanRow';
 import { Section } from '../../components/Section';
 import { Type } from '../../components/Type';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
-import { selectHasMoreScans, selectRecentScans, selectScansStatus } from '../../utils/store/selectors';
+import {
+  selectHasMoreScans,
+  selectNextShare,
+  selectPrompt,
+  selectRecentScans,
+  selectScansStatus,
+} from '../../utils/store/selectors';
 import { loadMoreScans, refreshScans } from '../../utils/store/thunks/scans';
 import { space } from '../../utils/theme/scales';
 import { ScanActions } from './ScanActions';
 
+/** A share that another share or the paywall pushed aside shows again once the shopper is back here. */
+function useWaitingShare(): void {
+  const navigation = useNavigation();
+  const focused = useIsFocused();
+  const share = useAppSelector((state) => (focused && !selectPrompt(state) ? selectNextShare(state) : null));
+  useEffect(() => {
+    if (share) navigation.navigate('ShareIntake', { share });
+  }, [share, navigation]);
+}
+
 export function HomePage(): ReactElement {
+  useWaitingShare();
   const dispatch = useAppDispatch();
   const scans = useAppSelector(selectRecentScans);
   const status = useAppSelector(selectScansStatus);

@@ -6,7 +6,7 @@ import { Icon, type IconName } from '../../components/Icon';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { useScanPicker } from '../../components/useScanPicker';
-import { useTask } from '../../utils/store/hooks';
+import { useScanTask } from '../../components/useScanTask';
 import { checkCanScan } from '../../utils/store/thunks/scans';
 import { radius, space } from '../../utils/theme/scales';
 import { themedStyles, usePalette } from '../../utils/theme/themedStyles';
@@ -15,7 +15,7 @@ export function ScanActions(): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
   const { pick, dialog } = useScanPicker();
-  const gate = useTask(checkCanScan);
+  const gate = useScanTask(checkCanScan);
   const pasteLink = async () => {
     if ((await gate.run()).ok) navigation.navigate('PasteLink');
   };

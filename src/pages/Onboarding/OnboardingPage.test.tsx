@@ -11,7 +11,7 @@ test('saves every choice and leads to the paywall', async () => {
   await type('Minimum', '20');
   await type('Maximum', '149,50');
   await tap('Shoes');
-  await tap('Women');
+  await tap(/^Women/, 'radio');
   await tap(/Allow photo analysis/, 'switch');
   await tap('Save and continue');
 
@@ -21,11 +21,55 @@ test('saves every choice and leads to the paywall', async () => {
     budgetMax: 149.5,
     preferredCategories: ['shoes'],
     department: 'women',
+    country: 'US',
     consent: true,
     onboarded: true,
   });
   expect(screen.getByRole('button', { name: 'Start trial' })).toBeOnTheScreen();
 });
+
+test('the department comes first, has no default, and must be chosen', async () => {
+  const server = await openApp(newcomer);
+  const firstThree = screen.getAllByRole('radio').slice(0, 3);
+  expect(firstThree).toEqual(
+    [/^Women/, /^Men/, /^All/].map((name) => screen.getByRole('radio', { name, checked: false })),
+  );
+  await tap('Save and continue');
+  expect(screen.getByRole('alert')).toHaveTextContent('Choose a department above');
+  expect(server.count('PATCH /profile')).toBe(0);
+});
+
+test("the phone's region fills in the country and its currency, and another country brings its own", async () => {
+  phone.region = 'GB';
+  const server = await openApp({ ...newcomer, country: null, budgetMax: 110 });
+  expect(screen.getByRole('button', { name: /^Deliver to\s*United Kingdom/ })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Currency\s*GBP/ })).toBeOnTheScreen();
+  expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('85');
+  await tap(/^Deliver to/);
+  await tap(/^France/, 'radio');
+  await tap(/^Men/, 'radio');
+  await tap('Save and continue');
+  expect(server.account.profile).toMatchObject({ country: 'FR', currency: 'EUR', budgetMax: 100 });
+});
+
+test.each([
+  ['KR', 'South Korea', 'whose currency has no rate'],
+  ['UN', 'Anywhere', 'that is no country'],
+])('the region %s shows as %s, and one %s keeps the default currency', async (region, name) => {
+  phone.region = region;
+  await openApp(newcomer);
+  expect(screen.getByText(name)).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: /^Currency\s*USD/ })).toBeOnTheScreen();
+});
+
+test.each([true, undefined])(
+  'consent names the outside search only if there is one (%s)',
+  async (moreShops) => {
+    await openApp({ ...newcomer, moreShops });
+    expect(screen.getByRole('switch')).toHaveTextContent(/sent to Anthropic/);
+    expect(!!screen.queryByText(/go to Channel3.*never gets your photo/)).toBe(!!moreShops);
+  },
+);
 
 test.each([
   ['50', '20', 'The maximum must not be below the minimum'],
@@ -34,6 +78,7 @@ test.each([
   ['ten', '20', 'Enter an amount'],
 ])('a budget of "%s" to "%s" is refused beside the field', async (min, max, message) => {
   const server = await openApp(newcomer);
+  await tap(/^All/, 'radio');
   await type('Minimum', min);
   await type('Maximum', max);
   await tap('Save and continue');
@@ -44,6 +89,7 @@ test.each([
 test('a failed save keeps what was typed', async () => {
   const server = await openApp(newcomer);
   server.fail('PATCH /profile', 'request lost');
+  await tap(/^Men/, 'radio');
   await type('Maximum', '75');
   await tap('Save and continue');
   expect(screen.getByRole('alert')).toHaveTextContent(/Couldn't reach the server/);

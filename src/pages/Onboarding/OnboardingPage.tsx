@@ -1,5 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
 import type { Profile } from '../../../core/api/account';
+import { countryName, currenciesOf } from '../../../core/countries';
+import type { Department } from '../../../core/taxonomy';
 import { Action } from '../../components/Action';
 import { ErrorText } from '../../components/ErrorText';
 import { Intro } from '../../components/Intro';
@@ -7,16 +10,17 @@ import { Overlay } from '../../components/Overlay';
 import { Page, PageBody } from '../../components/Page';
 import { BudgetFields } from '../../components/preferences/BudgetFields';
 import { CategoryChips } from '../../components/preferences/CategoryChips';
-import { CONSENT_TERMS, ConsentSwitch } from '../../components/preferences/ConsentSwitch';
+import { ConsentSwitch } from '../../components/preferences/ConsentSwitch';
+import { CountrySearchSheet } from '../../components/preferences/CountrySheet';
 import { CurrencySheet } from '../../components/preferences/CurrencySheet';
+import { DepartmentList } from '../../components/preferences/DepartmentList';
 import { StyleList } from '../../components/preferences/StyleList';
 import { useBudgetForm } from '../../components/preferences/useBudgetForm';
 import { ValueRow } from '../../components/preferences/ValueRow';
 import { Section } from '../../components/Section';
-import { Segments } from '../../components/Segments';
-import { DEPARTMENT_LABELS } from '../../utils/format/labels';
+import { phoneCountry } from '../../utils/device/region';
 import { useAppSelector, useTask } from '../../utils/store/hooks';
-import { selectProfile } from '../../utils/store/selectors';
+import { selectCurrencies, selectProfile } from '../../utils/store/selectors';
 import { updateProfile } from '../../utils/store/thunks/account';
 
 export function OnboardingPage(): ReactElement | null {
@@ -24,53 +28,83 @@ export function OnboardingPage(): ReactElement | null {
   return profile && <OnboardingForm profile={profile} />;
 }
 
+type Choices = Omit<Profile, 'department'> & { department?: Department };
+
+/** The country, and its currency if the server has a rate for that. */
+function livingIn(country: string | null, currencies: readonly string[]): Partial<Choices> {
+  const currency = currenciesOf(country ?? '').find((code) => currencies.includes(code));
+  return { country, ...(currency && { currency }) };
+}
+
 function OnboardingForm({ profile }: { profile: Profile }): ReactElement {
   const update = useTask(updateProfile);
-  const [choices, setChoices] = useState(profile);
-  const [choosingCurrency, setChoosingCurrency] = useState(false);
-  const { style, currency, department, preferredCategories, consent } = choices;
+  const currencies = useAppSelector(selectCurrencies);
+  // The department decides what every result shows, so the shopper has to choose it.
+  const [choices, setChoices] = useState<Choices>(() => ({
+    ...profile,
+    ...livingIn(phoneCountry(), currencies),
+    department: undefined,
+  }));
+  const [triedToSave, setTriedToSave] = useState(false);
+  const [sheet, setSheet] = useState<'country' | 'currency'>();
+  const { department, style, country, currency, preferredCategories, consent } = choices;
   const budget = useBudgetForm(profile, currency);
-  const choose = (change: Partial<Profile>) => setChoices({ ...choices, ...change });
+  const choose = (change: Partial<Choices>) => setChoices({ ...choices, ...change });
+  const closeSheet = () => setSheet(undefined);
 
   const save = () => {
+    setTriedToSave(true);
     const amounts = budget.validate();
-    if (amounts)
-      update.run({ ...amounts, style, currency, department, preferredCategories, consent, onboarded: true });
+    if (!amounts || !department) return;
+    update.run({
+      ...amounts,
+      department,
+      style,
+      country,
+      currency,
+      preferredCategories,
+      consent,
+      onboarded: true,
+    });
   };
-  // The fields may have scrolled out of sight.
-  const problem = Object.keys(budget.errors).length > 0 ? 'Check your budget above' : update.failure?.message;
+  /** The fields may have scrolled out of sight. */
+  function problem(): string | undefined {
+    if (triedToSave && !department) return 'Choose a department above';
+    return Object.keys(budget.errors).length > 0 ? 'Check your budget above' : update.failure?.message;
+  }
 
   return (
     <Page
       footer={
         <>
-          <ErrorText message={problem} />
+          <ErrorText message={problem()} />
           <Action label="Save and continue" busy={update.busy} onPress={save} />
         </>
       }
     >
       <PageBody>
         <Intro title="How do you shop?" detail="Your answers shape every result. Change them any time." />
+        <Section title="Department">
+          <DepartmentList value={department} onChange={(next) => choose({ department: next })} />
+        </Section>
         <Section title="Shopping style">
           <StyleList value={style} onChange={(next) => choose({ style: next })} />
         </Section>
+        <Section title="Where you shop">
+          <View>
+            <ValueRow
+              title="Deliver to"
+              value={country ? countryName(country) : 'Anywhere'}
+              onPress={() => setSheet('country')}
+            />
+            <ValueRow title="Currency" value={currency} onPress={() => setSheet('currency')} />
+          </View>
+        </Section>
         <Section title="Budget per item">
-          <ValueRow title="Currency" value={currency} onPress={() => setChoosingCurrency(true)} />
           <BudgetFields form={budget} />
         </Section>
         <Section title="Your photos">
-          <ConsentSwitch
-            value={consent}
-            detail={CONSENT_TERMS}
-            onChange={(next) => choose({ consent: next })}
-          />
-        </Section>
-        <Section title="Department">
-          <Segments
-            labels={DEPARTMENT_LABELS}
-            value={department}
-            onChange={(next) => choose({ department: next })}
-          />
+          <ConsentSwitch value={consent} onChange={(next) => choose({ consent: next })} />
         </Section>
         <Section title="Show first (optional)">
           <CategoryChips
@@ -79,12 +113,21 @@ function OnboardingForm({ profile }: { profile: Profile }): ReactElement {
           />
         </Section>
       </PageBody>
-      {choosingCurrency && (
+      {sheet === 'country' && (
+        <Overlay>
+          <CountrySearchSheet
+            value={country}
+            onChange={(next) => choose(livingIn(next, currencies))}
+            onClose={closeSheet}
+          />
+        </Overlay>
+      )}
+      {sheet === 'currency' && (
         <Overlay>
           <CurrencySheet
             value={currency}
             onChange={(next) => choose({ currency: next })}
-            onClose={() => setChoosingCurrency(false)}
+            onClose={closeSheet}
           />
         </Overlay>
       )}

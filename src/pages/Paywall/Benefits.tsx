@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { SCANS_PER_DAY } from '../../../core/limits';
 import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Type } from '../../components/Type';
 import { space } from '../../utils/theme/scales';
 
+/** Each line holds whichever shops the service has, and each title holds without its detail. */
 const BENEFITS = [
-  { title: 'Scan any outfit', detail: `Up to ${SCANS_PER_DAY} posts or photos a day` },
-  { title: 'Shop every piece', detail: 'Lookalikes at the price you set' },
-  { title: 'Get better matches', detail: 'Results learn what you open and save' },
+  { title: 'The whole look for one total', detail: 'Name a total, and the picks are fitted to it' },
+  { title: 'In your size, where shops list it', detail: 'What is sold out in your size stays hidden' },
+  { title: 'See the saving on a product link', detail: 'If its page has a price, you see what you save' },
 ];
 
 export function Benefits({ brief }: { brief: boolean }): ReactElement {

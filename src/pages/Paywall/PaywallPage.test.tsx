@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { launchCamera } from 'react-native-image-picker';
 import { FakeAccount } from '../../utils/testing/FakeAccount';
 import { phone } from '../../utils/testing/phone';
 import { happen, openApp, openTab, tap } from '../testing/openApp';
@@ -17,6 +18,17 @@ test('a newcomer cannot close it, and the trial leads Home', async () => {
   expect(screen.getByText('Share a post or snap an outfit to start')).toBeOnTheScreen();
 });
 
+test('it names what is particular to the app, and the daily limit', async () => {
+  await openApp({ status: 'none' });
+  for (const line of [
+    /whole look for one total/,
+    /your size, where shops list it/,
+    /saving on a product link/,
+    /Up to 60 scans a day/,
+  ])
+    expect(screen.getByText(line)).toBeOnTheScreen();
+});
+
 test('after expiry a scan opens it, with no trial and a way to the saved items', async () => {
   await openApp({ status: 'expired' });
   await tap('Upload photo');
@@ -28,8 +40,30 @@ test('after expiry a scan opens it, with no trial and a way to the saved items',
 
 test('subscribing again leads Home', async () => {
   await openApp({ status: 'expired' });
+  await openTab('Profile');
+  await tap('See plans');
+  await tap('Subscribe');
+  expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
+});
+
+test('the scan that opened it goes on after subscribing, and after consent too', async () => {
+  const server = await openApp({ status: 'expired', consent: false });
   await tap('Take photo');
   await tap('Subscribe');
+  await happen();
+  await tap('Allow');
+  expect(server.account.scans).toMatchObject([{ sourceType: 'camera', status: 'done' }]);
+});
+
+test('the camera stays shut if the shopper left it, and subscribes later', async () => {
+  await openApp({ status: 'expired' });
+  await tap('Take photo');
+  await tap('View saved items');
+  await openTab('Profile');
+  await tap('See plans');
+  await tap('Subscribe');
+  await happen();
+  expect(launchCamera).not.toHaveBeenCalled();
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
 });
 

@@ -1,6 +1,7 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plan } from '../../../core/entitlement';
+import { SCANS_PER_DAY } from '../../../core/limits';
 import { Action } from '../../components/Action';
 import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { ErrorText } from '../../components/ErrorText';
@@ -18,6 +19,7 @@ import type { Offer } from '../../utils/device/types';
 import { countOf, PLAN_LABELS } from '../../utils/format/labels';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectHasAccess, selectStage } from '../../utils/store/selectors';
+import { promptClosed } from '../../utils/store/slices/app';
 import { signOut } from '../../utils/store/thunks/account';
 import { loadOffers, purchase } from '../../utils/store/thunks/billing';
 import { space } from '../../utils/theme/scales';
@@ -47,6 +49,7 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
   const overTabs = useAppSelector(selectStage) === 'main';
   const { offers, failure, reload } = useOffers();
   const buying = useTask(purchase);
+  const leaving = useTask(signOut);
   const { restore, restoring } = useRestore();
   const [plan, setPlan] = useState<Plan>('yearly');
   const [deleting, setDeleting] = useState(false);
@@ -59,9 +62,14 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
     if (unlocked) navigation.popTo('Tabs', { screen: 'Home' });
   }, [unlocked, navigation]);
 
+  useEffect(() => () => void dispatch(promptClosed('paywall')), [dispatch]);
+
   const buy = async (chosen: Plan) => {
     const result = await buying.run(chosen);
-    if (result.ok && result.value === 'pending') notify({ message: 'Your purchase is waiting for approval' });
+    if (!result.ok || result.value !== 'pending') return;
+    notify({ message: 'Your purchase is waiting for approval' });
+    // Approval can take days, and the camera should not open then.
+    dispatch(promptClosed('paywall'));
   };
 
   return (
@@ -121,12 +129,12 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
         {short && <Benefits brief={compact} />}
         <View style={styles.terms}>
           <Type variant="fine" tone="quiet" centred>
-            Renews automatically until you cancel in your store account, at least 24 hours before a period
-            ends.
+            Up to {SCANS_PER_DAY} scans a day. Renews automatically until you cancel in your store account, at
+            least 24 hours before a period ends.
           </Type>
           <LegalLinks>
             <>
-              <TextLink label="Sign out" onPress={() => dispatch(signOut())} />
+              <TextLink label={leaving.busy ? 'Signing out…' : 'Sign out'} onPress={() => leaving.run()} />
               <TextLink label="Delete account" onPress={() => setDeleting(true)} />
             </>
           </LegalLinks>

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
 import { MessageDialog } from '../../components/MessageDialog';
 import { useNotice } from '../../components/Notices';
 import { ValueRow } from '../../components/preferences/ValueRow';
@@ -14,9 +14,14 @@ export function HiddenProducts(): ReactElement {
   /** Unknown while the server cannot be asked. */
   const [count, setCount] = useState<number>();
   const [open, setOpen] = useState(false);
+  // A count that was asked for before the products came back is out of date.
+  const restores = useRef(0);
   useFocusEffect(
     useCallback(() => {
-      void countHidden().then((result) => setCount(result.ok ? result.value : undefined));
+      const before = restores.current;
+      void countHidden().then((result) => {
+        if (restores.current === before) setCount(result.ok ? result.value : undefined);
+      });
     }, [countHidden]),
   );
 
@@ -26,6 +31,7 @@ export function HiddenProducts(): ReactElement {
   };
   const restore = async () => {
     if (!(await restoring.run()).ok) return;
+    restores.current++;
     setCount(0);
     close();
     notify({ message: 'Hidden products can show again' });

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import moment from 'moment';
+import { newId } from '../../utils/api/newId';
 import { phone } from '../../utils/testing/phone';
 import { happen, openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
 
@@ -42,6 +43,34 @@ test('a change that fails is reported, and a typed budget is kept', async () => 
   await tap('Save');
   expect(screen.getByRole('alert')).toHaveTextContent("You're offline");
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('60');
+});
+
+test('a setting shows that it is under way until the server has taken it', async () => {
+  const release = (await openProfile()).hold('PATCH /profile');
+  const busy = () => ['switch', 'button'].flatMap((role) => screen.queryAllByRole(role, { busy: true }));
+  await tap(/Show second-hand/, 'switch');
+  await tap(/Allow photo analysis/, 'switch');
+  await tap(/^Deliver to/);
+  await tap(/^France/, 'radio');
+  expect(busy()).toHaveLength(3);
+  await happen(release);
+  expect(busy()).toEqual([]);
+  expect(screen.queryAllByRole('switch', { checked: true })).toEqual([]);
+});
+
+test('a slow count of hidden products does not outlast bringing them back', async () => {
+  const server = await openApp({ status: 'trial' });
+  server.account.signals.push({
+    id: newId(),
+    productMatchId: server.outfit[0].products[0].id,
+    event: 'dismiss',
+  });
+  const release = server.hold('GET /dismissals');
+  await openTab('Profile');
+  await tap(/^Hidden products/);
+  await tap('Bring back');
+  await happen(release);
+  expect(screen.getByRole('button', { name: /^Hidden products\s*None/ })).toBeOnTheScreen();
 });
 
 test('Clear history says what stays before it clears', async () => {

@@ -4,7 +4,7 @@ import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
 import { LegalLinks } from '../../components/LegalLinks';
 import { Page, PageBody } from '../../components/Page';
 import { ConsentSwitch } from '../../components/preferences/ConsentSwitch';
-import { useSaveProfile } from '../../components/preferences/useSaveProfile';
+import { useSaveProfile, useSavingSettings } from '../../components/preferences/useSaveProfile';
 import { Row } from '../../components/Row';
 import { Section } from '../../components/Section';
 import { Type } from '../../components/Type';
@@ -53,10 +53,12 @@ export function ProfilePage(): ReactElement | null {
 
 function ConsentSetting({ consent }: { consent: boolean }): ReactElement {
   const save = useSaveProfile();
+  const saving = useSavingSettings();
   return (
     <ConsentSwitch
       value={consent}
-      detail="Each photo you scan is sent to Anthropic's AI model, Claude. Scanning needs this."
+      busy={saving.includes('consent')}
+      closing="Scanning needs this."
       onChange={(next) => save({ consent: next })}
     />
   );

@@ -3,18 +3,17 @@ import { View } from 'react-native';
 import type { Profile, ProfileChange } from '../../../core/api/account';
 import { countryName } from '../../../core/countries';
 import { SIZED_CATEGORIES, sizeLabel } from '../../../core/sizes';
-import { DEPARTMENTS } from '../../../core/taxonomy';
 import { Overlay } from '../../components/Overlay';
 import { BudgetFields } from '../../components/preferences/BudgetFields';
 import { CountrySheet } from '../../components/preferences/CountrySheet';
 import { CurrencySheet } from '../../components/preferences/CurrencySheet';
+import { DepartmentList } from '../../components/preferences/DepartmentList';
 import { ProfileFormSheet } from '../../components/preferences/ProfileFormSheet';
 import { SizesSheet } from '../../components/preferences/SizesSheet';
 import { StyleList } from '../../components/preferences/StyleList';
 import { useBudgetForm } from '../../components/preferences/useBudgetForm';
-import { useSaveProfile } from '../../components/preferences/useSaveProfile';
+import { useSaveProfile, useSavingSettings } from '../../components/preferences/useSaveProfile';
 import { ValueRow } from '../../components/preferences/ValueRow';
-import { RadioList } from '../../components/RadioList';
 import { Sheet } from '../../components/Sheet';
 import { SwitchRow } from '../../components/SwitchRow';
 import { CATEGORY_LABELS, DEPARTMENT_LABELS, STYLE_LABELS } from '../../utils/format/labels';
@@ -25,6 +24,7 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
   const { style, budgetMin: min, budgetMax: max, currency, department, preferredCategories } = profile;
   const { sizes = {}, country, newOnly } = profile;
   const save = useSaveProfile();
+  const saving = useSavingSettings();
   const [editing, setEditing] = useState<string>();
   const close = () => setEditing(undefined);
   const choose = (change: ProfileChange) => {
@@ -35,6 +35,7 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
   const settings = [
     {
       title: 'Style',
+      busy: saving.includes('style'),
       value: STYLE_LABELS[style].name,
       sheet: (
         <Sheet title="Shopping style" onClose={close}>
@@ -44,16 +45,19 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
     },
     {
       title: 'Budget',
+      busy: saving.includes('budgetMax'),
       value: formatBudget({ min, max, currency }),
       sheet: <BudgetSheet profile={profile} onClose={close} />,
     },
     {
       title: 'Currency',
+      busy: saving.includes('currency'),
       value: currency,
       sheet: <CurrencySheet value={currency} onChange={(next) => save({ currency: next })} onClose={close} />,
     },
     {
       title: 'Sizes',
+      busy: saving.includes('sizes'),
       value:
         SIZED_CATEGORIES.flatMap((category) => sizes[category] ?? [])
           .map(sizeLabel)
@@ -62,26 +66,23 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
     },
     {
       title: 'Deliver to',
+      busy: saving.includes('country'),
       value: country ? countryName(country) : 'Anywhere',
       sheet: <CountrySheet onClose={close} />,
     },
     {
       title: 'Department',
+      busy: saving.includes('department'),
       value: DEPARTMENT_LABELS[department],
       sheet: (
         <Sheet title="Department" onClose={close}>
-          <RadioList
-            label="Department"
-            options={DEPARTMENTS}
-            describe={(option) => ({ name: DEPARTMENT_LABELS[option] })}
-            value={department}
-            onChange={(next) => choose({ department: next })}
-          />
+          <DepartmentList value={department} onChange={(next) => choose({ department: next })} />
         </Sheet>
       ),
     },
     {
       title: 'Show first',
+      busy: saving.includes('preferredCategories'),
       value: preferredCategories.map((category) => CATEGORY_LABELS[category]).join(', ') || 'Any',
       sheet: <CategoriesSheet saved={preferredCategories} onClose={close} />,
     },
@@ -90,10 +91,15 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
   const sheet = settings.find(({ title }) => title === editing)?.sheet;
   return (
     <View>
-      {settings.map(({ title, value }) => (
-        <ValueRow key={title} title={title} value={value} onPress={() => setEditing(title)} />
+      {settings.map(({ title, value, busy }) => (
+        <ValueRow key={title} title={title} value={value} busy={busy} onPress={() => setEditing(title)} />
       ))}
-      <SwitchRow title="Show second-hand" value={!newOnly} onChange={(show) => save({ newOnly: !show })} />
+      <SwitchRow
+        title="Show second-hand"
+        value={!newOnly}
+        busy={saving.includes('newOnly')}
+        onChange={(show) => save({ newOnly: !show })}
+      />
       {sheet && <Overlay>{sheet}</Overlay>}
     </View>
   );

@@ -54,7 +54,7 @@ export function Subscription(): ReactElement {
         </View>
         {!hasAccess && <Action label="See plans" onPress={() => navigation.navigate('Paywall')} />}
       </View>
-      <Row title="Manage subscription" trailing={<Chevron />} onPress={manage} />
+      <Row title="Manage subscription" trailing={<Chevron />} busy={management.busy} onPress={manage} />
       <Row title="Restore purchases" busy={restoring} onPress={restore} />
     </View>
   );

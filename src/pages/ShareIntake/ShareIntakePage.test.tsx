@@ -40,7 +40,58 @@ test('the newest share shows first, and discarding it shows the one before', asy
   expect(screen.getByRole('heading', { name: 'Shared photo' })).toBeOnTheScreen();
   await tap('Discard');
   expect(screen.getByRole('heading', { name: 'Shared post' })).toBeOnTheScreen();
+  await happen(undefined, 7000);
+  await happen();
   expect(phone.inbox).toHaveLength(1);
+});
+
+test('Undo brings a discarded share back, and nothing else does', async () => {
+  await openApp({ status: 'trial' });
+  await happen(() => phone.share({ imageUri: 'file:///inbox/photo.jpg' }));
+  await tap('Discard');
+  await happen(phone.foreground);
+  expect(screen.queryByRole('heading', { name: 'Shared photo' })).toBeNull();
+  await tap('Undo');
+  await happen(undefined, 10_000);
+  expect(phone.inbox).toHaveLength(1);
+  await tap('Analyse');
+  expect(shownPrices()).not.toHaveLength(0);
+});
+
+describe('a share that the paywall has opened over', () => {
+  async function openPaywallOverShare() {
+    const server = await openApp({ status: 'expired' });
+    server.fail('POST /links/preview', 'link_unavailable');
+    await sharePost();
+    await tap('Pick a photo');
+    return server;
+  }
+
+  test('shows again after subscribing', async () => {
+    await openPaywallOverShare();
+    phone.picked = { didCancel: true };
+    await tap('Subscribe');
+    await happen(undefined, 10_000);
+    expect(screen.getByRole('heading', { name: 'Shared post' })).toBeOnTheScreen();
+    expect(phone.inbox).toHaveLength(1);
+  });
+
+  test('gives way to the photo that was asked for in its place', async () => {
+    const server = await openPaywallOverShare();
+    await tap('Subscribe');
+    await happen();
+    await happen();
+    expect(shownPrices()).not.toHaveLength(0);
+    expect([server.account.scans.length, phone.inbox]).toEqual([1, []]);
+  });
+
+  test('lets the shopper see the saved items, and shows again from Home', async () => {
+    await openPaywallOverShare();
+    await tap('View saved items');
+    expect(screen.getByText('Tap the heart to save a find')).toBeOnTheScreen();
+    await openTab('Home');
+    expect(screen.getByRole('heading', { name: 'Shared post' })).toBeOnTheScreen();
+  });
 });
 
 test('a good post takes the place of an unreadable one, which does not come back', async () => {

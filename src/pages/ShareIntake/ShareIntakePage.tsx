@@ -6,6 +6,7 @@ import { Intro } from '../../components/Intro';
 import { Loading } from '../../components/Loading';
 import type { PageProps } from '../../components/navigation/routes';
 import { useShowScan } from '../../components/navigation/useShowScan';
+import { useNotice } from '../../components/Notices';
 import { Page, PageBody } from '../../components/Page';
 import { SharePreview } from '../../components/SharePreview';
 import { TopBar } from '../../components/TopBar';
@@ -13,7 +14,8 @@ import { useLinkPreview } from '../../components/useLinkPreview';
 import { useScanPicker } from '../../components/useScanPicker';
 import { siteOf } from '../../utils/format/labels';
 import { useAppDispatch, useTask } from '../../utils/store/hooks';
-import { analyseShare, discardShare } from '../../utils/store/thunks/shares';
+import { shareArrived, shareDiscarded } from '../../utils/store/slices/app';
+import { analyseShare, removeShare } from '../../utils/store/thunks/shares';
 
 /** A newer share takes this page over, and starts it afresh. */
 export function ShareIntakePage(props: PageProps<'ShareIntake'>): ReactElement {
@@ -21,7 +23,9 @@ export function ShareIntakePage(props: PageProps<'ShareIntake'>): ReactElement {
 }
 
 function Intake({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
-  const { id, link, text, imageUri } = route.params.share;
+  const { share } = route.params;
+  const { id, link, text, imageUri } = share;
+  const notify = useNotice();
   const dispatch = useAppDispatch();
   const { preview, failure, load } = useLinkPreview(text);
   const analysis = useTask(analyseShare);
@@ -32,27 +36,34 @@ function Intake({ navigation, route }: PageProps<'ShareIntake'>): ReactElement {
     if (!imageUri) load(text);
   }, [imageUri, text, load]);
 
-  // Going back, by button, gesture or Android's key, discards the share.
-  useEffect(
-    () =>
-      navigation.addListener('beforeRemove', ({ data }) => {
-        if (['GO_BACK', 'POP', 'POP_TO'].includes(data.action.type)) dispatch(discardShare(id));
-      }),
-    [navigation, dispatch, id],
-  );
-
   // Nothing can come of an unreadable share, so it does not come back once something has taken its place.
   const unreadable = failure?.code === 'unreadable_url' || failure?.code === 'no_link';
   useEffect(() => {
-    if (unreadable) return () => void dispatch(discardShare(id));
+    if (unreadable) return () => void dispatch(removeShare(id));
   }, [unreadable, dispatch, id]);
+
+  // Going back, by button, gesture or Android's key, discards the share. Being led Home by the paywall does not.
+  useEffect(
+    () =>
+      navigation.addListener('beforeRemove', ({ data }) => {
+        if (data.action.type !== 'GO_BACK' && data.action.type !== 'POP') return;
+        dispatch(shareDiscarded(share.id));
+        if (unreadable) return;
+        notify({
+          message: 'Share discarded',
+          undo: () => dispatch(shareArrived(share)),
+          confirm: () => dispatch(removeShare(share.id)),
+        });
+      }),
+    [navigation, dispatch, notify, share, unreadable],
+  );
 
   const analyse = async () => {
     const result = await analysis.run(id);
     if (result.ok) showScan(result.value);
   };
   const pickInstead = async () => {
-    if (await pick('upload')) dispatch(discardShare(id));
+    if (await pick('upload')) dispatch(removeShare(id));
   };
 
   const picture = imageUri ?? preview?.image;

@@ -85,3 +85,7 @@ const PASSING: readonly string[] = [
 
 /** The same request may well succeed later, so queued work is kept. */
 export const mayPass = ({ code }: Failure): boolean => PASSING.includes(code);
+
+/** The refusal opens the paywall or the consent dialog, where the shopper can lift it. */
+export const opensPrompt = (code: string | null): boolean =>
+  code === 'subscription_required' || code === 'consent_required';

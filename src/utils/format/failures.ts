@@ -1,9 +1,9 @@
-import type { Failure } from '../api/failure';
+import { opensPrompt, type Failure } from '../api/failure';
 import { formatMoment } from './dates';
 
 /** Null for the failures that open the paywall or the consent dialog, which speak for themselves. */
 export const visibleFailure = (failure: Failure | null): Failure | null =>
-  failure?.code === 'subscription_required' || failure?.code === 'consent_required' ? null : failure;
+  failure && opensPrompt(failure.code) ? null : failure;
 
 /** What the shopper can do about a scan that did not start or finish. */
 export function adviceFor({ code, resetAt }: Failure): string | undefined {

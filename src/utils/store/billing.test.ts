@@ -92,3 +92,14 @@ test('an expired user keeps the app, and meets the paywall on scanning', async (
   });
   expect(selectPrompt(store.getState())).toBe('paywall');
 });
+
+test('a slow read of the entitlement does not undo a purchase', async () => {
+  const { store, server } = await launchApp({ status: 'expired' });
+  const release = server.hold('GET /entitlement');
+  const refresh = store.dispatch(refreshEntitlement());
+  await settle();
+  await store.dispatch(purchase('weekly'));
+  release();
+  await refresh;
+  expect(selectEntitlement(store.getState()).status).toBe('active');
+});

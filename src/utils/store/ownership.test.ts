@@ -153,6 +153,50 @@ test.each(['request lost', 'subscription_required'])(
   },
 );
 
+describe("a signed-out account's unsent photos", () => {
+  const photosLeft = () => phone.pictures('scan').length + phone.inbox.length;
+  async function launchAfter(days: number) {
+    jest.setSystemTime(Date.now() + days * 24 * 3600_000);
+    await launch();
+  }
+  beforeEach(async () => {
+    jest.useFakeTimers();
+    await launch({ status: 'trial' });
+    server.fail('POST /scans', 'request lost');
+    server.fail('POST /favourites', 'request lost');
+    await scan(store);
+    phone.share(PHOTO);
+    store.dispatch(toggleFavourite(server.outfit[0].products[0]));
+    await run(signOut());
+  });
+
+  test.each(['nobody', 'someone else'])('go after 30 days, with %s signed in', async (who) => {
+    if (who !== 'nobody') await signInAs(new FakeAccount('trial'));
+    await launchAfter(29);
+    expect(photosLeft()).toBe(2);
+    await launchAfter(1);
+    expect(photosLeft()).toBe(0);
+  });
+
+  test('go in an app that is never closed, and leave the unsent edits', async () => {
+    jest.setSystemTime(Date.now() + 30 * 24 * 3600_000);
+    phone.foreground();
+    await settle();
+    await run(signIn());
+    expect(photosLeft()).toBe(0);
+    expect(store.getState().saved.outbox).toContainEqual(expect.objectContaining({ type: 'addFavourite' }));
+  });
+
+  test('have their days counted from the last sign-out', async () => {
+    await launchAfter(20);
+    await run(signIn());
+    await launchAfter(40);
+    await run(signOut());
+    await launchAfter(29);
+    expect(photosLeft()).toBe(2);
+  });
+});
+
 test('with a slow server, a second Sign out does not end the next session', async () => {
   jest.useFakeTimers();
   await launch({ status: 'trial' });

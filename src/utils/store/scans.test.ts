@@ -4,7 +4,10 @@ import { phone } from '../testing/phone';
 import { openResult, scan, wait } from '../testing/scanning';
 import { canRetry, scanFailure } from './scanFailure';
 import { selectHasMoreScans, selectProfile, selectPrompt, selectRecentScans, selectScan } from './selectors';
+import { clearHistory, updateProfile } from './thunks/account';
+import { purchase } from './thunks/billing';
 import { cancelScan, loadMoreScans, refreshScans, retryScan, scanPhoto } from './thunks/scans';
+import { refreshAccountAndScans } from './thunks/sync';
 
 const ANALYSING = { status: 'analysing', errorCode: null } as const;
 const DONE = { status: 'done', errorCode: null } as const;
@@ -142,19 +145,71 @@ test('a cancelled scan stays cancelled, and the server hears of it once it can',
 });
 
 test.each([
-  ['subscription_required', 'A subscription is needed to scan', 'paywall', true],
-  ['consent_required', 'Allow photo analysis to scan', 'consent', true],
-  ['overloaded', "We're busy right now. Try again in a moment.", null, true],
-  ['photo_damaged', 'This photo is damaged. Try another one.', null, false],
-])('a scan refused with %s says "%s"', async (code, message, prompt, retryable) => {
+  ['subscription_required', 'A subscription is needed to scan', 'pending', 'paywall', true],
+  ['consent_required', 'Allow photo analysis to scan', 'pending', 'consent', true],
+  ['overloaded', "We're busy right now. Try again in a moment.", 'failed', null, true],
+  ['photo_damaged', 'This photo is damaged. Try another one.', 'failed', null, false],
+])('a scan refused with %s says "%s"', async (code, message, status, prompt, retryable) => {
   server.fail('POST /scans', code);
   const record = recordOf(await scan(store));
   expect([record.status, scanFailure(record).message, canRetry(record)]).toEqual([
-    'failed',
+    status,
     message,
     retryable,
   ]);
   expect(selectPrompt(store.getState())).toBe(prompt);
+});
+
+describe.each([
+  ['subscribed', () => server.account.setStatus('expired'), () => purchase('weekly')],
+  ['consented', () => (server.account.profile.consent = false), () => updateProfile({ consent: true })],
+])('once the shopper has %s', (_, withdraw, grant) => {
+  async function statusAfterGrant(id: string) {
+    await wait(0);
+    expect(recordOf(id).status).not.toBe('done');
+    await store.dispatch(grant());
+    await wait(0);
+    return recordOf(id).status;
+  }
+
+  test('a photo that was refused starts', async () => {
+    withdraw();
+    expect(await statusAfterGrant(await scan(store))).toBe('done');
+  });
+
+  test.each(['the server', 'the phone'])('a Retry that %s refused goes on', async (refuser) => {
+    server.analysis = { status: 'failed', errorCode: 'analysis_failed' };
+    const id = await scan(store);
+    server.analysis = { status: 'done', errorCode: null };
+    withdraw();
+    if (refuser === 'the phone') await store.dispatch(refreshAccountAndScans());
+    await store.dispatch(retryScan(id));
+    expect(await statusAfterGrant(id)).toBe('done');
+  });
+});
+
+test('a slow list of scans does not undo Clear history', async () => {
+  await scan(store);
+  const release = server.hold('GET /scans');
+  const refresh = store.dispatch(refreshScans());
+  await wait(0);
+  await store.dispatch(clearHistory()).unwrap();
+  release();
+  await refresh;
+  expect(selectRecentScans(store.getState())).toEqual([]);
+});
+
+test('a slow list of scans does not undo a newer list', async () => {
+  await scan(store);
+  const release = server.hold('GET /scans');
+  const slow = store.dispatch(refreshScans());
+  await wait(0);
+  server.hold('GET /scans')();
+  server.account.scans = [];
+  await store.dispatch(refreshScans());
+  release();
+  await slow;
+  expect(selectRecentScans(store.getState())).toEqual([]);
 });
 
 test('once the server says that consent is gone, no further photo is picked or sent', async () => {

@@ -6,7 +6,7 @@ import { selectNextShare, selectPrompt, selectRecentScans } from './selectors';
 import { signIn, updateProfile } from './thunks/account';
 import { purchase } from './thunks/billing';
 import { cancelScan, retryScan } from './thunks/scans';
-import { analyseLink, analyseShare, discardShare, previewLink } from './thunks/shares';
+import { analyseLink, analyseShare, removeShare, previewLink } from './thunks/shares';
 
 const LINK = 'https://pin.example/a1';
 const PICTURE = 'file:///inbox/picture.jpg';
@@ -84,7 +84,7 @@ test('one that arrives twice is shown once', async () => {
   const { id } = await share();
   await share({ text: `Look: ${LINK}` });
   phone.foreground();
-  await store.dispatch(discardShare(id));
+  await store.dispatch(removeShare(id));
   await settle();
   expect([nextShare(), phone.inbox]).toEqual([null, []]);
 });
@@ -120,6 +120,19 @@ test('shares received offline are pending, survive a restart, and start with the
   await settle();
   expect(scans()).toMatchObject(Array(2).fill({ status: 'done' }));
   expect(server.account.scans).toHaveLength(2);
+});
+
+test.each([
+  [`${LINK}?utm_source=ios`, `Look! ${LINK}?utm_source=copy&fbclid=1`],
+  ['https://www.instagram.com/p/Abc123/?igsh=one', 'https://instagram.com/reel/Abc123?igsh=two'],
+])('one post shared twice offline, as %s and as %s, is one scan', async (first, second) => {
+  await launch({ status: 'trial' });
+  phone.setOnline(false);
+  await share({ text: first });
+  await share({ text: second });
+  phone.setOnline(true);
+  await settle();
+  expect([server.account.scans.length, phone.inbox]).toEqual([1, []]);
 });
 
 test('a pending share that meets a 401 starts after the next sign-in', async () => {

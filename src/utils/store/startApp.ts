@@ -9,7 +9,7 @@ import { signOut } from './thunks/account';
 import { subscriptionReported } from './thunks/billing';
 import { startWaitingScans } from './thunks/runScan';
 import { sendEdits } from './thunks/sendEdits';
-import { restoreSession } from './thunks/session';
+import { expirePhotos, restoreSession } from './thunks/session';
 import { readShareInbox } from './thunks/shares';
 import { refreshAccountAndScans, refreshEverything } from './thunks/sync';
 
@@ -30,6 +30,7 @@ export const startApp = (): Thunk<() => void> => (dispatch, getState) => {
   async function onForeground(): Promise<void> {
     setOnline(await network.isOnline());
     void dispatch(readShareInbox());
+    void dispatch(expirePhotos());
     if (Date.now() - refreshedAt < FULL_REFRESH_AFTER_MS) return dispatch(refreshAccountAndScans());
     refreshedAt = Date.now();
     await dispatch(refreshEverything());

@@ -34,6 +34,16 @@ const removeAll = (shares: readonly InboxShare[]): Promise<unknown> =>
 export const sharesOf = (userId: string): Promise<InboxShare[]> =>
   inTurn(async () => (await claim(userId)).shares);
 
+/** Every account's shares. */
+export const ownedShares = (): Promise<(InboxShare & { owner: string })[]> =>
+  inTurn(async () => {
+    const owners = (await readOnlyCopy<Owners>(PHONE, NAME)) ?? {};
+    return (await shareInbox.list()).flatMap((share) => {
+      const owner = owners[share.id];
+      return owner ? { ...share, owner } : [];
+    });
+  });
+
 /** For the end of a session. A share that cannot be marked as this user's is removed, not left to the next. */
 export const setSharesAside = (userId: string): Promise<void> =>
   inTurn(async () => {

@@ -5,11 +5,11 @@ import { sessionVault } from '../../device/sessionVault';
 import { signInWithApple } from '../../device/signInWithApple';
 import type { RootState } from '../reducer';
 import { accountChanged } from '../slices/account';
-import { noticed } from '../slices/app';
-import { leftHistory, pageReceived } from '../slices/scans';
+import { noticed, profileChangeAsked, profileChangeEnded } from '../slices/app';
 import { createTask } from '../thunk';
 import { trimCache } from './pictures';
-import { startWaitingScans, stopRuns } from './runScan';
+import { startWaitingScans } from './runScan';
+import { emptyHistory } from './scans';
 import { sendEdits } from './sendEdits';
 import { closeSession, openSession } from './session';
 
@@ -81,9 +81,16 @@ export const updateProfile = createTask(
   async (change: ProfileChange, { dispatch, getState, extra }) => {
     const { api, session } = extra;
     const seen = getState().account.profile?.currency;
+    dispatch(profileChangeAsked(change));
     await extra.profileTurn(async () => {
-      if (extra.session !== session) throw new FailureError('cancelled');
-      dispatch(accountChanged({ profile: await api.changeProfile(withCurrency(change, seen, getState())) }));
+      try {
+        if (extra.session !== session) throw new FailureError('cancelled');
+        dispatch(
+          accountChanged({ profile: await api.changeProfile(withCurrency(change, seen, getState())) }),
+        );
+      } finally {
+        dispatch(profileChangeEnded());
+      }
     });
     dispatch(startWaitingScans());
   },
@@ -96,8 +103,6 @@ export const clearHistory = createTask('account/clearHistory', async (_, { dispa
   if (getState().saved.outbox.some((edit) => edit.type === 'addEntry' && edit.entry.kind === 'scan'))
     throw new FailureError('internal');
   await extra.api.clearHistory();
-  dispatch(stopRuns());
-  dispatch(leftHistory(Object.keys(getState().scans.byId)));
-  dispatch(pageReceived({ items: [], nextCursor: null }));
+  dispatch(emptyHistory());
   await dispatch(trimCache());
 });

@@ -38,12 +38,17 @@ export const subscriptionReported =
 /** Asks both the server and the store. If either cannot be reached, its last answer stands and the task fails. */
 export const refreshEntitlement = createTask('billing/refresh', async (_, { dispatch, getState, extra }) => {
   const userId = userOf(getState());
+  // What a purchase has changed while a request was out is newer than its reply.
+  const before = getState().account;
   const [server, store] = await Promise.allSettled([
-    extra.api.entitlement().then((entitlement) => dispatch(accountChanged({ entitlement }))),
+    extra.api.entitlement().then((entitlement) => {
+      if (getState().account.entitlement === before.entitlement) dispatch(accountChanged({ entitlement }));
+    }),
     billing.subscription(userId),
   ]);
   if (store.status === 'rejected') throw store.reason;
-  await dispatch(subscriptionReported(userId, store.value));
+  if (getState().account.subscription === before.subscription)
+    await dispatch(subscriptionReported(userId, store.value));
   if (server.status === 'rejected') throw server.reason;
 });
 

@@ -1,7 +1,7 @@
 import { MAX_WAIT_SECONDS, scanSummarySchema, type Scan } from '../../../../core/api/scans';
 import { SCAN_DEADLINE_MS } from '../../../../core/limits';
 import type { Api } from '../../api/createApi';
-import { FailureError, failureOf, mayPass, toFailure, type Failure } from '../../api/failure';
+import { FailureError, failureOf, mayPass, opensPrompt, toFailure, type Failure } from '../../api/failure';
 import { files } from '../../device/files';
 import { pictureName } from '../cache/pictureName';
 import type { RootState } from '../reducer';
@@ -14,7 +14,6 @@ import { keepCardPictures, keepScanPhoto } from './pictures';
 import { receiveResult } from './results';
 
 const POLL_AGAIN_MS = 1000;
-const WAITED_OUT = ['subscription_required', 'consent_required'];
 
 /** The phone chose the id, so sending a scan that did arrive last time makes no second one. */
 async function send(
@@ -55,12 +54,14 @@ const follow =
     }
   };
 
-/** Any scan waits for the daily limit. A share may be hard to find again, so it also waits where a photo would fail. */
+/** An unsent scan waits for a subscription, consent or the daily limit. A share may be hard to find again, so it also waits out an outage. */
 function statusAfter(failure: Failure, { sent, sourceType }: ScanRecord): 'pending' | 'failed' {
-  if (failure.code === 'daily_limit' && !sent) return 'pending';
   const isShare = sourceType === 'share_image' || sourceType === 'share_url';
-  const canWait = WAITED_OUT.includes(failure.code) || (mayPass(failure) && failure.code !== 'timeout');
-  return isShare && !sent && canWait ? 'pending' : 'failed';
+  const waits =
+    opensPrompt(failure.code) ||
+    failure.code === 'daily_limit' ||
+    (isShare && mayPass(failure) && failure.code !== 'timeout');
+  return waits && !sent ? 'pending' : 'failed';
 }
 
 /** Sends a scan if need be and follows it to its end, all within 30 seconds. The outcome is left in its record. */
@@ -117,9 +118,11 @@ function reasonToWait({ app, account }: RootState, scan: ScanRecord): string | n
   return meetsDailyLimit(scan) ? 'daily_limit' : null;
 }
 
-/** Takes up the scans that a restart interrupted, and the shares that have nothing left to wait for. */
+/** Takes up the scans that a restart interrupted, and those that have nothing left to wait for. */
 export const startWaitingScans = (): Thunk => (dispatch, getState) => {
   for (const scan of [...selectRecentScans(getState())].reverse()) {
+    if (scan.status === 'failed' && opensPrompt(scan.errorCode) && !reasonToWait(getState(), scan))
+      void dispatch(runScan(scan.id, { retry: true }));
     if (scan.status !== 'analysing' && scan.status !== 'pending') continue;
     const errorCode = scan.status === 'pending' ? reasonToWait(getState(), scan) : null;
     if (!errorCode) void dispatch(runScan(scan.id));

@@ -1,17 +1,16 @@
 import { hasAccess } from '../../../../core/entitlement';
-import { FailureError, failureOf, type Failure } from '../../api/failure';
+import { FailureError, failureOf, opensPrompt, type Failure } from '../../api/failure';
 import { newId } from '../../api/newId';
 import { photos } from '../../device/photos';
 import type { PhotoSource } from '../../device/types';
 import { meetsDailyLimit } from '../scanFailure';
 import { selectHasAccess, selectRecentScans, selectScan } from '../selectors';
-import { prompted } from '../slices/app';
+import { historyApplied, prompted } from '../slices/app';
 import { leftHistory, pageFailed, pageReceived, scanChanged } from '../slices/scans';
 import { createTask, type Thunk } from '../thunk';
 import { addScan } from './addScan';
 import { refreshEntitlement } from './billing';
-import { refreshResult } from './results';
-import { runScan, startWaitingScans, stopRun } from './runScan';
+import { runScan, startWaitingScans, stopRun, stopRuns } from './runScan';
 import { makeEdit } from './sendEdits';
 
 /** Why a scan cannot start now, if there is a reason. Opens the paywall or the consent dialog where one would help. */
@@ -63,9 +62,13 @@ export const scanPhoto = createTask(
 );
 
 export const retryScan = createTask('scans/retry', async (id: string, { dispatch, getState }) => {
-  await dispatch(requireNoObstacle());
+  const obstacle = await dispatch(findObstacle());
   const status = selectScan(getState(), id)?.status;
-  if (status === 'failed' || status === 'pending') void dispatch(runScan(id, { retry: true }));
+  if (status !== 'failed' && status !== 'pending') return;
+  if (!obstacle) return void dispatch(runScan(id, { retry: true }));
+  // With this as its reason, the scan starts by itself once the shopper has subscribed or consented.
+  if (opensPrompt(obstacle.code)) dispatch(scanChanged({ id, errorCode: obstacle.code }));
+  throw new FailureError(obstacle);
 });
 
 export const cancelScan = createTask('scans/cancel', async (id: string, { dispatch, getState }) => {
@@ -77,28 +80,36 @@ export const cancelScan = createTask('scans/cancel', async (id: string, { dispat
   dispatch(makeEdit({ type: 'cancelScan', scanId: id }));
 });
 
+let lastHistoryVersion = 0;
+
+/** For when the server has cleared the history. No list that was asked for until now can bring it back. */
+export const emptyHistory = (): Thunk => (dispatch, getState) => {
+  dispatch(historyApplied(++lastHistoryVersion));
+  dispatch(stopRuns());
+  dispatch(leftHistory(Object.keys(getState().scans.byId)));
+  dispatch(pageReceived({ items: [], nextCursor: null }));
+};
+
 export const refreshScans = createTask('scans/refresh', async (_, { dispatch, getState, extra }) => {
   const { session } = extra;
+  const version = ++lastHistoryVersion;
+  const isOutdated = (): boolean => extra.session !== session || version < getState().app.historyVersion;
   const knownToServer = selectRecentScans(getState()).filter(({ sent }) => sent);
   const page = await extra.api.scans().catch((error: unknown) => {
-    if (extra.session === session) dispatch(pageFailed());
+    if (!isOutdated()) dispatch(pageFailed());
     throw error;
   });
+  if (isOutdated()) return;
+  dispatch(historyApplied(version));
   // What the page spans and does not list was cleared on another phone.
   const listed = new Set(page.items.map(({ id }) => id));
   const oldest = page.nextCursor ? Date.parse(page.items.at(-1)?.createdAt ?? '') : -Infinity;
   const cleared = knownToServer.filter(
     ({ id, createdAt }) => !listed.has(id) && Date.parse(createdAt) > oldest,
   );
-  // A finished scan's revision rises when its items are changed, as on another phone.
-  const changed = page.items.filter(({ id, revision }) => {
-    const known = selectScan(getState(), id);
-    return known?.status === 'done' && known.revision < revision;
-  });
   dispatch(leftHistory(cleared.map(({ id }) => id)));
   dispatch(pageReceived(page));
   dispatch(startWaitingScans());
-  void Promise.allSettled(changed.map(({ id }) => dispatch(refreshResult(id, {}))));
 });
 
 export const loadMoreScans = createTask('scans/loadMore', async (_, { dispatch, getState, extra }) => {

@@ -8,17 +8,23 @@ import { evictUsers, wipeUser } from '../cache/eviction';
 import { ownerOfPicture } from '../cache/pictureName';
 import { readSections } from '../cache/sections';
 import { setSharesAside } from '../cache/shareOwners';
+import { expireSignedOutPhotos } from '../cache/signedOutPhotos';
 import { namesOfValues } from '../cache/storage';
 import type { AccountState } from '../slices/account';
 import { noticed } from '../slices/app';
 import { sessionClosed, sessionOpened } from '../slices/session';
-import type { Thunk } from '../thunk';
+import { createTask, type Thunk } from '../thunk';
 import { stopRuns } from './runScan';
 import { readShareInbox } from './shares';
 import { refreshEverything } from './sync';
 
 const UNSENT_WORK_LOST =
   "This phone's storage was damaged. Any changes or scans that it had not sent are lost.";
+
+export const expirePhotos = createTask('session/expirePhotos', async (_, { getState, extra }) => {
+  // Until the stored session has been read, its user would count as signed out.
+  if (getState().app.started) await expireSignedOutPhotos(() => extra.session?.userId);
+});
 
 /** Shows what the cache holds at once. Only a user who is new to this phone has to wait for the server. */
 export const openSession =
@@ -50,6 +56,7 @@ export const openSession =
     }
     void Promise.allSettled([
       evictUsers((owner) => owner !== userId),
+      dispatch(expirePhotos()),
       dispatch(readShareInbox()),
       dispatch(refreshEverything()),
     ]);
@@ -66,6 +73,7 @@ export const restoreSession = (): Thunk<Promise<void>> => async (dispatch) => {
   }
   if (session) await Promise.allSettled([setSharesAside(session.userId)]);
   dispatch(sessionClosed());
+  void dispatch(expirePhotos());
   if (failure?.code === 'storage_unreadable') dispatch(noticed(failure.message));
 };
 
@@ -92,6 +100,7 @@ export const closeSession =
         ];
     services.closing = (async () => {
       for (const step of steps) await Promise.allSettled([step()]);
+      await dispatch(expirePhotos());
     })();
     return services.closing;
   };

@@ -1,3 +1,4 @@
+import { linkIdentity } from '../../../../core/linkIdentity';
 import { findLink } from '../../../../core/sharedText';
 import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
@@ -7,7 +8,7 @@ import { adviceFor } from '../../format/failures';
 import { sharesOf } from '../cache/shareOwners';
 import type { RootState } from '../reducer';
 import { selectRecentScans, selectScan, selectStage } from '../selectors';
-import { noticed, shareArrived, shareSettled } from '../slices/app';
+import { noticed, shareArrived, shareDiscarded, shareSettled } from '../slices/app';
 import { createTask, type Thunk } from '../thunk';
 import type { Share } from '../types';
 import { addScan, type ScanInput } from './addScan';
@@ -63,24 +64,24 @@ const takeShare =
     return outcome;
   };
 
+/** The same for two shares of one post, whatever words and tracking parameters came with each. */
+const identityOf = ({ link, text }: Share): string => (link ? linkIdentity(link) : text);
+
 function isRepeat(share: Share, state: RootState): boolean {
   if (selectScan(state, scanIdOf(share))) return true;
   if (share.imageUri) return false;
-  const waiting = selectRecentScans(state).filter(
-    ({ status }) => status === 'pending' || status === 'analysing',
+  const shown = state.app.shares.filter(({ imageUri }) => !imageUri).map(identityOf);
+  const waiting = selectRecentScans(state).flatMap(({ status, sourceUrl }) =>
+    sourceUrl && (status === 'pending' || status === 'analysing') ? linkIdentity(sourceUrl) : [],
   );
-  return (
-    state.app.shares.some(
-      (other) => !other.imageUri && (other.link ?? other.text) === (share.link ?? share.text),
-    ) || waiting.some(({ sourceUrl }) => sourceUrl !== null && sourceUrl === share.link)
-  );
+  return [...shown, ...waiting].includes(identityOf(share));
 }
 
 const receiveShare =
   (share: Share): Thunk<Promise<unknown>> =>
   async (dispatch, getState, { persist }) => {
     const state = getState();
-    if (state.app.shares.some(({ id }) => id === share.id)) return;
+    if (state.app.shares.some(({ id }) => id === share.id) || state.app.discarded.includes(share.id)) return;
     if (isRepeat(share, state)) return (await persist()) && shareInbox.remove(share.id);
     const show = (): unknown => getState().app.userId === state.app.userId && dispatch(shareArrived(share));
     // One that cannot be queued is shown, and the intake then says what is wrong with it.
@@ -100,10 +101,11 @@ export const readShareInbox = createTask('shares/read', (_, { dispatch, getState
   }),
 );
 
-export const discardShare = createTask('shares/discard', (id: string, { dispatch, getState, extra }) => {
+/** Takes a share out of the inbox for good. */
+export const removeShare = createTask('shares/remove', (id: string, { dispatch, getState, extra }) => {
   // A screen that closes because the session ended is not the shopper's "no".
   if (!getState().app.userId) return Promise.resolve();
-  dispatch(shareSettled(id));
+  dispatch(shareDiscarded(id));
   return extra.inboxTurn(async () => {
     await shareInbox.remove(id);
     dispatch(shareSettled(id));
