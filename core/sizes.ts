@@ -70,6 +70,8 @@ export const keysOfSizes = (fitted: Size[]): string[] => [
   ...SIZE_SYSTEMS.filter((system) => fitted.every((size) => size.system !== system)).map(unknownKey),
 ];
 
+export const isUnread = (keys: readonly string[]): boolean => keys.every((key) => key.endsWith('?'));
+
 /** A shop's size is shown to this shopper if it has one of these keys. The surest comes first. */
 export const acceptedKeys = (size: Size): string[] => [sizeKey(size), ONE_SIZE_KEY, unknownKey(size.system)];
 

@@ -1,6 +1,7 @@
 import type { Db } from '../db/tables.ts';
 import { describeSource } from './feed/FeedSource.ts';
 import { counted } from './importing/describeReport.ts';
+import { flagsOf } from './shopOptions.ts';
 import { FAILING_DAYS, type StoredShop } from './shops.ts';
 
 const minuteOf = (time: Date): string => `${time.toISOString().slice(0, 16).replace('T', ' ')} UTC`;
@@ -24,6 +25,11 @@ function describeState({
   return lines;
 }
 
+function describeOptions(shop: StoredShop): string[] {
+  const flags = flagsOf(shop);
+  return flags ? [`Options: ${flags}`] : [];
+}
+
 export async function describeShops(db: Db): Promise<string[]> {
   const shops = await db
     .selectFrom('shop')
@@ -41,6 +47,7 @@ export async function describeShops(db: Db): Promise<string[]> {
     [
       `${shop.name}${shop.sample ? ' (sample)' : ''}: ${counted(shop.products ?? 0, 'product')}`,
       `Feed: ${describeSource(shop.source)}`,
+      ...describeOptions(shop),
       ...describeState(shop),
     ].join('\n  '),
   );

@@ -1,4 +1,5 @@
 import { minorDigits, toMajor } from '../../core/money.ts';
+import { isSized, isUnread } from '../../core/sizes.ts';
 import { counted, describeSkips } from './importing/describeReport.ts';
 import type { Spool } from './importing/Spool.ts';
 import { priceAt } from './offers/pricing.ts';
@@ -48,6 +49,23 @@ export async function printCheckJson(spool: Spool, print: Print): Promise<void> 
   print(`${line}]}`);
 }
 
+async function describeUnreadSizes(spool: Spool): Promise<string[]> {
+  const examples = new Set<string>();
+  let count = 0;
+  for await (const listing of spool.listings()) {
+    const unread =
+      isSized(listing.offer.category) && spool.sizesOf(listing).find(({ keys }) => isUnread(keys));
+    if (!unread) continue;
+    count++;
+    if (examples.size < PREVIEW) examples.add(unread.label);
+  }
+  if (count === 0) return [];
+  return [
+    `  ${counted(count, 'product')} with sizes that cannot be compared, such as ${[...examples].join(', ')}. ` +
+      'For bare numbers, give --size-system.',
+  ];
+}
+
 export async function printCheckSummary(spool: Spool, print: Print): Promise<void> {
   const categories = new Map<string, number>();
   const preview: string[] = [];
@@ -61,5 +79,10 @@ export async function printCheckSummary(spool: Spool, print: Print): Promise<voi
   const spread = [...categories].map(([category, count]) => `${count} ${category}`).join(', ');
   print(`${counted(total, 'product')} in ${counted(spool.rows, 'row')}${spread && `: ${spread}`}`);
   if (total > PREVIEW) preview.push(`  and ${total - PREVIEW} more; --json lists them all`);
-  for (const line of [...preview, ...describeSkips(spool.skipCounts())]) print(line);
+  for (const line of [
+    ...preview,
+    ...(await describeUnreadSizes(spool)),
+    ...describeSkips(spool.skipCounts()),
+  ])
+    print(line);
 }

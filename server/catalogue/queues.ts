@@ -1,6 +1,7 @@
 import type { Queue } from 'pg-boss';
 
 export const SHOPS_QUEUE = 'refresh-shops';
+export const RESUME_QUEUE = 'resume-imports';
 export const SALES_QUEUE = 'apply-sales';
 export const RATES_QUEUE = 'refresh-rates';
 export const PRUNE_QUEUE = 'prune-catalogue';
@@ -12,6 +13,7 @@ const UPKEEP = { policy: 'short', notify: true, retryLimit: 0, deleteAfterSecond
 
 export const CATALOGUE_QUEUES: Queue[] = [
   { name: SHOPS_QUEUE, ...UPKEEP, expireInSeconds: 7 * 24 * HOUR },
+  { name: RESUME_QUEUE, ...UPKEEP, expireInSeconds: 7 * 24 * HOUR },
   { name: SALES_QUEUE, ...UPKEEP },
   { name: RATES_QUEUE, ...UPKEEP, retryLimit: 3, retryDelay: HOUR },
   { name: PRUNE_QUEUE, ...UPKEEP, expireInSeconds: 6 * HOUR },

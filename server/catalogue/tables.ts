@@ -4,6 +4,7 @@ import type { Kind } from '../../core/kinds.ts';
 import type { Rates } from '../../core/money.ts';
 import type { ShopSize } from '../../core/sizesInText.ts';
 import type { Category, Department, Tier } from '../../core/taxonomy.ts';
+import type { TableEnd } from './feed/FeedRow.ts';
 import type { Pricing } from './offers/pricing.ts';
 
 export interface ShopTable {
@@ -15,6 +16,7 @@ export interface ShopTable {
   currency: string | null;
   tier: Tier | null;
   site: string | null;
+  sizeSystem: string | null;
   columns: Record<string, string> | null;
   /** Never shown. */
   headers: Record<string, string> | null;
@@ -31,6 +33,12 @@ export interface ShopTable {
   /** Since when its feed has dropped over half of its products, and how many it dropped last. */
   shrunkAt: Date | null;
   shrunkBy: number | null;
+  /** When such a loss was last accepted. Products that went before then no longer count against its feed. */
+  lossAcceptedAt: Date | null;
+  /** How its feed last ended, if that is a table. */
+  tableEnd: TableEnd | null;
+  /** When all its pictures were last fetched. */
+  picturesCheckedAt: Date | null;
   /** How many pictures the last import could not get for a reason that may pass. */
   picturesToRetry: Generated<number>;
 }

@@ -3,8 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { embedDue } from './embedding/embedDue.ts';
+import { isStillReading } from './embedding/vectorsDue.ts';
 import { addShop, refreshShop } from './importing/importShop.ts';
 import { productPictureBlob } from './productPicture.ts';
+import { RESUME_QUEUE } from './queues.ts';
 import { BUNDLED_RATES, currentRates } from './rates/currentRates.ts';
 import { refreshRates } from './rates/refreshRates.ts';
 import { findShop } from './shops.ts';
@@ -12,7 +14,7 @@ import { row } from './testing/feeds.ts';
 import { openTestCatalogue } from './testing/openTestCatalogue.ts';
 import { applySales } from './upkeep/applySales.ts';
 import { pruneCatalogue } from './upkeep/pruneCatalogue.ts';
-import { refreshDueShops } from './upkeep/refreshDueShops.ts';
+import { refreshDueShops, resumeImports } from './upkeep/refreshDueShops.ts';
 import { workCatalogue } from './workCatalogue.ts';
 
 const { services, server, vision, run, publish, searchable } = await openTestCatalogue();
@@ -105,6 +107,23 @@ test('rates are the bundled ones, then the last good table', async () => {
   }
 });
 
+test('a first import is left alone while it runs, and taken up once it has ended unfinished', async () => {
+  const shop = publish([row('a')]);
+  const [asked, killed] = [Promise.withResolvers(), new AbortController()];
+  server.replies.set('/Acme/images/a.jpg', () => (asked.resolve(), new Promise(() => {})));
+  const adding = assert.rejects(addShop({ ...run, signal: killed.signal }, shop));
+  await asked.promise;
+  await resumeImports(services, vision, run.signal);
+  assert.equal(server.requests.length, 2);
+  killed.abort();
+  await adding;
+
+  server.replies.delete('/Acme/images/a.jpg');
+  await resumeImports(services, vision, run.signal);
+  await embedDue({ ...run, vision });
+  assert.deepEqual([await prices(), await isStillReading(db, vision.recipe.version)], [[3000], false]);
+});
+
 test('a start resumes an interrupted import, and schedules the rates without fetching them', async () => {
   const shop = publish([row('a')]);
   await addShop(run, shop);
@@ -115,5 +134,9 @@ test('a start resumes an interrupted import, and schedules the rates without fet
   await embedDue({ ...run, vision });
   assert.equal((await searchable()).length, 2);
   assert.ok(!server.requests.includes('/rates.json'));
-  assert.equal((await services.boss.getSchedules()).length, 4);
+  const schedules = await services.boss.getSchedules();
+  assert.deepEqual(
+    [schedules.length, schedules.find(({ name }) => name === RESUME_QUEUE).cron],
+    [5, '* * * * *'],
+  );
 });

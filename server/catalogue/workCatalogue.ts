@@ -1,11 +1,11 @@
 import { messageOf } from '../errors.ts';
 import type { Services } from '../services.ts';
 import type { Vision } from '../vision/types.ts';
-import { PRUNE_QUEUE, RATES_QUEUE, SALES_QUEUE, SHOPS_QUEUE } from './queues.ts';
+import { PRUNE_QUEUE, RATES_QUEUE, RESUME_QUEUE, SALES_QUEUE, SHOPS_QUEUE } from './queues.ts';
 import { refreshRates } from './rates/refreshRates.ts';
 import { applySales } from './upkeep/applySales.ts';
 import { pruneCatalogue } from './upkeep/pruneCatalogue.ts';
-import { refreshDueShops } from './upkeep/refreshDueShops.ts';
+import { refreshDueShops, resumeImports } from './upkeep/refreshDueShops.ts';
 
 /** Keeps the catalogue fresh. Abort `stop` before closing the services: an import then ends, to resume later. */
 export async function workCatalogue(services: Services, vision: Vision, stop: AbortSignal): Promise<void> {
@@ -26,6 +26,9 @@ export async function workCatalogue(services: Services, vision: Vision, stop: Ab
   // A sale may have ended while nothing was running.
   await applySales(db, now());
   await boss.send(SHOPS_QUEUE);
+  await boss.send(RESUME_QUEUE);
+  // In a queue of its own, since the day's refreshes may take hours.
+  await every('* * * * *', RESUME_QUEUE, () => resumeImports(services, vision, stop));
   await every('* * * * *', SALES_QUEUE, () => applySales(db, now()));
   await every('7 * * * *', SHOPS_QUEUE, () => refreshDueShops(services, vision, stop));
   await every('20 16 * * *', RATES_QUEUE, () => refreshRates(services));

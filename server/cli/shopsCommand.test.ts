@@ -2,6 +2,8 @@ import assert from 'node:assert/strict';
 import { writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
+import { fitOf } from '../../core/sizes.ts';
+import { findShop, shopIdOf } from '../catalogue/shops.ts';
 import { row, scratchFolder, table } from '../catalogue/testing/feeds.ts';
 import { openTestCatalogue } from '../catalogue/testing/openTestCatalogue.ts';
 import { runCommand } from './runCommand.ts';
@@ -89,7 +91,71 @@ test('add, list, refresh and remove, with no word of the key in the address', as
   assert.deepEqual(await searchable(), []);
 });
 
+test('adding a shop again keeps the options that are not given, and its header only at the same origin', async () => {
+  const { source } = publish([row('a', { price: '30' })]);
+  const add = (feed, ...options) => shops(['add', feed, '--name', 'Acme', ...options]);
+  const stored = () => findShop(services.db, shopIdOf('Acme'));
+  await add(source, '--currency', 'GBP', '--tier', 'mid', '--ships-to', 'GB', '--header', 'Key: s3cret');
+
+  const again = await add(source, '--tier', 'budget');
+  assert.match(again.notes, /Keeping --currency GBP --header key --ships-to GB\./);
+  assert.partialDeepStrictEqual(await stored(), {
+    tier: 'budget',
+    shipsTo: ['GB'],
+    headers: { key: 's3cret' },
+  });
+
+  await writeFile(
+    join(cwd, 'moved.tsv'),
+    table([row('a', { price: '30', image_link: `${server.url}/a.jpg` })]),
+  );
+  const moved = await add('moved.tsv', '--clear', 'ships-to');
+  assert.match(moved.notes, /--header is not kept/);
+  assert.partialDeepStrictEqual(await stored(), { tier: 'budget', shipsTo: null, headers: null });
+  assert.match((await shops(['list'])).out, /Options: --currency GBP --tier budget\n/);
+});
+
+test("--size-system reads a shop's bare sizes, also at its refreshes, and check says when it is needed", async () => {
+  const variants = (title, gender, sizes, soldOut) =>
+    sizes.map((size) =>
+      row(`${title} ${size}`, {
+        ...{ title, gender, size, item_group_id: title, image_link: 'images/a.jpg' },
+        availability: size === soldOut ? 'out_of_stock' : 'in_stock',
+      }),
+    );
+  const { source } = publish([
+    ...variants('Dress', 'female', ['6']),
+    ...variants('Jeans', 'male', ['30', '31', '33'], '30'),
+    ...variants('Skinny Jeans', 'female', ['25', '26'], '25'),
+    ...variants('Sneaker', 'female', ['8', '11'], '8'),
+  ]);
+  assert.match((await shops(['check', source])).out, /4 products with sizes that cannot.*--size-system/);
+  assert.doesNotMatch((await shops(['check', source, '--size-system', 'US'])).out, /cannot/);
+
+  await shops(['add', source, '--name', 'Acme', '--size-system', 'us']);
+  await shops(['refresh']);
+  const products = await searchable();
+  const fit = (name, system, value) =>
+    products
+      .find(({ title }) => title === name)
+      .sizes.map(({ keys }) => fitOf(keys, { system, value }))
+      .find(Boolean);
+  assert.deepEqual(
+    [
+      fit('Sneaker', 'US', '11'),
+      fit('Dress', 'US', '6'),
+      fit('Jeans', 'waist', '31'),
+      fit('Skinny Jeans', 'waist', '26'),
+    ],
+    Array(4).fill('exact'),
+  );
+  assert.deepEqual([fit('Sneaker', 'US', '8'), fit('Jeans', 'waist', '30')], [undefined, undefined]);
+});
+
 for (const [args, message] of [
+  [['add', 'x.csv', '--name', 'A', '--size-system', 'IT'], /US, UK or EU/],
+  [['add', 'x.csv', '--name', 'A', '--clear', 'name'], /any of currency/],
+  [['add', 'x.csv', '--name', 'A', '--clear', 'tier', '--tier', 'mid'], /not both/],
   [['add', 'absent.csv', '--name', 'A'], /no file/],
   [['add', '.', '--name', 'A'], /is a folder/],
   [['add', 'x.csv', '--name', ' '], /1 to 60/],

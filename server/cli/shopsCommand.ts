@@ -15,6 +15,7 @@ import { addShop, refreshShop } from '../catalogue/importing/importShop.ts';
 import type { Spool } from '../catalogue/importing/Spool.ts';
 import { spoolFeed } from '../catalogue/importing/spoolFeed.ts';
 import { printCheckJson, printCheckSummary } from '../catalogue/printCheck.ts';
+import { OPTION_FLAGS, SHOP_OPTIONS, type ShopOption } from '../catalogue/shopOptions.ts';
 import { findShop, removeShop, shopIdOf, type Shop } from '../catalogue/shops.ts';
 import type { Db } from '../db/tables.ts';
 import { messageOf, Refusal } from '../errors.ts';
@@ -23,8 +24,17 @@ import type { CommandContext } from './CommandContext.ts';
 interface FeedOptions {
   currency?: string;
   site?: string;
+  sizeSystem?: string;
   column?: Record<string, string>;
   header?: string[];
+}
+
+interface AddOptions extends FeedOptions {
+  name: string;
+  tier?: Tier;
+  shipsTo?: string[];
+  clear?: ShopOption[];
+  force?: boolean;
 }
 
 const NAME_LENGTH = 60;
@@ -53,6 +63,20 @@ function parseCountries(value: string): string[] {
   throw new InvalidArgumentError('Use the two-letter codes of countries, such as US,CA.');
 }
 
+function parseSizeSystem(value: string): string {
+  if (/^(US|UK|EU)$/i.test(value)) return value.toUpperCase();
+  throw new InvalidArgumentError('Use US, UK or EU.');
+}
+
+function addCleared(value: string, earlier: ShopOption[] = []): ShopOption[] {
+  const named = value.split(',').map((flag) => {
+    const option = SHOP_OPTIONS.find((one) => OPTION_FLAGS[one] === flag.trim().replace(/^--/, ''));
+    if (option) return option;
+    throw new InvalidArgumentError(`Use any of ${Object.values(OPTION_FLAGS).join(', ')}.`);
+  });
+  return [...earlier, ...named];
+}
+
 function addColumn(value: string, earlier: Record<string, string> = {}): Record<string, string> {
   const [, name = '', heading] = /^\s*(\w+)\s*=\s*(\S.*)$/.exec(value) ?? [];
   const wanted = name.toLowerCase().replace(/^image$/, 'image_link');
@@ -72,12 +96,17 @@ function parseHeader(header: string): [string, string] {
   );
 }
 
-function sourceOf(feed: string, cwd: string, { currency, site, column, header }: FeedOptions): FeedSource {
+function sourceOf(
+  feed: string,
+  cwd: string,
+  { currency, site, sizeSystem, column, header }: FeedOptions,
+): FeedSource {
   const source = isAddress(feed) ? feed : resolve(cwd, feed);
   return {
     source,
     currency,
     site,
+    sizeSystem,
     columns: column,
     headers: header && Object.fromEntries(header.map(parseHeader)),
   };
@@ -97,15 +126,9 @@ async function shopNamed(db: Db, name: string): Promise<Shop> {
 async function add(
   context: CommandContext,
   feed: string,
-  {
-    name,
-    tier,
-    shipsTo,
-    force,
-    ...options
-  }: FeedOptions & { name: string; tier?: Tier; shipsTo?: string[]; force?: boolean },
+  { name, tier, shipsTo, clear = [], force, ...options }: AddOptions,
 ): Promise<void> {
-  const shop = {
+  const shop: Shop = {
     ...sourceOf(feed, context.cwd, options),
     id: shopIdOf(name),
     name,
@@ -113,6 +136,11 @@ async function add(
     shipsTo,
     sample: false,
   };
+  for (const option of clear) {
+    if (shop[option])
+      throw new Refusal('bad_request', `Give --${OPTION_FLAGS[option]} or clear it, not both.`);
+    shop[option] = null;
+  }
   context.print(describeReport(shop.name, await addShop(await importRun(context), shop, force)));
 }
 
@@ -180,7 +208,7 @@ export function shopsCommand(program: Command, context: CommandContext): void {
   const shops = program.command('shops').description('manage the shops whose products are searched');
   const force = new Option(
     '--force',
-    "go ahead even if over half of a shop's products would be dropped",
+    'take a feed that looks cut off or drops over half of the shop, and fetch every picture again',
   ).default(false);
   const feedCommand = (name: string, description: string): Command =>
     shops
@@ -189,6 +217,7 @@ export function shopsCommand(program: Command, context: CommandContext): void {
       .argument('<feed>', "a product feed's file or URL, or a Shopify shop's /products.json")
       .option('--currency <code>', 'the currency of prices that name none', parseCurrency)
       .option('--site <url>', "the shop's address, for a saved Shopify file", parseSite)
+      .option('--size-system <system>', 'US, UK or EU, for sizes that are bare numbers', parseSizeSystem)
       .option(
         '--column <field=heading>',
         "a table's own name for a field, such as title=Produktname (repeatable)",
@@ -206,6 +235,11 @@ export function shopsCommand(program: Command, context: CommandContext): void {
       new Option('--tier <tier>', 'one tier for all its products, whatever they cost').choices(TIERS),
     )
     .option('--ships-to <countries>', 'the only countries that it ships to, such as US,CA', parseCountries)
+    .option(
+      '--clear <options>',
+      'forget options that the shop was added with before, such as tier,ships-to',
+      addCleared,
+    )
     .addOption(force)
     .action((feed, options) => add(context, feed, options));
   feedCommand('check', 'read a feed without storing it or fetching pictures')

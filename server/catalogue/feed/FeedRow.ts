@@ -1,3 +1,5 @@
+import { FIELD_MAX_CHARACTERS } from './limits.ts';
+
 /**
  * What each field is called, less case and punctuation: by Google and Meta, then by Awin, Impact and Tradedoubler.
  * Where a row fills several, the first wins: so the tracked link beats the shop's own, and the shop's picture
@@ -52,8 +54,12 @@ const COLUMNS = {
 } as const;
 
 export type Field = keyof typeof COLUMNS;
-/** Trimmed, and never empty. */
+/** Each has been through `bounded`. */
 export type Fields = Partial<Record<Field, string>>;
+
+/** Trimmed, never empty, and short: one value may be read again for each of a product's thousands of variants. */
+export const bounded = (value: string | undefined): string | undefined =>
+  value?.trim().slice(0, FIELD_MAX_CHARACTERS) || undefined;
 
 /** `row` counts as a spreadsheet does in CSV and TSV, lines in JSON Lines, and items elsewhere. */
 export type FeedRow = { row: number; fields: Fields } | { row: number; fault: string };
@@ -84,9 +90,14 @@ export const MAPPABLE: Record<string, Field> = {
 
 export const columnName = (heading: string): string =>
   heading
+    .slice(0, FIELD_MAX_CHARACTERS)
     .normalize()
     .toLowerCase()
     .replace(/^\s*g:|[^\p{L}\p{N}]/gu, '');
+
+/** Where each name first stands. */
+export const positionsOf = (names: string[]): Map<string, number> =>
+  new Map(names.map((name, position) => [name, position] as const).reverse());
 
 /** Each field with the `columnName`s that may hold it. */
 export type Columns = readonly (readonly [Field, readonly string[]])[];
@@ -103,7 +114,7 @@ export function columnsWith(mapped: Record<string, string> = {}): Columns {
 export function toFields(columns: Columns, valueOf: (column: string) => string | undefined): Fields {
   const fields: Fields = {};
   for (const [field, names] of columns) {
-    for (const name of names) fields[field] ??= valueOf(name)?.trim() || undefined;
+    for (const name of names) fields[field] ??= bounded(valueOf(name));
   }
   return fields;
 }
@@ -117,6 +128,15 @@ export interface Reading {
   site: string | undefined;
   /** For prices that name none. */
   currency: string | undefined;
+  onTableEnd?: (end: TableEnd) => void;
+}
+
+/** A table has no closing mark, so only a comparison with the file before can show that its last row was cut. */
+export interface TableEnd {
+  /** A hash of the last row's other cells. */
+  lastRow: string;
+  lastCell: string;
+  hasLineBreak: boolean;
 }
 
 /** Reads the rows below a header, in order. */

@@ -8,6 +8,8 @@ export interface FeedSource {
   source: string;
   /** For prices that name none. */
   currency?: string | null;
+  /** For sizes that are bare numbers, in rows with no `size_system`. */
+  sizeSystem?: string | null;
   /** The shop's address, for a saved Shopify file. */
   site?: string | null;
   /** Headings by the names of MAPPABLE, for a table that has its own. */
@@ -19,6 +21,7 @@ export interface FeedSource {
 export interface FeedAccess {
   fetch: GuardedFetch;
   signal: AbortSignal;
+  onProgress?: (message: string) => void;
 }
 
 export interface OpenFeed {

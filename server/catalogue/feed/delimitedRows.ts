@@ -1,5 +1,7 @@
+import { hash } from 'node:crypto';
 import { pipeline } from 'node:stream';
 import { CsvError, parse } from 'csv-parse';
+import { cleanText } from '../offers/cleanText.ts';
 import { cutOff, FeedError, rowTooLong, tooManyRows } from './FeedError.ts';
 import type { FeedRow, Reading, Table } from './FeedRow.ts';
 import { FEED_MAX_ROWS, ROW_MAX_CHARACTERS } from './limits.ts';
@@ -43,7 +45,8 @@ export async function* delimitedRows(
 
   let table: Table | undefined;
   let row = line - 1;
-  let lastIsShort = false;
+  let last: string[] | undefined;
+  let lastRowNumber = 0;
   try {
     for await (const cells of pipeline(fromHeader(), parser, () => {}) as AsyncIterable<string[]>) {
       sinceLastRow = 0;
@@ -54,7 +57,7 @@ export async function* delimitedRows(
       }
       if (cells.every(isBlank)) continue;
       const { width } = table;
-      lastIsShort = cells.length < width;
+      [last, lastRowNumber] = [cells, row];
       const read = table.read(cells, row);
       if (!cells.slice(width).every(isBlank)) {
         yield {
@@ -78,6 +81,12 @@ export async function* delimitedRows(
   } catch (error) {
     throw explain(error, line + parser.info.records);
   }
-  if (table?.end) table.end();
-  else if (lastIsShort && !endsWithBreak) throw cutOff(`in the middle of row ${row}`);
+  if (table?.end) return table.end();
+  if (!table || !last) return;
+  if (last.length < table.width && !endsWithBreak) throw cutOff(`in the middle of row ${row}`);
+  reading.onTableEnd?.({
+    lastRow: hash('sha256', JSON.stringify(last.slice(0, -1))),
+    lastCell: cleanText(last.at(-1)!),
+    hasLineBreak: endsWithBreak || lastRowNumber < row,
+  });
 }

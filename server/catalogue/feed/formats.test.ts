@@ -229,3 +229,35 @@ test("a token goes to the feed's host, also on a redirect within it, and to no o
   assert.deepEqual(seen, [undefined]);
   await assert.rejects(readWith(), /answered 401.*--header/);
 });
+
+test("Tradedoubler's nested XML is refused with the advice to ask for JSON", async () => {
+  const offers =
+    '<offers><offer id="1"><priceHistory><ns2:price currency="EUR">32.00</ns2:price></priceHistory></offer></offers>';
+  for (const tag of ['product', 'ns3:product']) {
+    const xml = `<result><products><${tag}><ns2:name>Wrap Dress</ns2:name>${offers}</${tag}></products></result>`;
+    await assert.rejects(read(xml), /Tradedoubler.*Ask for JSON/);
+  }
+});
+
+test('an address that answers 202 is asked again, but not for ever', async (t) => {
+  const server = await loopbackServer((request, response) => {
+    if (request.url === '/never') response.writeHead(202, { 'retry-after': '3600' }).end();
+    else if (server.requests.length === 1) response.writeHead(202).end('Building');
+    else response.end(table([row('a')]));
+  });
+  t.after(server.close);
+  const readAt = (path) => readSource({ source: server.url + path }, [server.host]);
+  assert.equal((await readAt('/feed')).offers.length, 1);
+  await assert.rejects(readAt('/never'), /still building/);
+});
+
+test('a reply that is shorter than its stated length is refused', async (t) => {
+  const whole = table([row('a', { price: '129.00' })]);
+  const server = await loopbackServer(({ socket }) =>
+    socket.end(
+      `HTTP/1.1 200 OK\r\nconnection: close\r\ncontent-length: ${whole.length}\r\n\r\n${whole.slice(0, -5)}`,
+    ),
+  );
+  t.after(server.close);
+  await assert.rejects(readSource({ ...SHOP, source: server.url }, [server.host]), /connection/);
+});

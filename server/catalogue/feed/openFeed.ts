@@ -1,6 +1,7 @@
 import { createReadStream } from 'node:fs';
 import { stat } from 'node:fs/promises';
 import type { Readable } from 'node:stream';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { delimitedRows } from './delimitedRows.ts';
 import { FeedError, feedTooLarge } from './FeedError.ts';
 import { columnsWith, type FeedRow, type Reading } from './FeedRow.ts';
@@ -9,10 +10,12 @@ import { feedText, peek } from './feedText.ts';
 import { jsonLinesRows, jsonRows } from './jsonRows.ts';
 import { FEED_MAX_BYTES, FEED_TIMEOUT_MS } from './limits.ts';
 import { openStorefront } from './openStorefront.ts';
-import { politeFetch } from './politeFetch.ts';
+import { politeFetch, requestedWait } from './politeFetch.ts';
 import { xmlRows } from './xmlRows.ts';
 
 const HEAD_CHARACTERS = 32_000;
+/** A host that builds its feed on request answers 202 until it is ready. */
+const BUILDING = { status: 202, patienceMs: 10 * 60_000, leastWaitMs: 1000, mostWaitMs: 30_000 };
 
 async function openFile(path: string, signal: AbortSignal): Promise<Readable> {
   const file = await stat(path).catch(() => null);
@@ -25,10 +28,23 @@ async function openFile(path: string, signal: AbortSignal): Promise<Readable> {
 async function download(
   address: URL,
   { headers }: FeedSource,
-  { fetch, signal }: FeedAccess,
+  { fetch, signal, onProgress }: FeedAccess,
 ): Promise<{ url: URL; body: Readable }> {
   const limits = { maxBytes: FEED_MAX_BYTES, timeoutMs: FEED_TIMEOUT_MS, signal, credentials: headers };
-  const reply = await politeFetch(fetch, address, limits, 2);
+  const ask = () => politeFetch(fetch, address, limits, 2);
+  let reply = await ask();
+  for (let waited = 0; reply.status === BUILDING.status; reply = await ask()) {
+    reply.body.destroy();
+    const wait = Math.max(
+      requestedWait(reply) ?? Math.min(waited, BUILDING.mostWaitMs),
+      BUILDING.leastWaitMs,
+    );
+    if (waited === 0) onProgress?.(`Waiting for ${reply.url.host} to build the feed`);
+    waited += wait;
+    if (waited > BUILDING.patienceMs)
+      throw new FeedError(`${reply.url.host} is still building the feed. Try again later.`);
+    await sleep(wait, undefined, { signal });
+  }
   if (reply.status === 200) return reply;
   reply.body.destroy();
   const advice = reply.status === 401 ? ' Check its token, which is given with --header.' : '';
@@ -53,13 +69,18 @@ async function* rowsOf(bytes: Readable, reading: Reading): AsyncGenerator<FeedRo
 }
 
 /** Streams a feed's rows. Reading them throws if the feed turns out to be cut off or no feed at all. */
-export async function openFeed(feed: FeedSource, access: FeedAccess): Promise<OpenFeed> {
+export async function openFeed(
+  feed: FeedSource,
+  access: FeedAccess,
+  onTableEnd?: Reading['onTableEnd'],
+): Promise<OpenFeed> {
   const address = sourceUrl(feed.source);
   const currency = feed.currency ?? undefined;
   const reading = {
     columns: columnsWith(feed.columns ?? {}),
     mapped: Object.values(feed.columns ?? {}),
     currency,
+    onTableEnd,
   };
   if (address.protocol === 'file:') {
     const bytes = await openFile(feed.source, access.signal);

@@ -1,5 +1,5 @@
 import { cutOff } from './FeedError.ts';
-import type { Field, Fields, Table } from './FeedRow.ts';
+import { bounded, type Field, type Fields, type Table } from './FeedRow.ts';
 
 /** Rakuten's text files name no columns. They open with the advertiser's id and close with a count of rows. */
 export const RAKUTEN_HEADER = /^HDR\|\d+\|/;
@@ -36,15 +36,13 @@ const CLOTHING: Places = {
 
 function rakutenFields(valueAt: (position: number, path: string) => string | undefined): Fields {
   const read = (places: Places): Fields & { class?: string } =>
-    Object.fromEntries(
-      Object.entries(places).map(([field, place]) => [field, valueAt(...place)?.trim() || undefined]),
-    );
+    Object.fromEntries(Object.entries(places).map(([field, place]) => [field, bounded(valueAt(...place))]));
   const { class: productClass = CLOTHING_CLASS, category, productType, ...primary } = read(PRIMARY);
   return {
     ...primary,
     ...(productClass === CLOTHING_CLASS && read(CLOTHING)),
     // The two are one path, which most advertisers fill from Google's taxonomy.
-    taxonomy: [category, productType?.replaceAll('~~', ' > ')].filter(Boolean).join(' > ') || undefined,
+    taxonomy: bounded([category, productType?.replaceAll('~~', ' > ')].filter(Boolean).join(' > ')),
   };
 }
 

@@ -1,6 +1,6 @@
 import { UnknownCurrency } from './FeedError.ts';
-import { columnName, type Fields, type Reading, type Table } from './FeedRow.ts';
-import { optionFields, productLink, variantInStock } from './shopifyRows.ts';
+import { bounded, columnName, positionsOf, type Fields, type Reading, type Table } from './FeedRow.ts';
+import { optionFields, OPTIONS, productLink, variantInStock } from './shopifyRows.ts';
 
 /** The headings of the admin's product CSV: its long-standing ones, then those of its newer template. */
 const HEADINGS = {
@@ -24,7 +24,8 @@ const HEADINGS = {
   quantity: ['variantinventoryqty', 'inventoryquantity'],
   policy: ['variantinventorypolicy', 'continuesellingwhenoutofstock'],
 };
-const OPTIONS = [1, 2, 3];
+
+type Cells = (string | undefined)[];
 
 export const isShopifyExport = (names: string[]): boolean =>
   names.includes('option1value') || names.includes('variantprice')
@@ -34,15 +35,16 @@ export const isShopifyExport = (names: string[]): boolean =>
 /** A product's first row holds what its variants share. Later rows add a variant, or only a picture. */
 export function shopifyExportTable(headings: string[], { site, currency }: Reading): Table {
   if (!currency) throw new UnknownCurrency();
-  const names = headings.map(columnName);
-  const cell = (cells: string[], ...candidates: string[]): string | undefined =>
-    candidates.map((name) => cells[names.indexOf(name)]?.trim()).find(Boolean);
-  let first: string[] = [];
+  const positions = positionsOf(headings.map(columnName));
+  const cell = (cells: Cells, ...candidates: string[]): string | undefined =>
+    candidates.map((name) => cells[positions.get(name) ?? cells.length]).find(Boolean);
+  let first: Cells = [];
   const skus = new Set<string>();
 
   return {
     width: headings.findLastIndex((heading) => heading.trim()) + 1,
-    read(cells, row) {
+    read(written, row) {
+      const cells = written.map(bounded);
       const own = (name: keyof typeof HEADINGS): string | undefined => cell(cells, ...HEADINGS[name]);
       const shared = (name: keyof typeof HEADINGS): string | undefined => cell(first, ...HEADINGS[name]);
       const handle = own('handle');
@@ -55,7 +57,7 @@ export function shopifyExportTable(headings: string[], { site, currency }: Readi
 
       // The export has no variant ids, and a shop may leave its SKUs out or give one to every size.
       const sku = own('sku');
-      const id = sku && !skus.has(sku) ? sku : [handle, ...values].filter(Boolean).join(' / ');
+      const id = sku && !skus.has(sku) ? sku : bounded([handle, ...values].filter(Boolean).join(' / '));
       if (sku) skus.add(sku);
       const isOnSale =
         !/^false$/i.test(shared('published') ?? '') && /^active$/i.test(shared('status') ?? 'active');

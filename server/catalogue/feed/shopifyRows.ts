@@ -1,11 +1,11 @@
 import * as z from 'zod';
 import { FeedError } from './FeedError.ts';
-import type { FeedRow, Fields } from './FeedRow.ts';
+import { bounded, type FeedRow, type Fields } from './FeedRow.ts';
 
 const text = z
   .union([z.string(), z.number(), z.boolean()])
   .nullish()
-  .transform((value) => String(value ?? '').trim() || undefined);
+  .transform((value) => bounded(String(value ?? '')));
 const image = z.object({ id: text, src: text, variant_ids: z.array(text).nullish() });
 
 const variantSchema = z.object({
@@ -30,7 +30,7 @@ const productSchema = z.object({
   vendor: text,
   product_type: text,
   status: text,
-  tags: z.union([z.array(z.string()).transform((tags) => tags.join(', ')), text]).optional(),
+  tags: z.union([z.array(z.string()).transform((tags) => bounded(tags.join(', '))), text]).optional(),
   options: z
     .array(z.union([z.string(), z.object({ name: z.string() }).transform(({ name }) => name)]))
     .nullish(),
@@ -46,7 +46,10 @@ export class UnknownSite extends FeedError {
   }
 }
 
+/** A product has at most these. */
+export const OPTIONS = [1, 2, 3];
 const COLOUR = /colou?r|farbe|couleur|kleur/i;
+const LETTERED = /^([2-5]?x*[sl]|m|x*-?(small|large)|medium)$/i;
 const SIZE = /size|gr(ö|oe?)(ß|ss)e|taille|pointure|talla|taglia|maat|waist/i;
 
 /** A variant's colour and size, from the names of its product's options and its own values of them. */
@@ -58,7 +61,8 @@ export function optionFields(names: string[], values: (string | undefined)[]): F
   const isWaist = /waist/i.test(names[size] ?? '') && /^\d\d$/.test(values[size] ?? '');
   return {
     colour: size === 0 && names.length === 1 ? 'one colour' : values[colour],
-    size: isWaist ? `W${values[size]}` : values[size],
+    // Older shops list their sizes under the default option, "Title".
+    size: isWaist ? `W${values[size]}` : (values[size] ?? values.find((value) => LETTERED.test(value ?? ''))),
     sizeSystem: /\b(US|UK|EU|FR|IT|AU)\b/i.exec(names[size] ?? '')?.[0],
   };
 }
@@ -69,7 +73,7 @@ export function variantInStock(tracker?: string, policy = 'deny', quantity = '1'
 
 export function productLink(site: string | undefined, handle: string | undefined): string | undefined {
   if (!site) throw new UnknownSite();
-  return handle && new URL(`/products/${encodeURIComponent(handle)}`, site).href;
+  return handle && bounded(new URL(`/products/${encodeURIComponent(handle.toWellFormed())}`, site).href);
 }
 
 /** One row for each variant. */
@@ -84,6 +88,7 @@ export function shopifyRows(record: unknown, row: number, site: string | undefin
     images.flatMap(({ src, variant_ids }) => (variant_ids ?? []).map((id) => [id, src])),
   );
   const page = productLink(site, product.handle);
+  const optionNames = OPTIONS.flatMap((number) => bounded(product.options?.[number - 1]) ?? []);
 
   return product.variants.map((variant) => {
     const inStock =
@@ -93,13 +98,13 @@ export function shopifyRows(record: unknown, row: number, site: string | undefin
       id: variant.id,
       group: product.id,
       title: product.title,
-      link: page && `${page}?variant=${variant.id}`,
+      link: page && bounded(`${page}?variant=${variant.id}`),
       image: variant.featured_image?.src ?? pictures.get(variant.id) ?? images[0]?.src,
       price: variant.price,
       formerPrice: variant.compare_at_price,
       stock: String((product.status ?? 'active') === 'active' && inStock),
       brand: product.vendor,
-      ...optionFields(product.options ?? [], [variant.option1, variant.option2, variant.option3]),
+      ...optionFields(optionNames, [variant.option1, variant.option2, variant.option3]),
       productType: product.product_type,
       tags: product.tags,
     };

@@ -1,6 +1,6 @@
 import { cleanText } from '../offers/cleanText.ts';
 import { FeedError, UnknownCurrency } from './FeedError.ts';
-import { columnName, MAPPABLE, toFields, type Reading, type Table } from './FeedRow.ts';
+import { columnName, MAPPABLE, positionsOf, toFields, type Reading, type Table } from './FeedRow.ts';
 import { RAKUTEN_HEADER, rakutenTable } from './rakuten.ts';
 import { isShopifyExport, shopifyExportTable } from './shopifyExport.ts';
 
@@ -60,7 +60,7 @@ function plainTable(headings: string[], { columns, mapped, currency }: Reading):
     }
   }
 
-  const positions = new Map(names.map((name, position) => [name, position] as const).reverse());
+  const positions = positionsOf(names);
   const packedAt = positions.get('fields');
   return {
     width: headings.findLastIndex((heading) => heading.trim()) + 1,

@@ -7,12 +7,16 @@ import { rakutenXmlFields } from './rakuten.ts';
 const GOOGLE_NAMESPACE = /^https?:\/\/base\.google\.com\/ns\/1\.0/;
 const RAKUTEN_ROOT = 'merchandiser';
 const MAX_DEPTH = 100;
+/** Rakuten's values lie no deeper in an item. */
+const RAKUTEN_DEPTH = 2;
 
 interface Item {
   depth: number;
   /** Google's elements win over those of RSS and Atom that have the same name. */
   google: Map<string, string>;
   plain: Map<string, string>;
+  /** It has prefixed names or nested offers, as in the XML of Tradedoubler's API. */
+  isNested: boolean;
 }
 
 /** RSS, Atom, and the networks' lists of `<product>`. The parser is a forgiving one, so that a stray `&` costs a shop nothing. */
@@ -32,6 +36,12 @@ export async function* xmlRows(text: AsyncIterable<string>, { columns }: Reading
       path[0] === RAKUTEN_ROOT
         ? rakutenXmlFields(plain)
         : toFields(columns, (column) => google.get(column) ?? plain.get(column));
+    if (row === 0 && item.isNested && !(fields.title && fields.price)) {
+      throw new FeedError(
+        "This XML has prefixed names or nested offers, as Tradedoubler's has, and cannot be read. " +
+          'Ask for JSON instead: in the address, change .xml to .json.',
+      );
+    }
     rows.push({ row: ++row, fields });
     item = null;
     sinceLastItem = 0;
@@ -47,7 +57,8 @@ export async function* xmlRows(text: AsyncIterable<string>, { columns }: Reading
 
   /** Rakuten keeps its values in attributes and in nested elements. */
   function keepByPath({ depth, plain }: Item, text: string, ...below: string[]): void {
-    plain.set([...path.slice(depth), ...below].map(columnName).join('/'), text);
+    const names = [...path.slice(depth), ...below];
+    if (names.length <= RAKUTEN_DEPTH) plain.set(names.map(columnName).join('/'), text);
   }
 
   const parser = new Parser(
@@ -65,10 +76,11 @@ export async function* xmlRows(text: AsyncIterable<string>, { columns }: Reading
             googlePrefixes.add(name.slice('xmlns:'.length).toLowerCase());
           }
         }
-        if (/^(\w+:)?(item|entry)$/.test(tag) || (tag === 'product' && !item)) {
+        if (/^(\w+:)?(item|entry)$/.test(tag) || (/^(\w+:)?product$/.test(tag) && !item)) {
           endItem();
-          item = { depth, google: new Map(), plain: new Map() };
+          item = { depth, google: new Map(), plain: new Map(), isNested: tag.endsWith(':product') };
         } else if (depth - 1 === item?.depth) {
+          item.isNested ||= /^(\w+:)?offers$|:producturl$/.test(tag);
           const isAtomLink = tag === 'link' && (attributes.rel ?? 'alternate') === 'alternate';
           value = (isAtomLink && attributes.href) || '';
         }

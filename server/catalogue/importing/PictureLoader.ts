@@ -25,7 +25,7 @@ const HOST_PATIENCE = 30;
 
 const isFile = (address: string): boolean => address.startsWith('file:');
 
-/** As at Google, a picture on the web counts as changed when its address does; a file, when it is rewritten. */
+/** What shows without fetching it that a picture has changed: its address, or that its file was rewritten. */
 export async function pictureVersion(address: string): Promise<string> {
   const file = isFile(address) ? await stat(new URL(address)).catch(() => null) : null;
   return fingerprint(file ? `${address} ${file.size} ${file.mtimeMs}` : address);

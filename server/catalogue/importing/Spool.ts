@@ -1,6 +1,8 @@
 import { DatabaseSync, type SQLInputValue, type StatementSync } from 'node:sqlite';
 import { setImmediate as breathe } from 'node:timers/promises';
+import type { TableEnd } from '../feed/FeedRow.ts';
 import { cleanText } from '../offers/cleanText.ts';
+import { readTogether } from '../offers/offerSizes.ts';
 import type { Offer } from '../offers/readOffer.ts';
 import type { Skip } from '../offers/Skip.ts';
 import type { OfferedSize } from '../tables.ts';
@@ -31,9 +33,11 @@ const SCHEMA = /* sql */ `
   create table sku (sku text primary key, listing_id text not null) without rowid;
   create table size (listing_id text, label text, currency text, price integer, size text);
   create index size_of_listing on size (listing_id);
+  -- The sizes of trousers and skirts, in stock or not.
+  create table label (listing_id text, label text, primary key (listing_id, label)) without rowid;
   create table skipped (row integer, reason text, value text);
   -- The shop's stored products, each with the listing that it has become, and the order of the pictures.
-  create table stored (id text, sku text, available integer, listing_id text unique, product text);
+  create table stored (id text, sku text, available integer, went_lately integer, listing_id text unique, product text);
   create table turn (turn integer, listing_id text, primary key (turn, listing_id)) without rowid;
   create index skipped_order on skipped (row);
 `;
@@ -53,6 +57,7 @@ export class Spool implements Disposable {
   readonly #statements = new Map<string, StatementSync>();
   readonly #skips = new Map<string, SkipCount>();
   rows = 0;
+  tableEnd: TableEnd | undefined;
 
   constructor() {
     this.#db.exec(SCHEMA);
@@ -87,6 +92,8 @@ export class Spool implements Disposable {
        where (excluded.in_stock, -excluded.price) > (in_stock, -price)`,
       ...[id, row, Number(offer.inStock), price, JSON.stringify(offer)],
     );
+    if (offer.category === 'bottom' && /\d/.test(offer.size.label))
+      this.run('insert or ignore into label values (?, ?)', id, offer.size.label);
     if (offer.inStock && offer.size.label) {
       const { size, currency, link: productUrl, regularPrice, salePrice, saleStartsAt, saleEndsAt } = offer;
       const sized: OfferedSize = { ...size, productUrl, regularPrice, salePrice, saleStartsAt, saleEndsAt };
@@ -106,9 +113,17 @@ export class Spool implements Disposable {
   sizesOf({ id, offer }: Listing): OfferedSize[] {
     const sql = `select size, min(price) as price from size where listing_id = ? and currency = ?
       group by label order by price, label limit ${MOST_SIZES}`;
-    return this.#prepared(sql)
-      .all(id, offer.currency)
+    const { category, department, sizeSystem: system, currency } = offer;
+    const stocked: OfferedSize[] = this.#prepared(sql)
+      .all(id, currency)
       .map(({ size }) => JSON.parse(size as string));
+    if (category !== 'bottom') return stocked;
+    const labels = this.#prepared(`select label from label where listing_id = ? limit ${MOST_SIZES}`).all(id);
+    return readTogether(
+      stocked,
+      labels.map(({ label }) => label as string),
+      { category, department, system },
+    );
   }
 
   skip(row: number, { reason, value: text }: Skip): void {

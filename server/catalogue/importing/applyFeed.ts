@@ -39,8 +39,16 @@ const DOWNLOADS = 12;
 /** Colourways that share a picture lie close together in a feed. */
 const REMEMBERED_ADDRESSES = 256;
 
-/** Brings a shop's products in line with its spooled feed, once `matchStored` has paired the two. */
-export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promise<Tally> {
+/**
+ * Brings a shop's products in line with its spooled feed, once `matchStored` has paired the two.
+ * `checksPictures` also fetches those whose address is unchanged.
+ */
+export async function applyFeed(
+  run: ImportRun,
+  shop: Shop,
+  spool: Spool,
+  checksPictures: boolean,
+): Promise<Tally> {
   const { blobs, fetch, now, settings } = run.services;
   const tally: Tally = {
     added: 0,
@@ -121,12 +129,14 @@ export async function applyFeed(run: ImportRun, shop: Shop, spool: Spool): Promi
   ): Promise<Picture | null> {
     const imageVersion = (await pictureVersion(offer.image)) + doubtMark(offer);
     const old = stored && (await blobs.has(productPictureBlob(stored.imageKey))) ? stored : null;
-    if (old?.imageVersion === imageVersion) return old;
+    const isKnown = old?.imageVersion === imageVersion;
+    if (isKnown && !checksPictures) return old;
 
     const fetching = fetched.get(offer.image) ?? fetchPicture(offer.image);
     fetched.set(offer.image, fetching);
     if (fetched.size > REMEMBERED_ADDRESSES) fetched.delete(fetched.keys().next().value!);
     const imageKey = await fetching;
+    if (isKnown && (imageKey instanceof Skip || imageKey === old.imageKey)) return old;
     if (!(imageKey instanceof Skip)) return { imageKey, imageVersion };
 
     if (imageKey.reason === UNREACHABLE) tally.picturesToRetry++;

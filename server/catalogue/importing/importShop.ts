@@ -2,6 +2,7 @@ import type { Db } from '../../db/tables.ts';
 import { messageOf } from '../../errors.ts';
 import { FeedError } from '../feed/FeedError.ts';
 import { tidySearch } from '../search/tidySearch.ts';
+import { optionsOf, withEarlierOptions } from '../shopOptions.ts';
 import {
   findShop,
   removeSampleShops,
@@ -13,15 +14,20 @@ import {
 } from '../shops.ts';
 import { applyFeed, type ImportRun } from './applyFeed.ts';
 import { describeSkips, type ImportReport } from './describeReport.ts';
-import { matchStored, type Losses } from './matchStored.ts';
+import { matchStored } from './matchStored.ts';
+import {
+  countsLossesFrom,
+  FeedShrank,
+  isShrinking,
+  refuseCutTable,
+  refuseShrinking,
+} from './refuseCutFeed.ts';
 import type { Spool } from './Spool.ts';
 import { spoolFeed } from './spoolFeed.ts';
 import { BUSY, tryShopLock, withShopLock } from './withShopLock.ts';
 
-/** A daily refresh comes a little early, and a second try by hand confirms nothing. */
-const NEXT_DAY_MS = 20 * 3_600_000;
-/** As a share of the shop's products. */
-const AGREEMENT = 0.05;
+/** Refreshes are daily, so a picture that is replaced at its address is noticed within a week. */
+const PICTURE_CHECK_MS = 6 * 86_400_000;
 const NOT_SHRUNK = { shrunkAt: null, shrunkBy: null };
 
 const readFeed = ({ services, signal, onProgress }: ImportRun, shop: Shop): Promise<Spool> =>
@@ -39,65 +45,58 @@ const nothingUsable = (spool: Spool): FeedError =>
     ['The feed has no product that can be shown.', ...describeSkips(spool.skipCounts())].join('\n'),
   );
 
-/** The feed would drop over half of its shop's products. */
-class FeedShrank extends FeedError {
-  readonly shrinkage: Pick<StoredShop, 'shrunkAt' | 'shrunkBy'>;
-
-  constructor(message: string, shrinkage: FeedShrank['shrinkage']) {
-    super(message);
-    this.shrinkage = shrinkage;
-  }
-}
-
-/** A file that is cut off is seldom cut at the same place on the next day, so a loss that repeats is believed. */
-function refuseShrinking(shop: StoredShop, { live, dropped }: Losses, spool: Spool, now: Date): void {
-  if (dropped <= live / 2) return;
-  const agrees = shop.shrunkBy !== null && Math.abs(dropped - shop.shrunkBy) <= live * AGREEMENT;
-  const shrunkAt = agrees ? shop.shrunkAt! : now;
-  if (now.getTime() - shrunkAt.getTime() >= NEXT_DAY_MS) return;
-  const refusal = `This feed would drop ${dropped} of the ${live} products of ${shop.name}, so nothing was changed. If that is right, use --force.`;
-  throw new FeedShrank([refusal, ...describeSkips(spool.skipCounts())].join('\n'), {
-    shrunkAt,
-    shrunkBy: dropped,
-  });
-}
-
 /** The caller holds the shop's lock. Nothing is written before the feed has passed every check. */
 async function importSpool(run: ImportRun, shop: Shop, spool: Spool, force: boolean): Promise<ImportReport> {
   const { db, now } = run.services;
   const before = await findShop(db, shop.id);
-  const losses = await matchStored(db, shop.id, spool);
-  if (before && !force) refuseShrinking(before, losses, spool, now());
+  const startedAt = now();
+  const losses = await matchStored(db, shop.id, spool, countsLossesFrom(before, startedAt));
+  if (before && !force) {
+    if (before.source === shop.source) refuseCutTable(before, spool);
+    refuseShrinking(before, losses, spool, startedAt);
+  }
+  const checkedAt = before?.picturesCheckedAt;
+  // The samples are forced at every start of the demo.
+  const checksPictures =
+    !shop.sample && (force || (!!checkedAt && startedAt.getTime() - checkedAt.getTime() >= PICTURE_CHECK_MS));
 
-  const { id, name, source, sample, currency = null, tier = null, site = null } = shop;
-  const { shipsTo = null, headers = null, columns = null } = shop;
+  const { id, name, source, sample } = shop;
   const begun = {
-    ...{ name, source, sample, currency, tier, site, shipsTo, headers, columns },
+    ...{ name, source, sample, ...optionsOf(shop) },
+    tableEnd: spool.tableEnd ?? null,
     ...NOT_SHRUNK,
     error: null,
     failingSince: null,
     importing: true,
-    attemptedAt: now(),
+    attemptedAt: startedAt,
   };
   await db
     .insertInto('shop')
     .values({ id, ...begun })
     .onConflict((conflict) => conflict.column('id').doUpdateSet(begun))
     .execute();
-  const tally = await applyFeed(run, shop, spool);
+  const tally = await applyFeed(run, shop, spool, checksPictures);
   // An interrupted import may have written everything and not got this far.
   if (before?.importing || tally.added + tally.changed + tally.gone > 0) await tidySearch(db);
   await db
     .updateTable('shop')
-    .set({ importing: false, refreshedAt: now(), error: null, picturesToRetry: tally.picturesToRetry })
+    .set({
+      importing: false,
+      refreshedAt: now(),
+      error: null,
+      picturesToRetry: tally.picturesToRetry,
+      ...((force || isShrinking(losses)) && { lossAcceptedAt: now() }),
+      ...((checksPictures || !checkedAt) && { picturesCheckedAt: startedAt }),
+    })
     .where('id', '=', id)
     .execute();
   return { ...tally, rows: spool.rows, skipped: spool.skipCounts() };
 }
 
-/** Imports a new shop, or gives one of that name a new feed and settings. */
-export async function addShop(run: ImportRun, shop: Shop, force = false): Promise<ImportReport> {
+/** Imports a new shop, or gives one of that name a new feed and the options that are given. */
+export async function addShop(run: ImportRun, given: Shop, force = false): Promise<ImportReport> {
   const { db, now } = run.services;
+  const shop = withEarlierOptions(given, await findShop(db, given.id), run.onProgress);
   using spool = await readFeed(run, shop);
   if (spool.isEmpty) throw nothingUsable(spool);
   // A sample of this name may be loading. Removing it ends that import and frees the lock.

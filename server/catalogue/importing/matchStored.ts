@@ -13,43 +13,48 @@ export type KnownProduct = Pick<Selectable<ProductTable>, (typeof STORED)[number
 export interface Losses {
   live: number;
   dropped: number;
+  /** How many more have gone lately and are still not listed. */
+  droppedBefore: number;
 }
+
+type Unmatched = { sku: string } & Record<'rowid' | 'available' | 'wentLately', number>;
 
 const PAGE = 200;
 
 /** Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku. */
-export async function matchStored(db: Db, shopId: string, spool: Spool): Promise<Losses> {
+export async function matchStored(db: Db, shopId: string, spool: Spool, lately: Date): Promise<Losses> {
   let live = 0;
   for (let after: string | undefined = NIL; after; await breathe()) {
-    const page: KnownProduct[] = await db
+    const page: (KnownProduct & { goneAt: Date | null })[] = await db
       .selectFrom('product')
-      .select(STORED)
+      .select([...STORED, 'goneAt'])
       .where('shopId', '=', shopId)
       .where('id', '>', after)
       .orderBy('id')
       .limit(PAGE)
       .execute();
-    for (const product of page) {
+    for (const { goneAt, ...product } of page) {
       const { id, sku, available } = product;
       spool.run(
-        'insert into stored values (?, ?, ?, (select id from listing where id = ?), ?)',
-        ...[id, sku, Number(available), id, JSON.stringify(product)],
+        'insert into stored values (?, ?, ?, ?, (select id from listing where id = ?), ?)',
+        ...[id, sku, Number(available), Number(!!goneAt && goneAt > lately), id, JSON.stringify(product)],
       );
       live += Number(available);
     }
     after = page[PAGE - 1]?.id;
   }
 
-  let dropped = 0;
-  const unmatched = 'select rowid, sku, available from stored not indexed where listing_id is null';
-  for await (const { rowid, sku, available } of spool.each<{ rowid: number; sku: string; available: number }>(
-    unmatched,
-  )) {
-    const claim =
-      'update or ignore stored set listing_id = sku.listing_id from sku where sku.sku = ? and stored.rowid = ?';
-    if (spool.run(claim, sku, rowid) === 0) dropped += available;
+  const losses = { live, dropped: 0, droppedBefore: 0 };
+  const unmatched =
+    'select rowid, sku, available, went_lately as wentLately from stored not indexed where listing_id is null';
+  const claim =
+    'update or ignore stored set listing_id = sku.listing_id from sku where sku.sku = ? and stored.rowid = ?';
+  for await (const { rowid, sku, available, wentLately } of spool.each<Unmatched>(unmatched)) {
+    if (spool.run(claim, sku, rowid) > 0) continue;
+    losses.dropped += available;
+    losses.droppedBefore += wentLately;
   }
-  return { live, dropped };
+  return losses;
 }
 
 export function storedFor(spool: Spool, listingId: string): KnownProduct | null {

@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { describeShops } from '../describeShops.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import { findShop } from '../shops.ts';
-import { row } from '../testing/feeds.ts';
+import { row, table } from '../testing/feeds.ts';
 import { openTestCatalogue } from '../testing/openTestCatalogue.ts';
 import { picture } from '../testing/shopServer.ts';
 import { applySales } from '../upkeep/applySales.ts';
@@ -81,6 +81,75 @@ test("losing over half the range is accepted only when the next day's feed agree
   await assert.rejects(refreshShop(run, shop.id), /drop 4 of the 7/);
   assert.equal(await skusAfter(24), 'abc');
   assert.equal((await findShop(db, shop.id)).failingSince, null);
+});
+
+test('losses that are each under half add up over a day, unless they were accepted', async () => {
+  const ALL = 'abcdefghijklmnopqrstu';
+  const shop = publish(rows(ALL));
+  await addShop(run, shop);
+  const countAfter = async (hours, count) => (
+    publish(rows(ALL.slice(0, count))),
+    (await skusAfter(hours)).length
+  );
+  assert.deepEqual([await countAfter(24, 11), await countAfter(24, 6)], [11, 11]);
+  assert.match((await findShop(db, shop.id)).error, /drop 5 of the 11.*after 10 more/);
+  publish(rows('abc'));
+  await assert.rejects(refreshShop(run, shop.id), /--force/);
+  await refreshShop(run, shop.id, true);
+  assert.equal(await countAfter(24, 2), 2);
+});
+
+test('a table that is cut inside its last price never gives that price', async () => {
+  const whole = table([row('a', { price: '30.00' }), row('b', { price: '129.00' })], ',');
+  const shop = { ...publish([]), currency: 'USD' };
+  const refreshTo = (reply, force) => (
+    server.replies.set('/Acme/feed', reply),
+    refreshShop(run, shop.id, force)
+  );
+  server.replies.set('/Acme/feed', whole);
+  await addShop(run, shop);
+  await assert.rejects(refreshTo(whole.slice(0, -5)), /cut off.*line break/);
+  await assert.rejects(refreshShop(run, shop.id), /cut off/);
+  await assert.rejects(addShop(run, shop), /cut off/);
+  // Saved by an editor that writes no final line break.
+  assert.equal((await refreshTo(whole.trimEnd())).unchanged, 2);
+  await assert.rejects(refreshTo(whole.slice(0, -5)), /cut off.*last cell/);
+  assert.deepEqual(await prices(), [3000, 12900]);
+  await refreshTo(whole.replace('129.00\n', '99.00'));
+  assert.deepEqual(await prices(), [3000, 9900]);
+  await refreshTo(whole.replace('129.00\n', '99'), true);
+});
+
+test('a picture that is replaced at its address is noticed within a week, and at once by force', async () => {
+  const shop = publish([row('a'), row('b')]);
+  await addShop(run, shop);
+  const keys = async () => (await searchable()).map(({ imageKey }) => imageKey);
+  const [first, other] = await keys();
+  server.replies.set('/Acme/images/a.jpg', await picture('second'));
+  server.takePictureRequests();
+  await skusAfter(5 * 24);
+  assert.deepEqual(server.takePictureRequests(), []);
+  advanceClock(24 * HOUR);
+  assert.partialDeepStrictEqual(await refreshShop(run, shop.id), { changed: 1, unchanged: 1, embedded: 1 });
+  const [second] = await keys();
+
+  server.replies.set('/Acme/images/a.jpg', await picture('third')).set('/Acme/images/b.jpg', 404);
+  assert.equal((await refreshShop(run, shop.id)).changed, 0);
+  await refreshShop(run, shop.id, true);
+  const [third, kept] = await keys();
+  assert.deepEqual([new Set([first, second, third]).size, kept], [3, other]);
+});
+
+test("a change in what a product's words say of its cut makes its vector due", async () => {
+  const shop = publish([row('a', { title: 'Midi Dress' })]);
+  await addShop(run, shop);
+  const dueAfter = async (title) => {
+    publish([row('a', { title })]);
+    await refreshShop({ ...run, leavesVectors: true }, shop.id);
+    return (await db.selectFrom('vectorDue').select('productId').execute()).length;
+  };
+  assert.deepEqual([await dueAfter('Linen Midi Dress'), await dueAfter('Striped Maxi Dress')], [0, 1]);
+  assert.deepEqual((await searchable())[0].statedCut, { length: 'maxi', pattern: 'striped' });
 });
 
 test('a feed whose rows all stop being readable is a failure, however often it agrees', async () => {
@@ -177,7 +246,7 @@ test('a sale on one size starts and ends on time, and the product follows its ch
   }
 });
 
-test("a shop's headers and columns are kept for its refreshes, until it is added without them", async () => {
+test("a shop's headers and columns are kept for its refreshes, until they are cleared", async () => {
   const { title, ...cells } = row('a');
   const shop = publish([{ ...cells, Bezeichnung: title }]);
   const own = { columns: { title: 'Bezeichnung' }, headers: { authorization: 'Bearer s3cret' } };
@@ -185,6 +254,6 @@ test("a shop's headers and columns are kept for its refreshes, until it is added
   assert.equal((await refreshShop(run, shop.id)).unchanged, 1);
   assert.partialDeepStrictEqual(await findShop(db, shop.id), own);
   assert.doesNotMatch((await describeShops(db))[0], /s3cret/);
-  await addShop(run, publish([row('a')]));
+  await addShop(run, { ...publish([row('a')]), columns: null, headers: null });
   assert.partialDeepStrictEqual(await findShop(db, shop.id), { columns: null, headers: null });
 });

@@ -16,7 +16,6 @@ export interface SpoolOptions extends FeedAccess {
   now?: Date;
   /** Keep the rows that only their picture can place. */
   seesPictures?: boolean;
-  onProgress?: (message: string) => void;
 }
 
 const ROWS_BETWEEN_BREATHS = 100;
@@ -24,7 +23,8 @@ const ROWS_BETWEEN_NOTES = 100_000;
 
 async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Promise<void> {
   const { shopId = NIL, now = new Date(), signal, onProgress } = options;
-  const feed = await openFeed(source, options);
+  const opened = await openFeed(source, options, (end) => (spool.tableEnd = end));
+  const feed = { ...opened, sizeSystem: source.sizeSystem ?? undefined };
   // The library turns text into bytes slowly.
   const namespace = uuidBytes(shopId);
   const idOf = ({ colourway }: Offer): string => uuid(Buffer.from(colourway), namespace);

@@ -1,3 +1,4 @@
+import { withoutTracking } from '../../../core/linkIdentity.ts';
 import { Skip } from './Skip.ts';
 
 const MAX_LENGTH = 2000;
@@ -13,6 +14,18 @@ export function readProductAddress(text: string | undefined): string | Skip {
   const url = webAddress(text);
   if (!url) return new Skip('the link is not an http(s) address');
   return /^[!-~]+$/.test(text) ? text : url.href;
+}
+
+const VARIANT_PARAMETER =
+  /^(var(iant|iation)?(_?id)?|v|sku\w*|(dwvar|attribute|selected)\w*|\w*(colou?r|size)\w*|farbe|couleur|kleur|taille|talla|taglia|maat)(=|$)/i;
+
+/** The same for every variant of a product. An affiliate's link is taken for the shop's page that it names. */
+export function productPage(link: string | undefined): string | undefined {
+  if (!link?.includes('?')) return link?.split('#')[0];
+  const named = URL.parse(link)?.searchParams.values().find(webAddress);
+  const [place, query] = withoutTracking(named ?? link).split('?');
+  const kept = query?.split('&').filter((parameter) => !VARIANT_PARAMETER.test(parameter)) ?? [];
+  return kept.length > 0 ? `${place}?${kept.join('&')}` : place;
 }
 
 /** An http(s) address or, for a path relative to a feed on disk, a file: one inside the feed's folder. */

@@ -14,12 +14,14 @@ const CHILDREN =
   /\b(kids?|kidswear|child|childrens?|childrenswear|boys?|girls?|baby|babies|toddlers?|infants?|newborn|youth|kinder\w*|(baby|jungen|madchen|meisjes|jongens)(mode|bekleidung|kleidung|kleding|schuhe)?|enfants?|bebes?|filles?|garcon|nin[oa]s?|infantil|bambin[oaie]|bimb[oaie]|neonat[oai])\b/;
 /** Narrower, because adults wear "baby blue", "kid mohair" and "boy shorts". */
 const CHILDREN_IN_TITLE =
-  /\b(kids|kid['’]s|childrens?|(boy|girl)['’]?s|baby (boy|girl)|toddlers?|infants?|newborn|kinder\w*|madchen\w*|jungen|meisjes\w*|jongens\w*|enfant|nin[oa]s?|(da|per) bambin[oaie]|(pour|para) bebe)\b/;
+  /\b(kids|kid['’]s|childrens?|(boy|girl)['’]?s|baby (boy|girl)|toddlers?|infants?|newborn|kinder\w*|madchen\w*|jungen|meisjes\w*|jongens\w*|enfant|(de|para) nin[oa]s?|(da|per) bambin[oaie]|(pour|para) bebe)\b/;
+/** Without its tilde it is a name: "Nina Top". */
+const SPANISH_CHILD = /\bniñ[oa]s?\b/i;
 const CHILDREN_TAG =
   /(^|, ?)(kids|boys|girls|baby|toddlers?|children['’]?s?|kinder|enfants?)( ?(cloth\w+|wear|siz\w+|collection)\b[^,]*)?(,|$)/;
 /** Things for adults that are named after children. */
 const ADULT_NAMES =
-  /\b(baby ?(tees?|t-shirts?|dolls?|blue|pink|alpaca|cashmere)|boy (shorts?|bags?)|kid (mohair|leather))\b/g;
+  /\b(baby ?(tees?|t-shirts?|dolls?|blue|pink|alpaca|cashmere)|boy (shorts?|bags?)|kid (mohair|leather)|(boy|girl)['’]?s['’]? (club|night))\b/g;
 
 const WOMENS_KINDS: readonly (Kind | null)[] = [
   'dress',
@@ -51,6 +53,7 @@ export function isForChildren(
   return (
     CHILDREN.test(words(productType)) ||
     CHILDREN_IN_TITLE.test(words(title)) ||
+    SPANISH_CHILD.test(title) ||
     (CHILDREN_TAG.test(folded(tags)) && !isGendered(tags))
   );
 }

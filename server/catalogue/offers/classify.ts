@@ -12,6 +12,7 @@ export interface Wording {
   productType: string;
   taxonomy: string;
   tags: string;
+  isBritish?: boolean;
 }
 
 export interface Garment {
@@ -175,14 +176,34 @@ function findKind(
   return named && isKind(named) ? named : null;
 }
 
+const VEST = /\bvests?\b/gi;
+const OUTER_VEST =
+  /quilt|padd|puff|\bdown\b|fleece|sherpa|\bfur\b|insulat|utility|hi.?vis|tailor|denim|leather|suede|knit|wool|sweater|\bsuit|jacket|coat|gilet|outerwear|warmer/i;
+const INNER_VEST = /\b(gym|muscle|rib(bed)?|racer\w*|strappy|cami|t-?shirts?|tees|tanks?)\b/i;
+
+/** A vest is a tank top in Britain and a gilet in America, so the words round it come before the country. */
+function withVestNamed(wording: Wording): Wording {
+  const { title, productType, taxonomy, isBritish } = wording;
+  if (`${title} ${productType}`.search(VEST) < 0) return wording;
+  const words = `${title} ${productType} ${taxonomy}`;
+  const isOuter = OUTER_VEST.test(words) || groupOf(taxonomySense(taxonomy) ?? 'top') === 'outerwear';
+  if (isOuter || !(isBritish || INNER_VEST.test(words))) return wording;
+  return {
+    ...wording,
+    title: title.replace(VEST, 'tank top'),
+    productType: productType.replace(VEST, 'tank tops'),
+  };
+}
+
 /** The shop's filing decides, unless the title plainly names something else that a shop might file there. */
-export function classify(wording: Wording): Classified | Skip {
+export function classify(written: Wording): Classified | Skip {
+  const wording = withVestNamed(written);
   // A brand may be named after a garment: "Pepe Jeans".
   const title = wording.brand ? wording.title.replace(wording.brand, ' ') : wording.title;
   const isFrench = FRENCH.test(`${title} ${wording.productType} ${wording.taxonomy}`);
   const filing = `${isFrench}\n${wording.productType}\n${wording.taxonomy}\n${wording.tags}`;
   const shelf = shelves.get(filing, () => findShelf(wording, isFrench));
-  const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], wording.title);
+  const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], written.title);
   if (isAllLeftOut(shelf.senses)) return leftOut(shelf.senses[0]!);
 
   const clauses =

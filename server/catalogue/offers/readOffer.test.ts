@@ -30,6 +30,12 @@ for (const [title, productType, category, kind, more] of [
   ['Run Tights', 'Leggings > Tights', 'bottom', 'leggings'],
   ['Ribbed Vest', 'Tops', 'top', 'tank top'],
   ['Quilted Vest', 'Jackets', 'outerwear', 'vest'],
+  ['Ribbed vest in navy', 'T-Shirts & Vests', 'top', 'tank top'],
+  ['Slim fit gym vest in grey', '', 'top', 'tank top'],
+  ['Logo vest', 'Vests', 'top', 'tank top', { price: '£9.00' }],
+  ['Logo vest', 'Vests', 'outerwear', 'vest'],
+  ['Quilted puffer vest in green', '', 'outerwear', 'vest', { price: '45.00 GBP' }],
+  ['Nina Top', '', 'top', null],
   ['Canvas High Tops', '', 'shoes', 'sneakers'],
   ['Sock Boots', '', 'shoes', 'boots'],
   ['Leather Tote Bag', '', 'bag', 'tote bag'],
@@ -145,6 +151,7 @@ for (const [fields, reason] of [
   [{ title: 'Mantel Clock', taxonomy: 'Heim & Garten > Dekoration' }, /not clothing/],
   [{ title: 'Peter Pan Collar' }, /names a garment/],
   [{ tags: 'summer, children sizes 110-140' }, /children/],
+  [{ title: 'Camiseta niña' }, /children/],
   [{ title: 'Kinderjacke' }, /children/],
   [{ taxonomy: 'Abbigliamento e accessori > Abbigliamento > Abbigliamento per bambini' }, /children/],
   [{ size: '12Y' }, /children/],
@@ -209,10 +216,29 @@ test('a size in the title is taken out of it, and kept as the size', () => {
 test("a row's size and condition are carried", () => {
   const { size, secondHand } = offer({ size: '38', sizeSystem: 'EU', condition: 'used_like_new' });
   assert.deepEqual([size.label, size.keys[0], secondHand], ['38', 'EU:38', true]);
-  assert.deepEqual(
-    ['new', 'Unused', undefined].map((condition) => offer({ condition }).secondHand),
-    [false, false, false],
-  );
+  for (const condition of ['new', 'Unused', 'New, never used', 'ungebraucht', 'mai usato', undefined])
+    assert.equal(offer({ condition }).secondHand, false, condition);
+  for (const condition of [
+    'gebraucht',
+    'https://schema.org/UsedCondition',
+    'Like new',
+    'Pre-owned, never used',
+  ])
+    assert.equal(offer({ condition }).secondHand, true, condition);
+});
+
+test('a count of stock is sold out from zero down', () => {
+  const inStock = ['-3', '0', '0.0', '1', '4.00'].map((stock) => offer({ stock }).inStock);
+  assert.deepEqual(inStock, [false, false, false, true, true]);
+});
+
+test('rows of one title are one card only if they lead to one page', () => {
+  const cards = (...pages) => new Set(pages.map((page) => offer({ page, colour: 'Red' }).group)).size;
+  const tracked = (offerId, page) =>
+    `https://click.example/link?id=me&offerid=${offerId}&murl=${encodeURIComponent(`https://shop.example/${page}`)}`;
+  assert.equal(cards(tracked(1, 'ava'), tracked(2, 'mia')), 2);
+  assert.equal(cards(tracked(1, 'ava?color=red'), tracked(2, 'ava?color=blue&utm_content=2')), 1);
+  assert.equal(cards('https://shop.example/item.php?id=1', 'https://shop.example/item.php?id=2'), 2);
 });
 
 test('a title becomes one line of plain text', () => {

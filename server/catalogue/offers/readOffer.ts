@@ -1,15 +1,15 @@
 import type { Cut } from '../../../core/cut.ts';
 import type { Kind } from '../../../core/kinds.ts';
-import { readShopSize, type ShopSize } from '../../../core/sizesInText.ts';
+import type { ShopSize } from '../../../core/sizesInText.ts';
 import type { Category, Department } from '../../../core/taxonomy.ts';
 import type { Fields } from '../feed/FeedRow.ts';
 import type { OpenFeed } from '../feed/FeedSource.ts';
-import { readImageAddress, readProductAddress } from './addresses.ts';
+import { productPage, readImageAddress, readProductAddress } from './addresses.ts';
 import { departmentOf, impliedDepartment, isForChildren } from './audience.ts';
 import { classify, UNNAMED, type Garment, type Wording } from './classify.ts';
 import { cleanText } from './cleanText.ts';
+import { readSize, splitSize } from './offerSizes.ts';
 import { readPricing, type Pricing } from './pricing.ts';
-import { Remembered } from './Remembered.ts';
 import { LEFT_OUT } from './senses.ts';
 import { Skip } from './Skip.ts';
 import { statedCut } from './statedCut.ts';
@@ -31,6 +31,8 @@ export interface Offer extends Pricing {
   /** Its department is `all` because the shop says so. */
   unisex: boolean;
   size: ShopSize;
+  /** The system of its bare numbers. */
+  sizeSystem?: string;
   secondHand: boolean;
   inStock: boolean;
   link: string;
@@ -39,39 +41,26 @@ export interface Offer extends Pricing {
 }
 
 const IN_STOCK =
-  /^(1|y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder|[1-9]\d*|ja|oui|s[ií]|auflager|lieferbar|verfügbar|enstock|disponib(i)?le|opvoorraad)$/;
+  /^(y|yes|true|instock|available|availablefororder|limitedavailability|lowstock|preorder|backorder|ja|oui|s[ií]|auflager|lieferbar|verfügbar|enstock|disponib(i)?le|opvoorraad)$/;
 const SOLD_OUT =
-  /^(0|n|no|false|outofstock|soldout|unavailable|notavailable|discontinued|archived|draft|hidden|staging|markassold|nein|non|nee|nichtauflager|nichtlieferbar|ausverkauft|(en)?rupturedestock|épuisé|agotado|esaurito|uitverkocht|nietopvoorraad)$/;
+  /^(n|no|false|outofstock|soldout|unavailable|notavailable|discontinued|archived|draft|hidden|staging|markassold|nein|non|nee|nichtauflager|nichtlieferbar|ausverkauft|(en)?rupturedestock|épuisé|agotado|esaurito|uitverkocht|nietopvoorraad)$/;
 const SECOND_HAND =
-  /\bused|refurbished|second.?hand|pre.?(owned|loved)|gebraucht|occasion|usad[oa]|usato|tweedehands/i;
+  /\bused|refurbished|second.?hand|pre.?(owned|loved)|gebraucht|occasion|usad[oa]|usato|tweedehands|gebruikt|like.?new|wie neu|comme neuf|seconde main|segunda mano/i;
+/** "Never used", "ungebraucht". */
+const UNUSED =
+  /\b(un|on|(never|not|nie|nicht|nunca|no|mai|non|nooit|niet)[ _-](been )?)(used|gebraucht|usad[oa]|usato|gebruikt)/gi;
 /** What a spreadsheet makes of a long number. Different ids then look the same. */
 const ROUNDED_ID = /^\d([.,]\d+)?E\+\d+$/i;
 
 /** Awin leaves the stock blank for shops that list only what they have. */
 function readStock(text = 'yes'): boolean | Skip {
-  const word = text.toLowerCase().replace(/^https?:\/\/schema\.org\/|\.0$|[\s_-]/g, '');
+  // A count goes below zero when a shop has oversold.
+  if (/^[-+]?\d+([.,]\d+)?$/.test(text)) return parseFloat(text) > 0;
+  const word = text.toLowerCase().replace(/^https?:\/\/schema\.org\/|[\s_-]/g, '');
   if (IN_STOCK.test(word)) return true;
   return SOLD_OUT.test(word)
     ? false
     : new Skip('the availability is not one such as in_stock or out_of_stock', text);
-}
-
-const LABELLED_SIZE =
-  /(?:\s[-–/|(]|,)?\s?(?<![\p{L}\d]|plus |one )(?:size|talla|taille|taglia|größe|grösse|gr\.|maat):?\s((?:[A-Z]{1,2} ?)?\d[\d.,/-]*[A-Z]{0,2}|[2-5]?X*[SML](?:[/-]X*[SML])?)\)?(?=$|\s[-–/|]\s|,\s)/iu;
-
-/** "Bootcut Jeans - Size 8" is "Bootcut Jeans" once its sizes are merged. Some feeds state the size nowhere else. */
-function splitSize(title: string, stated: string): { title: string; size: string } {
-  const labelled = LABELLED_SIZE.exec(title);
-  if (!labelled?.index) return { title: withoutSize(title, stated), size: stated };
-  return { title: title.replace(LABELLED_SIZE, ''), size: stated || labelled[1]! };
-}
-
-function withoutSize(title: string, size: string): string {
-  const bare = title.replace(/\)$/, '');
-  if (!size || !bare.toLowerCase().endsWith(size.toLowerCase())) return title;
-  const before = bare.slice(0, -size.length);
-  const label = /(\s[-–/|(]|,)\s?(size:?\s)?$|\ssize:?\s$/i.exec(before);
-  return label?.index ? before.slice(0, label.index) : title;
 }
 
 function variantKeys(
@@ -86,8 +75,7 @@ function variantKeys(
   // With no group, a title alone proves nothing: a second-hand shop has hundreds of "Blue shirt".
   const { sku, title, image } = offer;
   const colourway = offer.size.label ? `sized ${title}\n${look}\n${image}` : `sku ${sku}`;
-  const page = fields.page?.split(/[?#]/)[0];
-  return { colourway, group: `page ${page}\n${title}\n${fields.colour ? '' : image}` };
+  return { colourway, group: `page ${productPage(fields.page)}\n${title}\n${fields.colour ? '' : image}` };
 }
 
 const LETTER_SIZE = /^([2-5]?X*[SL]|M)$/i;
@@ -106,9 +94,10 @@ function garmentOf(
   return seemsWorn ? { category: 'top', kind: null, doubt: 'unnamed' } : named;
 }
 
-const sizes = new Remembered<ShopSize | null>();
-
-export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currency'>): Offer | Skip {
+export function readOffer(
+  fields: Fields,
+  feed: Pick<OpenFeed, 'base' | 'currency'> & { sizeSystem?: string },
+): Offer | Skip {
   const text = (value: string | undefined): string => (value ? cleanText(value) : '');
   const sku = text(fields.id);
   const { title, size: sizeText } = splitSize(text(fields.title), text(fields.size));
@@ -127,6 +116,7 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     // A number in a plain `category` column is the shop's own, not Google's.
     taxonomy: text(fields.taxonomy ?? fields.category?.replace(/^\d+\b/, '')),
     tags: text(fields.tags ?? fields.networkCategory),
+    isBritish: /GBP|£/i.test(`${fields.price} ${fields.currency ?? feed.currency}`),
   };
   if (isForChildren(wording, text(fields.ageGroup), text(fields.gender)))
     return new Skip(LEFT_OUT.children, title);
@@ -134,12 +124,10 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
   if (garment instanceof Skip) return garment;
   // Awin's own category is no evidence here: it files women's leggings under "Men's Clothing".
   const statements = [text(fields.gender), wording.productType, title, wording.taxonomy, text(fields.tags)];
-  const named = departmentOf(statements) ?? impliedDepartment(garment, title, fields.page);
+  const named = departmentOf(statements) ?? impliedDepartment(garment, title, productPage(fields.page));
   const department = named ?? 'all';
-  const sizing = { category: garment.category, department, system: text(fields.sizeSystem) };
-  const size = sizes.get(`${sizing.category} ${department} ${sizing.system}\n${sizeText}`, () =>
-    readShopSize(sizeText, sizing),
-  );
+  const sizeSystem = text(fields.sizeSystem) || feed.sizeSystem;
+  const size = readSize(sizeText, { category: garment.category, department, system: sizeSystem });
   if (!size) return new Skip(LEFT_OUT.children, `${title}, size ${sizeText}`);
   const pricing = readPricing(fields, feed.currency);
   if (pricing instanceof Skip) return pricing;
@@ -164,7 +152,8 @@ export function readOffer(fields: Fields, feed: Pick<OpenFeed, 'base' | 'currenc
     department,
     unisex: named === 'all',
     size,
-    secondHand: SECOND_HAND.test(fields.condition ?? ''),
+    sizeSystem,
+    secondHand: SECOND_HAND.test(fields.condition?.replace(UNUSED, '') ?? ''),
     inStock: stock && readStock(fields.forSale) !== false,
     link,
     image,

@@ -14,6 +14,9 @@ for (const [text, minor, currency, fallback] of [
   ['1.355,90 EUR', 135590, 'EUR'],
   ['1,299.00 USD', 129900, 'USD'],
   ['1 299,00 SEK', 129900, 'SEK'],
+  ['1,299 USD', 129900, 'USD'],
+  ['$1,450', 145000, 'USD', 'USD'],
+  ['£1,450', 145000, 'GBP'],
   ['3,500 JPY', 3500, 'JPY'],
   ['£12', 1200, 'GBP'],
   ['£12', 1200, 'GBP', 'USD'],
@@ -34,7 +37,8 @@ for (const [text, minor, currency, fallback] of [
 
 for (const [text, reason, fallback, stated] of [
   ['0.00 USD', /zero/],
-  ['1,299 USD', /two ways/],
+  ['19.990 USD', /two ways/],
+  ['1,299 EUR', /two ways/],
   ['1.299 EUR', /two ways/],
   ['1,299 KWD', /two ways/],
   ['12.00', /--currency/],
@@ -69,7 +73,7 @@ test('any amount, as any of these countries writes it, is read exactly', () => {
   );
 });
 
-test('one mark before three digits is never guessed in a currency with cents', () => {
+test('one mark before three digits is never guessed in euros', () => {
   fc.assert(
     fc.property(
       fc.integer({ min: 1000, max: 999_999 }),

@@ -31,6 +31,9 @@ const SIGNS = new Map(
   }).map(([sign, codes]) => [sign, codes.split(' ')]),
 );
 
+/** Where these are spent, a comma parts thousands. Elsewhere a program may have written three decimals. */
+const COMMA_GROUPED = new Set('USD CAD AUD NZD SGD HKD MXN GBP INR'.split(' '));
+
 const MAX_LENGTH = 40;
 const MAX_MINOR = 1e12;
 const PRICE = /^([^\d.,]*)(\d(?:[\d.,' ]*\d)?)(?:[.,][-–]+)?(\D*)$/;
@@ -69,7 +72,7 @@ function readAmount(digits: string, currency: string, text: string): number | Sk
   const { decimal, grouped } = readings(digits);
   if (decimal === undefined || grouped === undefined) return decimal ?? grouped ?? unreadable(text);
   // One mark before three digits: 3,500 yen has no decimals, and 12.500 dinars is how dinars are written.
-  if (minorDigits(currency) === 0) return grouped;
+  if (minorDigits(currency) === 0 || (digits.includes(',') && COMMA_GROUPED.has(currency))) return grouped;
   if (minorDigits(currency) === 3 && digits.includes('.')) return decimal;
   return new Skip('the price reads two ways; write it with two decimals', text);
 }
@@ -82,7 +85,8 @@ export const ZERO_PRICE = 'the price is zero';
  */
 export function readPrice(text: string, fallback?: string, stated?: string): Money | Skip {
   const match =
-    text.length <= MAX_LENGTH && PRICE.exec(text.normalize('NFKC').replaceAll('’', "'").toUpperCase());
+    Math.max(text.length, stated?.length ?? 0) <= MAX_LENGTH &&
+    PRICE.exec(text.normalize('NFKC').replaceAll('’', "'").toUpperCase());
   if (!match) return unreadable(text);
   const [, before, digits = '', after] = match;
   if (!/[1-9]/.test(digits)) return new Skip(ZERO_PRICE, text);
