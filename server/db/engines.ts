@@ -8,6 +8,7 @@ import type { Logger } from 'pino';
 import { messageOf } from '../errors.ts';
 import { lockFolder } from './lockFolder.ts';
 import { migrate } from './migrate.ts';
+import { serverVersions, versionFault } from './serverVersions.ts';
 import type { Db, Tables } from './tables.ts';
 
 /** How Kysely and pg-boss reach one database. */
@@ -98,6 +99,8 @@ export function connect({ dialect, release }: Engine): { db: Db; close(): Promis
 export async function openDatabase(engine: Engine): Promise<ReturnType<typeof connect>> {
   const { db, close } = connect(engine);
   try {
+    const fault = versionFault(await serverVersions(db));
+    if (fault) throw new Error(`${fault.cause}. ${fault.remedy}`);
     await migrate(db);
   } catch (error) {
     await close();

@@ -3,6 +3,7 @@ import { counted } from '../../catalogue/importing/describeReport.ts';
 import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import { FAILING_DAYS } from '../../catalogue/shops.ts';
 import type { Db } from '../../db/tables.ts';
+import { RECIPE } from '../../vision/recipe.ts';
 import { failed, ok, warning, type Verdict } from './Finding.ts';
 
 const RATES_FRESH_DAYS = 3;
@@ -22,13 +23,20 @@ export async function checkRates(db: Db): Promise<Verdict> {
   return (days > RATES_USABLE_DAYS ? failed : warning)(detail, remedy);
 }
 
-export async function checkShops(db: Db): Promise<Verdict> {
+export async function checkShops(db: Db, searchesOutside: boolean): Promise<Verdict> {
   const shops = await db
     .selectFrom('shop')
     .select(['name', 'error', 'failingSince'])
     .orderBy('name')
     .execute();
-  if (shops.length === 0) return failed('There are no shops', 'Add one: outfit shops add <feed> --name NAME');
+  if (shops.length === 0) {
+    return searchesOutside
+      ? ok('There are no shops, so every match comes from the outside search')
+      : failed(
+          'There are no shops',
+          'Add one with outfit shops add <feed> --name NAME, or set CHANNEL3_API_KEY.',
+        );
+  }
   const failing = shops.flatMap(({ name, error, failingSince }) =>
     error ? [{ name, error: error.split('\n')[0], days: daysSince(failingSince ?? new Date()) }] : [],
   );
@@ -46,23 +54,31 @@ export async function checkShops(db: Db): Promise<Verdict> {
 
 type Counts = Record<Category, Record<Tier, number>>;
 
-/** A product's colourways count as one, since a list shows only one of them. */
-async function countGroups(db: Db): Promise<Counts> {
-  const rows = await db
+/** A new scan searches only this release's recipe. A product's colourways count as one, since a list shows one of them. */
+async function countGroups(db: Db): Promise<{ counts: Counts; outdated: number }> {
+  const vectors = db.selectFrom('productVector').select('productId');
+  const current = vectors.where('version', '=', RECIPE.version);
+  const products = db
     .selectFrom('product')
-    .select(({ fn }) => ['category', 'tier', fn.count<number>('groupId').distinct().as('count')])
+    .select(({ fn }) => fn.count<number>('groupId').distinct().as('count'))
     .where('available', '=', true)
-    .where('id', 'in', db.selectFrom('productVector').select('productId'))
+    .where('foundFor', 'is', null);
+  const rows = await products
+    .select(['category', 'tier'])
+    .where('id', 'in', current)
     .groupBy(['category', 'tier'])
     .execute();
+  const { count: outdated } = await products
+    .where('id', 'in', vectors.except(current))
+    .executeTakeFirstOrThrow();
   const none = (): object => Object.fromEntries(TIERS.map((tier) => [tier, 0]));
   const counts = Object.fromEntries(CATEGORIES.map((category) => [category, none()])) as Counts;
   for (const { category, tier, count } of rows) counts[category][tier] = count;
-  return counts;
+  return { counts, outdated };
 }
 
-export async function checkProducts(db: Db): Promise<Verdict> {
-  const counts = await countGroups(db);
+export async function checkProducts(db: Db, searchesOutside: boolean): Promise<Verdict> {
+  const { counts, outdated } = await countGroups(db);
   const all = CATEGORIES.flatMap((category) =>
     TIERS.map((tier) => ({ category, tier, count: counts[category][tier] })),
   );
@@ -70,9 +86,19 @@ export async function checkProducts(db: Db): Promise<Verdict> {
   const thin = all
     .filter(({ count }) => count < LEAST_GROUPS)
     .map(({ category, tier }) => ({ category, tier }));
-  const data = { counts, thin };
-  if (total === 0)
-    return { ...failed('No product can be found', 'Add a shop, or let its import finish.'), data };
+  const data = { counts, thin, outdated };
+  if (outdated > 0) {
+    const detail = `A new scan can find ${counted(total, 'product')}. ${outdated} more were read only by another release's models`;
+    const remedy =
+      'Start a worker of this release, and wait until it logs Ready. It reads their pictures again.';
+    return { ...(total > 0 ? warning : failed)(detail, remedy), data };
+  }
+  if (total === 0) {
+    const verdict = searchesOutside
+      ? ok('The shops have no products, so each item is looked up outside')
+      : failed('No product can be found', 'Add a shop, or let its import finish.');
+    return { ...verdict, data };
+  }
 
   const row = (name: string, cells: readonly string[]): string =>
     (name.padEnd(10) + cells.map((cell) => cell.padStart(11)).join('')).trimEnd();

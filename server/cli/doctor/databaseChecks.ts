@@ -5,7 +5,9 @@ import { counted } from '../../catalogue/importing/describeReport.ts';
 import { connect, embeddedEngine, embeddedFolder, postgresEngine } from '../../db/engines.ts';
 import { FolderInUse } from '../../db/lockFolder.ts';
 import { STEPS } from '../../db/migrate.ts';
+import { serverVersions, versionFault } from '../../db/serverVersions.ts';
 import type { Db } from '../../db/tables.ts';
+import { messageOf } from '../../errors.ts';
 import { countScanWorkers } from '../../scans/queues.ts';
 import type { CommandContext } from '../CommandContext.ts';
 import { terminalLog } from '../logs.ts';
@@ -19,8 +21,18 @@ export interface DatabaseState {
   isCurrent?: boolean;
 }
 
-/** Filtered searches need the iterative scans that came with it. */
-const LEAST_PGVECTOR = '0.8';
+/** Node's codes for a certificate that no known authority signed, or that is for another name. */
+const UNTRUSTED = /SELF_SIGNED|UNABLE_TO_(GET_ISSUER|VERIFY)|ALTNAME_INVALID/;
+
+function unreached(error: unknown): Verdict {
+  if (!UNTRUSTED.test((error as NodeJS.ErrnoException).code ?? ''))
+    return failedWith('Check DATABASE_URL, and that this machine may reach that server.')(error);
+  return failed(
+    `The database's certificate is not trusted: ${messageOf(error)}. Unlike psql, this service checks it under sslmode=require too`,
+    "Download the provider's CA certificate, and end DATABASE_URL with ?sslmode=verify-full&sslrootcert=/path/to/ca.pem. " +
+      'If the certificate is for another host name, use sslmode=verify-ca and add &uselibpqcompat=true.',
+  );
+}
 
 async function hasTable(db: Db, name: string): Promise<boolean> {
   const { rows } = await sql<{ found: boolean }>`select to_regclass(${name}) is not null as found`.execute(
@@ -30,17 +42,9 @@ async function hasTable(db: Db, name: string): Promise<boolean> {
 }
 
 async function inspect(db: Db, name: string): Promise<DatabaseState> {
-  const { rows } = await sql<{ version: string }>`
-    select coalesce(installed_version, default_version) as version from pg_available_extensions where name = 'vector'
-  `.execute(db);
-  const pgvector = rows[0]?.version;
-  if (!pgvector || pgvector.localeCompare(LEAST_PGVECTOR, 'en', { numeric: true }) < 0) {
-    const detail = `${name} has ${pgvector ? `pgvector ${pgvector}` : 'no pgvector'}`;
-    return {
-      db,
-      verdict: failed(detail, `Install pgvector ${LEAST_PGVECTOR} or later on the database's server.`),
-    };
-  }
+  const versions = await serverVersions(db);
+  const fault = versionFault(versions);
+  if (fault) return { db, verdict: failed(fault.cause, fault.remedy) };
 
   const made = (await hasTable(db, 'kysely_migration'))
     ? (await sql<{ name: string }>`select name from kysely_migration`.execute(db)).rows
@@ -53,7 +57,9 @@ async function inspect(db: Db, name: string): Promise<DatabaseState> {
     return {
       db,
       isCurrent: true,
-      verdict: ok(`${name} answers, with pgvector ${pgvector}, and is up to date`),
+      verdict: ok(
+        `${name} answers, as version ${versions.postgres} with pgvector ${versions.pgvector}, and is up to date`,
+      ),
     };
   const remedy =
     'The next start of serve or worker runs them. Before an upgrade, take a backup and read the changelog.';
@@ -78,7 +84,7 @@ export async function checkDatabase(
     return await inspect(opened.adopt(connect(engine), (it) => it.close()).db, name);
   } catch (error) {
     if (error instanceof FolderInUse) throw error;
-    return { verdict: failedWith('Check DATABASE_URL, and that this machine may reach that server.')(error) };
+    return { verdict: unreached(error) };
   }
 }
 

@@ -1,15 +1,20 @@
 import assert from 'node:assert/strict';
+import { execFileSync } from 'node:child_process';
 import { generateKeyPairSync } from 'node:crypto';
+import { once } from 'node:events';
 import { existsSync } from 'node:fs';
 import { mkdir, writeFile } from 'node:fs/promises';
+import { createServer } from 'node:net';
 import { join } from 'node:path';
 import { after, test } from 'node:test';
+import { TLSSocket } from 'node:tls';
 import { sql } from 'kysely';
 import { CATEGORIES, TIERS } from '../../../core/taxonomy.ts';
 import { openTestApp } from '../../app/testing/openTestApp.ts';
 import { rowsHolding } from '../../app/testing/rowsHolding.ts';
 import { BUNDLED_RATES } from '../../catalogue/rates/currentRates.ts';
 import { shopIdOf } from '../../catalogue/shops.ts';
+import { startChannel3StandIn } from '../../demo/channel3StandIn.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
 import { countScanWorkers, SCAN_QUEUE } from '../../scans/queues.ts';
 import { drawnOutfit, eventually } from '../../scans/testing/scanning.ts';
@@ -77,6 +82,45 @@ function assertFinding(finding, status, detail) {
 test('a new installation fails for its worker, its shops and its products', async () => {
   const { ok, worker, shops, products } = await doctor();
   assert.deepEqual([ok, worker.status, shops.status, products.status], [false, 'failed', 'failed', 'failed']);
+});
+
+test('with a key for the outside search that works, having no shop is no failure', async (t) => {
+  const channel3 = await startChannel3StandIn();
+  t.after(() => channel3.close());
+  const statuses = async (overrides) => {
+    const found = await doctor({ ...channel3.settings, ...overrides });
+    return [found.channel3?.status, found.shops.status, found.products.status];
+  };
+  assert.deepEqual(await statuses({ CHANNEL3_API_KEY: '' }), [undefined, 'failed', 'failed']);
+  assert.equal(channel3.requests.length, 0);
+  assert.deepEqual(await statuses({}), ['ok', 'ok', 'ok']);
+  assert.deepEqual(await statuses({ CHANNEL3_API_KEY: 'mistyped' }), ['failed', 'failed', 'failed']);
+});
+
+test("products that only another release's recipe has read cannot be found", async () => {
+  const probe = { category: 'top', vector: new Float32Array(vision.recipe.dimensions).fill(0.01) };
+  await stockLookalikes(db, { ...vision.recipe, version: 'earlier' }, probe, [{ sku: 'old', price: 900 }]);
+  assertFinding((await doctor()).products, 'failed', /can find 0 products. 1 more/);
+  await db.deleteFrom('product').execute();
+});
+
+test('a database whose certificate has a private authority is told from one that is down', async (t) => {
+  const selfSigned = 'req -x509 -newkey rsa:2048 -nodes -subj /CN=localhost -keyout -'.split(' ');
+  const pem = execFileSync('openssl', selfSigned, { stdio: 'pipe' });
+  // PostgreSQL answers a client's first message with S, and then speaks TLS.
+  const server = createServer((socket) =>
+    socket.once('data', () => {
+      socket.write('S');
+      new TLSSocket(socket, { isServer: true, key: pem, cert: pem }).on('error', () => {});
+    }),
+  ).listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  t.after(() => server.close());
+  const { database } = await doctor({
+    DATABASE_URL: `postgres://outfit@127.0.0.1:${server.address().port}/a?sslmode=require`,
+  });
+  assertFinding(database, 'failed', /not trusted.*sslmode=require/);
+  assert.match(database.remedy, /sslrootcert=/);
 });
 
 test('a working service passes, with a real scan and a link, and no row changes', async () => {

@@ -6,13 +6,15 @@ import { productionSettings } from '../productionSettings.ts';
 import { checkProducts, checkRates, checkShops } from './catalogueChecks.ts';
 import { checkDatabase, checkWorker } from './databaseChecks.ts';
 import { failed, failedWith, ok, skipped, type Finding, type Verdict } from './Finding.ts';
-import { checkApple, checkClaude, checkPublicUrl, checkRevenueCat } from './outsideChecks.ts';
+import { checkApple, checkChannel3, checkClaude, checkPublicUrl, checkRevenueCat } from './outsideChecks.ts';
 import { checkLink, checkModels, checkPhoto } from './scanChecks.ts';
 
 export interface DoctorOptions {
   photo?: string;
   link?: string[];
 }
+
+type Check = [name: string, verdict: Verdict | Promise<Verdict>];
 
 function checkSettings({ environment }: CommandContext): Verdict {
   try {
@@ -57,9 +59,10 @@ export async function examine(
   const current = isCurrent ? db : undefined;
   const withTables = async (check: (db: Db) => Promise<Verdict>): Promise<Verdict> =>
     current ? check(current) : skipped('It needs the database, at this version');
-  const models = await checkModels(context);
+  const [models, outside] = await Promise.all([checkModels(context), checkChannel3(context)]);
+  const searchesOutside = outside?.status === 'ok';
 
-  const checks: [string, Verdict | Promise<Verdict>][] = [
+  const checks: Check[] = [
     ['settings', checkSettings(context)],
     ['database', database],
     ['photos', checkStore(context)],
@@ -70,9 +73,10 @@ export async function examine(
     ['apple', checkApple(context)],
     ['revenuecat', checkRevenueCat(context)],
     ['claude', checkClaude(context)],
-    ['shops', withTables(checkShops)],
-    ['products', withTables(checkProducts)],
-    ...link.map((text): [string, Promise<Verdict>] => ['link', checkLink(context, text)]),
+    ...(outside ? [['channel3', outside] satisfies Check] : []),
+    ['shops', withTables((tables) => checkShops(tables, searchesOutside))],
+    ['products', withTables((tables) => checkProducts(tables, searchesOutside))],
+    ...link.map((text): Check => ['link', checkLink(context, text)]),
   ];
   const findings = await Promise.all(
     checks.map(async ([check, verdict]) => ({

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import Anthropic from '@anthropic-ai/sdk';
 import { createApple } from '../../accounts/createApple.ts';
 import { createRevenueCat } from '../../billing/createRevenueCat.ts';
+import { tryKey } from '../../outside/channel3.ts';
 import { appleSettingsSchema, parseSettings, revenueCatSettingsSchema } from '../../settings.ts';
 import type { CommandContext } from '../CommandContext.ts';
 import { failed, failedWith, ok, skipped, warning, type Verdict } from './Finding.ts';
@@ -77,4 +78,15 @@ export async function checkClaude({ settings }: CommandContext): Promise<Verdict
       () => ok(`The key may use ${ANTHROPIC_MODEL}. Add --photo to try a scan, which also needs credit`),
       failedWith('Check ANTHROPIC_API_KEY and ANTHROPIC_MODEL.'),
     );
+}
+
+/** Null without a key, when nothing is sent. */
+export async function checkChannel3({ settings }: CommandContext): Promise<Verdict | null> {
+  if (!settings.CHANNEL3_API_KEY) return null;
+  if (settings.OUTFIT_OUTSIDE_DAILY_SEARCHES === 0)
+    return skipped('OUTFIT_OUTSIDE_DAILY_SEARCHES allows no search');
+  return tryKey(settings).then(
+    () => ok('Channel3 accepts the key, and answered one search'),
+    failedWith("Check CHANNEL3_API_KEY, the account's credit, and that this machine may reach Channel3."),
+  );
 }
