@@ -2,6 +2,7 @@
 # Not run by the project's checks, which have no Docker engine. Settings come from .env: see docs/deployment.md.
 x-outfit: &outfit
   build: .
+  # The server and the worker need the same settings, CHANNEL3_API_KEY included.
   env_file: .env
   environment:
     DATABASE_URL: postgres://outfit:${POSTGRES_PASSWORD:?set it in .env}@database/outfit

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { cp, mkdtemp, readFile, rm } from 'node:fs/promises';
+import { cp, mkdtemp, readdir, readFile, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { after, before, describe, test } from 'node:test';
@@ -88,5 +88,24 @@ describe('two servers and a worker on PostgreSQL', { skip: needsData }, () => {
     Object.assign(cluster.environment, { DATABASE_URL: restoredUrl, OUTFIT_HOME: backup });
     await cluster.start('serve', 'worker');
     assert.deepEqual(await everything(), original);
+  });
+
+  test('a restored scan whose photo was deleted between the two steps opens, with its matches', async () => {
+    const photos = join(cluster.environment.OUTFIT_HOME, 'photos');
+    const photo = await bytes(`/scans/${scan.id}/photo`);
+    for (const entry of await readdir(photos, { recursive: true, withFileTypes: true })) {
+      const path = join(entry.parentPath, entry.name);
+      if (entry.isFile() && photo.equals(await readFile(path))) await rm(path);
+    }
+
+    const { items } = await phone().json('GET', `/scans/${scan.id}`);
+    assert.ok(items.some(({ matches }) => matches.length > 0));
+    for (const reply of [
+      await phone().send('GET', `/scans/${scan.id}/photo`),
+      await phone().send('POST', `/scans/${scan.id}/items`, { point: { x: 0.5, y: 0.5 } }),
+    ]) {
+      assert.equal(reply.status, 404);
+      assert.match(await reply.text(), /photo is no longer stored/);
+    }
   });
 });

@@ -19,9 +19,9 @@ By using it you agree to these terms.</p>
 <ul>
   <li>We sell no products. You buy from the shop, on its terms.</li>
   <li>Software finds the matches and can be wrong. A match looks like the garment; it is not the same product.</li>
-  <li>Prices and stock come from the shops' own lists and can be out of date. A price marked ≈ is converted at a
+  <li>Prices and stock come from the shops' own lists or from a product search, and can be out of date. A price marked ≈ is converted at a
   daily rate. The shop's page has the price that you pay.</li>
-  <li>A shop may pay us a commission when you buy through a link. That plays no part in the order of the matches.</li>
+  <li>We may earn a commission when you buy through a link. That plays no part in the order of the matches.</li>
 </ul>
 
 <h2>Your photos</h2>
