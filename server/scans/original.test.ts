@@ -111,6 +111,12 @@ test('with nothing cheaper no wider budget is offered, and with no price nothing
   assert.ok(items[1].matches.every(({ saving }) => !saving));
 });
 
+test('a cheaper lookalike below the band is offered, although a dearer one is nearer to it', async () => {
+  const { read } = await scanned('price=89&priceCurrency=USD');
+  const [, { matches, nearestPrice }] = (await read('?min=60&max=150')).items;
+  assert.deepEqual([matches, nearestPrice?.amount], [[], 30]);
+});
+
 test('a doubtful piece claims no saving until the shopper says which it is', async () => {
   const { read, answer } = await scanned('name=Hanna&price=90&priceCurrency=USD');
   const claims = ({ original, items }) => [
@@ -189,4 +195,10 @@ test('a necklace that the detector has missed is never the dress under another n
   assert.deepEqual(await found('Coral Bead Necklace', dress), [dress]);
   assert.deepEqual(await found('Ribbed Leggings', dress), [dress]);
   assert.equal((await found('Coral Bead Necklace'))[0].category, 'jewellery');
+});
+
+test('a top that may lie under a coat does not rename the coat', async () => {
+  const coat = item('outerwear', 0.7);
+  const detector = alsoFinding(async () => [coat], named('Silk Cami'));
+  assert.deepEqual(await detector({ detectAs: async () => item('top', 0.7) }), [coat]);
 });

@@ -36,7 +36,7 @@ const isClothing = ({ category }: Pick<Sighting, 'category'>): boolean => CLOTHE
 /**
  * The page says that its product is in the picture, so it is looked for where the detector has missed it. That
  * search always gives a box, the whole picture at worst. Among clothes, such a box would only rename one of them,
- * so there it is trusted just for other clothes, and only if it found a place.
+ * so there it is trusted just for other clothes, if it found a place, and if that is no coat over the product.
  */
 export function alsoFinding(detector: Detector, original: StoredOriginal | null): Detector {
   if (typeof original?.garment !== 'object') return detector;
@@ -47,8 +47,10 @@ export function alsoFinding(detector: Detector, original: StoredOriginal | null)
     if (sightings.some((sighting) => sighting.category === category)) return sightings;
     if (showsClothes && !isClothing({ category })) return sightings;
     const piece = await view.detectAs(category);
-    if (showsClothes && areaOf(piece.box) === 1) return sightings;
-    return [piece, ...sightings.filter(({ box }) => !isSamePiece({ box }, { box: piece.box }))];
+    const renamed = sightings.filter(({ box }) => isSamePiece({ box }, { box: piece.box }));
+    const isCovered = renamed.some((sighting) => sighting.category === 'outerwear');
+    if (isCovered || (showsClothes && areaOf(piece.box) === 1)) return sightings;
+    return [piece, ...sightings.filter((sighting) => !renamed.includes(sighting))];
   };
 }
 
