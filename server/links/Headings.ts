@@ -25,8 +25,7 @@ export class Headings {
 
   constructor(markup: Markup) {
     const [shared = '', title = ''] = ['og:title', 'title'].map((name) => cleanText(markup.first(name)));
-    const parts = title.split(TITLE_BREAK);
-    const longestPart = parts.reduce((a, b) => (b.length > a.length ? b : a));
+    const longestPart = title.split(TITLE_BREAK).reduce((a, b) => (b.length > a.length ? b : a));
     const inTitle = (text: string): number => runsOf(text).intersection(runsOf(longestPart)).size;
     // A page may also have its logo, or help for screen readers, as an h1.
     const headings = markup
@@ -35,12 +34,15 @@ export class Headings {
       .sort((a, b) => inTitle(b) - inTitle(a));
     const [heading = longestPart] = headings;
 
-    // A site may sign its titles "Bigshop.com".
-    const siteNames = parts.flatMap((part) => (part === longestPart ? [] : part.replace(/(\.[a-z]+)+$/, '')));
+    const siteName = cleanText(markup.first('og:site_name'));
+    // The title names the site beside the heading: "Bigshop.com: Midi Skirt", or "Midi Skirt at Bigshop's store".
+    const mentions = (text: string): number => lettersOf(text).split(lettersOf(shared)).length;
     const isSite =
-      [...siteNames, cleanText(markup.first('og:site_name'))].map(lettersOf).includes(lettersOf(shared)) &&
-      heading.length > shared.length &&
-      inTitle(heading) > 0;
+      (siteName === shared || mentions(title) > mentions(heading)) &&
+      siteName !== heading &&
+      heading.length > 2 * shared.length &&
+      inTitle(heading) > 0 &&
+      !/product/i.test(markup.first('og:type'));
     this.previewedSite = (isSite && lettersOf(shared)) || null;
     this.main = (!this.previewedSite && shared) || headings[0] || (this.previewedSite ? longestPart : title);
 

@@ -9,6 +9,7 @@ interface Element {
   /** The item whose properties this element's children are. */
   scope: Thing;
   isLinked?: boolean;
+  isHidden?: boolean;
   /** Its text is not shown as the page's own and today's. */
   isAside?: boolean;
   /** Takes the element's text when it closes. */
@@ -18,8 +19,7 @@ interface Element {
 /** The picture on Instagram's embed page, which is larger than its preview and not cropped. */
 export const EMBEDDED = 'EmbeddedMediaImage';
 
-/** As in browsers. */
-const MAX_DEPTH = 512;
+const MAX_DEPTH = 1000;
 const MAX_VALUES = 5;
 const TEXT_LENGTH = 300;
 const STRUCK = /^(s|del|strike)$/;
@@ -29,7 +29,8 @@ const FORMER_STYLE =
   /sr-only|visually-?hidden|offscreen|screen-?reader|compare-?at|(old|was|former|original)[-_]*price|price[-_]*(old|was|former|original)/i;
 /** A price and no word, but for a currency's. A bare whole number could be a size. */
 const ONLY_A_PRICE =
-  /^(?!\d+$)(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})? ?\d[\d.,' ]{0,15}(?:\p{Sc}|[A-Z]{3}|\p{Ll}{2}\.?)?$/u;
+  /^(?!\d+$)(?:[A-Z]{0,3}\p{Sc}|[A-Z]{3})? ?\d[\d.,' ]{0,15}(?:\p{Sc}|[A-Z]{3}|\p{Ll}{2}\.?)? ?\*?$/u;
+const HIDDEN_STYLE = /(?<!overflow-|[xy]-|:)hidden(?!-)|d-none(?! d-)|display: ?none/;
 /** Their text is not shown on the page. */
 const UNSHOWN = /^(script|style|svg|template|noscript)$/;
 
@@ -58,8 +59,8 @@ export class Markup {
   /** Microdata properties that lie outside any item. */
   readonly loose: Thing = Object.create(null);
   readonly images: { alt: string; address: string }[] = [];
-  /** Texts that are shown crossed out beside the page's heading. */
-  readonly struck: string[] = [];
+  /** Texts that are crossed out beside the page's heading. */
+  readonly struck: { text: string; isHidden?: boolean }[] = [];
   /** Prices that are shown there, and not crossed out. */
   readonly plain: string[] = [];
   /** The text of the scripts that are not JSON-LD. */
@@ -130,6 +131,7 @@ export class Markup {
     const element: Element = {
       scope: outer,
       isLinked: name === 'a' || parent?.isLinked,
+      isHidden: parent?.isHidden || 'hidden' in attributes || HIDDEN_STYLE.test(style),
       isAside: parent?.isAside || isStruck || UNSHOWN.test(name) || FORMER_STYLE.test(style),
     };
     const takers: ((text: string) => void)[] = [];
@@ -145,7 +147,8 @@ export class Markup {
     if (name === 'h1' || (name === 'title' && !parent?.isAside))
       takers.push((text) => this.#note(name, text));
     if (/^h[1-3]$/.test(name) || (name === 'img' && element.isLinked)) this.#isBesideHeading = name === 'h1';
-    if (this.#isBesideHeading && isStruck) takers.push((text) => keep(this.struck, text));
+    if (this.#isBesideHeading && isStruck)
+      takers.push((text) => keep(this.struck, { text, isHidden: element.isHidden }));
     if (name === 'script') {
       const isJsonLd = /ld\+json/i.test(attributes.type ?? '');
       takers.push((text) => (isJsonLd ? keep(this.things, parseJsonLd(text)) : (this.scripts += text)));

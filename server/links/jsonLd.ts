@@ -6,7 +6,7 @@ const TRAILING_COMMA = /,(?= {0,4}[\]}])/g;
 /** Next.js cuts its data into several scripts, at any letter. */
 const SEAM = /"\]\);?self\.__next_f\.push\(\[1, ?"/g;
 /** Each time that JSON is put in a string, its quotes get twice their backslashes and one more. */
-const ITEM_START = /\{ ?(\\{7}|\\{3}|\\?)"@(?:context|type)\1"/g;
+const ITEM_START = /\{(?: |\\{1,4}[nt]){0,4}(\\{7}|\\{3}|\\?)"@(?:context|type|id)\1"/g;
 const TOKEN = /\\+"?|["{}]/g;
 
 /** An item whose `@graph` is the JSON, which may be one item or a list. `quoted` counts the strings around it. */

@@ -47,11 +47,20 @@ function pricesOf(offers: PageOffer[], pageCurrency: string): Money[] {
   return stated.flatMap(([amount, currency]) => money(amount, currency || pageCurrency));
 }
 
-/** Themes keep a crossed-out copy of today's price hidden, for a sale or a voucher. That one also shows plainly. */
+/**
+ * Themes keep a crossed-out copy of today's price ready for a sale or a voucher. So an amount is no former one if it
+ * also shows plainly, or if it is hidden and nothing lower shows.
+ */
 function formerAmounts({ struck, plain }: Markup, currency: string): Set<number> {
-  const amountsIn = (texts: string[]): Set<number> =>
-    new Set(texts.flatMap((text) => money(AMOUNT.exec(text)?.[0] ?? '', currency)).map(({ minor }) => minor));
-  return amountsIn(struck).difference(amountsIn(plain));
+  const amountIn = (text: string): number[] =>
+    money(AMOUNT.exec(text)?.[0] ?? '', currency).map(({ minor }) => minor);
+  const shown = plain.flatMap(amountIn);
+  const lowestShown = Math.min(...shown);
+  return new Set(
+    struck.flatMap(({ text, isHidden }) =>
+      amountIn(text).filter((amount) => !shown.includes(amount) && (!isHidden || lowestShown < amount)),
+    ),
+  );
 }
 
 /**

@@ -179,6 +179,16 @@ for (const [what, expected, body, link] of [
     8400,
     `${jsonLd(product(offer(84)))}<h1>Silk Slip Dress</h1><p>$<!-- -->84.00&nbsp;USD</p><s>$84.00 USD</s>`,
   ],
+  [
+    'with a hidden crossed-out copy',
+    8400,
+    `${jsonLd(product(offer(84)))}<p class="is-hidden"><s>$84</s></p>`,
+  ],
+  [
+    'that is crossed out in a part that a script will show',
+    null,
+    `${jsonLd(product(offer(120)))}<div hidden><s>$120</s><b>$84</b></div>`,
+  ],
   ['of most sizes, with one far dearer', 9500, jsonLd(product([offer(95), offer(310), offer(95)]))],
   ['of two far apart', null, jsonLd(product([offer(95), offer(310)]))],
   ['of two far apart, which Open Graph settles', 9500, jsonLd(product([offer(95), offer(310)])) + tagged(95)],
@@ -206,6 +216,7 @@ for (const [where, body] of [
   ['as an object', script(`window.state = {"seo":${SCRIPTED}};`)],
   ['in a string', flight(`7:T4a2,${SCRIPTED}`)],
   ['in a string in a string', flight(`7:${JSON.stringify(['$', 'script', { __html: SCRIPTED }])}`)],
+  ['with line breaks', flight(JSON.stringify(JSON.parse(SCRIPTED), null, 2))],
   ['cut in two', flight(SCRIPTED.slice(0, 30)) + flight(SCRIPTED.slice(30))],
   ['after a related one', flight(JSON.stringify(related)) + flight(SCRIPTED)],
   ['while the markup has only its reviews', jsonLd(product(null)) + flight(SCRIPTED)],
@@ -255,7 +266,7 @@ test("the page's breadcrumbs file a product that has no category", async () => {
 
 test("a marketplace's emblem is passed over for the picture that has the page's name", async () => {
   const head = `${meta('og:title', 'Brand')}${ogImage('/brand.jpg')}`;
-  const body = `<title>Brand.com: Silk Slip Dress, Red : Clothing</title><h1>Keyboard help</h1><h1>Silk Slip Dress</h1>`;
+  const body = `<title>Silk Slip Dress, Red at Brand Clothing store</title><h1>Keyboard help</h1><h1>Silk Slip Dress</h1>`;
   const { photo, product } = await read(page(head, `${body}<img alt="Silk Slip Dress" src="/dress.jpg">`));
   assert.deepEqual([photo.width, product.title, product.price], [WIDTHS.dress, 'Silk Slip Dress', null]);
   await assert.rejects(read(page(head, body)), { code: 'unreadable_url' });

@@ -1,4 +1,4 @@
-import { setTimeout as sleep } from 'node:timers/promises';
+import { setImmediate, setTimeout as sleep } from 'node:timers/promises';
 import { TextDecoder } from 'node:util';
 import { getEncoding } from 'encoding-sniffer';
 import { postOf } from '../../core/socialPost.ts';
@@ -53,6 +53,8 @@ async function readMarkup({ headers, body }: Fetched, isPost: boolean): Promise<
     const text = decoder.decode(next.value, { stream: true });
     markup.write(text);
     characters += text.length;
+    // A fast site's chunks are all there at once, and would be read with no turn for anyone else.
+    await setImmediate();
     if (!markup.inBody || !(markup.tags.has('og:image') || markup.tags.has(EMBEDDED))) continue;
     if (isPost) break;
     patience ??= sleep(PATIENCE_MS, null, { ref: false });
