@@ -101,6 +101,9 @@ export const newEntrySchema = z.object({
 });
 export type NewEntry = z.infer<typeof newEntrySchema>;
 
-/** GET /dismissals: how many products “Not for me” hides. DELETE /dismissals brings them all back. */
-export const dismissalsSchema = z.object({ count: z.number().int() });
+/** GET /dismissals: the products that “Not for me” hides. DELETE /dismissals brings them all back. */
+export const dismissalsSchema = z.object({
+  count: z.number().int(),
+  products: z.array(z.object({ id: idSchema, styleId: idSchema })).optional(),
+});
 export type Dismissals = z.infer<typeof dismissalsSchema>;
