@@ -20,7 +20,6 @@ const outfits = currencies.chain((currency) => {
   // Few prices and scores, so that ties and totals met to the cent are common.
   const candidate = fc
     .record({
-      id: fc.uuid(),
       euros: fc.constantFrom(5, 9.99, 10, 20, 20.01, 35, 60, 120),
       shop: currencies,
       score: fc.oneof(
@@ -40,37 +39,57 @@ const outfits = currencies.chain((currency) => {
     fixed: fc.option(candidate, { freq: 2, nil: undefined }).chain((one) => fc.constantFrom(one, undefined)),
     skipped: fc.constantFrom(false, false, false, true),
   });
+  const pieces = fc.uniqueArray(piece, { maxLength: 5, selector: ({ itemId }) => itemId });
   return fc.record({
     currency: fc.constant(currency),
-    pieces: fc.uniqueArray(piece, { maxLength: 5, selector: ({ itemId }) => itemId }),
+    pieces: fc.tuple(pieces, fc.boolean()).map(([some, share]) => withIds(some, share)),
     limit: fc.nat(250).map((euros) => Math.round(euros * rates.perEuro[currency])),
   });
 });
+
+/** With `share`, each two pieces want the same products, at one price and with scores of their own. */
+const withIds = (pieces, share) =>
+  pieces.map(({ candidates, fixed, ...piece }, at) => {
+    const owner = share ? at - (at % 2) : at;
+    return {
+      ...piece,
+      fixed: fixed && { ...fixed, id: `fixed ${at}` },
+      candidates: candidates.map((candidate, n) => {
+        const { displayPrice } = pieces[owner].candidates[n] ?? candidate;
+        return { ...candidate, id: `${owner}/${n}`, displayPrice };
+      }),
+    };
+  });
 
 const costOf = (set, currency) =>
   set.reduce((sum, { match }) => sum + toMinor(match.displayPrice.amount, currency), 0);
 const worthOf = (set) =>
   set.reduce((sum, { category, match }) => {
     const weight = ['bag', 'accessory', 'jewellery'].includes(category) ? 1 : 2;
-    return sum + weight * (10_000 + Math.round(match.score * 1e4));
+    const garment = ['top', 'bottom', 'dress', 'outerwear'].includes(category) ? 1e9 : 0;
+    return sum + garment + weight * (10_000 + Math.round(match.score * 1e4));
   }, 0);
 
 const everySet = (pieces) =>
-  pieces.reduce(
-    (sets, { category, candidates, fixed, skipped }) => {
-      if (skipped) return sets;
-      const allowed = fixed ? [fixed] : candidates.filter(({ similarity }) => similarity >= 0.45);
-      const grown = allowed.flatMap((match) => sets.map((set) => [...set, { category, match }]));
-      return fixed ? grown : [...sets, ...grown];
-    },
-    [[]],
-  );
+  pieces
+    .reduce(
+      (sets, { category, candidates, fixed, skipped }) => {
+        if (skipped) return sets;
+        const allowed = fixed ? [fixed] : candidates.filter(({ similarity }) => similarity >= 0.45);
+        const grown = allowed.flatMap((match) => sets.map((set) => [...set, { category, match }]));
+        return fixed ? grown : [...sets, ...grown];
+      },
+      [[]],
+    )
+    .filter((set) => new Set(set.map(({ match }) => match.id)).size === set.length);
 
-test('the look is the set that brute force finds, across currencies, fixed picks and skips', () => {
+test('the look is the set that brute force finds, across currencies, fixed picks, skips and rivals', () => {
   const property = fc.property(outfits, ({ pieces, currency, limit }) => {
     const look = planLooks(pieces, currency)(limit);
     const pieceOf = (itemId) => pieces.find((piece) => piece.itemId === itemId);
-    const picked = look.picks.map(({ itemId, match }) => ({ category: pieceOf(itemId).category, match }));
+    const picksOf = ({ picks }) =>
+      picks.map(({ itemId, match }) => ({ category: pieceOf(itemId).category, match }));
+    const picked = picksOf(look);
 
     const sets = everySet(pieces);
     const room = Math.max(toMinor(limit, currency), Math.min(...sets.map((set) => costOf(set, currency))));
@@ -80,6 +99,7 @@ test('the look is the set that brute force finds, across currencies, fixed picks
 
     assert.deepEqual([worthOf(picked), costOf(picked, currency)], [worthOf(best), costOf(best, currency)]);
     assert.equal(look.total, toMajor({ minor: costOf(picked, currency), currency }));
+    assert.equal(worthOf(picksOf(planLooks(pieces, currency)(null))), Math.max(...sets.map(worthOf)));
     assert.equal(look.picks.length + look.leftOut.length, pieces.length);
     for (const { itemId, match, fixed } of look.picks) {
       const piece = pieceOf(itemId);
@@ -125,6 +145,53 @@ test('every piece comes before a better one, and a total can be met to the cent'
   assert.deepEqual([idsOf(lookAt(100)), lookAt(60.3).total], [['plain', 'tote'], 60.3]);
   assert.deepEqual(idsOf(lookAt(null)), ['fine', 'tote']);
   assert.deepEqual(lookAt(60.299).leftOut, [{ itemId: 'bag', reason: 'over_limit', leastLimit: 60.3 }]);
+});
+
+test('a tight total buys the dress before a bag and a belt', () => {
+  const dress = { itemId: 'dress', category: 'dress', candidates: [product('slip', 50, 0.5)] };
+  const belt = { itemId: 'belt', category: 'accessory', candidates: [product('strap', 9, 0.9)] };
+  assert.deepEqual(idsOf(planLooks([dress, bag, belt], 'USD')(50)), ['slip']);
+});
+
+test('of two items that want one product, the one that loses less takes another', () => {
+  const top = (itemId, ...candidates) => ({ itemId, category: 'top', candidates });
+  const [both, spare] = [product('both', 10, 0.9), product('spare', 10, 0.8)];
+  for (const limit of [null, 20]) {
+    const ids = (...pieces) => idsOf(planLooks(pieces, 'USD')(limit));
+    assert.deepEqual(ids(top('a', both, spare), top('b', both, { ...spare, score: 0.5 })), ['spare', 'both']);
+    assert.deepEqual(ids(top('a', both, { ...spare, score: 0.5 }), top('b', both, spare)), ['both', 'spare']);
+    assert.deepEqual(ids(top('a', both, spare), { ...top('b'), fixed: both }), ['spare', 'both']);
+    assert.partialDeepStrictEqual(planLooks([top('a', both), top('b', both)], 'USD')(limit).leftOut, [
+      { reason: 'no_match', taken: true },
+    ]);
+  }
+});
+
+test('the look counts the sizes to check, and names the band where it keeps a piece out', () => {
+  const unsure = { ...bag, candidates: [{ ...bag.candidates[0], size: { fit: 'unknown', label: null } }] };
+  const nearestPrice = { amount: 120, currency: 'USD', approximate: false };
+  const look = planLooks([unsure, { ...shirt, candidates: [], nearestPrice }], 'USD')(500);
+  assert.equal(look.sizesToCheck, 1);
+  assert.deepEqual(look.leftOut, [{ itemId: 'shirt', reason: 'no_match', leastLimit: null, nearestPrice }]);
+});
+
+test('thinned to size, a look still has every garment that fits, none twice, and the very best with money to spare', () => {
+  for (const isShared of [false, true]) {
+    const pieces = Array.from({ length: 24 }, (_, item) => ({
+      itemId: String(item),
+      category: 'top',
+      candidates: Array.from({ length: 200 }, (_, n) =>
+        product(isShared ? `${n}` : `${item}/${n}`, 10 + n, 0.5 + n / 500 + item / 10_000),
+      ),
+    }));
+    const lookAt = planLooks(pieces, 'USD');
+    const least = isShared ? 24 * 10 + (23 * 24) / 2 : 24 * 10;
+    for (const limit of [least, 2000, 9000]) {
+      const look = lookAt(limit);
+      assert.equal(new Set(idsOf(look)).size, 24);
+      assert.ok(look.total <= limit && look.total >= 0.95 * Math.min(limit, lookAt(null).total));
+    }
+  }
 });
 
 test('a total of 0 buys nothing, and says what each piece would need', () => {

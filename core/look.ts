@@ -1,11 +1,20 @@
 // The best set of products for one total. The server, the command line and the offline phone share this rule.
 import type { LeftOut } from './api/look.ts';
+import type { Match } from './api/products.ts';
+import { bestSets, fills, optionIn, rivalGroups, type Option, type OptionSet } from './bestSets.ts';
 import { toMajor, toMinor, type DisplayPrice } from './money.ts';
 import type { Category } from './taxonomy.ts';
 
 /** Under this a card says "Loosely similar", and only the shopper can pick it. */
 const LOOSE_SIMILARITY = 0.45;
 
+/** For all the items together. Past it, each item's options are thinned to an equal share. */
+const MAX_OPTIONS = 480;
+export const optionsEach = (items: number): number => Math.floor(MAX_OPTIONS / items);
+
+const GARMENTS: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
+/** More than all the scores of a look can add up to, so that one more garment always wins. */
+const GARMENT_WORTH = 1e6;
 const EXTRAS: readonly Category[] = ['bag', 'accessory', 'jewellery'];
 const weightOf = (category: Category): number => (EXTRAS.includes(category) ? 1 : 2);
 
@@ -14,6 +23,7 @@ export interface Candidate {
   score: number;
   similarity: number;
   displayPrice: DisplayPrice;
+  size?: Match['size'];
 }
 
 /** An item of the outfit, and what could stand in for it. Every price is in the look's currency. */
@@ -43,8 +53,11 @@ export interface Look<T> {
 export const isLoose = ({ similarity }: Pick<Candidate, 'similarity'>): boolean =>
   similarity < LOOSE_SIMILARITY;
 
-/** An item's best product at every price, cheapest first. No other can be in a best set. */
-export function frontier<T extends Candidate>(candidates: readonly T[]): T[] {
+/**
+ * An item's best close product at every price, cheapest first. No other can be in a best set, unless `rivals` other
+ * items may take some: then it also has each product that no more than that many beat.
+ */
+export function frontier<T extends Candidate>(candidates: readonly T[], rivals = 0): T[] {
   const cheapestFirst = candidates
     .filter((candidate) => !isLoose(candidate))
     .sort(
@@ -55,102 +68,103 @@ export function frontier<T extends Candidate>(candidates: readonly T[]): T[] {
         (a.id < b.id ? -1 : 1),
     );
   const kept: T[] = [];
-  for (const candidate of cheapestFirst)
-    if (candidate.score > (kept.at(-1)?.score ?? -1)) kept.push(candidate);
+  const bestScores: number[] = [];
+  for (const candidate of cheapestFirst) {
+    if (candidate.score <= (bestScores[rivals] ?? -1) || candidate.id === kept.at(-1)?.id) continue;
+    kept.push(candidate);
+    const place = bestScores.findIndex((score) => score < candidate.score);
+    bestScores.splice(place < 0 ? bestScores.length : place, 0, candidate.score);
+  }
   return kept;
 }
 
-/** A set of picks, as its last pick and the set before that. Costs and worths are whole, so sums are exact. */
-interface Basket<T> {
-  cost: number;
-  worth: number;
-  last?: { itemId: string; match: T; before: Basket<T> };
+/** `count` of a frontier, evenly spread from the cheapest to the best, and one more at each end for each rival. */
+export function thinned<T extends Candidate>(options: T[], count: number, rivals = 0): T[] {
+  if (options.length <= count + 2 * rivals) return options;
+  const bestFirst = [...options].sort((a, b) => b.score - a.score);
+  const kept = new Set([...options.slice(0, rivals + 1), ...bestFirst.slice(0, rivals + 1)]);
+  for (let step = 1; step < count - 1; step++)
+    kept.add(options[Math.floor((step * options.length) / (count - 1))]!);
+  return options.filter((option) => kept.has(option));
 }
 
-/** Merges `rivals` with each of `baskets` plus one pick, and drops any set that one as cheap equals or beats. */
-function withPick<T extends Candidate>(
-  rivals: readonly Basket<T>[],
-  baskets: readonly Basket<T>[],
-  { itemId, category }: Piece<T>,
-  match: T,
-): Basket<T>[] {
-  const price = toMinor(match.displayPrice.amount, match.displayPrice.currency);
-  const gain = weightOf(category) * Math.round((1 + match.score) * 1e4);
-  const merged: Basket<T>[] = [];
-  let [next, best] = [0, -1];
-  const keep = (basket: Basket<T>): void => {
-    if (basket.worth <= best) return;
-    if (merged[merged.length - 1]?.cost === basket.cost) merged.pop();
-    merged.push(basket);
-    best = basket.worth;
-  };
-  for (const before of baskets) {
-    const cost = before.cost + price;
-    const worth = before.worth + gain;
-    while (next < rivals.length && rivals[next]!.cost <= cost) keep(rivals[next++]!);
-    if (worth > best) keep({ cost, worth, last: { itemId, match, before } });
-  }
-  rivals.slice(next).forEach(keep);
-  return merged;
+type Priced<T> = Option & { match: T };
+
+const minorOf = ({ displayPrice }: Candidate): number => toMinor(displayPrice.amount, displayPrice.currency);
+const worthOf = (category: Category, { score }: Candidate): number =>
+  (GARMENTS.includes(category) ? GARMENT_WORTH : 0) + weightOf(category) * Math.round((1 + score) * 1e4);
+
+/** Without a limit nothing counts as a cost. That leaves one set at each step, which is quick enough for a moving slider. */
+function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boolean): OptionSet<Priced<T>>[] {
+  const fixedIds = new Set(pieces.map(({ fixed, skipped }) => !skipped && fixed?.id));
+  const free = pieces.map(({ candidates, fixed, skipped }) =>
+    fixed || skipped ? [] : candidates.filter((one) => !fixedIds.has(one.id) && !isLoose(one)),
+  );
+  const groups = rivalGroups(free.map((candidates) => candidates.map(({ id }) => id)));
+
+  const slots = pieces.map(({ category, fixed, skipped }, place) => {
+    const rivals = groups.find((group) => group.includes(place))!.length - 1;
+    const isRequired = fixed !== undefined && !skipped;
+    const matches = isRequired
+      ? [fixed]
+      : thinned(frontier(free[place]!, rivals), optionsEach(pieces.length), rivals);
+    const options = matches.map((match) => ({
+      match,
+      productId: match.id,
+      cost: hasLimit ? minorOf(match) : 0,
+      worth: worthOf(category, match),
+    }));
+    return { options, isRequired };
+  });
+  return bestSets(slots, groups);
 }
 
-function pickIn<T>(basket: Basket<T>, itemId: string): T | undefined {
-  let { last } = basket;
-  while (last && last.itemId !== itemId) last = last.before.last;
-  return last?.match;
-}
-
-/**
- * The best set at every total, cheapest first (Nemhauser and Ullmann's method). A set that a cheaper one beats
- * cannot grow into a best one, so it is dropped after each piece.
- */
-function bestBaskets<T extends Candidate>(pieces: readonly Piece<T>[]): Basket<T>[] {
-  let baskets: Basket<T>[] = [{ cost: 0, worth: 0 }];
-  // In one order for every caller, so that all break a tie alike.
-  for (const piece of [...pieces].sort((a, b) => (a.itemId < b.itemId ? -1 : 1))) {
-    if (piece.skipped) continue;
-    const before = baskets;
-    baskets = piece.fixed
-      ? withPick([], before, piece, piece.fixed)
-      : frontier(piece.candidates).reduce((rivals, match) => withPick(rivals, before, piece, match), before);
-  }
-  return baskets;
+function whyLeftOut(
+  { itemId, skipped, candidates, nearestPrice }: Piece<Candidate>,
+  leastLimit: number | null,
+): LeftOut {
+  if (skipped) return { itemId, reason: 'skipped', leastLimit: null };
+  if (leastLimit !== null) return { itemId, reason: 'over_limit', leastLimit };
+  const cause = candidates.every(isLoose) ? nearestPrice && { nearestPrice } : { taken: true };
+  return { itemId, reason: 'no_match', leastLimit, ...cause };
 }
 
 /**
- * Solves every total at once, and answers with the function that reads off the look for one: at most one product
- * an item, within the limit, with the greatest sum of weight × (1 + score). Of two as good, the cheaper wins.
+ * Answers with the function that gives the look for a total: at most one product an item and none twice, with as
+ * many garments as fit, and then the greatest sum of weight × (1 + score). Of two as good, the cheaper wins. The
+ * first total that is asked for solves them all.
  */
 export function planLooks<T extends Candidate>(
   pieces: readonly Piece<T>[],
   currency: string,
 ): (limit: number | null) => Look<T> {
-  const baskets = bestBaskets(pieces);
-  const priceOf = ({ cost }: Basket<T>): number => toMajor({ minor: cost, currency });
+  // In one order for every caller, so that all break a tie alike.
+  const sorted = [...pieces].sort((a, b) => (a.itemId < b.itemId ? -1 : 1));
+  const priceOf = ({ cost }: OptionSet<unknown>): number => toMajor({ minor: cost, currency });
+  let everyTotal: OptionSet<Priced<T>>[] | undefined;
 
   return (limit) => {
-    const dearer = baskets.filter((basket, at) => at > 0 && priceOf(basket) > (limit ?? Infinity));
-    const best = baskets[baskets.length - dearer.length - 1]!;
-    const look: Look<T> = {
-      total: priceOf(best),
-      currency,
-      approximate: false,
-      limit,
-      picks: [],
-      leftOut: [],
-    };
-    for (const { itemId, fixed, skipped } of pieces) {
-      const match = pickIn(best, itemId);
-      if (match) {
-        look.picks.push({ itemId, match, fixed: match === fixed });
-        look.approximate ||= match.displayPrice.approximate;
-      } else {
-        const next = skipped ? undefined : dearer.find((basket) => pickIn(basket, itemId));
-        const reason = skipped ? 'skipped' : next ? 'over_limit' : 'no_match';
-        look.leftOut.push({ itemId, reason, leastLimit: next ? priceOf(next) : null });
-      }
+    const sets = limit === null ? solve(sorted, false) : (everyTotal ??= solve(sorted, true));
+    const dearer = sets.filter((set, at) => at > 0 && priceOf(set) > (limit ?? Infinity));
+    const best = sets[sets.length - dearer.length - 1]!;
+    const picks: Look<T>['picks'] = [];
+    const leftOut: LeftOut[] = [];
+    for (const piece of pieces) {
+      const slot = sorted.indexOf(piece);
+      const match = optionIn(best, slot)?.match;
+      const next = match ? undefined : dearer.find((set) => fills(set, slot));
+      if (match) picks.push({ itemId: piece.itemId, match, fixed: match === piece.fixed });
+      else leftOut.push(whyLeftOut(piece, next ? priceOf(next) : null));
     }
-    return look;
+    return {
+      total: toMajor({ minor: picks.reduce((sum, { match }) => sum + minorOf(match), 0), currency }),
+      currency,
+      approximate: picks.some(({ match }) => match.displayPrice.approximate),
+      limit,
+      picks,
+      leftOut,
+      sizesToCheck: picks.filter(({ match }) => match.size?.fit === 'unknown').length,
+    };
   };
 }
 
@@ -160,13 +174,19 @@ export const priceOfLook = ({ total, currency, approximate }: Look<unknown>): Di
   approximate,
 });
 
-/** "Black jacket and blue jeans": the first two pieces, with clothes before extras. */
-export function nameOfLook(
-  items: readonly { category: Category; description: string }[],
-): string | undefined {
-  const main = [2, 1].flatMap((weight) => items.filter(({ category }) => weightOf(category) === weight));
-  const [first, second] = new Set(main.map(({ description }) => description));
-  if (!first) return undefined;
-  const rest = second ? ` and ${second.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase())}` : '';
-  return first.charAt(0).toUpperCase() + first.slice(1) + rest;
+type Named = { category: Category; description: string };
+
+/** Each different description, with clothes before extras, as it reads inside a sentence. */
+export const mainPieces = (items: readonly Named[]): string[] => [
+  ...new Set(
+    [2, 1]
+      .flatMap((weight) => items.filter(({ category }) => weightOf(category) === weight))
+      .map(({ description }) => description.replace(/^\p{Lu}(?=\p{Ll})/u, (letter) => letter.toLowerCase())),
+  ),
+];
+
+/** "Black jacket and blue jeans". */
+export function nameOfLook(items: readonly Named[]): string | undefined {
+  const name = mainPieces(items).slice(0, 2).join(' and ');
+  return name ? name.charAt(0).toUpperCase() + name.slice(1) : undefined;
 }

@@ -1,4 +1,5 @@
 // What a card, a shared look and the command line say of a product.
+import type { LostReason } from './api/look.ts';
 import type { Match } from './api/products.ts';
 import type { Filter } from './api/scans.ts';
 import { countryName } from './countries.ts';
@@ -33,14 +34,24 @@ export function priceBeforeSale({
   return { ...displayPrice, amount: (displayPrice.amount * regularPrice) / price, approximate: false };
 }
 
+const REASONS: Record<LostReason, string> = {
+  gone: 'no longer available',
+  hidden: 'hidden by “Not for me”',
+  department: 'in another department',
+  size: 'not in stock in your size',
+  unknown_size: 'not sure to come in your size',
+  country: 'not shipped to your country',
+  second_hand: 'second-hand',
+  other: 'ruled out by your settings',
+};
+
+/** Why a fixed pick cannot be bought, to follow "is". */
+export const lostText = (reason: LostReason = 'gone'): string => REASONS[reason];
+
 /** Names each of the shopper's filters that hides an item's match. Empty if none does. */
 export function hiddenText(by: readonly Filter[] = [], country?: string | null): string {
-  const reasons: Record<Filter, string> = {
-    size: 'not in stock in your size',
-    country: `not shipped to your country (${countryName(country ?? '')})`,
-    second_hand: 'second-hand',
-  };
-  return by.length > 0
-    ? `There is a match, but it is ${by.map((filter) => reasons[filter]).join(', and ')}.`
-    : '';
+  const reasons = by.map(
+    (filter) => REASONS[filter] + (filter === 'country' ? ` (${countryName(country ?? '')})` : ''),
+  );
+  return by.length > 0 ? `There is a match, but it is ${reasons.join(', and ')}.` : '';
 }

@@ -24,6 +24,11 @@ export class Turns {
     this.#common = pLimit(limits.atOnce);
   }
 
+  /** Whether a task of this user runs or waits. */
+  has(userId: string): boolean {
+    return this.#own.has(userId);
+  }
+
   /** `signal` ends the wait at once. A task that has begun keeps its turn until it ends. */
   async take<T>(userId: string | undefined, task: () => Promise<T>, signal?: AbortSignal): Promise<T> {
     const { promise, resolve, reject } = Promise.withResolvers<T>();

@@ -70,6 +70,13 @@ export const newSignalSchema = z.object({
 });
 export type NewSignal = z.infer<typeof newSignalSchema>;
 
+/** GET /dismissals: the products that “Not for me” hides, each with its other colours. DELETE brings them all back. */
+export const dismissalsSchema = z.object({
+  count: z.number().int(),
+  products: z.array(matchSchema.pick({ id: true, styleId: true })),
+});
+export type Dismissals = z.infer<typeof dismissalsSchema>;
+
 /** GET /products/:id/similar, in the profile's terms, and GET /scans/:id/items/:itemId/similar/:productId, in the scan's. */
 export const similarSchema = z.object({
   matches: z.array(matchSchema),

@@ -18,7 +18,17 @@ export async function loadShopper({ db }: Pick<Services, 'db'>, userId: string):
   const hidden = own.select('productId').distinct().where('event', '=', sql.lit('dismiss'));
   const { budgetMin, budgetMax, currency, ...shopper } = await db
     .selectFrom('account')
-    .select(['style', 'department', 'budgetMin', 'budgetMax', 'currency', 'sizes', 'country', 'newOnly'])
+    .select([
+      'style',
+      'department',
+      'budgetMin',
+      'budgetMax',
+      'currency',
+      'sizes',
+      'knownSizeOnly',
+      'country',
+      'newOnly',
+    ])
     .select([jsonArrayFrom(recent).as('signals'), sql<string[]>`to_json(array${hidden})`.as('dismissed')])
     .where('id', '=', userId)
     .executeTakeFirstOrThrow(accountDeleted);

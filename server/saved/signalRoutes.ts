@@ -1,9 +1,8 @@
 import { idParamsSchema } from '../../core/api/common.ts';
-import { newSignalSchema } from '../../core/api/products.ts';
-import { dismissalsSchema } from '../../core/api/saved.ts';
+import { dismissalsSchema, newSignalSchema } from '../../core/api/products.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import type { Services } from '../services.ts';
-import { countDismissals, logSignal, removeDismissals, removeSignal } from './signals.ts';
+import { listDismissals, logSignal, removeDismissals, removeSignal } from './signals.ts';
 
 export function signalRoutes(app: App, services: Pick<Services, 'db' | 'now'>): void {
   const { db } = services;
@@ -31,8 +30,8 @@ export function signalRoutes(app: App, services: Pick<Services, 'db' | 'now'>): 
 
   app.get(
     '/dismissals',
-    { schema: { summary: 'Count the hidden products', response: { 200: dismissalsSchema } } },
-    ({ userId }) => countDismissals(db, userId),
+    { schema: { summary: 'List the hidden products', response: { 200: dismissalsSchema } } },
+    ({ userId }) => listDismissals(db, userId),
   );
 
   app.delete(

@@ -122,10 +122,11 @@ test('hidden products stay hidden after Clear history, count for nothing else, a
   await signal(user, 'click', tops.mid);
   const scanId = await startScan(user);
   assertScores(await matchesOf(user, scanId), { mid: [0.5, 0.5] });
-  assert.deepEqual((await user.call('GET', '/dismissals')).body, { count: 2 });
+  const { count, products } = (await user.call('GET', '/dismissals')).body;
+  assert.deepEqual([count, new Set(products.map(({ styleId }) => styleId)).size], [2, 2]);
 
   assert.equal((await user.call('DELETE', '/dismissals')).status, 204);
   assert.equal((await matchesOf(user, scanId)).length, 3);
-  assert.deepEqual((await user.call('GET', '/dismissals')).body, { count: 0 });
+  assert.deepEqual((await user.call('GET', '/dismissals')).body, { count: 0, products: [] });
   assert.equal((await loadShopper(services, user.userId)).signals.length, 1);
 });

@@ -1,11 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { sql } from 'kysely';
-import type { NewSignal } from '../../core/api/products.ts';
-import type { Dismissals } from '../../core/api/saved.ts';
+import { sql, type SelectQueryBuilder } from 'kysely';
+import type { Dismissals, NewSignal } from '../../core/api/products.ts';
 import { MAX_DISMISSALS } from '../../core/limits.ts';
 import { SIGNAL_WINDOW } from '../../core/ranking.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
-import type { Db } from '../db/tables.ts';
+import type { Db, Tables } from '../db/tables.ts';
 import type { Services } from '../services.ts';
 import { limitReached } from './limits.ts';
 import { takeSnapshot } from './snapshots.ts';
@@ -16,13 +15,27 @@ export const SIGNALS_KEPT = SIGNAL_WINDOW + 100;
 /** Written out as in the partial index, which the planner cannot match to a parameter. */
 const DISMISS = sql.lit('dismiss' as const);
 
-export const countDismissals = (db: Db, userId: string): Promise<Dismissals> =>
-  db
-    .selectFrom('signal')
+const dismissals = (db: Db, userId: string): SelectQueryBuilder<Tables, 'signal', object> =>
+  db.selectFrom('signal').where('userId', '=', userId).where('event', '=', DISMISS);
+
+const countDismissals = (db: Db, userId: string): Promise<{ count: number }> =>
+  dismissals(db, userId)
     .select(({ fn }) => fn.count<number>('productId').distinct().as('count'))
-    .where('userId', '=', userId)
-    .where('event', '=', DISMISS)
     .executeTakeFirstOrThrow();
+
+/** A product that has left the catalogue is still counted, but has no group to hide. */
+export async function listDismissals(db: Db, userId: string): Promise<Dismissals> {
+  const rows = await dismissals(db, userId)
+    .leftJoin('product', 'product.id', 'signal.productId')
+    .select(['signal.productId as id', 'product.groupId as styleId'])
+    .distinct()
+    .orderBy('signal.productId')
+    .execute();
+  return {
+    count: rows.length,
+    products: rows.flatMap(({ id, styleId }) => (styleId ? { id, styleId } : [])),
+  };
+}
 
 export async function removeDismissals(db: Db, userId: string): Promise<void> {
   await db.deleteFrom('signal').where('userId', '=', userId).where('event', '=', DISMISS).execute();

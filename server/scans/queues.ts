@@ -2,6 +2,8 @@ import type { PgBoss, Queue } from 'pg-boss';
 
 export const SCAN_QUEUE = 'scan';
 export const POINTING_QUEUE = 'scan-pointing';
+/** For the changes of a shopper who has sent several at once. Each worker takes one of these at a time. */
+export const FURTHER_POINTING_QUEUE = 'scan-pointing-further';
 export const UPKEEP_QUEUE = 'scan-upkeep';
 
 /** A job's id is its attempt's. */
@@ -13,7 +15,7 @@ const MINUTE = 60;
 
 export const SCAN_QUEUES: Queue[] = [
   // A job is never run again: its deadline would have passed before pg-boss noticed a dead worker.
-  ...[SCAN_QUEUE, POINTING_QUEUE].map((name) => ({
+  ...[SCAN_QUEUE, POINTING_QUEUE, FURTHER_POINTING_QUEUE].map((name) => ({
     name,
     notify: true,
     retryLimit: 0,

@@ -1,6 +1,14 @@
-import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
-import { choicesSchema, newChoicesSchema } from '../../core/api/look.ts';
-import { photoQuerySchema, scanQuerySchema, scanSchema, scanSummarySchema } from '../../core/api/scans.ts';
+import { idParamsSchema, pageOf } from '../../core/api/common.ts';
+import { choiceChangeSchema, choicesSchema, newChoicesSchema } from '../../core/api/look.ts';
+import { similarParamsSchema } from '../../core/api/pointing.ts';
+import { similarSchema } from '../../core/api/products.ts';
+import {
+  photoQuerySchema,
+  scanListQuerySchema,
+  scanQuerySchema,
+  scanSchema,
+  scanSummarySchema,
+} from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import { inTurn } from '../http/inTurn.ts';
@@ -13,13 +21,14 @@ import { clearHistory } from './clearHistory.ts';
 import { createScanIntake } from './intake/createScanIntake.ts';
 import { hangUpSignal } from '../http/hangUpSignal.ts';
 import { newScanRoute } from './intake/newScanRoute.ts';
+import { originalRoutes } from './originalRoutes.ts';
 import { pointingRoutes } from './pointing/pointingRoutes.ts';
-import { readScan } from './reading/readScan.ts';
+import { readScan, readSimilar } from './reading/readScan.ts';
 import { retryScan } from './intake/retryScan.ts';
 import { cancelScan, failOverdueScans, isScan } from './scanState.ts';
-import { noSuchScan, scanSummary, SUMMARY_COLUMNS, toSummary } from './scanSummary.ts';
+import { noSuchScan, scanSummaries, scanSummary, SUMMARY_COLUMNS, toSummary } from './scanSummary.ts';
 import { waitForChange } from './reading/waitForChange.ts';
-import { storeChoices } from './storeChoices.ts';
+import { changeChoices, replaceChoices } from './storeChoices.ts';
 
 const THUMB_EDGE = 400;
 const SWEEP_MS = 1000;
@@ -61,18 +70,48 @@ function resultRoute(app: App, services: Services): void {
     },
   );
 
+  app.get(
+    '/scans/:id/items/:itemId/similar/:productId',
+    {
+      schema: {
+        summary: "Products like one of an item's matches, in the scan's terms",
+        params: similarParamsSchema,
+        querystring: scanQuerySchema,
+        response: { 200: similarSchema },
+      },
+    },
+    ({ userId, params: { id, ...asked }, query }, reply) =>
+      inTurn(reply, () => readSimilar(services, { userId, id }, query, asked)),
+  );
+}
+
+function choiceRoutes(app: App, services: Services): void {
+  app.patch(
+    '/scans/:id/choices',
+    {
+      schema: {
+        summary: "Change some of a scan's choices, and leave the others",
+        params: idParamsSchema,
+        body: choiceChangeSchema,
+        response: { 200: choicesSchema },
+      },
+    },
+    ({ userId, params: { id }, body }, reply) =>
+      inTurn(reply, () => changeChoices(services, { userId, id }, body)),
+  );
+
   app.put(
     '/scans/:id/choices',
     {
       schema: {
-        summary: "Remember a scan's budget, style, total, picks and skips",
+        summary: "Replace a scan's budget, style, total, picks and skips",
         params: idParamsSchema,
         body: newChoicesSchema,
         response: { 200: choicesSchema },
       },
     },
     ({ userId, params: { id }, body }, reply) =>
-      inTurn(reply, () => storeChoices(services, { userId, id }, body)),
+      inTurn(reply, () => replaceChoices(services, { userId, id }, body)),
   );
 }
 
@@ -83,11 +122,13 @@ function historyRoutes(app: App, services: Services): void {
     {
       schema: {
         summary: "The user's scans, newest first",
-        querystring: pageQuerySchema,
+        querystring: scanListQuerySchema,
         response: { 200: pageOf(scanSummarySchema) },
       },
     },
     async ({ userId, query }) => {
+      if (query.ids)
+        return { items: [...(await scanSummaries(db, userId, query.ids)).values()], nextCursor: null };
       const own = db
         .selectFrom('scan')
         .select(SUMMARY_COLUMNS)
@@ -133,8 +174,10 @@ export async function scanRoutes(app: App, services: Services, billing: Billing)
   // In a scope of its own, so that no other route takes multipart bodies.
   await app.register((scope: App) => newScanRoute(scope, createScanIntake(services, billing)));
   resultRoute(app, services);
+  choiceRoutes(app, services);
   historyRoutes(app, services);
   pointingRoutes(app, services, billing);
+  originalRoutes(app, services);
 
   const action = { params: idParamsSchema, response: { 200: scanSummarySchema } };
   app.post(

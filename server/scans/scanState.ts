@@ -10,10 +10,10 @@ import {
 } from 'kysely';
 import type { ScanFailure } from '../../core/api/scans.ts';
 import type { Db, Tables } from '../db/tables.ts';
-import type { Findings } from './worker/analysePhoto.ts';
+import type { Analysis, Findings, Interim } from './worker/analysePhoto.ts';
 import { withItem, type StoredOriginal } from './original.ts';
 import { packProbe } from './storedProbes.ts';
-import type { ScanTable, StoredItem } from './tables.ts';
+import type { ScanTable } from './tables.ts';
 
 export interface ScanKey {
   userId: string;
@@ -53,9 +53,17 @@ export const claimScan = (db: Db, attempt: Attempt, startedAt: Date): Promise<Cl
     .returning(['userId', 'photoKey', 'photoWidth', 'photoHeight', 'deadline', 'original'])
     .executeTakeFirst();
 
-export async function showItems(db: Db, attempt: Attempt, items: StoredItem[]): Promise<void> {
+const packed = (probes: Analysis['probes']): string =>
+  JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe)));
+
+/** With probes, the items have matches while the scan goes on. */
+export async function showItems(
+  db: Db,
+  attempt: Attempt,
+  { items, version, probes }: Interim,
+): Promise<void> {
   await change(db, heldBy(attempt))
-    .set({ items: JSON.stringify(items) })
+    .set({ items: JSON.stringify(items), recipeVersion: version, probes: probes && packed(probes) })
     .execute();
 }
 
@@ -65,23 +73,26 @@ export async function finishScan(
   { items, version, probes, people }: Findings,
   original?: StoredOriginal | null,
 ): Promise<void> {
-  const packed = probes.map((ofItem) => ofItem.map(packProbe));
   await change(db, heldBy(attempt))
     .set({
       status: 'done',
       items: JSON.stringify(items),
       recipeVersion: version,
-      probes: JSON.stringify(packed),
+      probes: packed(probes),
       people: JSON.stringify(people),
-      original: original ? JSON.stringify(withItem(original, items)) : undefined,
+      original: original ? JSON.stringify(withItem(original, items, people)) : undefined,
     })
     .execute();
 }
 
+const NO_ITEMS = { items: '[]', recipeVersion: null, probes: sql<string>`null` };
+
 async function fail(db: Db, which: Expression<SqlBool>, errorCode: ScanFailure): Promise<void> {
   await db
     .with('failed', () =>
-      change(db, which).set({ status: 'failed', errorCode, items: '[]' }).returning('attemptId'),
+      change(db, which)
+        .set({ status: 'failed', errorCode, ...NO_ITEMS })
+        .returning('attemptId'),
     )
     .updateTable('scanAttempt')
     .set({ counted: false })
@@ -104,5 +115,7 @@ export const timeOutScan = (db: Db, key: ScanKey, dueBy: Date): Promise<void> =>
   fail(db, sql`${isScan(key)} and deadline <= ${dueBy}`, 'timeout');
 
 export async function cancelScan(db: Db, key: ScanKey): Promise<void> {
-  await change(db, isScan(key)).set({ status: 'cancelled', items: '[]' }).execute();
+  await change(db, isScan(key))
+    .set({ status: 'cancelled', ...NO_ITEMS })
+    .execute();
 }

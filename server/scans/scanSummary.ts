@@ -1,8 +1,9 @@
 import type { Selectable } from 'kysely';
 import type { ScanSummary } from '../../core/api/scans.ts';
-import { nameOfLook } from '../../core/look.ts';
+import { mainPieces, nameOfLook } from '../../core/look.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
+import { listedItems, withWearers } from './outfits.ts';
 import type { ScanTable } from './tables.ts';
 
 export const SUMMARY_COLUMNS = [
@@ -16,24 +17,30 @@ export const SUMMARY_COLUMNS = [
   'photoHeight',
   'revision',
   'items',
+  'people',
+  'person',
   'choices',
 ] as const;
 
 type SummaryRow = Pick<Selectable<ScanTable>, (typeof SUMMARY_COLUMNS)[number]>;
 
-export const toSummary = (row: SummaryRow): ScanSummary => ({
-  id: row.id,
-  status: row.status,
-  errorCode: row.errorCode,
-  sourceType: row.sourceType,
-  sourceUrl: row.sourceUrl,
-  createdAt: row.createdAt.toISOString(),
-  photo: { width: row.photoWidth, height: row.photoHeight },
-  itemCount: row.items.length,
-  revision: row.revision,
-  name: nameOfLook(row.items),
-  choices: row.choices ?? undefined,
-});
+export function toSummary(row: SummaryRow): ScanSummary {
+  const items = listedItems(withWearers(row));
+  return {
+    id: row.id,
+    status: row.status,
+    errorCode: row.errorCode,
+    sourceType: row.sourceType,
+    sourceUrl: row.sourceUrl,
+    createdAt: row.createdAt.toISOString(),
+    photo: { width: row.photoWidth, height: row.photoHeight },
+    itemCount: items.length,
+    revision: row.revision,
+    name: nameOfLook(items),
+    nextPiece: mainPieces(items)[2],
+    choices: row.choices ?? undefined,
+  };
+}
 
 /** Another user's scan gets the same answer as one that never was. */
 export const noSuchScan = (): Refusal => new Refusal('not_found', 'There is no such scan.');

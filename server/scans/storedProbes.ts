@@ -1,3 +1,4 @@
+import type { ItemQuery } from '../catalogue/search/types.ts';
 import type { Probe } from '../vision/types.ts';
 import type { StoredProbe } from './tables.ts';
 
@@ -10,4 +11,9 @@ export const unpackProbe = ({ category, vector }: StoredProbe): Probe => ({
   category,
   // Copied, because a small Buffer shares its memory with others.
   vector: new Float32Array(new Uint8Array(Buffer.from(vector, 'base64')).buffer),
+});
+
+export const queryOf = (probes: readonly StoredProbe[], scanVersion: string): ItemQuery => ({
+  version: probes[0]?.version ?? scanVersion,
+  probes: probes.map(unpackProbe),
 });

@@ -7,12 +7,20 @@ import type { StoredOriginal } from './original.ts';
 
 export interface StoredItem extends Sighting {
   id: string;
+  /** Its wearer's place in the scan's `people`. Where that is not stored, it is whoever it lies on. */
+  person?: number;
+  /** Kept for Undo, and so that it is not found again unasked. */
+  removed?: boolean;
+  /** As it was before its last correction. */
+  before?: Sighting;
 }
 
 /** The vector is little-endian float32, in base64. */
 export interface StoredProbe {
   category: Category;
   vector: string;
+  /** Of the recipe that made it, where that is not the scan's: the item was changed during an upgrade. */
+  version?: string;
 }
 
 /** Read parsed and written as text, because the driver would send a list as an SQL array. */
@@ -41,11 +49,15 @@ export interface ScanTable {
   revision: Generated<number>;
   items: Json<StoredItem[]>;
   people: Json<Person[]>;
+  /** Whose outfit is listed, as a place in `people`. Null until the shopper changes something. */
+  person: number | null;
   recipeVersion: string | null;
-  /** Once the scan is done: each item's probes, in the order of `items`. */
+  /** Once the scan has a first guess or is done: each item's probes, in the order of `items`. */
   probes: Json<StoredProbe[][] | null>;
   original: ColumnType<StoredOriginal | null, string | null, string>;
   choices: Json<Choices | null>;
+  /** When each choice was made, in milliseconds since 1970, by its name or its item's id. */
+  choiceTimes: Json<Record<string, number>>;
 }
 
 /** The ledger behind the daily limit. It says nothing of the scan, so it can outlive a cleared history. */

@@ -3,14 +3,14 @@ import type { Match } from '../../../core/api/products.ts';
 import { displayPrice, toMajor, type DisplayPrice, type Rates } from '../../../core/money.ts';
 import { learnedPreference, scoreOf, type Rankable } from '../../../core/ranking.ts';
 import { TIERS } from '../../../core/taxonomy.ts';
+import type { Db } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import type { Recipe } from '../../vision/types.ts';
 import { productLink } from '../productLink.ts';
 import { productPictureUrl } from '../productPicture.ts';
-import { DRAWINGS } from '../shops.ts';
 import { CLOSEST, closestOnShelf, type Neighbour, type Shelf } from './closestOnShelf.ts';
 import { Halfvec } from './Halfvec.ts';
-import { offersOf, sizeFor } from './offersOf.ts';
+import { offersOf } from './offersOf.ts';
 import { priceBands } from './priceBands.ts';
 import { priceIn, suits } from './rules.ts';
 import { similarityOf } from './similarity.ts';
@@ -24,21 +24,28 @@ export interface Hit extends Neighbour, Rankable {
   displayPrice: DisplayPrice;
 }
 
-interface Catalogue {
+export interface Catalogue {
   recipe: Recipe;
   /** How the names of the recipe's partitions begin. */
   prefix: string;
   currencies: string[];
   hasGraph: boolean;
-  /** The ids of the demo's drawn products. */
-  drawings: ReadonlySet<string>;
 }
 
-/**
- * To the models a drawing looks like no photo, whatever it shows, so only its colour and kind count and even the right
- * one falls under the floor. It is credited with about what a lookalike's photo gets for its look.
- */
-const DRAWING_CREDIT = 0.16;
+/** Null if the recipe is not stored. */
+export async function openCatalogue(db: Db, version: string): Promise<Catalogue | null> {
+  const found = await db
+    .selectFrom('recipe')
+    .select([
+      'definition as recipe',
+      sql<string>`vectors_table(version)`.as('prefix'),
+      sql<string[]>`catalogue_currencies()`.as('currencies'),
+      sql<boolean>`keeps_graphs()`.as('hasGraph'),
+    ])
+    .where('version', '=', version)
+    .executeTakeFirst();
+  return found ?? null;
+}
 
 /**
  * The catalogue as one item sees it. Style fit and learned preference are the same for all products of a shelf, so
@@ -68,45 +75,33 @@ export class Search {
 
   /** Null if the item's recipe is not stored. */
   static async open(services: Searching, query: ItemQuery, rates: Rates): Promise<Search | null> {
-    const { db } = services;
-    const found = await db
-      .selectFrom('recipe')
-      .select([
-        'definition as recipe',
-        sql<string>`vectors_table(version)`.as('prefix'),
-        sql<string[]>`catalogue_currencies()`.as('currencies'),
-        sql<boolean>`keeps_graphs()`.as('hasGraph'),
-        sql<boolean>`exists (select from shop where id = ${DRAWINGS.id} and sample)`.as('hasDrawings'),
-      ])
-      .where('version', '=', query.version)
-      .executeTakeFirst();
-    if (!found) return null;
-    const drawn = found.hasDrawings
-      ? await db.selectFrom('product').select('id').where('shopId', '=', DRAWINGS.id).execute()
-      : [];
-    return new Search(services, { ...found, drawings: new Set(drawn.map(({ id }) => id)) }, query, rates);
+    const catalogue = await openCatalogue(services.db, query.version);
+    return catalogue && new Search(services, catalogue, query, rates);
   }
 
   /** A shelf's closest products above the floor. `hasMore` says that it may hold further ones. */
   async closest(shelf: Shelf, shopper: Shopper): Promise<{ hits: Hit[]; hasMore: boolean }> {
     const { recipe, currencies } = this.#catalogue;
     const bands = priceBands(shopper.budget, currencies, this.#rates);
-    const neighbours = this.#credited(await closestOnShelf(this.#services.db, shelf, shopper, bands));
+    const neighbours = await closestOnShelf(this.#services.db, shelf, shopper, bands);
     const alike = neighbours.filter(({ likeness }) => likeness >= recipe.calibration[shelf.category].floor);
     return { hits: this.#score(alike, shelf, shopper), hasMore: alike.length === CLOSEST };
   }
 
   /** Those of the given products that suit the shopper, at any price and however unlike the item. */
-  async among(productIds: readonly string[], shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
-    const { table, category, probe } = shelf;
-    const price = priceIn(sizeFor(shopper, category));
-    const { rows } = await sql<Neighbour>`
-      select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
-      from ${sql.id(table)}
-      where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
-      this.#services.db,
-    );
-    return this.#score(this.#credited(rows), shelf, shopper);
+  async among(productIds: readonly string[], shopper: Shopper): Promise<Hit[]> {
+    const onShelves = this.shelves.map(async (shelf) => {
+      const { table, category, probe } = shelf;
+      const price = priceIn(shopper, category);
+      const { rows } = await sql<Neighbour>`
+        select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
+        from ${sql.id(table)}
+        where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
+        this.#services.db,
+      );
+      return this.#score(rows, shelf, shopper);
+    });
+    return (await Promise.all(onShelves)).flat();
   }
 
   /** Leaves out a product whose price changed since it was found, so that no card is over the budget. */
@@ -135,14 +130,6 @@ export class Search {
         preference,
       };
     });
-  }
-
-  #credited(neighbours: readonly Neighbour[]): Neighbour[] {
-    return neighbours.map((found) =>
-      this.#catalogue.drawings.has(found.id)
-        ? { ...found, likeness: found.likeness + DRAWING_CREDIT }
-        : found,
-    );
   }
 
   #score(neighbours: readonly Neighbour[], { category, tier }: Shelf, shopper: Shopper): Hit[] {

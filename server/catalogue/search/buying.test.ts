@@ -4,8 +4,9 @@ import { randomUUID } from 'node:crypto';
 import { after, beforeEach, test } from 'node:test';
 import { openTestServices } from '../../testing/openTestServices.ts';
 import { findMatches } from './findMatches.ts';
-import { findOptions, matchesOf } from './findOptions.ts';
+import { findOptions } from './findOptions.ts';
 import { findSimilar } from './findSimilar.ts';
+import { Search } from './Search.ts';
 import { at, PROBE, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 import { addShop, inSizes, productWith, stockProducts } from './testing/stockProducts.ts';
 
@@ -118,16 +119,18 @@ test("a look's options reach cheap products far beyond the first twenty, and lea
   const dearerIsCloser = times(500, (n) => productWith(at(0.46 + n / 1000), { price: 1000 + n * 50 }));
   const outdone = productWith(at(0.5), { price: 20_000 });
   await stock([...dearerIsCloser, outdone, productWith(at(0.44), { price: 100 })]);
-  assert.deepEqual(ids(await findOptions(services, query, shopperWith(), RATES)), ids(dearerIsCloser));
+  assert.deepEqual(
+    ids(await findOptions(await Search.open(services, query, RATES), shopperWith())),
+    ids(dearerIsCloser),
+  );
 });
 
 test('a pick keeps its card over the budget and under the floor, until its size sells out', async () => {
   const pick = productWith(at(0.2), inSizes('top', { S: 8000, M: 9000 }));
   await stock([pick, productWith(at(0.9))]);
+  const [opened, shopper] = [await Search.open(services, query, RATES), shopperWith({ ...M, ...upTo(30) })];
   const prices = async () =>
-    (await matchesOf(services, query, [pick.id], shopperWith({ ...M, ...upTo(30) }), RATES)).map(
-      ({ price }) => price,
-    );
+    (await opened.cards(await opened.among([pick.id], shopper), shopper)).map(({ price }) => price);
   assert.deepEqual(await prices(), [90]);
   await change(pick, { sizes: JSON.stringify(pick.sizes.slice(0, 1)) });
   assert.deepEqual(await prices(), []);

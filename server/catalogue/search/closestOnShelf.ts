@@ -49,7 +49,7 @@ interface Terms {
 
 function termsOf({ table, category }: Shelf, shopper: Shopper, bands: readonly PriceBand[]): Terms {
   const size = sizeFor(shopper, category);
-  const price = priceIn(size);
+  const price = priceIn(shopper, category);
   const literals = bands.map(({ currency, low, high }) => `(${currency},${low},${high})`);
   return {
     columns: sql`product_id as id, group_id, currency, ${price} as price`,

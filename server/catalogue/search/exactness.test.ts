@@ -9,6 +9,7 @@ import { openTestServices } from '../../testing/openTestServices.ts';
 import { unit } from '../../vision/likeness/vectors.ts';
 import { findMatches } from './findMatches.ts';
 import { findOptions } from './findOptions.ts';
+import { Search } from './Search.ts';
 import { exactMatches } from './testing/exactMatches.ts';
 import { RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 import { addShop, inSizes, productWith, stockInBulk, stockProducts } from './testing/stockProducts.ts';
@@ -88,7 +89,7 @@ async function agreesWithOracle(seed) {
       const exact = exactMatches(catalogue, probes, shopper);
       assert.deepEqual(cards(found.matches), cards(exact.matches));
       assert.deepEqual(
-        cards(await findOptions(services, query, shopper, RATES)),
+        cards(await findOptions(await Search.open(services, query, RATES), shopper)),
         cards(frontier(exact.affordable)),
       );
 
@@ -141,7 +142,10 @@ test(
       const asked = [{ version: recipe.version, probes }, shopperWith(choices), RATES];
       const exact = exactMatches({ ...catalogue, products: dresses }, probes, shopperWith(choices));
       assert.deepEqual(cards((await findMatches(services, ...asked)).matches), cards(exact.matches));
-      assert.deepEqual(cards(await findOptions(services, ...asked)), cards(frontier(exact.affordable)));
+      assert.deepEqual(
+        cards(await findOptions(await Search.open(services, asked[0], RATES), asked[1])),
+        cards(frontier(exact.affordable)),
+      );
     }
 
     // Counters that are read in a transaction are its own.

@@ -1,18 +1,23 @@
+import type { LostReason } from '../../../core/api/look.ts';
 import { FILTERS } from '../../../core/api/products.ts';
 import { MAX_BUDGET } from '../../../core/budget.ts';
-import { toMajor, type DisplayPrice } from '../../../core/money.ts';
+import type { DisplayPrice } from '../../../core/money.ts';
 import { sizeFor } from './offersOf.ts';
+import { halfUnitOf } from './priceBands.ts';
 import type { Hit, Search } from './Search.ts';
 import type { Found, Shopper } from './types.ts';
 
 type Filter = (typeof FILTERS)[number];
 
-const LIFTED: Record<Filter, Partial<Shopper>> = {
-  size: { sizes: {} },
-  unknown_size: { knownSizeOnly: false },
+/** What undoes each rule that can hide a product. A size comes last, since lifting it lifts `unknown_size` too. */
+const LIFTED = {
+  hidden: { dismissed: [] },
+  department: { department: 'all' },
   country: { country: null },
   second_hand: { newOnly: false },
-};
+  unknown_size: { knownSizeOnly: false },
+  size: { sizes: {} },
+} satisfies Partial<Record<LostReason, Partial<Shopper>>>;
 
 async function everyShelf(search: Search, shopper: Shopper): Promise<Hit[]> {
   const shelves = await Promise.all(search.shelves.map((shelf) => search.closest(shelf, shopper)));
@@ -25,15 +30,16 @@ async function everyShelf(search: Search, shopper: Shopper): Promise<Hit[]> {
  */
 async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPrice | null> {
   const { min, max, currency } = shopper.budget;
+  const { ceiling = MAX_BUDGET } = shopper;
   const gapTo = ({ amount }: DisplayPrice): number => Math.max(min - amount, amount - max);
-  const halfUnit = toMajor({ minor: 1, currency }) / 2;
+  const halfUnit = halfUnitOf(shopper.budget);
   let nearest: DisplayPrice | null = null;
 
   for (let gap = MAX_BUDGET; gap > 0; gap = gapTo(nearest) - halfUnit) {
     const sides = [
       { min: min - gap, max: min - halfUnit, currency },
-      { min: max + halfUnit, max: max + gap, currency },
-    ].filter((side) => side.max > 0);
+      { min: max + halfUnit, max: Math.min(max + gap, ceiling), currency },
+    ].filter((side) => side.max > 0 && side.min <= side.max);
     const hits = await Promise.all(sides.map((budget) => everyShelf(search, { ...shopper, budget })));
     const [found] = hits
       .flat()
@@ -47,9 +53,10 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
 
 /** Lifts all of the shopper's filters, then puts back each one that still leaves a match. */
 async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[]> {
+  const isSized = search.shelves.some(({ category }) => sizeFor(shopper, category));
   const isSet: Record<Filter, unknown> = {
-    size: search.shelves.some(({ category }) => sizeFor(shopper, category)),
-    unknown_size: shopper.knownSizeOnly,
+    size: isSized,
+    unknown_size: isSized && shopper.knownSizeOnly,
     country: shopper.country,
     second_hand: shopper.newOnly,
   };
@@ -71,7 +78,21 @@ async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[
 export async function explainEmpty(search: Search, shopper: Shopper): Promise<Omit<Found, 'matches'>> {
   const [price, blamed] = await Promise.all([nearestPrice(search, shopper), filtersToBlame(search, shopper)]);
   // "Nothing close yet" would be untrue of a product that is both too dear and in another size.
-  const anyPrice = { ...shopper, budget: { ...shopper.budget, min: 0, max: MAX_BUDGET } };
+  const anyPrice = { ...shopper, budget: { ...shopper.budget, min: 0, max: shopper.ceiling ?? MAX_BUDGET } };
   const emptiedBy = price || blamed.length > 0 ? blamed : await filtersToBlame(search, anyPrice);
   return { nearestPrice: price, ...(emptiedBy.length > 0 && { emptiedBy }) };
+}
+
+/** What keeps a product that is on offer from this shopper. Rules are lifted one more at a time, until it shows. */
+export async function explainHidden(
+  search: Search,
+  productId: string,
+  shopper: Shopper,
+): Promise<LostReason> {
+  let lifted = shopper;
+  for (const [reason, change] of Object.entries(LIFTED)) {
+    lifted = { ...lifted, ...change };
+    if ((await search.among([productId], lifted)).length > 0) return reason as LostReason;
+  }
+  return 'gone';
 }

@@ -25,6 +25,13 @@ async function closestGroups(search: Search, shelf: Shelf, shopper: Shopper): Pr
 }
 
 /** An item's best twenty products, or why there are none. */
+export async function bestMatches(search: Search, shopper: Shopper): Promise<Found> {
+  const shelves = await Promise.all(search.shelves.map((shelf) => closestGroups(search, shelf, shopper)));
+  const best = rank(closestColours(shelves.flat()), shopper.style);
+  if (best.length === 0) return { matches: [], ...(await explainEmpty(search, shopper)) };
+  return { matches: await search.cards(best, shopper), nearestPrice: null };
+}
+
 export async function findMatches(
   services: Searching,
   query: ItemQuery,
@@ -32,9 +39,5 @@ export async function findMatches(
   rates: Rates,
 ): Promise<Found> {
   const search = await Search.open(services, query, rates);
-  if (!search) return { matches: [], nearestPrice: null };
-  const shelves = await Promise.all(search.shelves.map((shelf) => closestGroups(search, shelf, shopper)));
-  const best = rank(closestColours(shelves.flat()), shopper.style);
-  if (best.length === 0) return { matches: [], ...(await explainEmpty(search, shopper)) };
-  return { matches: await search.cards(best, shopper), nearestPrice: null };
+  return search ? bestMatches(search, shopper) : { matches: [], nearestPrice: null };
 }

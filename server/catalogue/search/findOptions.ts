@@ -1,17 +1,21 @@
 // What the whole look is fitted from.
 import type { Match } from '../../../core/api/products.ts';
-import { frontier, isLoose } from '../../../core/look.ts';
-import { toMajor, type Rates } from '../../../core/money.ts';
+import { MAX_BUDGET, withinBudget, type Budget } from '../../../core/budget.ts';
+import { frontier, isLoose, thinned } from '../../../core/look.ts';
 import type { Shelf } from './closestOnShelf.ts';
-import { Search, type Hit, type Searching } from './Search.ts';
-import type { ItemQuery, Shopper } from './types.ts';
+import { halfUnitOf } from './priceBands.ts';
+import type { Hit, Search } from './Search.ts';
+import type { Shopper } from './types.ts';
+
+/** On each side of the budget. Those only stand in until the next reply, so a few will do. */
+const MOST_OUTSIDE = 12;
 
 /**
  * A product that is not among a shelf's closest is worth having only if it is cheaper than all of them. So each search
  * goes on under the lowest price of the one before, which leaves a small part of the products.
  */
 async function bestAtEveryPrice(search: Search, shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
-  const halfUnit = toMajor({ minor: 1, currency: shopper.budget.currency }) / 2;
+  const halfUnit = halfUnitOf(shopper.budget);
   const found: Hit[] = [];
   for (let budget = shopper.budget; ;) {
     const { hits, hasMore } = await search.closest(shelf, { ...shopper, budget });
@@ -21,29 +25,36 @@ async function bestAtEveryPrice(search: Search, shelf: Shelf, shopper: Shopper):
   }
 }
 
-/** An item's best product at every price within the shopper's budget, cheapest first. */
-export async function findOptions(
-  services: Searching,
-  query: ItemQuery,
-  shopper: Shopper,
-  rates: Rates,
-): Promise<Match[]> {
-  const search = await Search.open(services, query, rates);
-  if (!search) return [];
-  const shelves = await Promise.all(search.shelves.map((shelf) => bestAtEveryPrice(search, shelf, shopper)));
-  return search.cards(frontier(shelves.flat()), shopper);
+export interface OptionsWanted {
+  /** Also below and above the budget. */
+  atAnyPrice?: boolean;
+  /** How many other items may want the same products. */
+  rivals?: number;
+  /** Within the budget. */
+  most?: number;
 }
 
-/** Today's cards for products that the shopper picked for an item. Neither the budget nor the floor applies. */
-export async function matchesOf(
-  services: Searching,
-  query: ItemQuery,
-  productIds: readonly string[],
+/** An item's best product at every price within the shopper's budget, cheapest first. */
+export async function findOptions(
+  search: Search,
   shopper: Shopper,
-  rates: Rates,
+  { atAnyPrice, rivals = 0, most = Infinity }: OptionsWanted = {},
 ): Promise<Match[]> {
-  const search = productIds.length > 0 && (await Search.open(services, query, rates));
-  if (!search) return [];
-  const shelves = await Promise.all(search.shelves.map((shelf) => search.among(productIds, shelf, shopper)));
-  return search.cards(shelves.flat(), shopper);
+  const { budget, ceiling = MAX_BUDGET } = shopper;
+  const bestIn = async (range: Partial<Budget>): Promise<Hit[]> => {
+    const buyer = { ...shopper, budget: { ...budget, ...range } };
+    const shelves = await Promise.all(search.shelves.map((shelf) => bestAtEveryPrice(search, shelf, buyer)));
+    return frontier(shelves.flat(), rivals);
+  };
+  // What lies below the minimum is searched apart, since it must not displace anything that the budget allows.
+  const below =
+    atAnyPrice && budget.min > 0 ? await bestIn({ min: 0, max: budget.min - halfUnitOf(budget) }) : [];
+  const rest = await bestIn(atAnyPrice ? { max: ceiling } : {});
+  const within = rest.filter(({ displayPrice }) => withinBudget(displayPrice, budget));
+  const options = [
+    ...thinned(below, MOST_OUTSIDE),
+    ...thinned(within, most, rivals),
+    ...thinned(rest.slice(within.length), MOST_OUTSIDE),
+  ];
+  return search.cards(options, shopper);
 }

@@ -18,6 +18,7 @@ const COLUMNS = [
   'price',
   'regularPrice',
   'secondHand',
+  'cut',
   'imageKey',
   'productUrl',
 ] as const;

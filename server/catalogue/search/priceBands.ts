@@ -1,5 +1,5 @@
 import type { Budget } from '../../../core/budget.ts';
-import { displayPrice, exchangeRate, type Rates } from '../../../core/money.ts';
+import { displayPrice, exchangeRate, toMajor, type Rates } from '../../../core/money.ts';
 
 /** The prices in one shop currency that show within a budget, in minor units. */
 export interface PriceBand {
@@ -7,6 +7,9 @@ export interface PriceBand {
   low: number;
   high: number;
 }
+
+/** Less than any two prices differ by, so an end that is moved by it leaves out just the price that was on it. */
+export const halfUnitOf = ({ currency }: Budget): number => toMajor({ minor: 1, currency }) / 2;
 
 /** Far above any price, and low enough that doubles still count in ones. */
 const HIGHEST = 2 ** 50;

@@ -1,14 +1,18 @@
 // The rules of search, as SQL over a row of `product_vector`.
 import { sql, type RawBuilder } from 'kysely';
-import { acceptedKeys, type Size } from '../../../core/sizes.ts';
+import { acceptedKeys, fitOf } from '../../../core/sizes.ts';
+import type { Category } from '../../../core/taxonomy.ts';
+import { sizeFor } from './offersOf.ts';
 import type { PriceBand } from './priceBands.ts';
 import type { Shopper } from './types.ts';
 
-/** What the shopper would pay, or null if their size is sold out. */
-export function priceIn(size: Size | undefined): RawBuilder<number | null> {
+/** What the shopper would pay, or null if it cannot be had in their size. */
+export function priceIn(shopper: Shopper, category: Category): RawBuilder<number | null> {
+  const size = sizeFor(shopper, category);
   if (!size) return sql`price`;
-  const prices = acceptedKeys(size).map((key) => sql`size_prices -> ${key}::text`);
-  return sql`case when size_prices is null then price else coalesce(${sql.join(prices)})::bigint end`;
+  const keys = acceptedKeys(size).filter((key) => !shopper.knownSizeOnly || fitOf([key], size) !== 'unknown');
+  const inSize = sql<number>`coalesce(${sql.join(keys.map((key) => sql`size_prices -> ${key}::text`))})::bigint`;
+  return shopper.knownSizeOnly ? inSize : sql`case when size_prices is null then price else ${inSize} end`;
 }
 
 export function withinBands(

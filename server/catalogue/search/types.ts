@@ -10,6 +10,8 @@ import type { Probe } from '../../vision/types.ts';
 /** Who is searching. */
 export interface Shopper {
   budget: Budget;
+  /** No wider budget may pass this amount, as when lookalikes must cost less than an original. */
+  ceiling?: number;
   style: Style;
   department: Department;
   /** The last 200, newest first. */

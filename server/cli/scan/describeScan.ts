@@ -4,6 +4,7 @@ import type { Box, Item, Original, Scan } from '../../../core/api/scans.ts';
 import { centreOf } from '../../../core/boxes.ts';
 import { priceOfLook } from '../../../core/look.ts';
 import { minorDigits, type DisplayPrice } from '../../../core/money.ts';
+import { itemNames } from '../../../core/names.ts';
 import { factsText, hiddenText, priceBeforeSale } from '../../../core/productFacts.ts';
 
 const MATCHES_SHOWN = 5;
@@ -54,25 +55,30 @@ function whyEmpty(
 function pickLines({ id }: Item, { picks, leftOut, currency }: ScanLook): string[] {
   const pick = picks.find(({ itemId }) => itemId === id);
   if (pick) return matchLines([pick.match]);
-  const amount = leftOut.find(({ itemId }) => itemId === id)?.leastLimit ?? null;
-  return [
-    amount === null
-      ? 'Left out: only loose matches'
-      : `Left out. It fits a total of ${priceText({ amount, currency })}.`,
-  ];
+  const { leastLimit: amount, taken } = leftOut.find(({ itemId }) => itemId === id)!;
+  if (amount !== null) return [`Left out. It fits a total of ${priceText({ amount, currency })}.`];
+  return [taken ? 'Left out: other pieces have its close matches' : 'Left out: only loose matches'];
 }
 
 function totalLines(look: ScanLook): string[] {
-  const { picks, limit, currency } = look;
+  const { picks, limit, currency, sizesToCheck } = look;
   const price = priceText(priceOfLook(look));
   if (limit === null) return picks.length > 1 ? [`The top matches together: ${price}`] : [];
   const total = priceText({ amount: limit, currency });
-  return [picks.length > 0 ? `The look: ${price} of ${total}` : `Nothing fits a total of ${total}.`];
+  const unsure = sizesToCheck ? [`Check the size of ${sizesToCheck} of these.`] : [];
+  return [
+    picks.length > 0 ? `The look: ${price} of ${total}` : `Nothing fits a total of ${total}.`,
+    ...unsure,
+  ];
 }
 
-function originalLines({ title, brand, price, currency, url }: Original): string[] {
+function originalLines({ title, brand, price, currency, url, inDoubt }: Original): string[] {
   const cost = price !== null && currency && priceText({ amount: price, currency });
-  return [`The original: ${[title, brand, cost].filter(Boolean).join(', ')}`, `   ${url}`];
+  return [
+    `The original: ${[title, brand, cost].filter(Boolean).join(', ')}`,
+    `   ${url}`,
+    ...(inDoubt ? ['   No piece is known to be this product, so no saving is claimed.'] : []),
+  ];
 }
 
 function personLine(box: Box): string {
@@ -84,13 +90,11 @@ function personLine(box: Box): string {
 export function describeScan(scan: Scan, country?: string): string[] {
   const { items, look, original, people = [], stillReading } = scan;
   if (items.length === 0 || !look) return ['No outfit found'];
+  const names = itemNames(items);
   const itemLines = (item: Item): string[] => {
     const found = look.limit === null ? matchLines(item.matches) : pickLines(item, look);
     const lines = item.matches.length > 0 ? found : whyEmpty(item, scan, country);
-    return [
-      `${item.index + 1}. ${item.description} (${item.category})`,
-      ...lines.map((line) => `   ${line}`),
-    ];
+    return [`${item.index + 1}. ${names[item.id]} (${item.category})`, ...lines.map((line) => `   ${line}`)];
   };
   const piece = items.find(({ id }) => id === original?.itemId);
   return [

@@ -115,6 +115,7 @@ export function scanCommand(program: Command, context: CommandContext): void {
       'only what is in stock in this size: top=M, shoes=EU39; repeatable',
       sizes,
     )
+    .option('--known-size-only', 'with --size, leave out products whose size would have to be checked')
     .option('--country <code>', 'only shops that ship to this country', country)
     .option('--new-only', 'leave second-hand products out')
     .option('--json', 'print one line of JSON for each input, in order')

@@ -3,7 +3,9 @@ import { createReadStream, existsSync } from 'node:fs';
 import { resolve } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import type { Scan } from '../../../core/api/scans.ts';
+import { filtersOf, NO_CHOICES } from '../../../core/choices.ts';
 import { SCAN_DEADLINE_MS } from '../../../core/limits.ts';
+import { nameOfLook } from '../../../core/look.ts';
 import type { Rates } from '../../../core/money.ts';
 import { findLink } from '../../../core/sharedText.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
@@ -74,6 +76,8 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     revision: 1,
     budget: shopper.budget,
     style: shopper.style,
+    filters: filtersOf(shopper),
+    ratesDate: rates.date,
     items: [],
     people: [],
     original: null,
@@ -97,15 +101,18 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     const original =
       sold &&
       toOriginal(
-        isPointed && sold.garment === 'unnamed' ? sold : withItem(sold, analysis.items),
+        isPointed && sold.garment === 'unnamed' ? sold : withItem(sold, analysis.items, analysis.people),
         { url: url!, items: analysis.items },
         shopper.budget.currency,
         rates,
       );
-    const wishes = { limit: total, picks: [], skips: [] };
-    const shopped = await shopLook(services, analysis, { shopper, rates, wishes, original });
-    const { people } = analysis;
-    return { scan: { ...scan, ...shopped, itemCount: shopped.items.length, people, original }, reason: null };
+    const { items, version, probes } = analysis;
+    const searchable = items.map((item, index) => ({ item, query: { version, probes: probes[index]! } }));
+    const shopping = { shopper, rates, original, choices: NO_CHOICES, limit: total };
+    const shopped = await shopLook(services, searchable, shopping);
+    const people = analysis.people.map((person) => ({ ...person, chosen: person.read }));
+    const found = { ...shopped, itemCount: items.length, name: nameOfLook(items), people, original };
+    return { scan: { ...scan, ...found }, reason: null };
   } catch (error) {
     signal.throwIfAborted();
     const unreadable = error instanceof Refusal ? error.code : 'internal';

@@ -18,6 +18,7 @@ export interface ScanOptions {
   total?: number;
   currency: string;
   size?: Sizes;
+  knownSizeOnly?: true;
   country?: string;
   newOnly?: true;
   style: Style;
@@ -44,7 +45,17 @@ export async function* scanInputs(
     signal,
   }: { services: CommandServices; vision: Vision; cwd: string; signal: AbortSignal },
 ): AsyncGenerator<InputResult & { input: string }> {
-  const { min, max = MAX_BUDGET, total, currency, style, size: sizes, country, newOnly } = options;
+  const {
+    min,
+    max = MAX_BUDGET,
+    total,
+    currency,
+    style,
+    size: sizes,
+    knownSizeOnly,
+    country,
+    newOnly,
+  } = options;
   // No worker may be running to start and end sales.
   await applySales(services.db, services.now());
   const rates = await currentRates(services.db);
@@ -55,6 +66,7 @@ export async function* scanInputs(
     style,
     department: 'all',
     sizes,
+    knownSizeOnly,
     country,
     newOnly,
     signals: [],

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import type { Job } from 'pg-boss';
 import type { ErrorCode } from '../../../core/api/errors.ts';
+import { openCatalogue } from '../../catalogue/search/Search.ts';
 import { messageOf, Refusal } from '../../errors.ts';
 import { unavailable } from '../../http/asRefusal.ts';
 import type { Services } from '../../services.ts';
@@ -8,7 +9,7 @@ import type { Vision } from '../../vision/types.ts';
 import type { ScanKey } from '../scanState.ts';
 import { packProbe } from '../storedProbes.ts';
 import { changeItems, type ItemChange } from './changeItems.ts';
-import { doneScan, replaceListing } from './storedListing.ts';
+import { doneScan, changeListing } from './storedListing.ts';
 
 export interface PointingJob {
   key: ScanKey;
@@ -27,26 +28,27 @@ async function applyChange(
   { key, change }: PointingJob,
   signal: AbortSignal,
 ): Promise<string> {
-  let scan = await doneScan(db, key);
-  const jpeg = await blobs.get(scan.photoKey);
+  const { photoKey, photoWidth: width, photoHeight: height, recipeVersion } = await doneScan(db, key);
+  const [jpeg, catalogue] = await Promise.all([blobs.get(photoKey), openCatalogue(db, recipeVersion)]);
   if (!jpeg) throw new Refusal('not_found', "This scan's photo is no longer stored.");
-  const view = vision.open({ jpeg, width: scan.photoWidth, height: scan.photoHeight }, signal);
+  // It keeps its passes, should the change have to be made again.
+  const view = vision.open({ jpeg, width, height }, signal);
   const { version } = vision.recipe;
 
-  // Of two changes at once, the later is made again on top of the first. The view keeps its passes.
-  for (; ; scan = await doneScan(db, key)) {
-    const { items: before, probes: stored, recipeVersion } = scan;
-    const { itemId, ...listing } = await changeItems(view, scan, change);
-    const probes = await Promise.all(
-      listing.items.map(
-        async (item) =>
-          (recipeVersion === version && stored[before.indexOf(item)]) ||
-          (await view.probes(item)).map(packProbe),
-      ),
-    );
+  return changeListing(db, key, async (scan) => {
+    const changed = await changeItems(view, scan, change);
+    // During an upgrade the other items keep their vectors, since the new recipe may not have its products yet.
+    const scanVersion = catalogue ? scan.recipeVersion : version;
+    const probes = changed.items.map(async (item) => {
+      const stored = scanVersion === scan.recipeVersion && scan.probes[scan.items.indexOf(item)];
+      if (stored) return stored;
+      const made = (await view.probes(item)).map(packProbe);
+      return version === scanVersion ? made : made.map((probe) => ({ ...probe, version }));
+    });
+    const listing = { ...changed, probes: await Promise.all(probes), recipeVersion: scanVersion };
     signal.throwIfAborted();
-    if (await replaceListing(db, scan, { ...listing, probes, recipeVersion: version })) return itemId;
-  }
+    return listing;
+  }).then(({ itemId }) => itemId);
 }
 
 /** Makes the change, and tells the server that waits for it how it went. */

@@ -1,85 +1,107 @@
+// The changes to a finished scan's items that only the models can make.
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
 import type { Correction, Target } from '../../../core/api/pointing.ts';
-import type { Person } from '../../../core/api/scans.ts';
-import { overlapOf } from '../../../core/boxes.ts';
-import type { Colour } from '../../../core/colours.ts';
-import { ITEMS_PER_SCAN } from '../../../core/limits.ts';
+import { findSamePiece } from '../../../core/boxes.ts';
+import { ASPECTS, aspectsOf } from '../../../core/cut.ts';
 import { Refusal } from '../../errors.ts';
 import { corrected } from '../../vision/corrected.ts';
 import type { PhotoView, Sighting } from '../../vision/types.ts';
+import { listedItems, wearerOf, type Outfits } from '../outfits.ts';
 import type { StoredItem } from '../tables.ts';
 
-/** What a shopper asks of a finished scan that only the models can do. */
 export type ItemChange =
   | { type: 'point'; target: Target }
   | { type: 'person'; index: number }
-  | { type: 'correct'; itemId: string; correction: Correction };
-
-export interface Listing {
-  items: StoredItem[];
-  people: Person[];
-}
+  | { type: 'correct'; itemId: string; correction: Correction }
+  | { type: 'undo'; itemId: string };
 
 /** An item that did not change is the same object as before. `itemId` is the one that was asked about. */
-export type Changed = Listing & { itemId: string };
+export type Changed = Outfits & { itemId: string };
 
 type Eyes = Pick<PhotoView, 'detectAt' | 'detectPerson' | 'anchorOf'>;
-
-/** Two readings of one piece share this much, even when one is Claude's. */
-const SAME_PIECE = 0.5;
-/** Boxes this alike are one piece whatever it is called, since a shopper may have changed its kind. */
-const SAME_BOX = 0.85;
 
 export const noSuchItem = (): Refusal => new Refusal('not_found', 'There is no such item.');
 const nothingThere = (): Refusal => new Refusal('nothing_there', 'Nothing worn was found there.');
 
-function listedAs(seen: Sighting, items: readonly StoredItem[]): StoredItem | undefined {
-  // A box is drawn to get what a tap did not, so only nearly the same box counts as listed.
-  const isDrawn = seen.statedBy?.box === 'shopper';
-  const least = ({ category }: StoredItem): number =>
-    category === seen.category && !isDrawn ? SAME_PIECE : SAME_BOX;
-  return items
-    .filter((item) => overlapOf(item.box, seen.box) >= least(item))
-    .sort((a, b) => overlapOf(b.box, seen.box) - overlapOf(a.box, seen.box))[0];
+/** Puts an item in its place or at the end, and chooses its wearer so that it is listed. */
+function showing({ items, people, person }: Outfits, item: StoredItem): Changed {
+  const index = items.findIndex(({ id }) => id === item.id);
+  return {
+    items: index < 0 ? [...items, item] : items.with(index, item),
+    people,
+    person: item.person ?? person,
+    itemId: item.id,
+  };
 }
 
-function withSightings({ items, people }: Listing, sightings: readonly Sighting[]): Changed {
-  const named = sightings.map((seen) => listedAs(seen, items) ?? { id: randomUUID(), ...seen });
-  const all = [...new Set([...items, ...named])];
-  if (!named[0]) throw nothingThere();
-  if (all.length > ITEMS_PER_SCAN) {
-    throw new Refusal('too_many_items', `A scan holds ${ITEMS_PER_SCAN} items at most. Remove some first.`);
-  }
-  return { items: all, people, itemId: named[0].id };
+/** A piece that the scan has already is not added again, so one that was removed stays so. */
+async function withOutfitOf(view: Eyes, { items, people }: Outfits, person: number): Promise<Outfits> {
+  const added = (await view.detectPerson(people[person]!.box))
+    .filter((seen) => !findSamePiece(seen, items))
+    .map((seen) => ({ ...seen, id: randomUUID(), person }));
+  return {
+    items: [...items, ...added],
+    people: people.with(person, { ...people[person]!, read: true }),
+    person,
+  };
+}
+
+/** A piece that someone else wears brings that person's whole outfit. */
+async function pointedAt(view: Eyes, outfits: Outfits, target: Target): Promise<Changed> {
+  const found = await view.detectAt(target);
+  if (!found) throw nothingThere();
+  const seen = 'box' in target ? corrected(found, { box: found.box }) : found;
+  const knownIn = ({ items }: Outfits): StoredItem | undefined =>
+    findSamePiece(
+      seen,
+      items.filter(({ removed }) => !removed),
+    ) ?? findSamePiece(seen, items);
+
+  const { people, person: chosen } = outfits;
+  const person =
+    knownIn(outfits)?.person ?? wearerOf(seen, people, (place) => place === chosen) ?? chosen ?? undefined;
+  const read =
+    person === undefined || people[person]!.read ? outfits : await withOutfitOf(view, outfits, person);
+  const known = knownIn(read);
+  return showing(read, known && !known.removed ? known : { ...seen, id: known?.id ?? randomUUID(), person });
+}
+
+function saidByShopper({ statedBy = {}, kind, colour, cut }: Sighting): Correction {
+  const stated = Object.entries({ kind, colour, ...cut });
+  return Object.fromEntries(stated.filter(([name]) => statedBy[name as keyof typeof statedBy] === 'shopper'));
 }
 
 /** A new box is read afresh, but what the shopper has said of the item stays. */
-async function corrects(view: Eyes, item: StoredItem, correction: Correction): Promise<StoredItem> {
-  if (!correction.box) return corrected(item, correction);
-  const seen = (await view.detectAt({ box: correction.box })) ?? item;
-  const said: Correction = {
-    ...(item.statedBy?.kind === 'shopper' && item.kind && { kind: item.kind }),
-    ...(item.statedBy?.colour === 'shopper' && { colour: item.colour as Colour }),
-  };
-  const boxed = corrected({ ...seen, id: item.id }, { ...said, ...correction });
-  return { ...boxed, anchor: await view.anchorOf(boxed) };
+async function corrects(view: Eyes, item: Sighting, correction: Correction): Promise<Sighting> {
+  const { box } = correction;
+  const seen = (box && (await view.detectAt({ box }))) ?? item;
+  const changed = corrected(seen, { ...(box && saidByShopper(item)), ...correction });
+  const lacking = ASPECTS.find((aspect) => correction[aspect] && !aspectsOf(changed).includes(aspect));
+  if (lacking) {
+    throw new Refusal(
+      'bad_request',
+      `${lacking}: This cannot be set for the kind "${changed.kind ?? changed.category}"`,
+    );
+  }
+  return box ? { ...changed, anchor: await view.anchorOf(changed) } : changed;
 }
 
-export async function changeItems(view: Eyes, listing: Listing, change: ItemChange): Promise<Changed> {
-  const { items, people } = listing;
-  if (change.type === 'point') {
-    const seen = await view.detectAt(change.target);
-    if (!seen) throw nothingThere();
-    return withSightings(listing, ['box' in change.target ? corrected(seen, { box: seen.box }) : seen]);
-  }
+export async function changeItems(view: Eyes, outfits: Outfits, change: ItemChange): Promise<Changed> {
+  if (change.type === 'point') return pointedAt(view, outfits, change.target);
   if (change.type === 'person') {
-    const person = people[change.index];
-    if (!person) throw new Refusal('not_found', 'There is no such person.');
-    const read = { items, people: people.with(change.index, { ...person, read: true }) };
-    return withSightings(read, await view.detectPerson(person.box));
+    const read = await withOutfitOf(view, outfits, change.index);
+    const [first] = listedItems(read);
+    if (!first) throw nothingThere();
+    return { ...read, itemId: first.id };
   }
-  const index = items.findIndex(({ id }) => id === change.itemId);
-  if (index < 0) throw noSuchItem();
-  const item = await corrects(view, items[index]!, change.correction);
-  return { items: items.with(index, item), people, itemId: item.id };
+
+  const item = outfits.items.find(({ id, removed }) => id === change.itemId && !removed);
+  if (!item) throw noSuchItem();
+  const { id, person, before, ...sighting } = item;
+  if (change.type === 'undo') return showing(outfits, before ? { ...before, id, person } : item);
+  const changed = await corrects(view, sighting, change.correction);
+  // A request that is sent again must not take the place of what Undo goes back to.
+  const isRepeat = isDeepStrictEqual(JSON.parse(JSON.stringify(changed)), sighting);
+  return showing(outfits, isRepeat ? item : { ...changed, id, person, before: sighting });
 }

@@ -40,7 +40,7 @@ export async function runAttempt(
           scan.original,
         ),
         signal: AbortSignal.any([deadline, stopped]),
-        onItems: (items) => showItems(db, attempt, items),
+        onItems: (interim) => showItems(db, attempt, interim),
       },
     );
     await finishScan(db, attempt, analysis, scan.original);

@@ -6,7 +6,7 @@ import { Announcements } from '../Announcements.ts';
 import { chooseDetector } from './chooseDetector.ts';
 import { removeUnheldScans } from '../clearHistory.ts';
 import { answerPointing, type PointingJob } from '../pointing/answerPointing.ts';
-import { POINTING_QUEUE, SCAN_QUEUE, UPKEEP_QUEUE, type ScanJob } from '../queues.ts';
+import { FURTHER_POINTING_QUEUE, POINTING_QUEUE, SCAN_QUEUE, UPKEEP_QUEUE, type ScanJob } from '../queues.ts';
 import { runAttempt } from './runAttempt.ts';
 import { removeDuePhotos } from '../strayPhotos.ts';
 
@@ -54,8 +54,8 @@ export async function workScans(services: Services, vision: Vision): Promise<voi
   }
 
   await workAtOnce(boss, SCAN_QUEUE, scansAtOnce, run);
-  await workAtOnce<PointingJob>(boss, POINTING_QUEUE, POINTINGS_AT_ONCE, (job) =>
-    answerPointing(services, vision, job),
-  );
+  const point = (job: Job<PointingJob>): Promise<void> => answerPointing(services, vision, job);
+  await workAtOnce(boss, POINTING_QUEUE, POINTINGS_AT_ONCE, point);
+  await workAtOnce(boss, FURTHER_POINTING_QUEUE, 1, point);
   await workUpkeep(services);
 }
