@@ -1,6 +1,6 @@
 const MOST_KEPT = 2000;
 
-/** A feed repeats a few filings and sizes over all its rows, so each is worked out once. */
+/** A feed repeats its filings, sizes and titles over many rows, so each is worked out once. */
 export class Remembered<Value> {
   readonly #values = new Map<string, Value>();
 

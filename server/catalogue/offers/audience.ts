@@ -60,7 +60,8 @@ export function isForChildren(
 
 /** The first statement that names a department decides, so give them from the most to the least reliable. */
 export function departmentOf(statements: string[]): Department | null {
-  for (const statement of statements) {
+  for (const written of statements) {
+    const statement = written.normalize('NFKC');
     const [women, men] = [WOMEN.test(statement), MEN.test(statement)];
     if (UNISEX.test(statement) || (women && men)) return 'all';
     if (women || men) return women ? 'women' : 'men';

@@ -264,6 +264,7 @@ test("the stated gender beats the filing, and a network's category counts for no
   assert.equal(department({ gender: 'unisex', productType: 'Men > Shirts' }), 'all');
   assert.equal(department({ productType: "Women's Clothing" }), 'women');
   assert.equal(department({ title: "Men's Shirt" }), 'men');
+  assert.equal(department({ gender: 'ｍａｌｅ' }), 'men');
   assert.equal(department({ networkCategory: "Men's Clothing" }), 'all');
 });
 

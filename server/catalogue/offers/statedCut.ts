@@ -2,6 +2,7 @@ import { aspectsOf, type Aspect, type Cut } from '../../../core/cut.ts';
 import type { Kind } from '../../../core/kinds.ts';
 import type { Garment } from './classify.ts';
 import { folded } from './lexicon.ts';
+import { Remembered } from './Remembered.ts';
 
 /** A product's words. An aspect's own field holds the feed's attribute for it, such as `pattern`. */
 export interface CutWording extends Partial<Record<Aspect, string>> {
@@ -119,8 +120,8 @@ function valuesIn(words: string, aspect: Aspect, { category, kind }: Garment): s
   return named.map((value) => (value === 'graphic' && !mayBearMotif ? 'other' : value));
 }
 
-/** What a product's own words make sure of its cut. The first text that speaks of an aspect decides it. */
-export function statedCut(garment: Garment, wording: CutWording): Cut {
+/** The first text that speaks of an aspect decides it. */
+function readCut(garment: Garment, wording: CutWording): Cut {
   const { title, brand, productType = '' } = wording;
   // "Tanks & Long Sleeves" holds either.
   const filing = productType
@@ -140,4 +141,16 @@ export function statedCut(garment: Garment, wording: CutWording): Cut {
     if (value && value !== 'other' && rivals.length === 0) cut[aspect] = value;
   }
   return cut;
+}
+
+const cuts = new Remembered<Cut>();
+
+/** What a product's own words make sure of its cut. */
+export function statedCut(garment: Garment, wording: CutWording): Cut {
+  if (aspectsOf(garment).length === 0) return {};
+  const { title, brand, productType, length, sleeves, pattern } = wording;
+  const key = [garment.category, garment.kind, title, brand, productType, length, sleeves, pattern].join(
+    '\n',
+  );
+  return cuts.get(key, () => readCut(garment, wording));
 }
