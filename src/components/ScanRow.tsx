@@ -1,14 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DisplayPrice } from '../../core/money';
+import { priceIn } from '../../core/preview';
 import { formatMoment } from '../utils/format/dates';
 import { countOf, siteOf, SOURCE_LABELS } from '../utils/format/labels';
 import { formatLookPrice } from '../utils/format/look';
 import { useAppSelector } from '../utils/store/hooks';
 import { useScanPhoto } from '../utils/store/pictureHooks';
-import { priceIn } from '../utils/store/resultView';
+import { selectChoices } from '../utils/store/resultTerms';
 import { scanFailure } from '../utils/store/scanFailure';
-import { selectProfile, selectRates } from '../utils/store/selectors';
+import { selectProfile, selectRates, selectScanNames } from '../utils/store/selectors';
 import type { ScanRecord } from '../utils/store/types';
 import { Chevron } from './Chevron';
 import { Picture } from './Picture';
@@ -41,8 +42,8 @@ export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElemen
   const navigation = useNavigation();
   const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
   const waitsFor = scan.status === 'pending' ? scanFailure(scan)?.message : undefined;
-  const name = scan.status === 'done' && scan.itemCount > 0 ? scan.name : undefined;
-  const price = name && !aside ? scan.choices?.price : null;
+  const name = useAppSelector((state) => selectScanNames(state)[scan.id]);
+  const price = useAppSelector((state) => (name && !aside ? selectChoices(state, scan.id).price : null));
   const about = name ? `${statusOf(scan)} · ${source}` : source;
   return (
     <Row

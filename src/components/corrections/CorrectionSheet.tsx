@@ -5,11 +5,11 @@ import type { Correction } from '../../../core/api/pointing';
 import type { Item } from '../../../core/api/scans';
 import { KINDS } from '../../../core/kinds';
 import { CATEGORIES } from '../../../core/taxonomy';
-import { useTask } from '../../utils/store/hooks';
-import { changeScan, type ScanChange } from '../../utils/store/thunks/pointing';
+import type { ScanChange } from '../../utils/store/thunks/pointing';
 import { space } from '../../utils/theme/scales';
 import { Action } from '../Action';
 import { ErrorText } from '../ErrorText';
+import { useScanChange } from '../look/useScanChange';
 import { MessageDialog } from '../MessageDialog';
 import { Pill } from '../Pill';
 import { Section } from '../Section';
@@ -26,14 +26,14 @@ interface Props {
 
 /** Gives an item another colour or kind, or removes it. Render it inside an Overlay. */
 export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): ReactElement {
-  const task = useTask(changeScan);
+  const task = useScanChange(scanId);
   const [correction, setCorrection] = useState<Correction>({});
   const [everyKind, setEveryKind] = useState(false);
   const [removing, setRemoving] = useState(false);
   const { colour = item.colour, kind = item.kind } = correction;
 
   async function apply(change: ScanChange): Promise<void> {
-    if ((await task.run({ scanId, change })).ok) onClose();
+    if ((await task.run(change)).ok) onClose();
   }
   const changed = colour !== item.colour || kind !== item.kind;
   const save = () => (changed ? apply({ itemId: item.id, correction }) : onClose());

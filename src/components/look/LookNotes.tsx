@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { lostText } from '../../../core/productFacts';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { chooseForItem } from '../../utils/store/thunks/choices';
 import type { ScanResult } from '../../utils/store/useScanResult';
@@ -12,8 +13,8 @@ export function LookNotes({ result }: { result: ScanResult }): ReactElement {
   return (
     <>
       {stillReading && <Note text="The shops are still being read. More matches will appear here." />}
-      {look.lost.map(({ itemId, title }) => (
-        <Note key={itemId} text={`“${title}” is no longer available, so the look was refitted.`}>
+      {look.lost.map(({ itemId, title, reason }) => (
+        <Note key={itemId} text={`“${title}” is ${lostText(reason)}, so the look was refitted.`}>
           <TextLink label="OK" onPress={() => dispatch(chooseForItem(scanId, itemId, 'best'))} />
         </Note>
       ))}

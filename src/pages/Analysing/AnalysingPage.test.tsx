@@ -85,3 +85,31 @@ test('cancelling a scan that waits asks first, since the phone has its only phot
   await tap('Discard');
   expect(screen.getByText('Share a post or snap an outfit to start')).toBeOnTheScreen();
 });
+
+test('the first lookalikes can be hearted and opened while the scan goes on', async () => {
+  phone.server.analysis = { status: 'analysing', errorCode: null };
+  const server = await openResult();
+  expect(screen.queryByTestId('first-match')).toBeNull();
+  const [scan] = server.account.scans;
+  await happen(() => server.changeScan(scan, { guessed: true }));
+  expect(screen.getAllByTestId('first-match')[1]).toHaveTextContent(/\$60.00/);
+
+  await tap('Save shirt at 48');
+  expect(server.account.favourites).toHaveLength(1);
+  await tap(/^jeans at 60/, 'link');
+  await happen(() => server.changeScan(scan, { status: 'done' }));
+  expect(screen.getByTestId('web-view')).toBeOnTheScreen();
+  await tap('Back');
+  expect(screen.getByRole('button', { name: 'Unsave shirt at 48' })).toBeOnTheScreen();
+  expect(shownPrices()).not.toHaveLength(0);
+});
+
+test('a scan that fails takes its first lookalikes with it', async () => {
+  phone.server.analysis = { status: 'analysing', errorCode: null, guessed: true };
+  const server = await openResult();
+  expect(screen.getAllByTestId('first-match')).toHaveLength(8);
+  await happen(() =>
+    server.changeScan(server.account.scans[0], { status: 'failed', errorCode: 'analysis_failed' }),
+  );
+  expect(screen.queryByTestId('first-match')).toBeNull();
+});

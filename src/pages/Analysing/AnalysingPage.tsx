@@ -16,6 +16,7 @@ import { canRetry, meetsDailyLimit } from '../../utils/store/scanFailure';
 import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
 import { useScanResult } from '../../utils/store/useScanResult';
 import { MOTION_MS } from '../../utils/theme/scales';
+import { FirstMatches } from './FirstMatches';
 import { ScanProgress } from './ScanProgress';
 import { Sweep } from './Sweep';
 
@@ -23,7 +24,8 @@ import { Sweep } from './Sweep';
 export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): ReactElement {
   const { scanId } = route.params;
   const dispatch = useAppDispatch();
-  const { scan, items } = useScanResult(scanId);
+  const result = useScanResult(scanId);
+  const { scan, items } = result;
   const retry = useTask(retryScan);
   const { pick, dialog } = useScanPicker();
 
@@ -82,6 +84,7 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
             )}
           </WholePhoto>
           <ScanProgress scan={scan} found={items.length} />
+          {scan.status === 'analysing' && <FirstMatches result={result} />}
         </PageBody>
       )}
       {dialog}

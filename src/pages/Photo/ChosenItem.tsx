@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Match } from '../../../core/api/products';
@@ -37,7 +36,7 @@ function Thumb({ match }: { match: Match }): ReactElement {
 /** The piece that was pointed at, and a glimpse of its lookalikes. */
 export function ChosenItem({ item, onShop, onEdit, onClose }: Props): ReactElement {
   const shown = item.matches.slice(0, useCompact() ? 2 : 3);
-  const name = upperFirst(item.description);
+  const { name } = item;
   return (
     <>
       <View style={styles.row}>

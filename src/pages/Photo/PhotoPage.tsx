@@ -11,6 +11,7 @@ import { Page } from '../../components/Page';
 import { BoxOverlay, DrawnBox } from '../../components/plate/BoxOverlay';
 import { TopBar } from '../../components/TopBar';
 import { Type } from '../../components/Type';
+import { othersIn } from '../../utils/format/look';
 import { placeBadges } from '../../utils/format/placeBadges';
 import { placeBox, WHOLE_PHOTO, type Rect, type Size } from '../../utils/format/plateLayout';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
@@ -58,13 +59,12 @@ export function PhotoPage({ route, navigation }: PageProps<'Photo'>): ReactEleme
       if (onNumber >= 0) pointing.choose(items[onNumber]!.id);
       else if (holds(WHOLE_PHOTO, point)) pointing.tap(point);
     }
-    const others = people.filter(({ read }) => !read).map(({ box }) => box);
     const spot = asked && middleOf(placeBox(asked, placed));
     return (
       <TouchedPhoto {...{ uri, photo, zoom }} frame={room} onZoom={setZoom} onTap={tap} onBox={pointing.draw}>
         <BoxOverlay
           items={items}
-          others={others}
+          others={othersIn(people)}
           frame={room}
           photo={placed}
           openId={asked ? undefined : chosen?.id}
@@ -90,7 +90,7 @@ export function PhotoPage({ route, navigation }: PageProps<'Photo'>): ReactEleme
             Drag a new box around it
           </Type>
           <Type variant="small" tone="quiet" numberOfLines={1}>
-            {chosen.description}
+            {chosen.name}
           </Type>
           <Action kind="outline" label="Keep this box" onPress={() => pointing.setReboxing(false)} />
         </View>

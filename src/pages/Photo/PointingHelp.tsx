@@ -5,6 +5,7 @@ import type { Person } from '../../../core/api/scans';
 import { centreOf } from '../../../core/boxes';
 import { Pill } from '../../components/Pill';
 import { Type } from '../../components/Type';
+import { isChosen } from '../../utils/format/look';
 import { space } from '../../utils/theme/scales';
 
 interface Props {
@@ -21,24 +22,24 @@ function placeInRow(place: number, count: number): string {
 /** How to point. The other people are listed too, since a screen reader cannot point at them. */
 export function PointingHelp({ people, onRead }: Props): ReactElement {
   const row = sortBy(people, ({ box }) => centreOf(box).x);
-  const anyUnread = people.some(({ read }) => !read);
+  const anyOther = !people.every(isChosen);
   return (
     <View style={styles.help}>
       <Type role="heading" variant="heading">
-        {anyUnread ? 'Shop someone else' : 'Point at anything'}
+        {anyOther ? 'Shop someone else' : 'Point at anything'}
       </Type>
       <Type variant="small" tone="quiet">
-        {`Tap ${anyUnread ? 'a person or ' : ''}a piece, or drag a box around it. Pinch to zoom.`}
+        {`Tap ${anyOther ? 'a person or ' : ''}a piece, or drag a box around it. Pinch to zoom.`}
       </Type>
       <View style={styles.people}>
         {row.map((person, place) => {
           const label = placeInRow(place, row.length);
-          return person.read ? null : (
+          return isChosen(person) ? null : (
             <Pill
               key={label}
               icon="account-outline"
               label={label}
-              name={`Read the outfit of the person: ${label}`}
+              name={`${person.read ? 'Go back to' : 'Read'} the outfit of the person: ${label}`}
               onPress={() => onRead(people.indexOf(person))}
             />
           );

@@ -3,10 +3,12 @@ import { useRef, useState } from 'react';
 import { LEAST_BOX_SIDE } from '../../../core/api/pointing';
 import type { Box, Person, Point } from '../../../core/api/scans';
 import { areaOf, centreOf, holds } from '../../../core/boxes';
+import { useScanChange } from '../../components/look/useScanChange';
 import { useNotice } from '../../components/Notices';
-import { useAppSelector, useTask } from '../../utils/store/hooks';
+import { isChosen } from '../../utils/format/look';
+import { useAppSelector } from '../../utils/store/hooks';
 import { selectHasAccess, selectOnline } from '../../utils/store/selectors';
-import { changeScan, type ScanChange } from '../../utils/store/thunks/pointing';
+import type { ScanChange } from '../../utils/store/thunks/pointing';
 import type { ResultItem } from '../../utils/store/useScanResult';
 
 export interface Pointing {
@@ -28,7 +30,7 @@ export function usePointing(
   { items, people }: { items: readonly ResultItem[]; people: readonly Person[] },
   reboxId: string | undefined,
 ): Pointing {
-  const { run } = useTask(changeScan);
+  const { run } = useScanChange(scanId);
   const notify = useNotice();
   const canAsk = useAppSelector((state) => selectOnline(state) && selectHasAccess(state));
   const [choice, setChoice] = useState<string | Point | undefined>(reboxId);
@@ -48,7 +50,7 @@ export function usePointing(
     if (isAsking.current) return;
     isAsking.current = true;
     setAsked(about);
-    const outcome = await run({ scanId, change });
+    const outcome = await run(change);
     isAsking.current = false;
     setAsked(undefined);
     if (outcome.ok) {
@@ -68,7 +70,8 @@ export function usePointing(
     if (listed && !canAsk) return setChoice(listed.id);
     const here = people.filter(({ box }) => holds(box, point));
     const person = minBy(here, ({ box }) => Math.abs(centreOf(box).x - point.x));
-    if (person && !person.read && !listed) void ask(person.box, { person: people.indexOf(person) }, point);
+    if (person && !isChosen(person) && !listed)
+      void ask(person.box, { person: people.indexOf(person) }, point);
     else void ask({ ...point, w: 0, h: 0 }, { target: { point } }, point);
   }
 

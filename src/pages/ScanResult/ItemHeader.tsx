@@ -9,7 +9,7 @@ import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Plate } from '../../components/plate/Plate';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
-import { EMPTY_TITLES } from '../../utils/format/look';
+import { emptyTitle } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
@@ -55,8 +55,8 @@ export const ItemHeader = memo(
   function ItemHeader({ item, uri, photo, price, leftOut, open, onToggle, onEdit }: Props): ReactElement {
     const styles = useStyles();
     const compact = useCompact();
-    const note = leftOut ?? (item.empty && EMPTY_TITLES[item.empty]);
-    const name = upperFirst(item.description);
+    const note = leftOut ?? emptyTitle(item);
+    const { name } = item;
     const unsaid = [item.category, item.colour].filter(
       (fact) => !name.toLowerCase().includes(fact.toLowerCase()),
     );

@@ -9,7 +9,7 @@ import { TextLink } from '../../components/TextLink';
 import { Type } from '../../components/Type';
 import { EMPTY_TITLES } from '../../utils/format/look';
 import { useAppDispatch } from '../../utils/store/hooks';
-import { dismissProduct, undoDismiss } from '../../utils/store/thunks/products';
+import { dismissProduct } from '../../utils/store/thunks/products';
 import type { Product } from '../../utils/store/types';
 import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
@@ -49,12 +49,14 @@ function useDismissal(
       run({ id }: Product) {
         const { matches: before, fixed: pick } = latest.current;
         setLingering((shown) => shown ?? before);
-        dispatch(dismissProduct(id));
+        const match = before.find((card) => card.id === id);
+        if (!match) return;
+        const showAgain = dispatch(dismissProduct(match));
         // Left fixed, it would be named as no longer available.
-        const wasPicked = pick && pick.styleId === before.find((match) => match.id === id)?.styleId;
+        const wasPicked = pick && pick.styleId === match.styleId;
         if (wasPicked) chooseForItem('best');
         const undo = () => {
-          dispatch(undoDismiss(id));
+          showAgain();
           if (wasPicked) chooseForItem(pick);
         };
         notify({ message: "You won't see this again", undo });
@@ -94,7 +96,7 @@ export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
             removal={removal}
             onCollect={onCollect}
             inLook={match.id === pick?.match.id ? (pick.fixed ? 'fixed' : 'fitted') : undefined}
-            onChoose={chooseForItem}
+            onChoose={chooseForItem as ComponentProps<typeof ProductCard>['onChoose']}
           />
         ))}
       </View>
@@ -107,7 +109,7 @@ export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
           onPress={() => setShowAll(true)}
         />
       )}
-      {result.incomplete && (
+      {result.preview && result.failure && (
         <View style={styles.note}>
           <Type variant="fine">{`${EMPTY_TITLES.unsearched}, so there may be more.`}</Type>
           <TextLink label="Try again" onPress={result.reload} />

@@ -3,6 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
+import { othersIn } from '../../utils/format/look';
 import { itemsHeading } from '../../utils/format/labels';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
@@ -30,7 +31,7 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
   const { scanId, items, people, original } = result;
   const navigation = useNavigation();
   const openPhoto = useCallback(() => navigation.navigate('Photo', { scanId }), [navigation, scanId]);
-  const others = people.filter(({ read }) => !read).map(({ box }) => box);
+  const others = othersIn(people);
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * (original ? PHOTO_SHARE_BESIDE_ORIGINAL : PHOTO_SHARE), WIDEST_PHOTO);
   const frame = { width, height: width / PICTURE_SHAPE };

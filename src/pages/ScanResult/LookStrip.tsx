@@ -16,12 +16,12 @@ const THUMB = { least: 26, most: 36 };
 const ROOM = { compact: 116, roomy: 184 };
 const GAP = 3;
 
-function statusOf({ look, items, failure, provisional }: ScanResult): string {
+function statusOf({ look, items, failure, preview }: ScanResult): string {
   const over = overText(look);
   if (over) return over;
   if (look.lost.length > 0) return 'A pick is unavailable';
   if (failure) return 'From matches on this phone';
-  if (provisional) return 'Finding the best set…';
+  if (preview) return 'Finding the best set…';
   const count = look.picks.length;
   if (count === 0)
     return look.leftOut.some(({ leastLimit }) => leastLimit) ? 'Nothing fits this total' : 'No picks yet';

@@ -1,5 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import type { Filter } from '../../../core/api/scans';
+import type { ProfileChange } from '../../../core/api/account';
+import type { Item } from '../../../core/api/scans';
 import { hiddenText } from '../../../core/productFacts';
 import { Action } from '../../components/Action';
 import { EmptyState } from '../../components/EmptyState';
@@ -7,32 +8,37 @@ import { Loading } from '../../components/Loading';
 import { Overlay } from '../../components/Overlay';
 import { CountrySheet } from '../../components/preferences/CountrySheet';
 import { SizesSheet } from '../../components/preferences/SizesSheet';
-import { useSaveProfile } from '../../components/preferences/useSaveProfile';
+import { useSaveProfile, useSavingSettings } from '../../components/preferences/useSaveProfile';
 import { SearchTheWeb } from '../../components/SearchTheWeb';
-import { EMPTY_TITLES } from '../../utils/format/look';
+import { emptyTitle, leftOutText } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import { useAppSelector } from '../../utils/store/hooks';
+import { selectHidden } from '../../utils/store/resultTerms';
 import { selectProfile } from '../../utils/store/selectors';
 import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 
 const DETAILS = {
   still_reading: 'Matches will appear here as they are found.',
-  nothing_close: 'The shops have nothing like this at any price.',
-  nothing_cheaper: 'The shops have nothing like this for less than the original.',
-  all_dismissed: 'You have hidden all that the shops have like this.',
+  nothing_close: 'The shops have nothing like this at any price',
+  nothing_cheaper: 'The shops have nothing like this for less than the original',
 };
 
-const FILTER_ACTIONS: Record<Filter, string> = {
-  size: 'Change sizes',
-  country: 'Change country',
-  second_hand: 'Show second-hand',
+type Filter = NonNullable<Item['emptiedBy']>[number];
+
+const FILTER_ACTIONS: Partial<Record<Filter, { label: string; setting: keyof ProfileChange }>> = {
+  size: { label: 'Change sizes', setting: 'sizes' },
+  unknown_size: { label: 'Show “Check size”', setting: 'knownSizeOnly' },
+  country: { label: 'Change country', setting: 'country' },
+  second_hand: { label: 'Show second-hand', setting: 'newOnly' },
 };
 
 /** Why an item has no cards, and what to do about it. */
 export function NoMatches({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement | null {
   const { empty, nearestPrice, description } = item;
+  const hidesAny = useAppSelector((state) => selectHidden(state).size > 0);
   if (!empty) return null;
-  const title = EMPTY_TITLES[empty];
+  const title = emptyTitle(item)!;
+  const out = result.look.leftOut.find(({ itemId, nearestPrice: price }) => itemId === item.id && price);
   const widen = nearestPrice && {
     label: `Widen budget to ${formatPrice(nearestPrice)}`,
     onPress: () => result.widen(nearestPrice),
@@ -50,18 +56,37 @@ export function NoMatches({ item, result }: { item: ResultItem; result: ScanResu
       );
     case 'still_reading':
       return <EmptyState title={title} detail={DETAILS[empty]} />;
+    case 'more_shops':
+      if (item.moreShops === 'searching') return <Loading label={title} />;
+      return (
+        <EmptyState title={title}>
+          {item.moreShops !== 'capped' && (
+            <Action
+              kind="outline"
+              label={item.moreShops === 'unasked' ? 'Search more shops' : 'Try again'}
+              onPress={() => result.searchMoreShops(item.id)}
+            />
+          )}
+          <SearchTheWeb words={description} />
+        </EmptyState>
+      );
     case 'out_of_budget':
     case 'filtered':
       return (
-        <Hidden title={title} by={item.emptiedBy ?? []}>
+        <Hidden
+          title={out && result.limit !== null ? leftOutText(out, item, result) : title}
+          by={item.emptiedBy ?? []}
+        >
           {widen && <Action {...widen} />}
         </Hidden>
       );
     case 'nothing_close':
     case 'nothing_cheaper':
-    case 'all_dismissed':
       return (
-        <EmptyState title={title} detail={DETAILS[empty]}>
+        <EmptyState
+          title={title}
+          detail={`${DETAILS[empty]}${hidesAny ? ', apart from any that you have hidden' : ''}.`}
+        >
           <SearchTheWeb words={description} />
         </EmptyState>
       );
@@ -78,19 +103,31 @@ interface HiddenProps {
 function Hidden({ title, by, children }: HiddenProps): ReactElement {
   const profile = useAppSelector(selectProfile);
   const save = useSaveProfile();
+  const saving = useSavingSettings();
   const [editing, setEditing] = useState<Filter>();
   const close = () => setEditing(undefined);
+  function change(filter: Filter): void {
+    if (filter === 'second_hand') void save({ newOnly: false });
+    else if (filter === 'unknown_size') void save({ knownSizeOnly: false });
+    else setEditing(filter);
+  }
   return (
     <EmptyState title={title} detail={hiddenText(by, profile?.country) || undefined}>
       {children}
-      {by.map((filter) => (
-        <Action
-          key={filter}
-          kind="outline"
-          label={FILTER_ACTIONS[filter]}
-          onPress={() => (filter === 'second_hand' ? save({ newOnly: false }) : setEditing(filter))}
-        />
-      ))}
+      {by.map((filter) => {
+        const action = FILTER_ACTIONS[filter];
+        return (
+          action && (
+            <Action
+              key={filter}
+              kind="outline"
+              label={action.label}
+              busy={saving.includes(action.setting)}
+              onPress={() => change(filter)}
+            />
+          )
+        );
+      })}
       {editing && (
         <Overlay>
           {editing === 'size' ? <SizesSheet onClose={close} /> : <CountrySheet onClose={close} />}

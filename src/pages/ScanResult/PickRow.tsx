@@ -12,7 +12,7 @@ import { themedStyles } from '../../utils/theme/themedStyles';
 /** An item's part in the look. Its pick may not be among the cards, so it has a row of its own. */
 export function PickRow({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement {
   const styles = useStyles();
-  const { picks, leftOut, currency } = result.look;
+  const { picks, leftOut } = result.look;
   const pick = picks.find(({ itemId }) => itemId === item.id);
   const out = leftOut.find(({ itemId }) => itemId === item.id);
   return (
@@ -25,7 +25,7 @@ export function PickRow({ item, result }: { item: ResultItem; result: ScanResult
             : 'Not in your look'}
         </Type>
         <Type variant="fine" tone="quiet" numberOfLines={1}>
-          {out ? leftOutText(out, item, currency) : pick?.match.title}
+          {out ? leftOutText(out, item, result) : pick?.match.title}
         </Type>
       </View>
       <PieceAction item={item} result={result} />

@@ -82,7 +82,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   return (
     <Page>
       {topBar}
-      <ScrollView {...scroller} contentContainerStyle={styles.content}>
+      <ScrollView {...scroller} {...result.touch} contentContainerStyle={styles.content}>
         <LookHeader
           uri={uri}
           photo={photo}
@@ -107,7 +107,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
                 uri={uri}
                 photo={photo}
                 price={look.picks.find(({ itemId }) => itemId === item.id)?.match.displayPrice}
-                leftOut={out && leftOutText(out, item, look.currency)}
+                leftOut={out && leftOutText(out, item, result)}
                 open={item.id === openId}
                 onToggle={toggle}
                 onEdit={setEditingId}

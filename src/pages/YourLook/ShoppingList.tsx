@@ -1,4 +1,3 @@
-import upperFirst from 'lodash/upperFirst';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { factsText } from '../../../core/productFacts';
@@ -56,9 +55,9 @@ export function ShoppingList({ result, uri, photo }: Props): ReactElement {
               <View key={item.id} testID="look-left-out" style={styles.leftOut}>
                 <Plate uri={uri} photo={photo} frame={THUMB} focus={item.box} />
                 <View style={styles.words}>
-                  <Type variant="strong">{upperFirst(item.description)}</Type>
+                  <Type variant="strong">{item.name}</Type>
                   <Type variant="small" tone="quiet">
-                    {leftOutText(out, item, look.currency)}
+                    {leftOutText(out, item, result)}
                   </Type>
                 </View>
                 <PieceAction item={item} result={result} />

@@ -18,6 +18,7 @@ import { useScanResult, type ScanResult } from '../../utils/store/useScanResult'
 import { space } from '../../utils/theme/scales';
 import { LookActions } from './LookActions';
 import { ShoppingList } from './ShoppingList';
+import { SizesToCheck } from './SizesToCheck';
 import { Spread } from './Spread';
 
 const WIDEST_SPREAD = 480;
@@ -44,6 +45,7 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
       <TopBar title="Your look" />
       {scan?.photo && items.length > 0 ? (
         <ScrollView
+          {...result.touch}
           onLayout={({ nativeEvent }) => setPageWidth(nativeEvent.layout.width)}
           contentContainerStyle={styles.content}
         >
@@ -63,6 +65,7 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
               <Note text="Fitted from the matches on this phone. Prices and stock may have changed." />
             )}
             <LookNotes result={result} />
+            <SizesToCheck look={look} />
           </View>
           <ShoppingList result={result} uri={uri} photo={scan.photo} />
           <SmallPrint />

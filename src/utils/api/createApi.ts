@@ -11,34 +11,36 @@ import {
   type Session,
 } from '../../../core/api/account';
 import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
-import { choicesSchema, type Choices } from '../../../core/api/look';
+import { choicesSchema, type ChoiceChange, type Choices } from '../../../core/api/look';
 import type { Correction, Target } from '../../../core/api/pointing';
 import {
-  availabilitySchema,
+  dismissalsSchema,
   similarSchema,
+  type Dismissals,
   type NewSignal,
   type Similar,
   type SimilarQuery,
 } from '../../../core/api/products';
 import {
   collectionSchema,
-  dismissalsSchema,
   entrySchema,
   favouriteSchema,
+  productTodaySchema,
   type Collection,
   type CollectionForm,
   type Entry,
   type Favourite,
   type NewEntry,
   type NewFavourite,
+  type ProductToday,
 } from '../../../core/api/saved';
 import {
-  itemSchema,
+  changedItemSchema,
   linkPreviewSchema,
   scanCreatedSchema,
   scanSchema,
   scanSummarySchema,
-  type Item,
+  type ChangedItem,
   type LinkPreview,
   type Scan,
   type ScanQuery,
@@ -64,20 +66,26 @@ export interface Api {
   scanLink(id: string, url: string, signal: AbortSignal): Promise<unknown>;
   scan(id: string, query: ScanQuery, signal?: AbortSignal): Promise<Scan>;
   scans(cursor?: string): Promise<Page<ScanSummary>>;
-  addItem(id: string, target: Target): Promise<Item>;
-  correctItem(id: string, itemId: string, correction: Correction): Promise<Item>;
+  scansById(ids: string[]): Promise<Page<ScanSummary>>;
+  addItem(id: string, target: Target, query: ScanQuery): Promise<ChangedItem>;
+  correctItem(id: string, itemId: string, correction: Correction, query: ScanQuery): Promise<ChangedItem>;
+  undoCorrection(id: string, itemId: string, query: ScanQuery): Promise<ChangedItem>;
   removeItem(id: string, itemId: string): Promise<void>;
-  readPerson(id: string, index: number): Promise<Scan>;
+  restoreItem(id: string, itemId: string, query: ScanQuery): Promise<ChangedItem>;
+  readPerson(id: string, index: number, query: ScanQuery): Promise<Scan>;
+  answerOriginal(id: string, itemId: string | null): Promise<Scan>;
+  moreLike(id: string, itemId: string, productId: string, query: ScanQuery): Promise<Similar>;
+  changeChoices(id: string, change: ChoiceChange): Promise<Choices>;
   cancelScan(id: string): Promise<ScanSummary>;
   retryScan(id: string, signal: AbortSignal): Promise<ScanSummary>;
   storeChoices(id: string, choices: Choices): Promise<Choices>;
   clearHistory(): Promise<void>;
 
-  product(id: string): Promise<{ available: boolean }>;
+  product(id: string): Promise<ProductToday>;
   similar(productId: string, query: SimilarQuery): Promise<Similar>;
   addSignal(signal: NewSignal): Promise<void>;
   removeSignal(id: string): Promise<void>;
-  dismissals(): Promise<{ count: number }>;
+  dismissals(): Promise<Dismissals>;
   clearDismissals(): Promise<void>;
   favourites(): Promise<Favourite[]>;
   addFavourite(favourite: NewFavourite): Promise<void>;
@@ -99,6 +107,8 @@ const POINTING_WORDS = {
   subscription_required: 'A subscription is needed to change a scan',
   nothing_there: 'Nothing worn was found there. Try dragging a box around it.',
 };
+
+const ITEM_CHANGE = { reply: changedItemSchema, wording: POINTING_WORDS };
 
 export function createApi(request: Request): Api {
   async function everyPage<T>(path: string, row: z.ZodType<T>): Promise<T[]> {
@@ -135,20 +145,35 @@ export function createApi(request: Request): Api {
       request('POST', '/scans', { body: { id, url }, signal, reply: scanCreatedSchema }),
     scan: (id, query, signal) => request('GET', `/scans/${id}`, { query, signal, reply: scanSchema }),
     scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
-    addItem: (id, body) =>
-      request('POST', `/scans/${id}/items`, { body, reply: itemSchema, wording: POINTING_WORDS }),
-    correctItem: (id, itemId, body) =>
-      request('PATCH', `/scans/${id}/items/${itemId}`, { body, reply: itemSchema, wording: POINTING_WORDS }),
+    scansById: (ids) =>
+      request('GET', '/scans', { query: { ids: ids.join() }, reply: pageOf(scanSummarySchema) }),
+    addItem: (id, body, query) => request('POST', `/scans/${id}/items`, { body, query, ...ITEM_CHANGE }),
+    correctItem: (id, itemId, body, query) =>
+      request('PATCH', `/scans/${id}/items/${itemId}`, { body, query, ...ITEM_CHANGE }),
+    undoCorrection: (id, itemId, query) =>
+      request('POST', `/scans/${id}/items/${itemId}/undo`, { query, ...ITEM_CHANGE }),
     removeItem: (id, itemId) =>
       request('DELETE', `/scans/${id}/items/${itemId}`, { wording: POINTING_WORDS }),
-    readPerson: (id, index) =>
-      request('POST', `/scans/${id}/people`, { body: { index }, reply: scanSchema, wording: POINTING_WORDS }),
+    restoreItem: (id, itemId, query) =>
+      request('POST', `/scans/${id}/items/${itemId}/restore`, { query, ...ITEM_CHANGE }),
+    readPerson: (id, index, query) =>
+      request('POST', `/scans/${id}/people`, {
+        body: { index },
+        query,
+        reply: scanSchema,
+        wording: POINTING_WORDS,
+      }),
+    answerOriginal: (id, itemId) =>
+      request('PUT', `/scans/${id}/original`, { body: { itemId }, reply: scanSchema }),
+    moreLike: (id, itemId, productId, query) =>
+      request('GET', `/scans/${id}/items/${itemId}/similar/${productId}`, { query, reply: similarSchema }),
+    changeChoices: (id, body) => request('PATCH', `/scans/${id}/choices`, { body, reply: choicesSchema }),
     cancelScan: (id) => request('POST', `/scans/${id}/cancel`, { reply: scanSummarySchema }),
     retryScan: (id, signal) => request('POST', `/scans/${id}/retry`, { signal, reply: scanSummarySchema }),
     storeChoices: (id, body) => request('PUT', `/scans/${id}/choices`, { body, reply: choicesSchema }),
     clearHistory: () => request('DELETE', '/scans'),
 
-    product: (id) => request('GET', `/products/${id}`, { reply: availabilitySchema }),
+    product: (id) => request('GET', `/products/${id}`, { reply: productTodaySchema }),
     similar: (id, query) => request('GET', `/products/${id}/similar`, { query, reply: similarSchema }),
     addSignal: (body) => request('POST', '/signals', { body }),
     removeSignal: (id) => request('DELETE', `/signals/${id}`),

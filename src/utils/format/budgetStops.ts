@@ -1,7 +1,7 @@
 import range from 'lodash/range';
 import { MAX_BUDGET, type Budget } from '../../../core/budget';
 import type { Rates } from '../../../core/money';
-import { priceIn } from '../store/resultView';
+import { priceIn } from '../../../core/preview';
 
 interface SliderScale {
   max: number;

@@ -1,10 +1,13 @@
 import groupBy from 'lodash/groupBy';
 import type { ScanLook } from '../../../core/api/look';
+import type { MoreShops } from '../../../core/api/outside';
+import type { Box, Person } from '../../../core/api/scans';
+import type { Budget } from '../../../core/budget';
 import { priceOfLook } from '../../../core/look';
 import { totalPrice, type DisplayPrice } from '../../../core/money';
 import { factsText } from '../../../core/productFacts';
 import type { ResultItem } from '../store/resultView';
-import { formatAmount, formatPrice } from './money';
+import { formatAmount, formatBudget, formatPrice } from './money';
 
 /** "$138", "$138.50" or "≈ $138.50". */
 export function formatLookPrice({ amount, currency, approximate }: DisplayPrice): string {
@@ -23,7 +26,10 @@ export function overText({ total, limit, currency }: ScanLook): string | null {
   return `Your picks are ${formatAmount(Number((total - limit).toFixed(3)), currency)} over`;
 }
 
-export const EMPTY_TITLES: Record<NonNullable<ResultItem['empty']>, string> = {
+export const sizesToCheckText = ({ sizesToCheck: count }: ScanLook): string | null =>
+  count ? `${count === 1 ? '1 pick says' : `${count} picks say`} “Check size”` : null;
+
+export const EMPTY_TITLES: Record<Exclude<ResultItem['empty'], 'more_shops' | null>, string> = {
   searching: 'Searching…',
   unsearched: "Couldn't search this budget",
   still_reading: 'Still reading the shops',
@@ -31,17 +37,37 @@ export const EMPTY_TITLES: Record<NonNullable<ResultItem['empty']>, string> = {
   filtered: 'Hidden by your settings',
   nothing_close: 'Nothing close yet',
   nothing_cheaper: 'Nothing cheaper yet',
-  all_dismissed: 'Nothing else close',
 };
 
+export const MORE_SHOPS_TITLES: Record<MoreShops, string> = {
+  unasked: 'More shops may have it',
+  searching: 'Searching more shops',
+  unreachable: 'More shops could not be reached',
+  capped: 'More shops can be searched again tomorrow',
+};
+
+/** Why an item has no cards, if it has none. */
+export const emptyTitle = ({ empty, moreShops }: ResultItem): string | null =>
+  empty === 'more_shops' ? MORE_SHOPS_TITLES[moreShops!] : empty && EMPTY_TITLES[empty];
+
+/** The boxes of the people whose outfit is not the one shown. An earlier version knew only who had been read. */
+export const othersIn = (people: readonly Person[]): Box[] =>
+  people.filter((person) => !isChosen(person)).map(({ box }) => box);
+
+export const isChosen = ({ read, chosen = read }: Person): boolean => chosen;
+
 export function leftOutText(
-  { reason, leastLimit }: ScanLook['leftOut'][number],
-  { empty }: ResultItem,
-  currency: string,
+  { reason, leastLimit, nearestPrice, taken }: ScanLook['leftOut'][number],
+  item: ResultItem,
+  { look: { currency, limit }, budget }: { look: ScanLook; budget: Budget },
 ): string {
   if (leastLimit !== null) return `Fits a total of ${formatAmount(leastLimit, currency)}`;
   if (reason === 'skipped') return 'Skipped';
-  return empty ? EMPTY_TITLES[empty] : 'Only loose matches';
+  if (taken) return 'Its matches are picked for other pieces';
+  // With money to spare in the total, "No matches in budget" would name the wrong cause.
+  if (nearestPrice && limit !== null && item.empty === 'out_of_budget')
+    return `Outside your budget for one piece (${formatBudget(budget).replace('Up to', 'up to')})`;
+  return emptyTitle(item) ?? 'Only loose matches';
 }
 
 export interface ShopList {

@@ -1,3 +1,5 @@
+import type { Choices } from '../../../core/api/look';
+import { applyChange } from '../../../core/choices';
 import type { Edit, Saved } from './types';
 
 /** Applying an edit that `saved` already reflects changes nothing. */
@@ -39,10 +41,22 @@ export function applyEdit(saved: Saved, edit: Edit): Saved {
       };
     case 'addSignal':
     case 'removeSignal':
+    case 'choose':
     case 'chooseLook':
     case 'cancelScan':
       return saved;
   }
+}
+
+export function applyToHidden(hidden: string[], edit: Edit): string[] {
+  if (!('styleId' in edit) || !edit.styleId) return hidden;
+  const others = hidden.filter((styleId) => styleId !== edit.styleId);
+  return edit.type === 'addSignal' ? [...others, edit.styleId] : others;
+}
+
+export function applyToChoices(choices: Choices, edit: Edit, scanId: string): Choices {
+  if (edit.type === 'chooseLook' && edit.scanId === scanId) return edit.choices;
+  return edit.type === 'choose' && edit.scanId === scanId ? applyChange(choices, edit.change) : choices;
 }
 
 /** What an edit changes, as a path: a collection's name and entries lie under the collection. */
@@ -64,6 +78,10 @@ function subjectOf(edit: Edit): string {
       return `collection/${edit.entry.collectionId}/${edit.entry.refId}`;
     case 'removeEntry':
       return `collection/${edit.collectionId}/${edit.refId}`;
+    case 'choose': {
+      const { items, changedAt: _, ...rest } = edit.change;
+      return `scan/${edit.scanId}/chooseLook/${Object.keys({ ...rest, ...items })}`;
+    }
     default:
       return `scan/${edit.scanId}/${edit.type}`;
   }
@@ -80,8 +98,8 @@ function heartedProduct(edit: Edit): string | null {
 
 /** A heart keeps only its latest wish. The first edit is never touched, since the server may have it already. */
 export function queueEdit(outbox: readonly Edit[], edit: Edit): Edit[] {
-  // A scan's choices are sent whole, so only the latest matter.
-  if (edit.type === 'chooseLook')
+  // Only the latest choice of each thing matters.
+  if (edit.type === 'choose')
     return [...outbox.filter((other) => subjectOf(other) !== subjectOf(edit)), edit];
   const [first, ...waiting] = outbox;
   const product = heartedProduct(edit);

@@ -4,10 +4,10 @@ import type { Snapshot } from '../../../core/api/products';
 import type { Entry, Favourite } from '../../../core/api/saved';
 import { coverOf } from '../../../core/collectionCover';
 import { totalPrice, type DisplayPrice } from '../../../core/money';
+import { priceIn } from '../../../core/preview';
 import { withoutControls } from '../../../core/controlCharacters';
 import { applyEdit } from './edits';
 import type { RootState } from './reducer';
-import { priceIn } from './resultView';
 import { selectRates } from './selectors';
 import type { CollectionView, LoadStatus, Saved, SavedProduct, ScanRecord } from './types';
 
@@ -39,14 +39,18 @@ const selectPricer = createSelector(
         currency: offer.currency,
         approximate: false,
       };
-    return (id: string, row: Pick<Favourite, 'snapshot' | 'available' | 'today'>): SavedProduct => {
-      const { snapshot, available, today } = row;
+    return (
+      id: string,
+      row: Pick<Favourite, 'snapshot' | 'available' | 'today' | 'unchecked'>,
+    ): SavedProduct => {
+      const { snapshot, available, today, unchecked } = row;
       const now = (available && today) || snapshot;
       const product = priced.get(row) ?? {
         ...snapshot,
         ...now,
         id,
         available,
+        unchecked,
         outOfSize: available && today === null,
         displayPrice: shown(now),
         savedPrice:

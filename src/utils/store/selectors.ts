@@ -1,9 +1,9 @@
 import { createSelector } from '@reduxjs/toolkit';
-import isEmpty from 'lodash/isEmpty';
 import orderBy from 'lodash/orderBy';
 import type { Profile } from '../../../core/api/account';
 import { hasAccess, statusAt, type EntitlementStatus } from '../../../core/entitlement';
 import type { Rates } from '../../../core/money';
+import { scanNames } from '../../../core/names';
 import type { Subscription } from '../device/types';
 import type { RootState } from './reducer';
 import type { Prompt } from './slices/app';
@@ -14,12 +14,6 @@ export const selectPrompt = (state: RootState): Prompt | null => state.app.promp
 export const selectNotice = (state: RootState): { message: string } | null => state.app.notices[0] ?? null;
 export const selectProfile = (state: RootState): Profile | null => state.account.profile;
 export const selectRates = (state: RootState): Rates | null => state.account.rates;
-
-/** Changes whenever the profile's sizes, country or second-hand switch do. Undefined while none is set. */
-export const selectFilters = createSelector([selectProfile], (profile): string | undefined => {
-  const { sizes, country, newOnly } = profile ?? {};
-  return !isEmpty(sizes) || country || newOnly ? JSON.stringify([sizes, country, newOnly]) : undefined;
-});
 
 export const selectCurrencies = createSelector([selectRates, selectProfile], (rates, profile): string[] =>
   [...new Set([...Object.keys(rates?.perEuro ?? {}), ...(profile ? [profile.currency] : [])])].sort(),
@@ -63,15 +57,14 @@ export function selectStage(state: RootState): Stage {
 export const selectNextShare = (state: RootState): Share | null =>
   selectStage(state) === 'main' ? (state.app.shares.at(-1) ?? null) : null;
 
-/** "Not for me" hides every colourway of a product, as it does on the server. */
-export const selectDismissedStyles = createSelector(
-  [(state: RootState) => state.saved.dismissed],
-  (dismissed): ReadonlySet<string> => new Set(dismissed.map(({ styleId }) => styleId)),
-);
-
 export const selectScan = (state: RootState, id: string): ScanRecord | undefined => state.scans.byId[id];
 export const selectScansStatus = (state: RootState): LoadStatus => state.scans.status;
 export const selectHasMoreScans = (state: RootState): boolean => state.scans.nextCursor !== null;
+
+/** By id, for the finished scans that have items. No two are the same. */
+export const selectScanNames = createSelector([(state: RootState) => state.scans.byId], (byId) =>
+  scanNames(Object.values(byId).filter(({ status, itemCount }) => status === 'done' && itemCount > 0)),
+);
 
 export const selectRecentScans = createSelector(
   [(state: RootState) => state.scans.byId],

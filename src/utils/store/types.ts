@@ -1,10 +1,12 @@
-import type { Choices } from '../../../core/api/look';
+import type { Entitlement, Profile } from '../../../core/api/account';
+import type { ChoiceChange, Choices, ScanLook } from '../../../core/api/look';
 import type { Match, NewSignal, Snapshot } from '../../../core/api/products';
 import type { Collection, CollectionForm, Entry, Favourite } from '../../../core/api/saved';
-import type { Item, Original, Person, ScanSummary } from '../../../core/api/scans';
+import type { Filters, Item, Scan, ScanSummary } from '../../../core/api/scans';
 import type { Budget } from '../../../core/budget';
-import type { DisplayPrice } from '../../../core/money';
+import type { DisplayPrice, Rates } from '../../../core/money';
 import type { Style } from '../../../core/taxonomy';
+import type { Subscription } from '../device/types';
 
 export type LoadStatus = 'loading' | 'ready' | 'failed';
 
@@ -12,6 +14,8 @@ export type Product = Snapshot & { id: string };
 
 export interface SavedProduct extends Product {
   available: boolean;
+  /** An outside product that only counts as available until it is read again. */
+  unchecked?: boolean;
   /** It is on sale in other sizes only. */
   outOfSize: boolean;
   /** Today's, in the shopper's currency, or in the shop's own where there is no rate. */
@@ -38,36 +42,34 @@ export interface ScanRecord extends Omit<ScanSummary, 'photo'> {
   /** False for a scan that only a collection holds. */
   inHistory: boolean;
   resetAt?: string;
+  /** By item id, the card last picked on this phone. The look shows it until a reply has today's. */
+  picked?: Record<string, Match>;
 }
 
-/** Its `options` also hold the shopper's fixed pick. */
-export interface HeldItem extends Item {
-  /** The latest reply had no matches for it, whatever is left from earlier ones. */
-  foundNone?: boolean;
-  /** The product that the shopper had picked, if the latest reply said that it is gone. */
-  lostPick?: string;
+/** All that the server's answer for a scan depends on, as far as the phone can know of a change. */
+export interface ResultTerms extends Pick<Choices, 'picks' | 'skips'> {
+  revision: number;
+  budget: Budget;
+  style: Style;
+  limit: number | null;
+  filters: Filters;
+  /** A checksum of the hidden products. */
+  hidden: number;
+  ratesDate: string | null;
 }
 
-/** A scan's items and every match that the phone holds for them, flattened by normalizr. */
+export type Reply = Pick<Scan, 'status' | 'items' | 'people' | 'original' | 'look' | 'stillReading'>;
+
+/** The latest reply for a scan, flattened by normalizr. */
 export interface HeldResult {
-  itemIds: string[];
-  items: Record<string, Omit<HeldItem, 'matches' | 'options'> & { matches: string[]; options?: string[] }>;
-  matches: Record<string, Match>;
-  people?: Person[];
-  original?: Original | null;
-  /** What the latest reply answered, and the day of the rates that the phone had then. */
-  answered: {
-    done: boolean;
-    budget: Budget;
-    style: Style;
-    at: number;
-    ratesDate: string | null;
-    /** It was asked under a total, so the items have their options. */
-    whole?: boolean;
-    stillReading?: boolean;
-    /** The value of `selectFilters` then. */
-    filters?: string;
+  /** Null for a reply that answers no terms exactly. */
+  terms: ResultTerms | null;
+  reply: Omit<Reply, 'items' | 'look'> & {
+    items: string[];
+    look?: Omit<ScanLook, 'picks'> & { picks: { itemId: string; match: string; fixed: boolean }[] };
   };
+  items: Record<string, Omit<Item, 'matches' | 'options'> & { matches: string[]; options?: string[] }>;
+  matches: Record<string, Match>;
 }
 
 /** Each list is newest first. */
@@ -81,21 +83,37 @@ export interface Saved {
 export type Edit =
   | { type: 'addFavourite'; favourite: Favourite }
   | { type: 'removeFavourite'; productId: string }
-  | { type: 'addSignal'; signal: Required<NewSignal> }
-  | { type: 'removeSignal'; signalId: string }
+  /** `styleId` is what a dismissal hides, or what taking one back shows again. */
+  | { type: 'addSignal'; signal: Required<NewSignal>; styleId?: string }
+  | { type: 'removeSignal'; signalId: string; styleId?: string }
   | { type: 'addCollection'; collectionId: string; form: CollectionForm }
   | { type: 'changeCollection'; collectionId: string; form: CollectionForm }
   | { type: 'removeCollection'; collectionId: string }
   | { type: 'addEntry'; entry: Entry }
   | { type: 'removeEntry'; collectionId: string; refId: string }
+  | { type: 'choose'; scanId: string; change: ChoiceChange }
+  /** All of a scan's choices at once, as an earlier version queued them. */
   | { type: 'chooseLook'; scanId: string; choices: Choices }
   | { type: 'cancelScan'; scanId: string };
 
-export interface Dismissal {
-  productId: string;
-  styleId: string;
-  /** Undo takes this signal back. */
-  signalId: string;
+export interface AccountState {
+  profile: Profile | null;
+  /** What the server enforces. */
+  entitlement: Entitlement | null;
+  /** What the store last said, which is ahead of the server just after a purchase. */
+  subscription: Subscription | null;
+  rates: Rates | null;
+}
+
+/** What is stored of a user's state. */
+export interface Sections {
+  account: AccountState;
+  saved: Saved;
+  /** The styles that "Not for me" hides. */
+  hidden: string[];
+  scans: ScanRecord[];
+  /** The only copy of this work, so it is never evicted. `dismissed` is where earlier versions kept `hidden`. */
+  unsynced: { outbox: Edit[]; scans: ScanRecord[]; dismissed?: { styleId: string }[] };
 }
 
 export interface Share {

@@ -1,108 +1,110 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useMemo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ScanLook } from '../../../core/api/look';
 import type { Original, Person } from '../../../core/api/scans';
 import { priceOfLook } from '../../../core/look';
-import { failureOf, type Failure } from '../api/failure';
+import { replyOf } from './heldResult';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { filterItem, hasTodaysPrices, originalOf, prepareItems, type ResultItem } from './resultView';
-import {
-  selectDismissedStyles,
-  selectFilters,
-  selectOnline,
-  selectProfile,
-  selectRates,
-  selectScan,
-} from './selectors';
-import { noteLookPrice } from './thunks/choices';
-import type { ScanRecord } from './types';
-import { useLook } from './useLook';
-import { ANY_TOTAL, useResultRequest } from './useResultRequest';
+import { selectHidden, selectTerms } from './resultTerms';
+import { listItems, previewOf, type ResultItem } from './resultView';
+import { selectProfile, selectRates, selectScan } from './selectors';
+import { choose } from './thunks/choices';
+import type { Reply, ResultTerms, ScanRecord } from './types';
+import { useHeldResult, type TouchProps } from './useHeldResult';
+import { useResultReading, type ResultReading } from './useResultReading';
 import { useScanChoices, type ScanChoices } from './useScanChoices';
 
 export type { ResultItem };
 
-const OFFLINE = failureOf('offline');
+const NO_REPLY: Reply = { status: 'pending', items: [] };
 
-export interface ScanResult extends ScanChoices {
+/** The terms that the cards depend on. From one set of cards, the phone fits any look as the server would. */
+const searchOf = (terms: ResultTerms) => ({
+  ...terms,
+  picks: null,
+  skips: null,
+  limit: terms.limit !== null,
+});
+
+export interface ScanResult extends ScanChoices, ResultReading {
   scanId: string;
   scan: ScanRecord | undefined;
   items: ResultItem[];
   people: readonly Person[];
   original: Original | null;
   look: ScanLook;
-  /** There is nothing to show yet. */
-  loading: boolean;
-  /** The server could not be asked. Any `items` are still right for the budget. */
-  failure: Failure | null;
-  /** The lists may lack products, because the search for this budget failed. */
-  incomplete: boolean;
-  /** The look is fitted from what the phone holds, and a reply may yet change it. */
-  provisional: boolean;
+  /** The server has not searched in these terms, so the cards and the look come from a reply to others. */
+  preview: boolean;
   /** The shops are still being read, and the lists fill in by themselves. */
   stillReading: boolean;
-  reload(): void;
+  /** For the view that holds the cards, so that none moves under a finger. */
+  touch: TouchProps;
 }
 
-/** A scan's items and look under its own choices: at once from what the phone holds, then completed by the server. */
+/** A scan's items and look under its own choices: previewed at once, and then as the server answers. */
 export function useScanResult(scanId: string): ScanResult {
   const dispatch = useAppDispatch();
   const scan = useAppSelector((state) => selectScan(state, scanId));
-  const held = useAppSelector((state) => state.results[scanId]);
-  const dismissedStyles = useAppSelector(selectDismissedStyles);
-  const preferredCategories = useAppSelector(selectProfile)?.preferredCategories;
-  const filters = useAppSelector(selectFilters);
+  const [held, touch] = useHeldResult(scanId);
+  const terms = useAppSelector((state) => selectTerms(state, scanId), isEqual);
+  const hidden = useAppSelector(selectHidden);
   const rates = useAppSelector(selectRates);
-  const online = useAppSelector(selectOnline);
-
+  const preferred = useAppSelector(selectProfile)?.preferredCategories;
   const choices = useScanChoices(scanId);
-  const { budget, style } = choices;
-  const { currency } = budget;
-  const whole = choices.limit !== null;
-  const isDone = scan?.status === 'done';
-  const query = useMemo(() => ({ ...budget, style, ...(whole && ANY_TOTAL) }), [budget, style, whole]);
-  const request = useResultRequest(scanId, query, isDone && online);
+  const { budget, limit, sliding } = choices;
 
-  const prepared = useMemo(
-    () =>
-      held
-        ? prepareItems(held, { currency, rates, style, preferredCategories: preferredCategories ?? [] })
-        : [],
-    [held, currency, rates, style, preferredCategories],
+  const reply = useMemo(() => (held ? replyOf(held) : NO_REPLY), [held]);
+  const asked = held?.terms ?? null;
+  const answered = useMemo(() => isEqual(asked, terms), [asked, terms]);
+  const reading = useResultReading(scanId, terms, reply, answered);
+  const shownTerms = useMemo(() => ({ ...terms, budget, limit }), [terms, budget, limit]);
+  const isExact = isEqual(asked, shownTerms);
+  const preview = !asked || !isEqual(searchOf(asked), searchOf(shownTerms));
+
+  const picked = scan?.picked;
+  const previewAt = useMemo(
+    () => previewOf(reply, asked, terms, { hidden, rates, picked }),
+    [reply, asked, terms, hidden, rates, picked],
+  );
+  const previewed = useMemo(() => previewAt(budget), [previewAt, budget]);
+  const look = useMemo(
+    () => (isExact && reply.look) || previewed.lookAt(limit),
+    [isExact, reply, previewed, limit],
+  );
+  const shown = preview ? previewed : reply;
+  const failed = reading.failure !== null;
+  const items = useMemo(
+    () => listItems(shown.items, { reply, asked, terms: shownTerms, preferred, failed }),
+    [shown, reply, asked, shownTerms, preferred, failed],
   );
 
-  const original = useMemo(() => (held ? originalOf(held, currency, rates) : null), [held, currency, rates]);
-
-  const reply = held?.answered.done ? held.answered : undefined;
-  const done = reply !== undefined && reply.filters === filters;
-  const answered = done && hasTodaysPrices(held!, currency, rates) && isEqual(reply.budget, budget);
-  const stillReading = reply?.stillReading ?? false;
-  const searching = request.pending || !isDone;
-  const items = useMemo(() => {
-    const filter = { budget, style, dismissedStyles, done, stillReading, answered, searching, original };
-    return prepared.map((item, position) => filterItem(item, position, filter));
-  }, [prepared, budget, style, dismissedStyles, done, stillReading, answered, searching, original]);
-
-  const look = useLook(prepared, choices, original);
-  const atRest = reply !== undefined && !searching && !choices.sliding;
+  const atRest = reply.status === 'done' && (isExact || failed) && !sliding;
   useEffect(() => {
-    if (atRest) dispatch(noteLookPrice(scanId, look.picks.length > 0 ? priceOfLook(look) : null));
+    if (atRest) dispatch(choose(scanId, { price: look.picks.length > 0 ? priceOfLook(look) : null }));
   }, [dispatch, scanId, atRest, look]);
 
-  const failure = isDone && request.cacheRead && !online ? OFFLINE : request.failure;
+  // An outside search costs money. Opening, changing an item and Widen each allow one, and a slider's move does not.
+  const mayLookUp = useRef(true);
+  useEffect(() => void (mayLookUp.current &&= !sliding), [sliding]);
+  useEffect(() => void (mayLookUp.current = true), [terms.revision]);
+  const unasked = preview ? undefined : items.find(({ moreShops }) => moreShops === 'unasked');
+  const { searchMoreShops } = reading;
+  useEffect(() => {
+    if (!unasked || !mayLookUp.current) return;
+    mayLookUp.current = false;
+    searchMoreShops(unasked.id);
+  }, [unasked, searchMoreShops]);
+
   return {
     ...choices,
-    scanId,
-    scan,
-    items,
-    people: held?.people ?? [],
-    original,
-    look,
-    loading: isDone && !reply && !failure,
-    failure,
-    incomplete: failure !== null && !answered,
-    provisional: !answered || reply.style !== style || (whole && !reply.whole),
-    stillReading,
-    reload: request.reload,
+    ...reading,
+    ...{ scanId, scan, items, look, preview, touch },
+    widen(price) {
+      mayLookUp.current = true;
+      choices.widen(price);
+    },
+    people: reply.people ?? [],
+    original: shown.original ?? null,
+    stillReading: reply.stillReading ?? false,
   };
 }

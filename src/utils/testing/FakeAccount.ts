@@ -1,6 +1,7 @@
 import minBy from 'lodash/minBy';
 import type { Entitlement, Profile } from '../../../core/api/account';
-import type { Match, NewSignal } from '../../../core/api/products';
+import type { LostReason } from '../../../core/api/look';
+import { FILTERS, type Match, type NewSignal } from '../../../core/api/products';
 import type { Collection, Entry, Favourite } from '../../../core/api/saved';
 import type { Original, Person, Scan, ScanQuery, ScanSummary } from '../../../core/api/scans';
 import { withinBudget } from '../../../core/budget';
@@ -11,10 +12,25 @@ import { displayPrice, toMinor, type Rates } from '../../../core/money';
 import { rank, scoreOf } from '../../../core/ranking';
 import { cheaperThan, withSaving } from '../../../core/saving';
 import { newId } from '../api/newId';
-import { profileOf, type Garment } from './samples';
+import { profileOf, type Garment, type ShopProduct } from './samples';
+
+interface FakeGarment extends Garment {
+  id: string;
+  /** An index of the scan's `people`. */
+  person?: number;
+  removed?: boolean;
+  /** As it was before its last correction. */
+  before?: FakeGarment;
+  /** What "More like this" has found for it, which can be picked too. */
+  similar?: ShopProduct[];
+}
 
 export interface FakeScan extends ScanSummary {
-  garments: (Garment & { id: string })[];
+  garments: FakeGarment[];
+  /** Its garments have matches while it is `analysing`. */
+  guessed?: boolean;
+  /** When each of its choices was made. */
+  chosenAt?: Record<string, number>;
   people?: Person[];
   original?: Original;
   /** The URI of the uploaded file. */
@@ -22,6 +38,9 @@ export interface FakeScan extends ScanSummary {
   /** Out of the history, and kept for a collection. */
   cleared?: boolean;
 }
+
+export const listedIn = ({ garments, people }: FakeScan) =>
+  garments.filter(({ removed, person = 0 }) => !removed && people?.[person]?.chosen !== false);
 
 const WEEK_MS = 7 * 24 * 3600_000;
 
@@ -36,6 +55,8 @@ export class FakeAccount {
   signals: NewSignal[] = [];
   deleted = false;
   stillReading = false;
+  /** For each read that asked for the outside search, the item that it put first. */
+  lookUps: string[] = [];
 
   constructor(status: EntitlementStatus, profile: Partial<Profile> = {}) {
     this.profile = profileOf(profile);
@@ -67,6 +88,26 @@ export class FakeAccount {
     return scan;
   }
 
+  hidden(): { id: string; styleId: string }[] {
+    const products = this.scans.flatMap(({ garments }) => garments.flatMap((garment) => garment.products));
+    return this.signals
+      .filter(({ event }) => event === 'dismiss')
+      .map(({ productMatchId: id }) => ({
+        id,
+        styleId: products.find((known) => known.id === id)?.styleId ?? id,
+      }));
+  }
+
+  /** Why this shopper is not shown a product, if they are not. */
+  private ruledOut({ styleId, department, shipsTo, secondHand, size }: ShopProduct): LostReason | undefined {
+    const { profile } = this;
+    if (this.hidden().some((hidden) => hidden.styleId === styleId)) return 'hidden';
+    if (department && ![department, 'all'].includes(profile.department)) return 'department';
+    if (shipsTo && profile.country && shipsTo !== profile.country) return 'country';
+    if (secondHand && profile.newOnly) return 'second_hand';
+    return size?.fit === 'unknown' && profile.knownSizeOnly ? 'unknown_size' : undefined;
+  }
+
   answer(scan: FakeScan, query: ScanQuery, rates: Rates): Scan {
     const { profile } = this;
     const choices = scan.choices ?? NO_CHOICES;
@@ -76,50 +117,52 @@ export class FakeAccount {
     const band = limit === null ? terms.budget : terms.band;
     const { min = band.min, max = band.max, currency = profile.currency, style = terms.style } = query;
     const budget = { min, max, currency };
-    const dismissed = this.signals
-      .filter(({ event }) => event === 'dismiss')
-      .map((signal) => signal.productMatchId);
     const pieces: Piece<Match>[] = [];
-    const items = scan.garments.map(({ products, ...garment }, index) => {
+    const items = listedIn(scan).map(({ products, similar = [], before: _, ...garment }, index) => {
       const toBeat = scan.original?.itemId === garment.id && scan.original.displayPrice;
-      const priced = (scan.status === 'done' ? products : [])
-        .filter(({ id }) => !dismissed.includes(id))
-        .map((product) => {
-          const money = { minor: toMinor(product.price, product.currency), currency: product.currency };
-          return {
-            ...product,
-            score: scoreOf(product, style),
-            displayPrice: displayPrice(money, currency, rates)!,
-          };
-        })
-        .map((match) => (toBeat ? withSaving(match, toBeat) : match));
+      function cardOf(product: ShopProduct): Match {
+        const money = { minor: toMinor(product.price, product.currency), currency: product.currency };
+        const card = {
+          ...product,
+          score: scoreOf(product, style),
+          displayPrice: displayPrice(money, currency, rates)!,
+        };
+        return toBeat ? withSaving(card, toBeat) : card;
+      }
+      const found = scan.status === 'done' || scan.guessed ? products : [];
+      const priced = found.filter((product) => !this.ruledOut(product)).map(cardOf);
       const own = toBeat ? cheaperThan(toBeat, budget) : budget;
-      const candidates = priced.filter((product) => withinBudget(product.displayPrice, own));
+      const isAffordable = (match: Match) => withinBudget(match.displayPrice, own);
+      const candidates = priced.filter(isAffordable);
       const matches = rank(candidates, style);
-      const picked = choices.picks.find(({ itemId }) => itemId === garment.id);
-      const fixed = priced.find(({ id }) => id === picked?.productId);
-      pieces.push({
-        ...garment,
-        itemId: garment.id,
-        candidates,
-        fixed,
-        skipped: choices.skips.includes(garment.id),
-      });
       const nearest = minBy(priced, ({ displayPrice: { amount } }) => Math.max(min - amount, amount - max));
       const nearestPrice = (matches.length === 0 && nearest?.displayPrice) || null;
-      return {
-        ...garment,
-        index,
-        box: { x: 0.3, y: 0.1 + index / 8, w: 0.4, h: 0.12 },
-        matches,
+      const filter =
+        priced.length === 0 && FILTERS.find((name) => found.some((one) => this.ruledOut(one) === name));
+
+      const chosen = choices.picks.find(({ itemId }) => itemId === garment.id);
+      const picked = [...products, ...similar].find(({ id }) => id === chosen?.productId);
+      const reason = picked ? this.ruledOut(picked) : 'gone';
+      const pick = picked && !reason ? cardOf(picked) : undefined;
+
+      const outside = query.options ? frontier(priced).filter((match) => !isAffordable(match)) : [];
+      const options = query.options || limit !== null ? [...frontier(candidates), ...outside] : undefined;
+      pieces.push({
+        itemId: garment.id,
+        category: garment.category,
+        candidates: [...matches, ...(options ?? []).filter(isAffordable)],
+        fixed: pick,
+        skipped: choices.skips.includes(garment.id),
         nearestPrice,
-        options: limit === null ? undefined : frontier(candidates),
+      });
+      return {
+        ...{ ...garment, index, matches, nearestPrice, options, pick },
+        box: { x: 0.3, y: 0.1 + index / 8, w: 0.4, h: 0.12 },
+        ...(filter && { emptiedBy: [filter] }),
+        lost: chosen && reason && { ...chosen, reason },
       };
     });
-    const lost = choices.picks.filter((pick) =>
-      pieces.some(({ itemId, fixed }) => itemId === pick.itemId && !fixed),
-    );
-    const look = { ...planLooks(pieces, currency)(limit), lost };
+    const look = { ...planLooks(pieces, currency)(limit), lost: items.flatMap(({ lost }) => lost ?? []) };
     return { ...scan, budget, style, items, look, stillReading: this.stillReading };
   }
 }

@@ -1,10 +1,6 @@
 // The API as core/api describes it, in memory. The browser tests run the same client against the real server.
 import remove from 'lodash/remove';
 import { profileChangeSchema } from '../../../core/api/account';
-import { pageQuerySchema } from '../../../core/api/common';
-import type { ErrorCode } from '../../../core/api/errors';
-import { choicesSchema } from '../../../core/api/look';
-import { correctionSchema, personChoiceSchema, targetSchema } from '../../../core/api/pointing';
 import { newSignalSchema } from '../../../core/api/products';
 import {
   collectionChangeSchema,
@@ -14,43 +10,13 @@ import {
 } from '../../../core/api/saved';
 import { linkScanSchema, photoScanFieldsSchema, scanQuerySchema } from '../../../core/api/scans';
 import { roundBudgetIn } from '../../../core/budget';
-import { isLater } from '../../../core/choices';
 import { nameKey } from '../../../core/collectionName';
-import { describePiece } from '../../../core/colours';
 import { hasAccess } from '../../../core/entitlement';
-import { newId } from '../api/newId';
-import type { FakeAccount, FakeScan } from './FakeAccount';
-import type { FakeServer } from './fakeServer';
-
-export interface Call {
-  server: FakeServer;
-  account: FakeAccount;
-  ids: string[];
-  query: Record<string, string>;
-  body: Record<string, unknown>;
-}
-
-export class Refusal extends Error {
-  readonly code: ErrorCode;
-  constructor(code: ErrorCode) {
-    super(code);
-    this.code = code;
-  }
-}
-
-function refuse(code: ErrorCode): never {
-  throw new Refusal(code);
-}
+import type { FakeAccount } from './FakeAccount';
+import { find, page, refuse, type Call, type Routes } from './fakeCall';
+import { fakeResultRoutes } from './fakeResultRoutes';
 
 const now = () => new Date().toISOString();
-const find = <T extends { id: string }>(rows: T[], id?: string) =>
-  rows.find((row) => row.id === id) ?? refuse('not_found');
-
-function page<T>(rows: T[], query: Call['query']) {
-  const { cursor = 0, limit } = pageQuerySchema.parse(query);
-  const end = Number(cursor) + limit;
-  return { items: rows.slice(Number(cursor), end), nextCursor: end < rows.length ? String(end) : null };
-}
 
 function savedProduct({ server, account }: Call, id: string) {
   const garments = [...server.outfit, ...account.scans.flatMap((scan) => scan.garments)];
@@ -73,18 +39,8 @@ function requireFreeName({ collections }: FakeAccount, name: string, id?: string
     refuse('duplicate_name');
 }
 
-/** Gives a scan the garments that `change` makes of its own, and answers with the scan as it then reads. */
-function changeItems({ server, account, ids }: Call, change: (scan: FakeScan) => FakeScan['garments']) {
-  const scan = find(account.scans, ids[0]);
-  if (!hasAccess(account.entitlement.status)) refuse('subscription_required');
-  const garments = change(scan);
-  return account.answer(server.changeScan(scan, { garments, itemCount: garments.length }), {}, server.rates);
-}
-
-/** Pointing finds the server's `outfit`, as a scan does. */
-const newGarments = ({ server }: Call) => server.outfit.map((garment) => ({ ...garment, id: newId() }));
-
-export const fakeRoutes: Record<string, (call: Call) => unknown> = {
+export const fakeRoutes: Routes = {
+  ...fakeResultRoutes,
   'POST /auth/sign-out': ({ server }) => server.endSessions(),
   'DELETE /account': ({ account }) => void (account.deleted = true),
   'GET /profile': ({ account }) => account.profile,
@@ -118,46 +74,13 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
   },
   'GET /scans': ({ account, query }) =>
     page(
-      account.scans.filter(({ cleared }) => !cleared),
-      query,
+      account.scans.filter(({ id, cleared }) => query.ids?.includes(id) ?? !cleared),
+      query.ids ? { limit: '200' } : query,
     ),
   'DELETE /scans': ({ account }) => {
     remove(account.scans, ({ id }) => !account.entries.some(({ refId }) => refId === id));
     account.scans.forEach((scan) => (scan.cleared = true));
     remove(account.signals, ({ event }) => event !== 'dismiss');
-  },
-  'GET /scans/:id': async ({ server, account, ids, query }) => {
-    const scan = find(account.scans, ids[0]);
-    const { after = -1, ...filter } = scanQuerySchema.parse(query);
-    if (scan.status === 'analysing' && scan.revision <= after) await server.nextScanChange();
-    return account.answer(scan, filter, server.rates);
-  },
-  'POST /scans/:id/items': (call) => {
-    targetSchema.parse(call.body);
-    const found = newGarments(call)[0] ?? refuse('nothing_there');
-    return changeItems(call, ({ garments }) => [...garments, found]).items.at(-1);
-  },
-  'PATCH /scans/:id/items/:id': (call) => {
-    const { items } = changeItems(call, ({ garments }) => {
-      const garment = find(garments, call.ids[1]);
-      const { colour = garment.colour, kind = 'shirt' } = correctionSchema.parse(call.body);
-      const { products } = call.server.outfit[0]!;
-      const corrected = { ...garment, colour, description: describePiece(colour, kind), products };
-      return garments.with(garments.indexOf(garment), corrected);
-    });
-    return find(items, call.ids[1]);
-  },
-  'DELETE /scans/:id/items/:id': (call) =>
-    void changeItems(call, ({ garments }) => garments.filter(({ id }) => id !== call.ids[1])),
-  'POST /scans/:id/people': (call) =>
-    changeItems(call, ({ garments, people }) => {
-      people![personChoiceSchema.parse(call.body).index]!.read = true;
-      return [...garments, ...newGarments(call)];
-    }),
-  'PUT /scans/:id/choices': ({ account, ids, body }) => {
-    const [scan, sent] = [find(account.scans, ids[0]), choicesSchema.parse(body)];
-    if (!scan.choices || !isLater(scan.choices, sent)) scan.choices = sent;
-    return scan.choices;
   },
   'POST /scans/:id/cancel': ({ server, account, ids }) => {
     const scan = find(account.scans, ids[0]);
@@ -180,9 +103,7 @@ export const fakeRoutes: Record<string, (call: Call) => unknown> = {
     if (!account.signals.some(({ id }) => id === signal.id)) account.signals.push(signal);
   },
   'DELETE /signals/:id': ({ account, ids }) => void remove(account.signals, { id: ids[0] }),
-  'GET /dismissals': ({ account }) => ({
-    count: account.signals.filter(({ event }) => event === 'dismiss').length,
-  }),
+  'GET /dismissals': ({ account }) => ({ count: account.hidden().length, products: account.hidden() }),
   'DELETE /dismissals': ({ account }) => void remove(account.signals, { event: 'dismiss' }),
 
   'GET /favourites': ({ account, query }) => page(account.favourites, query),

@@ -3,7 +3,8 @@ import { ERROR_STATUS, type ErrorCode } from '../../../core/api/errors';
 import type { Rates } from '../../../core/money';
 import { newId } from '../api/newId';
 import { FakeAccount, type FakeScan } from './FakeAccount';
-import { fakeRoutes, Refusal } from './fakeRoutes';
+import { Refusal } from './fakeCall';
+import { fakeRoutes } from './fakeRoutes';
 import { sampleOutfit } from './samples';
 
 const ID = /[\da-f]{8}-[\da-f-]{27}/g;

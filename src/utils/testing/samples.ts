@@ -1,14 +1,19 @@
 import type { Profile } from '../../../core/api/account';
 import type { Match } from '../../../core/api/products';
+import type { Item } from '../../../core/api/scans';
 import type { Category } from '../../../core/taxonomy';
 import { newId } from '../api/newId';
 
-export type ShopProduct = Omit<Match, 'displayPrice' | 'score'>;
+export interface ShopProduct extends Omit<Match, 'displayPrice' | 'score'> {
+  /** Without these it is for everyone, everywhere. */
+  department?: Profile['department'];
+  shipsTo?: string;
+}
 
-export interface Garment {
-  category: Category;
-  colour: string;
-  description: string;
+export interface Garment extends Pick<
+  Item,
+  'category' | 'colour' | 'description' | 'kind' | 'cut' | 'moreShops'
+> {
   products: ShopProduct[];
 }
 

@@ -7,7 +7,7 @@ import { removeValues, writeOnlyCopy, writeValue } from './storage';
 function valuesOf(state: RootState): [name: string, value: unknown][] {
   const sections = Object.entries(SECTIONS).map(([name, select]): [string, unknown] => [name, select(state)]);
   const results = Object.entries(state.results)
-    .filter(([, result]) => result.answered.done)
+    .filter(([, result]) => result.reply.status === 'done')
     .map(([scanId, result]): [string, unknown] => [RESULT_PREFIX + scanId, result]);
   return [...sections, ...results];
 }

@@ -1,5 +1,5 @@
-// released.json is a phone as version 0.1.0 left it, offline with one of every kind of edit waiting, and the
-// server's records at that moment. Never edit it: a change of a stored shape must open it as it is.
+// Each fixture is a phone as a released version left it, offline with edits waiting, and the server's records at
+// that moment. Never edit one: a change of a stored shape must open it as it is.
 import { launchApp, storeSession } from '../../testing/launchApp';
 import { phone } from '../../testing/phone';
 import { openResult, wait } from '../../testing/scanning';
@@ -7,16 +7,18 @@ import { selectCollectionContents, selectCollections, selectFavourites } from '.
 import { selectNotice, selectRecentScans, selectStage } from '../selectors';
 import { addToCollection } from '../thunks/collections';
 import released from './released.json';
+import withLook from './releasedWithLook.json';
 
-beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(released.at) });
-  const { profile, scans, ...saved } = JSON.parse(JSON.stringify(released.server));
+function restore(fixture) {
+  jest.useFakeTimers({ now: new Date(fixture.at) });
+  const { profile, scans, ...saved } = JSON.parse(JSON.stringify(fixture.server));
   const { account } = storeSession({ status: 'active', ...profile });
   Object.assign(account, saved);
   for (const scan of scans.reverse()) account.addScan(scan, []);
-  phone.storage = new Map(Object.entries(released.storage));
-  phone.files = new Map(Object.entries(released.files));
-});
+  phone.storage = new Map(Object.entries(fixture.storage));
+  phone.files = new Map(Object.entries(fixture.files));
+}
+beforeEach(() => restore(released));
 afterEach(() => jest.useRealTimers());
 
 const titles = (products) => products.map(({ title }) => title);
@@ -75,4 +77,20 @@ test('all of its outbox and both of its pending shares reach the server', async 
     'upload done',
   ]);
   expect([store.getState().saved.outbox, selectNotice(store.getState())]).toEqual([[], null]);
+});
+
+test('a cached look opens offline with its total, pick and hidden product, and its edits reach the server', async () => {
+  restore(withLook);
+  const [{ id }] = withLook.server.scans;
+  for (const online of [false, false, true]) {
+    phone.online = online;
+    const { result, prices, close } = await openResult((await launchApp()).store, id);
+    await wait(1000);
+    expect(prices()).toEqual([48, 95, 19, 150]);
+    expect(result.current).toMatchObject({ preview: !online, look: { limit: 100, total: 19 + 80 } });
+    await close();
+  }
+  const { scans, signals, favourites } = phone.server.account;
+  expect(scans[0].choices).toMatchObject({ total: { amount: 100 }, picks: [{ title: 'jeans at 80' }] });
+  expect([signals[0].event, favourites.length]).toEqual(['dismiss', 1]);
 });

@@ -5,21 +5,14 @@ import type { RootState } from '../reducer';
 import { selectSaved } from '../savedSelectors';
 import { canRetry } from '../scanFailure';
 import { selectRecentScans } from '../selectors';
-import type { AccountState } from '../slices/account';
-import type { Dismissal, Edit, Saved, ScanRecord } from '../types';
+import type { ScanRecord, Sections } from '../types';
 import { readOnlyCopy, readValue } from './storage';
 
 const RECENT_SCANS = 100;
 const COLLECTED_SCANS = 100;
 const SAVED_ROWS = 10_000;
 
-export interface Sections {
-  account: AccountState;
-  saved: Saved;
-  scans: ScanRecord[];
-  /** The only copy of this work, so it is never evicted. */
-  unsynced: { outbox: Edit[]; dismissed: Dismissal[]; scans: ScanRecord[] };
-}
+export type { Sections };
 
 export const RESULT_PREFIX = 'result/';
 
@@ -27,7 +20,7 @@ export const RESULT_PREFIX = 'result/';
 const isUnsynced = (scan: ScanRecord): boolean =>
   !scan.sent && (scan.status === 'analysing' || canRetry(scan));
 
-/** The scans that open offline: the newest, and those in collections. */
+/** The scans that open offline: those in collections, and then the newest. */
 export const selectKeptScans = createSelector(
   [
     selectRecentScans,
@@ -38,8 +31,8 @@ export const selectKeptScans = createSelector(
     const collected = uniq(entries.flatMap(({ kind, refId }) => (kind === 'scan' && byId[refId]) || []));
     return uniq([
       ...recent.filter(isUnsynced),
-      ...recent.slice(0, RECENT_SCANS),
       ...collected.slice(0, COLLECTED_SCANS),
+      ...recent.slice(0, RECENT_SCANS),
     ]);
   },
 );
@@ -58,14 +51,11 @@ export const SECTIONS: { [Name in keyof Sections]: (state: RootState) => Section
           }
         : undefined,
   ),
+  hidden: (state) => state.saved.hidden,
   scans: createSelector([selectKeptScans], (scans) => scans.filter((scan) => !isUnsynced(scan))),
   unsynced: createSelector(
-    [
-      (state: RootState) => state.saved.outbox,
-      (state: RootState) => state.saved.dismissed,
-      selectRecentScans,
-    ],
-    (outbox, dismissed, scans) => ({ outbox, dismissed, scans: scans.filter(isUnsynced) }),
+    [(state: RootState) => state.saved.outbox, selectRecentScans],
+    (outbox, scans) => ({ outbox, scans: scans.filter(isUnsynced) }),
   ),
 };
 

@@ -1,6 +1,8 @@
 import { createSlice, original, type PayloadAction } from '@reduxjs/toolkit';
-import { applyEdit, queueEdit } from '../edits';
-import type { Dismissal, Edit, LoadStatus, Saved } from '../types';
+import isEqual from 'lodash/isEqual';
+import type { Favourite, ProductToday } from '../../../../core/api/saved';
+import { applyEdit, applyToHidden, queueEdit } from '../edits';
+import type { Edit, LoadStatus, Saved } from '../types';
 import { sessionClosed, sessionOpened } from './session';
 
 /** Screens show `confirmed` with the outbox laid over it, so a refresh never undoes a waiting edit. */
@@ -8,14 +10,15 @@ interface SavedState {
   confirmed: Saved;
   /** Oldest first. */
   outbox: Edit[];
-  dismissed: Dismissal[];
+  /** The styles that the server is known to hide. */
+  hidden: string[];
   status: LoadStatus;
 }
 
 const initialState: SavedState = {
   confirmed: { favourites: [], collections: [], entries: [] },
   outbox: [],
-  dismissed: [],
+  hidden: [],
   status: 'loading',
 };
 
@@ -34,7 +37,8 @@ export const savedSlice = createSlice({
       state.outbox = queueEdit(original(state).outbox, edit);
     },
     editConfirmed(state, { payload: edit }: PayloadAction<Edit>) {
-      const { confirmed, outbox } = original(state);
+      const { confirmed, hidden, outbox } = original(state);
+      state.hidden = applyToHidden(hidden, edit);
       state.confirmed = applyEdit(confirmed, edit);
       state.outbox = outbox.filter((waiting) => waiting !== edit);
     },
@@ -43,33 +47,31 @@ export const savedSlice = createSlice({
         waiting === edit ? (instead ?? []) : waiting,
       );
     },
-    availabilityReceived(
-      { confirmed },
-      { payload }: PayloadAction<{ productId: string; available: boolean }>,
-    ) {
-      const { productId, available } = payload;
+    availabilityReceived({ confirmed }, { payload }: PayloadAction<ProductToday & { productId: string }>) {
+      const { productId, available, today } = payload;
       const { favourites, entries } = original(confirmed);
-      // Of a product that has come back, today's price and sizes are not known.
-      const change = { available, today: undefined };
+      const change = { available, today, unchecked: undefined };
+      const isNews = (row: Pick<Favourite, 'available' | 'today' | 'unchecked'>): boolean =>
+        row.unchecked || row.available !== available || !isEqual(row.today, today);
       favourites.forEach((row, index) => {
-        if (row.productMatchId === productId && row.available !== available)
+        if (row.productMatchId === productId && isNews(row))
           Object.assign(confirmed.favourites[index]!, change);
       });
       entries.forEach((row, index) => {
-        if (row.kind === 'product' && row.refId === productId && row.available !== available)
+        if (row.kind === 'product' && row.refId === productId && isNews(row))
           Object.assign(confirmed.entries[index]!, change);
       });
     },
-    dismissedChanged(state, { payload }: PayloadAction<Dismissal[]>) {
-      state.dismissed = payload;
+    hiddenReceived(state, { payload }: PayloadAction<string[]>) {
+      if (!isEqual(original(state).hidden, payload)) state.hidden = payload;
     },
   },
   extraReducers: (builder) =>
     builder
-      .addCase(sessionOpened, (_, { payload: { saved, unsynced } }) => ({
+      .addCase(sessionOpened, (_, { payload: { saved, hidden, unsynced } }) => ({
         confirmed: saved ?? initialState.confirmed,
         outbox: unsynced?.outbox ?? [],
-        dismissed: unsynced?.dismissed ?? [],
+        hidden: hidden ?? unsynced?.dismissed?.map(({ styleId }) => styleId) ?? [],
         status: saved ? 'ready' : 'loading',
       }))
       .addCase(sessionClosed, () => initialState),
@@ -82,5 +84,5 @@ export const {
   editConfirmed,
   editRefused,
   availabilityReceived,
-  dismissedChanged,
+  hiddenReceived,
 } = savedSlice.actions;

@@ -2,8 +2,8 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
 import type { Page } from '../../../../core/api/common';
+import type { Choices } from '../../../../core/api/look';
 import type { ScanSummary } from '../../../../core/api/scans';
-import { isLater } from '../../../../core/choices';
 import type { LoadStatus, ScanRecord } from '../types';
 import { savedReceived } from './saved';
 import { sessionClosed, sessionOpened } from './session';
@@ -16,9 +16,9 @@ interface ScansState {
 
 const initialState: ScansState = { byId: {}, nextCursor: null, status: 'loading' };
 
-/** Choices have their own date, since they do not raise a scan's revision. */
-function latestChoices({ choices: own }: ScanRecord, { choices: sent }: ScanSummary): ScanSummary['choices'] {
-  return own && (!sent || isLater(own, sent) || isEqual(own, sent)) ? own : sent;
+/** Choices have a revision of their own, by which a slow reply is known. */
+function newerChoices(known: Choices | undefined, sent: Choices | undefined): Choices | undefined {
+  return (sent?.revision ?? 0) < (known?.revision ?? 0) || isEqual(known, sent) ? known : sent;
 }
 
 /**
@@ -27,7 +27,7 @@ function latestChoices({ choices: own }: ScanRecord, { choices: sent }: ScanSumm
  */
 function merge({ byId }: ScansState, summary: ScanSummary, inHistory: boolean): void {
   const known = byId[summary.id];
-  const choices = known ? latestChoices(known, summary) : summary.choices;
+  const choices = newerChoices(known?.choices, summary.choices);
   const finished = summary.status === 'done' || summary.status === 'failed';
   if (
     known &&
@@ -44,6 +44,7 @@ function merge({ byId }: ScansState, summary: ScanSummary, inHistory: boolean): 
   byId[summary.id] = {
     ...summary,
     choices,
+    picked: known?.picked,
     status,
     sent: true,
     inHistory: inHistory || Boolean(known?.inHistory),
@@ -63,6 +64,13 @@ export const scansSlice = createSlice({
     },
     summaryReceived(state, { payload }: PayloadAction<ScanSummary>) {
       merge(state, payload, false);
+    },
+    summariesReceived(state, { payload }: PayloadAction<ScanSummary[]>) {
+      for (const summary of payload) merge(state, summary, false);
+    },
+    choicesReceived(state, { payload }: PayloadAction<{ id: string; choices: Choices }>) {
+      const scan = state.byId[payload.id];
+      if (scan) scan.choices = newerChoices(scan.choices, payload.choices);
     },
     pageReceived(state, { payload }: PayloadAction<Page<ScanSummary>>) {
       for (const summary of payload.items) merge(state, summary, true);
@@ -93,5 +101,13 @@ export const scansSlice = createSlice({
       .addCase(sessionClosed, () => initialState),
 });
 
-export const { scanAdded, scanChanged, summaryReceived, pageReceived, pageFailed, leftHistory } =
-  scansSlice.actions;
+export const {
+  scanAdded,
+  scanChanged,
+  summaryReceived,
+  summariesReceived,
+  choicesReceived,
+  pageReceived,
+  pageFailed,
+  leftHistory,
+} = scansSlice.actions;

@@ -1,50 +1,33 @@
 import isEqual from 'lodash/isEqual';
-import { PICK_TITLE_LENGTH, type Choices } from '../../../../core/api/look';
-import { NO_CHOICES } from '../../../../core/choices';
-import type { DisplayPrice } from '../../../../core/money';
+import { PICK_TITLE_LENGTH, type ChoiceChange } from '../../../../core/api/look';
+import type { Match } from '../../../../core/api/products';
+import { applyChange } from '../../../../core/choices';
+import { selectChoices } from '../resultTerms';
 import { selectScan } from '../selectors';
 import { scanChanged } from '../slices/scans';
 import type { Thunk } from '../thunk';
-import type { Product } from '../types';
+import { keepProductPicture } from './pictures';
 import { makeEdit } from './sendEdits';
 
-export type Change = Partial<Omit<Choices, 'price' | 'changedAt'>>;
-
-const store =
-  (scanId: string, change: (before: Choices) => Partial<Choices>): Thunk =>
+/** Sends only what changes, so that it never undoes another choice that a second phone has made meanwhile. */
+export const choose =
+  (scanId: string, change: ChoiceChange): Thunk =>
   (dispatch, getState) => {
-    const scan = selectScan(getState(), scanId);
-    if (!scan) return;
-    const before = scan.choices ?? NO_CHOICES;
-    const choices = { ...before, ...change(before) };
-    if (isEqual(choices, before)) return;
-    dispatch(scanChanged({ id: scanId, choices }));
-    dispatch(makeEdit({ type: 'chooseLook', scanId, choices }));
+    const before = selectChoices(getState(), scanId);
+    if (!selectScan(getState(), scanId) || isEqual(applyChange(before, change), before)) return;
+    // After the choices that it changes, even if this phone's clock is slow.
+    const changedAt = new Date(Math.max(Date.now(), Date.parse(before.changedAt) + 1)).toISOString();
+    dispatch(makeEdit({ type: 'choose', scanId, change: { ...change, changedAt } }));
   };
 
-/** Dated after the choices that it changes, even if another phone's clock runs ahead of this one's. */
-const laterThan = ({ changedAt }: Choices): string =>
-  new Date(Math.max(Date.now(), Date.parse(changedAt) + 1)).toISOString();
-
-export const choose = (scanId: string, change: Change): Thunk =>
-  store(scanId, (before) => ({ ...change, changedAt: laterThan(before) }));
-
-/** Not a choice, so it leaves the date alone and never replaces what another phone chose meanwhile. */
-export const noteLookPrice = (scanId: string, price: DisplayPrice | null): Thunk =>
-  store(scanId, () => ({ price }));
-
-/** Fixes an item's pick, skips the item, or leaves it to the rule again. What was said of removed items goes. */
+/** Fixes an item's pick, which need not be among its matches; skips the item; or leaves it to the rule again. */
 export const chooseForItem =
-  (scanId: string, itemId: string, choice: Product | 'skip' | 'best'): Thunk =>
+  (scanId: string, itemId: string, choice: Match | 'skip' | 'best'): Thunk =>
   (dispatch, getState) => {
-    const isOther = (id: string): boolean => id !== itemId && Boolean(getState().results[scanId]?.items[id]);
-    const before = selectScan(getState(), scanId)?.choices ?? NO_CHOICES;
-    const picks = before.picks.filter((pick) => isOther(pick.itemId));
-    const skips = before.skips.filter(isOther);
-    if (choice === 'skip') skips.push(itemId);
-    else if (choice !== 'best') {
-      const title = [...choice.title].slice(0, PICK_TITLE_LENGTH / 2).join('');
-      picks.push({ itemId, productId: choice.id, title });
-    }
-    dispatch(choose(scanId, { picks, skips }));
+    if (typeof choice === 'string') return dispatch(choose(scanId, { items: { [itemId]: choice } }));
+    const title = [...choice.title].slice(0, PICK_TITLE_LENGTH / 2).join('');
+    const picked = { ...selectScan(getState(), scanId)?.picked, [itemId]: choice };
+    dispatch(scanChanged({ id: scanId, picked }));
+    dispatch(choose(scanId, { items: { [itemId]: { productId: choice.id, title } } }));
+    void dispatch(keepProductPicture(choice));
   };

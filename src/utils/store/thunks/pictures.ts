@@ -1,22 +1,20 @@
 import orderBy from 'lodash/orderBy';
 import uniqBy from 'lodash/uniqBy';
 import { withinBudget } from '../../../../core/budget';
-import { rank } from '../../../../core/ranking';
 import { scanPhotoUrl } from '../../api/createApi';
-import { mayPass, toFailure } from '../../api/failure';
 import { files } from '../../device/files';
 import { removePictures } from '../cache/eviction';
 import { pictureName, type PictureKind } from '../cache/pictureName';
 import { RESULT_PREFIX, selectKeptScans } from '../cache/sections';
-import { namesOfValues, readValue, removeValues } from '../cache/storage';
-import { itemsOf } from '../heldResult';
+import { removeValues } from '../cache/storage';
 import type { RootState } from '../reducer';
+import { selectTerms } from '../resultTerms';
+import { selectPreview } from '../resultView';
 import { selectSaved } from '../savedSelectors';
-import { selectDismissedStyles } from '../selectors';
 import { pictureKept, picturesDropped } from '../slices/pictures';
 import type { Thunk } from '../thunk';
 import type { HeldResult, Product } from '../types';
-import { receiveResult } from './results';
+import { findResult } from './results';
 
 const PRODUCT_PICTURES = 1000;
 /** Those that a result shows before "Show more", for the newest fifty scans or so. */
@@ -65,27 +63,25 @@ function picturedProducts(state: RootState): Pictured[] {
   return uniqBy(orderBy(products, 'at', 'desc'), 'id').slice(0, PRODUCT_PICTURES);
 }
 
-/** The first cards of each item, as the result opens under the profile's budget and style, and all that its look can pick. */
-function firstCards(result: HeldResult | undefined, state: RootState): Pictured[] {
-  const { profile } = state.account;
-  if (!result || !profile) return [];
-  const budget = { min: profile.budgetMin, max: profile.budgetMax, currency: profile.currency };
-  const dismissed = selectDismissedStyles(state);
-  return itemsOf(result).flatMap(({ matches, options = [] }) => {
-    const shown = matches.filter(
-      (match) => withinBudget(match.displayPrice, budget) && !dismissed.has(match.styleId),
-    );
-    return [...rank(shown, profile.style).slice(0, CARD_PICTURES.perItem), ...options];
-  });
+/** The look's picks and each item's first cards, as the result opens, and all that another total could pick. */
+function firstCards(state: RootState, scanId: string, held: HeldResult | undefined): Pictured[] {
+  if (!held) return [];
+  const { items, look } = selectPreview(state, scanId, held);
+  const { budget, limit } = selectTerms(state, scanId);
+  const options = limit === null ? [] : items.flatMap((item) => item.options ?? []);
+  return [
+    ...look.picks.map(({ match }) => match),
+    ...items.flatMap(({ matches }) => matches.slice(0, CARD_PICTURES.perItem)),
+    ...options.filter(({ displayPrice }) => withinBudget(displayPrice, budget)),
+  ];
 }
 
-/** The first cards of the kept scans, newest first, as far as the bound allows. */
-async function picturedCards(userId: string, state: RootState): Promise<Pictured[]> {
+/** The first cards of the kept scans, as far as the bound allows. */
+async function picturedCards(state: RootState): Promise<Pictured[]> {
   const cards = new Map<string, Pictured>();
   for (const { id } of selectKeptScans(state)) {
     if (cards.size >= CARD_PICTURES.inAll) break;
-    const result = state.results[id] ?? (await readValue<HeldResult>(userId, RESULT_PREFIX + id));
-    for (const card of firstCards(result, state)) cards.set(card.id, card);
+    for (const card of firstCards(state, id, await findResult(state, id))) cards.set(card.id, card);
   }
   return [...cards.values()].slice(0, CARD_PICTURES.inAll);
 }
@@ -101,31 +97,13 @@ const keepInTurn =
 export const keepCardPictures =
   (scanId: string): Thunk<Promise<void>> =>
   (dispatch, getState) =>
-    dispatch(keepInTurn(firstCards(getState().results[scanId], getState()).map(keepProductPicture)));
-
-/** Fetches the results that this phone has never held: those of another phone, or of an earlier session. */
-export const keepResults = (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
-  const { api, session } = services;
-  if (!session) return;
-  const stored = await namesOfValues(session.userId);
-  const isHeld = (id: string): boolean =>
-    stored.has(RESULT_PREFIX + id) || !!getState().results[id]?.answered.done;
-  for (const { id, status } of selectKeptScans(getState())) {
-    if (status !== 'done' || isHeld(id) || services.session !== session) continue;
-    try {
-      const scan = await api.scan(id, {});
-      if (!isHeld(id)) dispatch(receiveResult(scan));
-    } catch (error) {
-      if (mayPass(toFailure(error))) return;
-    }
-  }
-};
+    dispatch(keepInTurn(firstCards(getState(), scanId, getState().results[scanId]).map(keepProductPicture)));
 
 export const keepPictures = (): Thunk<Promise<void>> => async (dispatch, getState, services) => {
   const { session } = services;
   const state = getState();
   if (!session || !state.app.online) return;
-  const cards = await picturedCards(session.userId, state);
+  const cards = await picturedCards(state);
   const steps = [
     ...picturedProducts(state).map(keepProductPicture),
     ...selectKeptScans(state).flatMap(({ id, sent }) => (sent ? keepScanPhoto(id) : [])),
@@ -142,7 +120,7 @@ export const trimCache =
     const { app, pictures: before } = getState();
     const { userId } = app;
     if (!userId) return;
-    const cards = await picturedCards(userId, getState());
+    const cards = await picturedCards(getState());
     const state = getState();
     if (state.app.userId !== userId) return;
     const scanIds = selectKeptScans(state).map(({ id }) => id);

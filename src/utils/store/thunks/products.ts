@@ -1,16 +1,15 @@
-import { snapshotSchema, type SimilarQuery } from '../../../../core/api/products';
+import { snapshotSchema, type Match, type NewSignal, type SimilarQuery } from '../../../../core/api/products';
 import type { SignalEvent } from '../../../../core/ranking';
 import { FailureError } from '../../api/failure';
 import { newId } from '../../api/newId';
+import { selectHidden, selectTerms } from '../resultTerms';
 import { selectIsFavourite } from '../savedSelectors';
-import { availabilityReceived, dismissedChanged } from '../slices/saved';
+import { availabilityReceived, hiddenReceived } from '../slices/saved';
 import { createTask, type Thunk } from '../thunk';
 import type { Product } from '../types';
 import { keepProductPicture } from './pictures';
+import { sendTerms } from './results';
 import { makeEdit, sendEdits } from './sendEdits';
-
-/** Enough to cover the cached scans until the server, which remembers every dismissal, has answered for them. */
-const DISMISSALS_KEPT = 1000;
 
 export const addFavourite =
   (product: Product & { available?: boolean }): Thunk =>
@@ -36,16 +35,21 @@ export const toggleFavourite =
         : addFavourite(product),
     );
 
-const sendSignal = (id: string, productMatchId: string, event: SignalEvent): Thunk =>
-  makeEdit({ type: 'addSignal', signal: { id, productMatchId, event, at: new Date().toISOString() } });
+const signalOf = (productMatchId: string, event: SignalEvent): Required<NewSignal> => ({
+  id: newId(),
+  productMatchId,
+  event,
+  at: new Date().toISOString(),
+});
 
-export const logClick = (productId: string): Thunk => sendSignal(newId(), productId, 'click');
+export const logClick = (productId: string): Thunk =>
+  makeEdit({ type: 'addSignal', signal: signalOf(productId, 'click') });
 
 /** Whether the shop still has the product, which may have changed since the list was read. */
 export const checkAvailable = createTask('products/check', async (productId: string, { dispatch, extra }) => {
-  const { available } = await extra.api.product(productId);
-  dispatch(availabilityReceived({ productId, available }));
-  return available;
+  const product = await extra.api.product(productId);
+  dispatch(availabilityReceived({ productId, ...product }));
+  return product.available;
 });
 
 export const findSimilar = createTask(
@@ -54,28 +58,26 @@ export const findSimilar = createTask(
     extra.api.similar(productId, budget),
 );
 
-export const dismissProduct =
-  (productId: string): Thunk =>
-  (dispatch, getState) => {
-    const { results, saved } = getState();
-    const matches = Object.values(results).flatMap((result) => Object.values(result.matches));
-    const styleId = matches.find(({ id }) => id === productId)?.styleId ?? productId;
-    if (saved.dismissed.some((dismissal) => dismissal.styleId === styleId)) return;
-    const signalId = newId();
-    dispatch(
-      dismissedChanged([...saved.dismissed, { productId, styleId, signalId }].slice(-DISMISSALS_KEPT)),
-    );
-    dispatch(sendSignal(signalId, productId, 'dismiss'));
-  };
+/** Products like one of an item's matches, in the scan's terms. `chooseForItem` takes any of them. */
+export const findMoreLike = createTask(
+  'products/moreLike',
+  async (
+    { scanId, itemId, productId }: Record<'scanId' | 'itemId' | 'productId', string>,
+    { dispatch, getState, extra },
+  ) => {
+    await dispatch(sendTerms(scanId));
+    const { budget, style } = selectTerms(getState(), scanId);
+    return extra.api.moreLike(scanId, itemId, productId, { ...budget, style });
+  },
+);
 
-export const undoDismiss =
-  (productId: string): Thunk =>
+/** "Not for me" hides every colourway of a product, as it does on the server. Answers with its Undo. */
+export const dismissProduct =
+  ({ id, styleId }: Pick<Match, 'id' | 'styleId'>): Thunk<() => void> =>
   (dispatch, getState) => {
-    const { dismissed } = getState().saved;
-    const undone = dismissed.find((dismissal) => dismissal.productId === productId);
-    if (!undone) return;
-    dispatch(dismissedChanged(dismissed.filter((dismissal) => dismissal !== undone)));
-    dispatch(makeEdit({ type: 'removeSignal', signalId: undone.signalId }));
+    const signal = signalOf(id, 'dismiss');
+    if (!selectHidden(getState()).has(styleId)) dispatch(makeEdit({ type: 'addSignal', signal, styleId }));
+    return () => dispatch(makeEdit({ type: 'removeSignal', signalId: signal.id, styleId }));
   };
 
 export const countHiddenProducts = createTask('products/countHidden', async (_, { dispatch, extra }) => {
@@ -88,5 +90,5 @@ export const restoreHiddenProducts = createTask('products/restoreHidden', async 
   const unsent = await dispatch(sendEdits());
   if (unsent) throw new FailureError(unsent);
   await extra.api.clearDismissals();
-  dispatch(dismissedChanged([]));
+  dispatch(hiddenReceived([]));
 });

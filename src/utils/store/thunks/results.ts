@@ -1,54 +1,87 @@
-import isEmpty from 'lodash/isEmpty';
-import { scanSummarySchema, type Scan, type ScanQuery } from '../../../../core/api/scans';
+import isEqual from 'lodash/isEqual';
+import sortBy from 'lodash/sortBy';
+import { scanSummarySchema, type Scan } from '../../../../core/api/scans';
+import { NO_CHOICES } from '../../../../core/choices';
 import { FailureError } from '../../api/failure';
 import { RESULT_PREFIX } from '../cache/sections';
 import { readValue } from '../cache/storage';
-import { holdResult } from '../heldResult';
-import { selectDismissedStyles, selectFilters, selectScan } from '../selectors';
+import { holdReply, upgradeResult } from '../heldResult';
+import type { RootState } from '../reducer';
+import { checksumOf, queryOf, selectTerms } from '../resultTerms';
 import { resultReceived, resultRestored } from '../slices/results';
 import { summaryReceived } from '../slices/scans';
 import type { Thunk } from '../thunk';
-import type { Edit, HeldResult } from '../types';
+import type { Edit, HeldResult, ResultTerms } from '../types';
 import { sendEdits } from './sendEdits';
 
+/** The terms of a request that leaves now. The server hides only what it has been told of. */
+export const termsAsked = (state: RootState, scanId: string): ResultTerms => ({
+  ...selectTerms(state, scanId),
+  hidden: checksumOf(state.saved.hidden),
+});
+
+/** A reply states the terms that are the scan's own. */
+export function termsAnswered(scan: Omit<Scan, 'items'>, asked: ResultTerms): ResultTerms {
+  const { revision, budget, style, look, choices = NO_CHOICES } = scan;
+  const [picks, skips] = [sortBy(choices.picks, 'itemId'), sortBy(choices.skips)];
+  return { ...asked, revision, budget, style, limit: look ? look.limit : asked.limit, picks, skips };
+}
+
+/** Replaces the held reply, unless this one was slow and the held one is nearer to what is wanted now. */
 export const receiveResult =
-  (scan: Scan): Thunk =>
+  (scan: Scan, asked?: ResultTerms): Thunk =>
   (dispatch, getState) => {
-    const { results, account } = getState();
-    // A slow reply must not bring back the items from before a change.
-    if (results[scan.id]?.answered.done && scan.revision < (selectScan(getState(), scan.id)?.revision ?? 0))
-      return;
-    const context = {
-      earlier: results[scan.id],
-      ratesDate: account.rates?.date ?? null,
-      dismissedStyles: selectDismissedStyles(getState()),
-      filters: selectFilters(getState()),
-      picks: selectScan(getState(), scan.id)?.choices?.picks,
-    };
-    dispatch(resultReceived({ scanId: scan.id, result: holdResult(scan, context) }));
+    const held = getState().results[scan.id];
+    const terms = termsAnswered(scan, asked ?? termsAsked(getState(), scan.id));
+    const wanted = selectTerms(getState(), scan.id);
+    const isOutrun = asked && isEqual(held?.terms, wanted) && !isEqual(terms, wanted);
+    if (held?.reply.status === 'done' && (scan.revision < wanted.revision || isOutrun)) return;
+    dispatch(resultReceived({ scanId: scan.id, result: holdReply(scan, terms, held) }));
   };
+
+/** From memory, or else from the cache. */
+export async function findResult(
+  { app, results }: RootState,
+  scanId: string,
+): Promise<HeldResult | undefined> {
+  if (results[scanId] || !app.userId) return results[scanId];
+  const stored = await readValue<HeldResult>(app.userId, RESULT_PREFIX + scanId);
+  return stored && upgradeResult(stored);
+}
 
 export const restoreResult =
   (scanId: string): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
-    const { app, results } = getState();
-    if (!app.userId || results[scanId]) return;
-    const result = await readValue<HeldResult>(app.userId, RESULT_PREFIX + scanId);
-    if (result && getState().app.userId === app.userId) dispatch(resultRestored({ scanId, result }));
+    const { userId } = getState().app;
+    const result = await findResult(getState(), scanId);
+    if (result && getState().app.userId === userId) dispatch(resultRestored({ scanId, result }));
   };
 
-const changesMatches = (edit: Edit): boolean =>
-  edit.type === 'removeSignal' || (edit.type === 'addSignal' && edit.signal.event === 'dismiss');
-
-/** Waiting dismissals go first, so that the reply fills their places. An empty query asks by the scan's choices, so those do too. */
-export const refreshResult =
-  (scanId: string, query: ScanQuery, signal?: AbortSignal): Thunk<Promise<void>> =>
-  async (dispatch, getState, { api }) => {
-    const goesFirst = (edit: Edit): boolean =>
-      changesMatches(edit) || (edit.type === 'chooseLook' && isEmpty(query));
-    const unsent = getState().saved.outbox.some(goesFirst) && (await dispatch(sendEdits()));
-    const scan = await api.scan(scanId, query, signal);
-    dispatch(summaryReceived(scanSummarySchema.parse(scan)));
-    dispatch(receiveResult(scan));
+/** Sends the waiting edits if a reply depends on one that no query can state. */
+export const sendTerms =
+  (scanId: string): Thunk<Promise<void>> =>
+  async (dispatch, getState) => {
+    function isTerm(edit: Edit): boolean {
+      if (edit.type !== 'choose') return edit.type === 'chooseLook' || 'styleId' in edit;
+      const { items, total } = edit.change;
+      return edit.scanId === scanId && (items !== undefined || total?.active === false);
+    }
+    const unsent = getState().saved.outbox.some(isTerm) && (await dispatch(sendEdits()));
     if (unsent) throw new FailureError(unsent);
+  };
+
+interface Reading {
+  signal?: AbortSignal;
+  /** Also looks the items up in the outside search, this one first. Only for the scan on screen. */
+  moreShops?: string;
+}
+
+export const refreshResult =
+  (scanId: string, { signal, moreShops }: Reading = {}): Thunk<Promise<void>> =>
+  async (dispatch, getState, { api }) => {
+    await dispatch(sendTerms(scanId));
+    const asked = termsAsked(getState(), scanId);
+    const scan = await api.scan(scanId, { ...queryOf(asked), moreShops }, signal);
+    dispatch(summaryReceived(scanSummarySchema.parse(scan)));
+    dispatch(receiveResult(scan, asked));
   };

@@ -3,8 +3,8 @@ import { COLLECTION_NAME_LENGTH } from '../../../../core/limits';
 import { mayPass, toFailure, type Failure } from '../../api/failure';
 import { mustFollow } from '../edits';
 import { noticed } from '../slices/app';
-import { dismissedChanged, editConfirmed, editQueued, editRefused } from '../slices/saved';
-import { summaryReceived } from '../slices/scans';
+import { editConfirmed, editQueued, editRefused } from '../slices/saved';
+import { choicesReceived, summaryReceived } from '../slices/scans';
 import type { Services, Thunk } from '../thunk';
 import type { Edit } from '../types';
 
@@ -37,8 +37,13 @@ export const sendEdit =
       }
       case 'removeEntry':
         return api.removeEntry(edit.collectionId, edit.refId);
-      case 'chooseLook':
-        return api.storeChoices(edit.scanId, edit.choices);
+      case 'choose':
+      case 'chooseLook': {
+        const { scanId: id } = edit;
+        const sent =
+          'change' in edit ? api.changeChoices(id, edit.change) : api.storeChoices(id, edit.choices);
+        return dispatch(choicesReceived({ id, choices: await sent }));
+      }
       case 'cancelScan':
         return dispatch(summaryReceived(await api.cancelScan(edit.scanId)));
     }
@@ -65,7 +70,7 @@ function noticeOf(edit: Edit, { code, message }: Failure): string | null {
 
 const settleRefusal =
   (edit: Edit, failure: Failure): Thunk =>
-  (dispatch, getState) => {
+  (dispatch) => {
     if (failure.code === 'duplicate_favourite') {
       dispatch(editConfirmed(edit));
     } else if (failure.code === 'duplicate_name' && edit.type === 'addCollection') {
@@ -76,12 +81,7 @@ const settleRefusal =
     } else {
       dispatch(editRefused({ edit }));
       const notice = noticeOf(edit, failure);
-      if (!notice) return;
-      dispatch(noticed(notice));
-      if (edit.type === 'addSignal')
-        dispatch(
-          dismissedChanged(getState().saved.dismissed.filter(({ signalId }) => signalId !== edit.signal.id)),
-        );
+      if (notice) dispatch(noticed(notice));
     }
   };
 

@@ -1,0 +1,124 @@
+// What the server would answer under other terms, as far as one reply can tell.
+import type { FixedPick, ScanLook } from './api/look.ts';
+import type { Match, Snapshot } from './api/products.ts';
+import type { Item, Original, Scan } from './api/scans.ts';
+import { withinBudget, type Budget } from './budget.ts';
+import { planLooks } from './look.ts';
+import { displayPrice, toMinor, type DisplayPrice, type Rates } from './money.ts';
+import { rank, scoreOf } from './ranking.ts';
+import { cheaperThan, withSaving } from './saving.ts';
+import type { Style } from './taxonomy.ts';
+
+/** What a reply says of products. */
+export type Found = Pick<Scan, 'items' | 'original'>;
+
+/** Null where there is no rate. */
+export function priceIn(
+  currency: string,
+  { price, currency: own }: Pick<Snapshot, 'price' | 'currency'>,
+  rates: Rates | null,
+): DisplayPrice | null {
+  if (own === currency) return { amount: price, currency, approximate: false };
+  return rates && displayPrice({ minor: toMinor(price, own), currency: own }, currency, rates);
+}
+
+/** The price that an item's lookalikes must stay under, if it is the original's piece. */
+export const priceToBeat = (itemId: string, original?: Original | null): DisplayPrice | null =>
+  original?.itemId === itemId ? original.displayPrice : null;
+
+/** As on the server, the minimum gives way to an original that costs less. */
+export function budgetOf(itemId: string, budget: Budget, original?: Original | null): Budget {
+  const price = priceToBeat(itemId, original);
+  return price ? cheaperThan(price, budget) : budget;
+}
+
+/** One card a style, in its closest colour, and the best twenty of those. */
+function bestCards(matches: readonly Match[], style: Style): Match[] {
+  const closest = new Map<string, Match>();
+  for (const match of matches)
+    if (match.similarity > (closest.get(match.styleId)?.similarity ?? -Infinity))
+      closest.set(match.styleId, match);
+  // `rank` answers with copies, and a card is drawn again whenever its object changes.
+  return rank([...closest.values()], style).map(({ styleId }) => closest.get(styleId)!);
+}
+
+/** No wider budget would bring in a product that costs as much as the original. */
+function nearestOutside(
+  band: Budget,
+  prices: (DisplayPrice | null)[],
+  toBeat: DisplayPrice | null,
+): DisplayPrice | null {
+  const gap = ({ amount }: DisplayPrice): number => Math.max(band.min - amount, amount - band.max);
+  const outside = prices
+    .filter((price) => price !== null)
+    .filter((price) => gap(price) > 0 && price.amount < (toBeat?.amount ?? Infinity));
+  return outside.sort((a, b) => gap(a) - gap(b))[0] ?? null;
+}
+
+/** The terms that no slider changes. */
+export interface PreviewTerms {
+  currency: string;
+  style: Style;
+  /** Null keeps the reply's own prices. */
+  rates: Rates | null;
+  isWanted(match: Match): boolean;
+  picks: readonly FixedPick[];
+  skips: readonly string[];
+  /** By item id, the card of a pick that the reply may not have. */
+  picked: Readonly<Record<string, Match>>;
+}
+
+export interface Preview extends Found {
+  lookAt(limit: number | null): ScanLook;
+}
+
+/** Answers in two steps, the budget and then the total, so that a slider's move does only its own share of the work. */
+export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget) => Preview {
+  const { currency, style, rates, isWanted, picks, skips, picked } = terms;
+  const today = (offer: Pick<Snapshot, 'price' | 'currency'>, shown: DisplayPrice | null) =>
+    rates || shown?.currency !== currency ? priceIn(currency, offer, rates) : shown;
+
+  const { price, currency: own } = found.original ?? {};
+  const original =
+    found.original && price && own
+      ? { ...found.original, displayPrice: today({ price, currency: own }, found.original.displayPrice) }
+      : found.original;
+
+  const priced = found.items.map((item) => {
+    const toBeat = priceToBeat(item.id, original);
+    function update(match: Match | undefined): Match[] {
+      const shown = match && isWanted(match) && today(match, match.displayPrice);
+      if (!shown) return [];
+      const score = scoreOf(match, style);
+      if (shown === match.displayPrice && score === match.score) return [match];
+      const updated = { ...match, displayPrice: shown, score, saving: undefined };
+      return [toBeat ? withSaving(updated, toBeat) : updated];
+    }
+    const { productId } = picks.find(({ itemId }) => itemId === item.id) ?? {};
+    const lost = item.lost?.productId === productId ? item.lost : undefined;
+    const held = [...item.matches, ...(item.options ?? [])];
+    const [pick] = update(
+      lost ? undefined : [item.pick, ...held, picked[item.id]].find((card) => card && card.id === productId),
+    );
+    const { nearestPrice: nearest } = item;
+    const nearestPrice = nearest && today({ price: nearest.amount, currency: nearest.currency }, nearest);
+    return { item: { ...item, nearestPrice, pick, lost }, held: held.flatMap(update), toBeat };
+  });
+  const lost = priced.flatMap(({ item }) => item.lost ?? []);
+
+  return (budget) => {
+    const items: Item[] = [];
+    const pieces = priced.map(({ item, held, toBeat }) => {
+      const { id: itemId, category, pick: fixed } = item;
+      const band = budgetOf(itemId, budget, original);
+      const candidates = held.filter((match) => withinBudget(match.displayPrice, band));
+      const prices =
+        candidates.length > 0 ? [] : [item.nearestPrice, ...held.map((match) => match.displayPrice)];
+      const nearestPrice = nearestOutside(band, prices, toBeat);
+      items.push({ ...item, matches: bestCards(candidates, style), nearestPrice });
+      return { itemId, category, candidates, fixed, skipped: skips.includes(itemId), nearestPrice };
+    });
+    const plan = planLooks(pieces, currency);
+    return { items, original, lookAt: (limit) => ({ ...plan(limit), lost }) };
+  };
+}
