@@ -1,5 +1,5 @@
 // What the server would answer under other terms, as far as one reply can tell.
-import type { FixedPick, ScanLook } from './api/look.ts';
+import type { Choices, ScanLook } from './api/look.ts';
 import type { Match, Snapshot } from './api/products.ts';
 import type { Item, Original, Scan } from './api/scans.ts';
 import { withinBudget, type Budget } from './budget.ts';
@@ -9,8 +9,7 @@ import { rank, scoreOf } from './ranking.ts';
 import { cheaperThan, withSaving } from './saving.ts';
 import type { Style } from './taxonomy.ts';
 
-/** What a reply says of products. */
-export type Found = Pick<Scan, 'items' | 'original'>;
+type Found = Pick<Scan, 'items' | 'original'>;
 
 /** Null where there is no rate. */
 export function priceIn(
@@ -42,35 +41,18 @@ function bestCards(matches: readonly Match[], style: Style): Match[] {
   return rank([...closest.values()], style).map(({ styleId }) => closest.get(styleId)!);
 }
 
-/** No wider budget would bring in a product that costs as much as the original. */
-function nearestOutside(
-  band: Budget,
-  prices: (DisplayPrice | null)[],
-  toBeat: DisplayPrice | null,
-): DisplayPrice | null {
-  const gap = ({ amount }: DisplayPrice): number => Math.max(band.min - amount, amount - band.max);
-  const outside = prices
-    .filter((price) => price !== null)
-    .filter((price) => gap(price) > 0 && price.amount < (toBeat?.amount ?? Infinity));
-  return outside.sort((a, b) => gap(a) - gap(b))[0] ?? null;
-}
-
 /** The terms that no slider changes. */
-export interface PreviewTerms {
+interface PreviewTerms extends Pick<Choices, 'picks' | 'skips'> {
   currency: string;
   style: Style;
   /** Null keeps the reply's own prices. */
   rates: Rates | null;
   isWanted(match: Match): boolean;
-  picks: readonly FixedPick[];
-  skips: readonly string[];
   /** By item id, the card of a pick that the reply may not have. */
   picked: Readonly<Record<string, Match>>;
 }
 
-export interface Preview extends Found {
-  lookAt(limit: number | null): ScanLook;
-}
+export type Preview = Found & { lookAt(limit: number | null): ScanLook };
 
 /** Answers in two steps, the budget and then the total, so that a slider's move does only its own share of the work. */
 export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget) => Preview {
@@ -94,27 +76,31 @@ export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget)
       const updated = { ...match, displayPrice: shown, score, saving: undefined };
       return [toBeat ? withSaving(updated, toBeat) : updated];
     }
+    const cards = [...(item.options ?? []), ...item.matches];
     const { productId } = picks.find(({ itemId }) => itemId === item.id) ?? {};
     const lost = item.lost?.productId === productId ? item.lost : undefined;
-    const held = [...item.matches, ...(item.options ?? [])];
-    const [pick] = update(
-      lost ? undefined : [item.pick, ...held, picked[item.id]].find((card) => card && card.id === productId),
-    );
+    const card = [item.pick, ...cards, picked[item.id]].find((one) => one && one.id === productId);
+    const [pick] = lost ? [] : update(card);
+    const held = cards.flatMap(update);
     const { nearestPrice: nearest } = item;
-    const nearestPrice = nearest && today({ price: nearest.amount, currency: nearest.currency }, nearest);
-    return { item: { ...item, nearestPrice, pick, lost }, held: held.flatMap(update), toBeat };
+    const prices = held
+      .map((match) => match.displayPrice)
+      .concat((nearest && today({ ...nearest, price: nearest.amount }, nearest)) ?? [])
+      // No wider budget would bring in a product that costs as much as the original.
+      .filter(({ amount }) => amount < (toBeat?.amount ?? Infinity));
+    return { item: { ...item, pick, lost }, held, prices };
   });
   const lost = priced.flatMap(({ item }) => item.lost ?? []);
 
   return (budget) => {
     const items: Item[] = [];
-    const pieces = priced.map(({ item, held, toBeat }) => {
+    const pieces = priced.map(({ item, held, prices }) => {
       const { id: itemId, category, pick: fixed } = item;
       const band = budgetOf(itemId, budget, original);
       const candidates = held.filter((match) => withinBudget(match.displayPrice, band));
-      const prices =
-        candidates.length > 0 ? [] : [item.nearestPrice, ...held.map((match) => match.displayPrice)];
-      const nearestPrice = nearestOutside(band, prices, toBeat);
+      const gap = ({ amount }: DisplayPrice): number => Math.max(band.min - amount, amount - band.max);
+      const outside = candidates.length > 0 ? [] : prices.filter((price) => gap(price) > 0);
+      const [nearestPrice = null] = outside.sort((a, b) => gap(a) - gap(b));
       items.push({ ...item, matches: bestCards(candidates, style), nearestPrice });
       return { itemId, category, candidates, fixed, skipped: skips.includes(itemId), nearestPrice };
     });

@@ -125,7 +125,10 @@ test('an item takes another colour, kind and box, and a failure loses no choice'
   const box = { ...trousers.box, h: trousers.box.h / 2 };
   await new Fingers(page).stroke(corners(box));
   await expect(chosen(page, 'Green skirt')).toBeVisible(FOR_MODELS);
-  expect(overlapOf((await read()).items.find(({ id }) => id === trousers.id).box, box)).toBeGreaterThan(0.9);
+  const boxNow = async () => (await read()).items.find(({ id }) => id === trousers.id).box;
+  expect(overlapOf(await boxNow(), box)).toBeGreaterThan(0.9);
+  await shopper.button('Undo').tap();
+  await expect.poll(boxNow).toEqual(trousers.box);
 });
 
 for (const way of ['a tap', 'the list']) {
@@ -135,11 +138,18 @@ for (const way of ['a tap', 'the list']) {
     await expect(shopper.all('person-box')).toHaveCount(1);
     if (way === 'a tap') await new Fingers(page).tap(centreOf(scan.people[1].box));
     else await shopper.button(/^Read the outfit of the person/).tap();
-    await expect(shopper.all('person-box')).toHaveCount(0, FOR_MODELS);
+    await expect.poll(async () => (await read()).people[1].chosen, FOR_MODELS).toBe(true);
+    await expect(page.getByRole('progressbar', { name: 'Looking' })).toHaveCount(0);
 
-    const { itemCount } = await read();
-    expect(itemCount).toBeGreaterThan(scan.itemCount);
+    const theirs = await read();
+    expect(theirs.items.filter(({ id }) => scan.items.some((first) => first.id === id))).toEqual([]);
     await shopper.back();
-    await expect(shopper.all('item-row')).toHaveCount(itemCount);
+    await expect(shopper.all('item-row')).toHaveCount(theirs.itemCount);
+
+    await shopper.button('1 more person in this photo').tap();
+    await shopper.button(/^Go back to the outfit/).tap();
+    await expect.poll(async () => (await read()).name).toBe(scan.name);
+    await shopper.back();
+    await expect(shopper.all('item-row')).toHaveCount(scan.itemCount);
   });
 }

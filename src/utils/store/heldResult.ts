@@ -1,8 +1,9 @@
 // The phone's one reply for a scan, flattened by normalizr, beside the terms that asked for it.
 import isEqual from 'lodash/isEqual';
+import pick from 'lodash/pick';
 import { normalize, schema } from 'normalizr';
 import type { Match } from '../../../core/api/products';
-import type { HeldResult, Reply, ResultTerms } from './types';
+import type { HeldResult, Reply } from './types';
 
 // A match's id is its product's, but its score belongs to the item, and two items can match one product.
 const match = new schema.Entity<Match>(
@@ -15,17 +16,14 @@ const replyShape = {
   look: { picks: [{ match }] },
 };
 
-export function holdReply(reply: Reply, terms: ResultTerms | null, earlier?: HeldResult): HeldResult {
-  const { status, items, people, original, look, stillReading } = reply;
-  const { result, entities } = normalize<unknown, Partial<HeldResult>, HeldResult['reply']>(
-    { status, items, people, original, look, stillReading },
-    replyShape,
-  );
+export function holdReply(reply: Reply, earlier?: HeldResult): HeldResult {
+  const kept = pick(reply, 'id', 'terms', 'status', 'items', 'people', 'original', 'look', 'stillReading');
+  const { result, entities } = normalize<unknown, Partial<HeldResult>, HeldResult['reply']>(kept, replyShape);
   const { matches = {} } = entities;
   // An unchanged match stays the same object, so that its card is not drawn again.
   for (const [key, before] of Object.entries(earlier?.matches ?? {}))
     if (isEqual(matches[key], before)) matches[key] = before;
-  return { terms, reply: result, items: entities.items ?? {}, matches };
+  return { reply: result, items: entities.items ?? {}, matches };
 }
 
 /** Not normalizr's `denormalize`, which copies each match. */
@@ -38,13 +36,16 @@ export function replyOf({ reply, items, matches }: HeldResult): Reply {
       const item = items[id]!;
       return { ...item, matches: item.matches.map(matchAt), options: item.options?.map(matchAt) };
     }),
-    look: look && { ...look, picks: look.picks.map((pick) => ({ ...pick, match: matchAt(pick.match) })) },
+    look: look && { ...look, picks: look.picks.map((one) => ({ ...one, match: matchAt(one.match) })) },
   };
 }
 
 /** Earlier versions stored several replies merged. That answers no terms, so it opens as a preview. */
-export function upgradeResult(stored: HeldResult | (HeldResult & Reply & { itemIds: string[] })): HeldResult {
-  if (!('itemIds' in stored)) return stored;
+export function upgradeResult(
+  id: string,
+  stored: HeldResult & Pick<Reply, 'people' | 'original'> & { itemIds?: string[] },
+): HeldResult {
   const { itemIds, items, matches, people, original } = stored;
-  return { terms: null, reply: { status: 'done', items: itemIds, people, original }, items, matches };
+  if (!itemIds) return stored;
+  return { reply: { id, terms: null, status: 'done', items: itemIds, people, original }, items, matches };
 }

@@ -12,13 +12,10 @@ import { selectProfile, selectRates, selectScan } from './selectors';
 import type { ResultTerms } from './types';
 
 /** Shown for the one frame between signing out and leaving the screen. */
-const NO_PROFILE = {
-  budgetMin: 0,
-  budgetMax: 0,
-  currency: 'USD',
-  style: 'bargain',
-  department: 'all',
-} as const;
+const NOBODY = { budgetMin: 0, budgetMax: 0, currency: 'USD', style: 'bargain', department: 'all' } as const;
+
+/** A slider's move, which the store has not been told of. */
+export type Draft = Partial<Pick<Choices, 'budget' | 'total'>>;
 
 export const selectHidden = createSelector(
   [({ saved }: RootState) => saved.hidden, ({ saved }: RootState) => saved.outbox],
@@ -31,8 +28,7 @@ export const checksumOf = (styleIds: Iterable<string>): number =>
   [...styleIds].reduce((sum, id) => sum + parseInt(id.slice(-8), 16), 0);
 const selectHiddenChecksum = createSelector([selectHidden], checksumOf);
 
-/** `draft` is a change that the store has not been told of. */
-export const selectChoices = (state: RootState, scanId: string, draft?: Partial<Choices>): Choices => ({
+export const selectChoices = (state: RootState, scanId: string, draft?: Draft): Choices => ({
   ...state.saved.outbox.reduce(
     (choices, edit) => applyToChoices(choices, edit, scanId),
     selectScan(state, scanId)?.choices ?? NO_CHOICES,
@@ -41,18 +37,14 @@ export const selectChoices = (state: RootState, scanId: string, draft?: Partial<
 });
 
 /** The profile's band, and what the scan makes of it. */
-export function selectBudgets(
-  state: RootState,
-  scanId: string,
-  draft?: Partial<Choices>,
-): Terms & { saved: Budget } {
-  const { budgetMin: min, budgetMax: max, currency, style } = selectProfile(state) ?? NO_PROFILE;
+export function selectBudgets(state: RootState, scanId: string, draft?: Draft): Terms & { saved: Budget } {
+  const { budgetMin: min, budgetMax: max, currency, style } = selectProfile(state) ?? NOBODY;
   const saved = { min, max, currency };
   const choices = selectChoices(state, scanId, draft);
   return { ...termsOf(choices, { budget: saved, style }, selectRates(state)), saved };
 }
 
-export function selectTerms(state: RootState, scanId: string, draft?: Partial<Choices>): ResultTerms {
+export function selectTerms(state: RootState, scanId: string, draft?: Draft): ResultTerms {
   const { budget, band, style, total } = selectBudgets(state, scanId, draft);
   const choices = selectChoices(state, scanId, draft);
   const limit = choices.total?.active ? total : null;
@@ -63,7 +55,7 @@ export function selectTerms(state: RootState, scanId: string, draft?: Partial<Ch
     limit,
     picks: sortBy(choices.picks, 'itemId'),
     skips: sortBy(choices.skips),
-    filters: filtersOf(selectProfile(state) ?? NO_PROFILE),
+    filters: filtersOf(selectProfile(state) ?? NOBODY),
     hidden: selectHiddenChecksum(state),
     ratesDate: selectRates(state)?.date ?? null,
   };

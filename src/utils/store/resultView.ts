@@ -2,50 +2,37 @@
 import isEqual from 'lodash/isEqual';
 import sortBy from 'lodash/sortBy';
 import upperFirst from 'lodash/upperFirst';
-import type { ScanLook } from '../../../core/api/look';
 import type { Match } from '../../../core/api/products';
 import type { Item } from '../../../core/api/scans';
 import type { Budget } from '../../../core/budget';
-import type { Rates } from '../../../core/money';
 import { itemNames } from '../../../core/names';
-import { previewScan, priceToBeat, type Found, type Preview } from '../../../core/preview';
+import { previewScan, priceToBeat, type Preview } from '../../../core/preview';
 import type { Category } from '../../../core/taxonomy';
-import { replyOf } from './heldResult';
 import type { RootState } from './reducer';
-import { selectHidden, selectTerms } from './resultTerms';
+import { selectHidden } from './resultTerms';
 import { selectRates, selectScan } from './selectors';
-import type { HeldResult, Reply, ResultTerms } from './types';
+import type { Reply, ResultTerms } from './types';
+
+/** The server's word on an item without matches. */
+type Cause =
+  'still_reading' | 'more_shops' | 'out_of_budget' | 'filtered' | 'nothing_close' | 'nothing_cheaper';
 
 export interface ResultItem extends Item {
   /** Counted from 1 in the list's order, for the badge on the photo. */
   number: number;
   /** Its description, told apart from a namesake's. */
   name: string;
-  /** Why there are no matches; null when there are some. All but the first two are the server's word. */
-  empty:
-    | 'searching'
-    | 'unsearched'
-    | 'still_reading'
-    | 'more_shops'
-    | 'out_of_budget'
-    | 'filtered'
-    | 'nothing_close'
-    | 'nothing_cheaper'
-    | null;
+  /** Why there are no matches; null when there are some. */
+  empty: Cause | 'searching' | 'unsearched' | null;
 }
 
-interface PreviewContext {
-  hidden: ReadonlySet<string>;
-  rates: Rates | null;
-  picked?: Record<string, Match>;
-}
-
-export function previewOf(
-  reply: Found,
-  asked: ResultTerms | null,
-  { budget: { currency }, style, picks, skips, filters, ratesDate }: ResultTerms,
-  { hidden, rates, picked = {} }: PreviewContext,
-): (budget: Budget) => Preview {
+export function previewOf(state: RootState, reply: Reply, terms: ResultTerms): (budget: Budget) => Preview {
+  const {
+    budget: { currency },
+    filters,
+    ratesDate,
+  } = terms;
+  const [asked, hidden] = [reply.terms, selectHidden(state)];
   // A card shows its own size and condition, but nothing tells whether it suits another department.
   const suits = !asked || [asked.filters.department, 'all'].includes(filters.department);
   const isWanted = ({ styleId, secondHand, size }: Match): boolean =>
@@ -54,54 +41,30 @@ export function previewOf(
     !(filters.newOnly && secondHand) &&
     !(filters.knownSizeOnly && size?.fit === 'unknown');
   const pricesHold = asked?.budget.currency === currency && asked.ratesDate === ratesDate;
-  const terms = { currency, style, rates: pricesHold ? null : rates, isWanted, picks, skips, picked };
-  return previewScan(reply, terms);
-}
-
-/** A result as it would open now. */
-export function selectPreview(
-  state: RootState,
-  scanId: string,
-  held: HeldResult,
-): { items: Item[]; look: ScanLook } {
-  const terms = selectTerms(state, scanId);
-  const context = {
-    hidden: selectHidden(state),
-    rates: selectRates(state),
-    picked: selectScan(state, scanId)?.picked,
-  };
-  const { items, lookAt } = previewOf(replyOf(held), held.terms, terms, context)(terms.budget);
-  return { items, look: lookAt(terms.limit) };
+  const rates = pricesHold ? null : selectRates(state);
+  const picked = selectScan(state, reply.id)?.picked ?? {};
+  return previewScan(reply, { ...terms, currency, rates, isWanted, picked });
 }
 
 /** Null where the reply cannot tell: its lists stop at twenty, so they never show that other terms have nothing. */
-function whyEmpty(
-  item: Item,
-  reply: Reply,
-  asked: ResultTerms | null,
-  terms: ResultTerms,
-): ResultItem['empty'] {
-  const { matches, nearestPrice, emptiedBy } = reply.items.find(({ id }) => id === item.id)!;
-  const holds = (term: keyof ResultTerms): boolean => !asked || isEqual(asked[term], terms[term]);
+function whyEmpty(itemId: string, reply: Reply, terms: ResultTerms): Cause | null {
+  const { matches, nearestPrice, emptiedBy, moreShops } = reply.items.find(({ id }) => id === itemId)!;
+  const holds = (term: keyof ResultTerms): boolean => !reply.terms || isEqual(reply.terms[term], terms[term]);
   if (reply.status !== 'done' || matches.length > 0 || !holds('filters') || !holds('hidden')) return null;
-  if (nearestPrice) return asked && holds('budget') && holds('ratesDate') ? 'out_of_budget' : null;
+  if (nearestPrice) return reply.terms && holds('budget') && holds('ratesDate') ? 'out_of_budget' : null;
   if (reply.stillReading) return 'still_reading';
   if (emptiedBy) return 'filtered';
-  if (item.moreShops) return 'more_shops';
-  return priceToBeat(item.id, reply.original) ? 'nothing_cheaper' : 'nothing_close';
+  if (moreShops) return 'more_shops';
+  return priceToBeat(itemId, reply.original) ? 'nothing_cheaper' : 'nothing_close';
 }
 
-interface Listing {
-  reply: Reply;
-  asked: ResultTerms | null;
-  terms: ResultTerms;
-  preferred: readonly Category[] | undefined;
-  /** The server could not be asked. */
-  failed: boolean;
-}
-
-/** The original's piece comes first, and then the preferred categories. */
-export function listItems(items: Item[], { reply, asked, terms, preferred, failed }: Listing): ResultItem[] {
+/** The original's piece comes first, and then the preferred categories. `failed` says that no reply is on its way. */
+export function listItems(
+  items: Item[],
+  reply: Reply,
+  terms: ResultTerms,
+  { preferred, failed }: { preferred?: Category[]; failed: boolean },
+): ResultItem[] {
   const order = [
     ({ id }: Item) => id !== reply.original?.itemId,
     ({ category }: Item) => !preferred?.includes(category),
@@ -113,8 +76,6 @@ export function listItems(items: Item[], { reply, asked, terms, preferred, faile
     number: position + 1,
     name: upperFirst(names[item.id]),
     moreShops: failed && item.moreShops === 'searching' ? 'unreachable' : item.moreShops,
-    ...(item.matches.length > 0
-      ? { empty: null, nearestPrice: null }
-      : { empty: whyEmpty(item, reply, asked, terms) ?? unknown }),
+    empty: item.matches.length > 0 ? null : (whyEmpty(item.id, reply, terms) ?? unknown),
   }));
 }

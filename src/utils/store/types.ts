@@ -58,12 +58,16 @@ export interface ResultTerms extends Pick<Choices, 'picks' | 'skips'> {
   ratesDate: string | null;
 }
 
-export type Reply = Pick<Scan, 'status' | 'items' | 'people' | 'original' | 'look' | 'stillReading'>;
+export interface Reply extends Pick<
+  Scan,
+  'id' | 'status' | 'items' | 'people' | 'original' | 'look' | 'stillReading'
+> {
+  /** What it answers. Null where it answers no terms exactly. */
+  terms: ResultTerms | null;
+}
 
 /** The latest reply for a scan, flattened by normalizr. */
 export interface HeldResult {
-  /** Null for a reply that answers no terms exactly. */
-  terms: ResultTerms | null;
   reply: Omit<Reply, 'items' | 'look'> & {
     items: string[];
     look?: Omit<ScanLook, 'picks'> & { picks: { itemId: string; match: string; fixed: boolean }[] };

@@ -1,4 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
+import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { AppState } from 'react-native';
 import { MORE_SHOPS_POLL_MS } from '../../../core/api/outside';
@@ -21,12 +22,7 @@ export interface ResultReading {
 }
 
 /** Reads the scan in view: on opening, when its terms change, when the app or the network is back, and while it fills in. */
-export function useResultReading(
-  scanId: string,
-  terms: ResultTerms,
-  reply: Reply | undefined,
-  answered: boolean,
-): ResultReading {
+export function useResultReading(scanId: string, terms: ResultTerms, reply: Reply): ResultReading {
   const dispatch = useAppDispatch();
   const [restoredId, setRestoredId] = useState<string>();
   useEffect(() => {
@@ -43,6 +39,7 @@ export function useResultReading(
   const sent = useRef<object>(undefined);
   const served = useRef<object>(undefined);
   const [outcome, setOutcome] = useState<{ terms: ResultTerms; request: object; failure: Failure | null }>();
+  const answered = isEqual(reply.terms, terms);
   const isAnswered = useEffectEvent(() => answered);
   useEffect(() => {
     if (!online) served.current = undefined;
@@ -51,7 +48,7 @@ export function useResultReading(
     sent.current = request;
     const controller = new AbortController();
     const { signal } = controller;
-    void dispatch(refreshResult(scanId, { signal, moreShops }))
+    void dispatch(refreshResult(scanId, signal, moreShops))
       .then(() => null, toFailure)
       .then((failure) => {
         if (signal.aborted) return;
@@ -63,8 +60,8 @@ export function useResultReading(
   }, [dispatch, scanId, terms, request, canRead, online]);
 
   const failure = outcome?.terms === terms ? outcome.failure : null;
-  const isFilling = !failure && reply?.items.some(({ moreShops }) => moreShops === 'searching');
-  const isOpenEnded = failure ? mayPass(failure) : isFilling || reply?.stillReading || !answered;
+  const isFilling = !failure && reply.items.some(({ moreShops }) => moreShops === 'searching');
+  const isOpenEnded = failure ? mayPass(failure) : isFilling || reply.stillReading || !answered;
   const readsAgain = canRead && isOpenEnded && outcome?.request === request;
   useEffect(() => {
     if (!readsAgain) return;

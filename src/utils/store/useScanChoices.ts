@@ -1,12 +1,11 @@
 import debounce from 'lodash/debounce';
 import isEqual from 'lodash/isEqual';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import type { Choices } from '../../../core/api/look';
 import { widenTo, withMaximum, type Budget } from '../../../core/budget';
 import type { DisplayPrice } from '../../../core/money';
 import type { Style } from '../../../core/taxonomy';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { selectBudgets, selectTerms } from './resultTerms';
+import { selectBudgets, selectTerms, type Draft } from './resultTerms';
 import { choose } from './thunks/choices';
 import type { ResultTerms } from './types';
 
@@ -25,8 +24,6 @@ export interface ScanChoices extends Pick<ResultTerms, 'budget' | 'style' | 'lim
   setStyle(style: Style): void;
   widen(price: DisplayPrice): void;
 }
-
-type Draft = Partial<Pick<Choices, 'budget' | 'total'>>;
 
 /** The budget, style and total that a scan remembers. They start as the profile's and never change it. */
 export function useScanChoices(scanId: string): ScanChoices {

@@ -1,30 +1,29 @@
 import isEqual from 'lodash/isEqual';
-import { useEffect, useMemo, useRef } from 'react';
+import omit from 'lodash/omit';
+import { useEffect, useMemo } from 'react';
+import { useStore } from 'react-redux';
 import type { ScanLook } from '../../../core/api/look';
 import type { Original, Person } from '../../../core/api/scans';
 import { priceOfLook } from '../../../core/look';
 import { replyOf } from './heldResult';
 import { useAppDispatch, useAppSelector } from './hooks';
-import { selectHidden, selectTerms } from './resultTerms';
+import type { RootState } from './reducer';
+import { selectTerms } from './resultTerms';
 import { listItems, previewOf, type ResultItem } from './resultView';
-import { selectProfile, selectRates, selectScan } from './selectors';
+import { selectProfile, selectScan } from './selectors';
 import { choose } from './thunks/choices';
 import type { Reply, ResultTerms, ScanRecord } from './types';
 import { useHeldResult, type TouchProps } from './useHeldResult';
+import { useMoreShops } from './useMoreShops';
 import { useResultReading, type ResultReading } from './useResultReading';
 import { useScanChoices, type ScanChoices } from './useScanChoices';
 
 export type { ResultItem };
 
-const NO_REPLY: Reply = { status: 'pending', items: [] };
+const NO_REPLY: Reply = { id: '', terms: null, status: 'pending', items: [] };
 
 /** The terms that the cards depend on. From one set of cards, the phone fits any look as the server would. */
-const searchOf = (terms: ResultTerms) => ({
-  ...terms,
-  picks: null,
-  skips: null,
-  limit: terms.limit !== null,
-});
+const searchOf = (terms: ResultTerms) => [omit(terms, 'picks', 'skips', 'limit'), terms.limit === null];
 
 export interface ScanResult extends ScanChoices, ResultReading {
   scanId: string;
@@ -44,38 +43,30 @@ export interface ScanResult extends ScanChoices, ResultReading {
 /** A scan's items and look under its own choices: previewed at once, and then as the server answers. */
 export function useScanResult(scanId: string): ScanResult {
   const dispatch = useAppDispatch();
+  const store = useStore<RootState>();
   const scan = useAppSelector((state) => selectScan(state, scanId));
   const [held, touch] = useHeldResult(scanId);
   const terms = useAppSelector((state) => selectTerms(state, scanId), isEqual);
-  const hidden = useAppSelector(selectHidden);
-  const rates = useAppSelector(selectRates);
   const preferred = useAppSelector(selectProfile)?.preferredCategories;
   const choices = useScanChoices(scanId);
   const { budget, limit, sliding } = choices;
 
   const reply = useMemo(() => (held ? replyOf(held) : NO_REPLY), [held]);
-  const asked = held?.terms ?? null;
-  const answered = useMemo(() => isEqual(asked, terms), [asked, terms]);
-  const reading = useResultReading(scanId, terms, reply, answered);
+  const reading = useResultReading(scanId, terms, reply);
   const shownTerms = useMemo(() => ({ ...terms, budget, limit }), [terms, budget, limit]);
-  const isExact = isEqual(asked, shownTerms);
-  const preview = !asked || !isEqual(searchOf(asked), searchOf(shownTerms));
+  const isExact = isEqual(reply.terms, shownTerms);
+  const preview = !reply.terms || !isEqual(searchOf(reply.terms), searchOf(shownTerms));
 
-  const picked = scan?.picked;
-  const previewAt = useMemo(
-    () => previewOf(reply, asked, terms, { hidden, rates, picked }),
-    [reply, asked, terms, hidden, rates, picked],
-  );
+  // Whatever else a preview reads of the state changes the terms too.
+  const previewAt = useMemo(() => previewOf(store.getState(), reply, terms), [store, reply, terms]);
   const previewed = useMemo(() => previewAt(budget), [previewAt, budget]);
-  const look = useMemo(
-    () => (isExact && reply.look) || previewed.lookAt(limit),
-    [isExact, reply, previewed, limit],
-  );
+  const served = isExact ? reply.look : undefined;
+  const look = useMemo(() => served ?? previewed.lookAt(limit), [served, previewed, limit]);
   const shown = preview ? previewed : reply;
   const failed = reading.failure !== null;
   const items = useMemo(
-    () => listItems(shown.items, { reply, asked, terms: shownTerms, preferred, failed }),
-    [shown, reply, asked, shownTerms, preferred, failed],
+    () => listItems(shown.items, reply, shownTerms, { preferred, failed }),
+    [shown, reply, shownTerms, preferred, failed],
   );
 
   const atRest = reply.status === 'done' && (isExact || failed) && !sliding;
@@ -83,24 +74,15 @@ export function useScanResult(scanId: string): ScanResult {
     if (atRest) dispatch(choose(scanId, { price: look.picks.length > 0 ? priceOfLook(look) : null }));
   }, [dispatch, scanId, atRest, look]);
 
-  // An outside search costs money. Opening, changing an item and Widen each allow one, and a slider's move does not.
-  const mayLookUp = useRef(true);
-  useEffect(() => void (mayLookUp.current &&= !sliding), [sliding]);
-  useEffect(() => void (mayLookUp.current = true), [terms.revision]);
-  const unasked = preview ? undefined : items.find(({ moreShops }) => moreShops === 'unasked');
-  const { searchMoreShops } = reading;
-  useEffect(() => {
-    if (!unasked || !mayLookUp.current) return;
-    mayLookUp.current = false;
-    searchMoreShops(unasked.id);
-  }, [unasked, searchMoreShops]);
+  const occasion = { revision: terms.revision, sliding };
+  const allowMoreShops = useMoreShops(preview ? [] : items, occasion, reading.searchMoreShops);
 
   return {
     ...choices,
     ...reading,
     ...{ scanId, scan, items, look, preview, touch },
     widen(price) {
-      mayLookUp.current = true;
+      allowMoreShops();
       choices.widen(price);
     },
     people: reply.people ?? [],

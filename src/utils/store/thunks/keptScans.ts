@@ -39,7 +39,7 @@ export const keepResults =
       if (services.session !== session) return;
       const terms = selectTerms(getState(), id);
       if (status !== 'done' || (since && agree(selectTerms(since, id), terms))) continue;
-      if (agree((await findResult(getState(), id))?.terms, terms)) continue;
+      if (agree((await findResult(getState(), id))?.reply.terms, terms)) continue;
       try {
         await dispatch(refreshResult(id));
         if (since) void dispatch(keepCardPictures(id));

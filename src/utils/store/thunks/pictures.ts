@@ -7,9 +7,10 @@ import { removePictures } from '../cache/eviction';
 import { pictureName, type PictureKind } from '../cache/pictureName';
 import { RESULT_PREFIX, selectKeptScans } from '../cache/sections';
 import { removeValues } from '../cache/storage';
+import { replyOf } from '../heldResult';
 import type { RootState } from '../reducer';
 import { selectTerms } from '../resultTerms';
-import { selectPreview } from '../resultView';
+import { previewOf } from '../resultView';
 import { selectSaved } from '../savedSelectors';
 import { pictureKept, picturesDropped } from '../slices/pictures';
 import type { Thunk } from '../thunk';
@@ -66,11 +67,12 @@ function picturedProducts(state: RootState): Pictured[] {
 /** The look's picks and each item's first cards, as the result opens, and all that another total could pick. */
 function firstCards(state: RootState, scanId: string, held: HeldResult | undefined): Pictured[] {
   if (!held) return [];
-  const { items, look } = selectPreview(state, scanId, held);
-  const { budget, limit } = selectTerms(state, scanId);
+  const terms = selectTerms(state, scanId);
+  const { budget, limit } = terms;
+  const { items, lookAt } = previewOf(state, replyOf(held), terms)(budget);
   const options = limit === null ? [] : items.flatMap((item) => item.options ?? []);
   return [
-    ...look.picks.map(({ match }) => match),
+    ...lookAt(limit).picks.map(({ match }) => match),
     ...items.flatMap(({ matches }) => matches.slice(0, CARD_PICTURES.perItem)),
     ...options.filter(({ displayPrice }) => withinBudget(displayPrice, budget)),
   ];

@@ -5,7 +5,7 @@ import { nameOfLook } from '../../../../core/look';
 import type { Api } from '../../api/createApi';
 import { holdReply, replyOf } from '../heldResult';
 import { queryOf, selectChoices, selectTerms } from '../resultTerms';
-import { selectPreview } from '../resultView';
+import { previewOf } from '../resultView';
 import { resultReceived } from '../slices/results';
 import { scanChanged, summaryReceived } from '../slices/scans';
 import { createTask, type Thunk } from '../thunk';
@@ -35,20 +35,18 @@ function send(api: Api, scanId: string, change: ItemChange, query: ScanQuery): P
 
 /** Holds the reply with one item changed, and its look fitted by the server's rule. */
 const holdChanged =
-  (scanId: string, reply: Reply, terms: ResultTerms | null): Thunk =>
+  (reply: Reply): Thunk =>
   (dispatch, getState) => {
-    const held = getState().results[scanId];
-    const look = terms && selectPreview(getState(), scanId, holdReply(reply, terms)).look;
-    dispatch(
-      resultReceived({ scanId, result: holdReply({ ...reply, look: look ?? undefined }, terms, held) }),
-    );
+    const { id: scanId, terms } = reply;
+    const look = terms ? previewOf(getState(), reply, terms)(terms.budget).lookAt(terms.limit) : undefined;
+    dispatch(resultReceived({ scanId, result: holdReply({ ...reply, look }, getState().results[scanId]) }));
   };
 
 /** The held reply's terms, if nothing but this one change lies between them and the terms now. */
 const termsIfCurrent =
   (scanId: string, revision: number): Thunk<ResultTerms | null> =>
   (_, getState) => {
-    const { terms } = getState().results[scanId] ?? {};
+    const terms = getState().results[scanId]?.reply.terms;
     const now = { ...selectTerms(getState(), scanId), revision };
     return terms && revision - terms.revision <= 1 && isEqual({ ...terms, revision }, now) ? now : null;
   };
@@ -76,7 +74,7 @@ const changeItem =
       dispatch(choose(scanId, { items: { [item.id]: 'best' } }));
       terms &&= selectTerms(getState(), scanId);
     }
-    dispatch(holdChanged(scanId, { ...scan, items }, terms));
+    dispatch(holdChanged({ ...scan, items, terms }));
     return item.id;
   };
 
@@ -94,7 +92,7 @@ const removeItem =
     // Only the server knows what becomes of the original when its piece goes.
     const terms = reply.original?.itemId === itemId ? null : dispatch(termsIfCurrent(scanId, revision));
     dispatch(scanChanged({ id: scanId, revision, itemCount: items.length, name: nameOfLook(items) }));
-    dispatch(holdChanged(scanId, { ...reply, items }, terms));
+    dispatch(holdChanged({ ...reply, items, terms }));
   };
 
 /** Changes a finished scan's items, which needs the network. Answers with the item that the change was about. */

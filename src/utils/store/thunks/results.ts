@@ -34,19 +34,17 @@ export const receiveResult =
     const held = getState().results[scan.id];
     const terms = termsAnswered(scan, asked ?? termsAsked(getState(), scan.id));
     const wanted = selectTerms(getState(), scan.id);
-    const isOutrun = asked && isEqual(held?.terms, wanted) && !isEqual(terms, wanted);
+    const isOutrun = asked && isEqual(held?.reply.terms, wanted) && !isEqual(terms, wanted);
     if (held?.reply.status === 'done' && (scan.revision < wanted.revision || isOutrun)) return;
-    dispatch(resultReceived({ scanId: scan.id, result: holdReply(scan, terms, held) }));
+    dispatch(resultReceived({ scanId: scan.id, result: holdReply({ ...scan, terms }, held) }));
   };
 
 /** From memory, or else from the cache. */
-export async function findResult(
-  { app, results }: RootState,
-  scanId: string,
-): Promise<HeldResult | undefined> {
+export async function findResult(state: RootState, scanId: string): Promise<HeldResult | undefined> {
+  const { app, results } = state;
   if (results[scanId] || !app.userId) return results[scanId];
   const stored = await readValue<HeldResult>(app.userId, RESULT_PREFIX + scanId);
-  return stored && upgradeResult(stored);
+  return stored && upgradeResult(scanId, stored);
 }
 
 export const restoreResult =
@@ -70,14 +68,9 @@ export const sendTerms =
     if (unsent) throw new FailureError(unsent);
   };
 
-interface Reading {
-  signal?: AbortSignal;
-  /** Also looks the items up in the outside search, this one first. Only for the scan on screen. */
-  moreShops?: string;
-}
-
+/** `moreShops` also looks the items up in the outside search, that one first. It is only for the scan on screen. */
 export const refreshResult =
-  (scanId: string, { signal, moreShops }: Reading = {}): Thunk<Promise<void>> =>
+  (scanId: string, signal?: AbortSignal, moreShops?: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
     await dispatch(sendTerms(scanId));
     const asked = termsAsked(getState(), scanId);
