@@ -55,7 +55,7 @@ test('acceptance 9: an expired subscription opens the paywall and keeps Favourit
   await expect(shopper.all('product-title')).toHaveText([title]);
 });
 
-test('a subscription that ends unnoticed meets a 402, and the photo is kept for Retry', async ({
+test('a subscription that ends unnoticed meets a 402, and the photo starts after subscribing', async ({
   shopper,
 }) => {
   await shopper.signIn();
@@ -64,7 +64,6 @@ test('a subscription that ends unnoticed meets a 402, and the photo is kept for 
   await shopper.pick('looks/beach.jpg');
   await shopper.button('Subscribe').click();
   await shopper.all('scan-row').click();
-  await shopper.button('Retry').click();
   await shopper.seesResult();
 });
 

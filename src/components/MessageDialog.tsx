@@ -44,11 +44,14 @@ export function MessageDialog({
         onDismiss={singleTap(onClose)}
         style={[styles.dialog, { maxHeight }]}
       >
-        <ScrollView role="dialog" aria-label={title} contentContainerStyle={styles.content}>
-          <Type role="heading" variant="heading">
-            {title}
-          </Type>
-          {message ? <Type tone="quiet">{message}</Type> : null}
+        <View role="dialog" aria-label={title} style={styles.content}>
+          {/* Only the words scroll, so that a long message does not hide the answers. */}
+          <ScrollView tabIndex={0} contentContainerStyle={styles.words}>
+            <Type role="heading" variant="heading">
+              {title}
+            </Type>
+            {message ? <Type tone="quiet">{message}</Type> : null}
+          </ScrollView>
           <ErrorText message={error} />
           <View style={styles.actions}>
             {action && <Action {...action} />}
@@ -64,7 +67,7 @@ export function MessageDialog({
               />
             )}
           </View>
-        </ScrollView>
+        </View>
       </Dialog>
     </Overlay>
   );
@@ -72,7 +75,8 @@ export function MessageDialog({
 
 const styles = StyleSheet.create({
   dialog: { borderRadius: radius.sheet },
-  content: { gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
+  words: { gap: space.m },
+  content: { flexShrink: 1, gap: space.m, paddingHorizontal: space.xl, paddingBottom: space.l },
   actions: { gap: space.s, marginTop: space.s },
   gap: { height: TOUCH },
 });

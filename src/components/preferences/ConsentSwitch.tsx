@@ -6,7 +6,7 @@ import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
 const PHOTO_TERMS =
   'To find the clothes, each photo you scan is sent to Anthropic, whose AI model Claude analyses it.';
 const OUTSIDE_SEARCH_TERMS =
-  'If our shops have too few close matches, a few words about a piece, such as “red maxi dress”, go to Channel3, a product search. So do your budget, currency, country, department and whether you buy second-hand. It never gets your photo or who you are.';
+  'To find more matches, a few words such as “red maxi dress” go to Channel3, a product search, with your budget, country, department and whether you buy second-hand. It never gets your photo or who you are.';
 
 /** What this server sends to whom, once the shopper allows photo analysis. `closing` ends the part about photos. */
 export function useConsentTerms(closing = 'You can turn this off in Profile.'): string {

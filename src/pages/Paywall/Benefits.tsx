@@ -8,7 +8,7 @@ import { space } from '../../utils/theme/scales';
 const BENEFITS = [
   { title: 'The whole look for one total', detail: 'Name a total, and the picks are fitted to it' },
   { title: 'In your size, where shops list it', detail: 'What is sold out in your size stays hidden' },
-  { title: 'See the saving on a product link', detail: 'If its page has a price, you see what you save' },
+  { title: 'The saving on a product link', detail: 'If its page has a price, you see what you save' },
 ];
 
 export function Benefits({ brief }: { brief: boolean }): ReactElement {
