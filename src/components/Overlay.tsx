@@ -20,9 +20,12 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
   const [count] = useState(() => (change: number) => setOpen((before) => before + change));
   return (
     <CountOverlay value={count}>
-      <View collapsable={false} aria-hidden={open > 0} {...{ inert: open > 0 }} style={styles.host}>
-        {children}
-      </View>
+      {/* Paper's own host lies above the notices, so a sheet there could not send one, and would cover it. */}
+      <Portal.Host>
+        <View collapsable={false} aria-hidden={open > 0} {...{ inert: open > 0 }} style={styles.host}>
+          {children}
+        </View>
+      </Portal.Host>
     </CountOverlay>
   );
 }
