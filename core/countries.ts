@@ -16,12 +16,3 @@ export const countryName = (code: string): string => (isCountry(code) ? countrie
 /** ISO 4217 codes, the usual one first. */
 export const currenciesOf = (code: string): readonly string[] =>
   isCountry(code) ? countries[code].currency : [];
-
-/** The region of a language tag: "GB" of "en-GB", and "TW" of "zh-Hant-TW". A region that was set apart wins. */
-export function countryOfLocale(tag: string): string | null {
-  const [, region = ''] =
-    /-u-(?:.*-)?rg-([a-z]{2})/.exec(tag) ??
-    /^[a-z]{2,3}(?:-[A-Z][a-z]{3})?-([A-Z]{2})(?:-|$)/.exec(tag) ??
-    [];
-  return isCountry(region.toUpperCase()) ? region.toUpperCase() : null;
-}
