@@ -45,6 +45,21 @@ test('a change that fails is reported, and a typed budget is kept', async () => 
   expect(screen.getByLabelText('Maximum')).toHaveDisplayValue('60');
 });
 
+test('a sheet can report that its change was not saved', async () => {
+  (await openProfile()).fail('PATCH /profile', 'internal');
+  await tap(/^Deliver to/);
+  await tap(/^France/, 'radio');
+  expect(screen.getByText(/^Not saved/)).toBeOnTheScreen();
+});
+
+test('“Check size” products that are left out can be shown again', async () => {
+  const server = await openApp({ status: 'trial', knownSizeOnly: true });
+  await openTab('Profile');
+  await tap(/Check size/, 'switch');
+  expect(server.account.profile.knownSizeOnly).toBe(false);
+  expect(screen.queryByRole('switch', { name: /Check size/ })).toBeNull();
+});
+
 test('a setting shows that it is under way until the server has taken it', async () => {
   const release = (await openProfile()).hold('PATCH /profile');
   const busy = () => ['switch', 'button'].flatMap((role) => screen.queryAllByRole(role, { busy: true }));

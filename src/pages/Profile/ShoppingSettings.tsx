@@ -22,7 +22,8 @@ import { CategoriesSheet } from './CategoriesSheet';
 
 export function ShoppingSettings({ profile }: { profile: Profile }): ReactElement {
   const { style, budgetMin: min, budgetMax: max, currency, department, preferredCategories } = profile;
-  const { sizes = {}, country, newOnly } = profile;
+  const { sizes = {}, country, newOnly, knownSizeOnly } = profile;
+  const mySizes = SIZED_CATEGORIES.flatMap((category) => sizes[category] ?? []);
   const save = useSaveProfile();
   const saving = useSavingSettings();
   const [editing, setEditing] = useState<string>();
@@ -58,10 +59,7 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
     {
       title: 'Sizes',
       busy: saving.includes('sizes'),
-      value:
-        SIZED_CATEGORIES.flatMap((category) => sizes[category] ?? [])
-          .map(sizeLabel)
-          .join(', ') || 'Any',
+      value: mySizes.map(sizeLabel).join(', ') || 'Any',
       sheet: <SizesSheet onClose={close} />,
     },
     {
@@ -100,6 +98,14 @@ export function ShoppingSettings({ profile }: { profile: Profile }): ReactElemen
         busy={saving.includes('newOnly')}
         onChange={(show) => save({ newOnly: !show })}
       />
+      {(knownSizeOnly || mySizes.length > 0) && (
+        <SwitchRow
+          title="Show “Check size”"
+          value={!knownSizeOnly}
+          busy={saving.includes('knownSizeOnly')}
+          onChange={(show) => save({ knownSizeOnly: !show })}
+        />
+      )}
       {sheet && <Overlay>{sheet}</Overlay>}
     </View>
   );

@@ -69,7 +69,7 @@ test("the next user sees and sends nothing of the last one's, even from a reply 
   store.dispatch(toggleFavourite(shirt()));
   await settle();
   server.fail('POST /signals', 'unavailable');
-  store.dispatch(dismissProduct(shirt().id));
+  store.dispatch(dismissProduct(shirt()));
   const release = server.hold('GET /favourites');
   void store.dispatch(refreshSaved());
   await settle();

@@ -1,7 +1,7 @@
 import uniq from 'lodash/uniq';
 import { files } from '../../device/files';
+import type { Sections } from '../types';
 import { ownerOfPicture, pictureName } from './pictureName';
-import type { Sections } from './sections';
 import { PHONE, removeSharesOf } from './shareOwners';
 import { readOnlyCopy, removeValues } from './storage';
 

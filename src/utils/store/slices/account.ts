@@ -1,17 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Entitlement, Profile } from '../../../../core/api/account';
-import type { Rates } from '../../../../core/money';
-import type { Subscription } from '../../device/types';
+import type { AccountState } from '../types';
 import { sessionClosed, sessionOpened } from './session';
-
-export interface AccountState {
-  profile: Profile | null;
-  /** What the server enforces. */
-  entitlement: Entitlement | null;
-  /** What the store last said, which is ahead of the server just after a purchase. */
-  subscription: Subscription | null;
-  rates: Rates | null;
-}
 
 const initialState: AccountState = { profile: null, entitlement: null, subscription: null, rates: null };
 

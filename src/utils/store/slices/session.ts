@@ -1,6 +1,6 @@
 // Every slice fills itself from the first of these actions and empties itself on the second.
 import { createAction } from '@reduxjs/toolkit';
-import type { Sections } from '../cache/sections';
+import type { Sections } from '../types';
 
 export interface OpenedSession extends Partial<Sections> {
   userId: string;

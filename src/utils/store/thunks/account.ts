@@ -7,6 +7,7 @@ import type { RootState } from '../reducer';
 import { accountChanged } from '../slices/account';
 import { noticed, profileChangeAsked, profileChangeEnded } from '../slices/app';
 import { createTask } from '../thunk';
+import { keepResults } from './keptScans';
 import { trimCache } from './pictures';
 import { startWaitingScans } from './runScan';
 import { emptyHistory } from './scans';
@@ -80,7 +81,8 @@ export const updateProfile = createTask(
   'account/updateProfile',
   async (change: ProfileChange, { dispatch, getState, extra }) => {
     const { api, session } = extra;
-    const seen = getState().account.profile?.currency;
+    const before = getState();
+    const seen = before.account.profile?.currency;
     dispatch(profileChangeAsked(change));
     await extra.profileTurn(async () => {
       try {
@@ -93,6 +95,7 @@ export const updateProfile = createTask(
       }
     });
     dispatch(startWaitingScans());
+    void dispatch(keepResults(before));
   },
 );
 
