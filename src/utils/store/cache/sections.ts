@@ -12,8 +12,6 @@ const RECENT_SCANS = 100;
 const COLLECTED_SCANS = 100;
 const SAVED_ROWS = 10_000;
 
-export type { Sections };
-
 export const RESULT_PREFIX = 'result/';
 
 /** A scan that the server lacks and may yet take: the phone has the only copy of its photo or link. */
