@@ -80,9 +80,9 @@ export const withAnswer = (original: StoredOriginal, item: Piece | null): Stored
 export function withItem(
   original: StoredOriginal,
   items: readonly ListedItem[],
-  people?: readonly Person[],
+  people: readonly Person[],
 ): StoredOriginal {
-  const item = findPiece(original, items, people?.length === 0);
+  const item = findPiece(original, items, people.length === 0);
   return item ? withAnswer(original, item) : original;
 }
 
