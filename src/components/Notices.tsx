@@ -5,8 +5,10 @@ import {
   useEffect,
   useRef,
   useState,
+  type Dispatch,
   type ReactElement,
   type ReactNode,
+  type SetStateAction,
 } from 'react';
 import { AccessibilityInfo, StyleSheet } from 'react-native';
 import { Snackbar } from 'react-native-paper';
@@ -29,21 +31,28 @@ interface Queued extends Notice {
   userId: string | null;
 }
 
+interface Bar {
+  height: number;
+}
+
 const SHOWN_MS = { plain: 5000, withUndo: 7000 };
 /** The tab bar and the result's filter bar are lower than this. */
 const LEAST_CLEARANCE = 80;
 
 const ShowNotice = createContext<(notice: Notice) => void>(() => {});
-const SetClearance = createContext<(height: number) => void>(() => {});
+const SetBars = createContext<Dispatch<SetStateAction<Bar[]>>>(() => {});
 
 export const useNotice = (): ((notice: Notice) => void) => useContext(ShowNotice);
 
 /** Keeps notices above a bar of this height at the foot of the screen, while it is `inView`. */
 export function useNoticesAbove(height: number, inView: boolean): void {
-  const setClearance = useContext(SetClearance);
+  const setBars = useContext(SetBars);
   useEffect(() => {
-    if (inView) setClearance(height);
-  }, [height, inView, setClearance]);
+    if (!inView || height <= LEAST_CLEARANCE) return;
+    const bar = { height };
+    setBars((bars) => [...bars, bar]);
+    return () => setBars((bars) => bars.filter((other) => other !== bar));
+  }, [height, inView, setBars]);
 }
 
 /** Notices take turns. Undo belongs to the last tap, so it goes first, in place of an older Undo. */
@@ -59,7 +68,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
   const singleTap = useSingleTap();
   const userId = useAppSelector(({ app }) => app.userId);
   const [queue, setQueue] = useState<Queued[]>([]);
-  const [clearance, setClearance] = useState(0);
+  const [bars, setBars] = useState<Bar[]>([]);
   const lastKey = useRef(0);
   const show = useCallback(
     (notice: Notice) => {
@@ -97,7 +106,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <ShowNotice value={show}>
-      <SetClearance value={setClearance}>{children}</SetClearance>
+      <SetBars value={setBars}>{children}</SetBars>
       {shown && (
         <Snackbar
           key={shown.key}
@@ -106,7 +115,7 @@ export function Notices({ children }: { children: ReactNode }): ReactElement {
           duration={shown.undo ? SHOWN_MS.withUndo : SHOWN_MS.plain}
           onDismiss={() => setQueue((waiting) => waiting.filter((notice) => notice !== shown))}
           action={shown.undo && { label: 'Undo', onPress: singleTap(undo), contentStyle: styles.undo }}
-          wrapperStyle={{ bottom: Math.max(clearance, LEAST_CLEARANCE) }}
+          wrapperStyle={{ bottom: Math.max(LEAST_CLEARANCE, ...bars.map(({ height }) => height)) }}
         >
           {shown.message}
         </Snackbar>

@@ -54,7 +54,10 @@ const follow =
     }
   };
 
-/** An unsent scan waits for a subscription, consent or the daily limit. A share may be hard to find again, so it also waits out an outage. */
+/**
+ * An unsent scan waits for a subscription, consent or the daily limit.
+ * A share may be hard to find again, so it also waits out an outage.
+ */
 function statusAfter(failure: Failure, { sent, sourceType }: ScanRecord): 'pending' | 'failed' {
   const isShare = sourceType === 'share_image' || sourceType === 'share_url';
   const waits =
