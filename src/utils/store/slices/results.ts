@@ -14,6 +14,11 @@ export const resultsSlice = createSlice({
     resultReceived(state, { payload }: Payload) {
       state[payload.scanId] = payload.result;
     },
+    /** The server may have changed the scan, so the held reply no longer counts as its answer. */
+    resultDoubted(state, { payload: scanId }: PayloadAction<string>) {
+      const terms = state[scanId]?.reply.terms;
+      if (terms) terms.revision = -1;
+    },
     resultRestored(state, { payload }: Payload) {
       state[payload.scanId] ??= payload.result;
     },
@@ -21,4 +26,4 @@ export const resultsSlice = createSlice({
   extraReducers: (builder) => builder.addCase(sessionClosed, () => initialState),
 });
 
-export const { resultReceived, resultRestored } = resultsSlice.actions;
+export const { resultReceived, resultDoubted, resultRestored } = resultsSlice.actions;

@@ -2,23 +2,29 @@
 import chunk from 'lodash/chunk';
 import isEqual from 'lodash/isEqual';
 import omit from 'lodash/omit';
-import { MAX_PAGE_SIZE } from '../../../../core/api/common';
 import { mayPass, toFailure } from '../../api/failure';
 import { selectKeptScans } from '../cache/sections';
 import type { RootState } from '../reducer';
 import { selectTerms } from '../resultTerms';
+import { selectHasMoreScans } from '../selectors';
 import { leftHistory, summariesReceived } from '../slices/scans';
 import { createTask, type Thunk } from '../thunk';
 import type { ResultTerms } from '../types';
 import { keepCardPictures } from './pictures';
 import { findResult, refreshResult } from './results';
 
+/** Many proxies refuse an address of over 8 kB. */
+const IDS_AT_ONCE = 100;
+
 /** The history's first page does not reach all of them. */
 export const refreshKeptScans = createTask('scans/refreshKept', async (_, { dispatch, getState, extra }) => {
-  const kept = selectKeptScans(getState()).filter(({ status, sent }) => sent && status === 'done');
+  const hasMore = selectHasMoreScans(getState());
+  const kept = selectKeptScans(getState()).filter(
+    ({ status, inHistory }) => status === 'done' && (hasMore || !inHistory),
+  );
   for (const ids of chunk(
     kept.map(({ id }) => id),
-    MAX_PAGE_SIZE,
+    IDS_AT_ONCE,
   )) {
     const { items } = await extra.api.scansById(ids);
     dispatch(summariesReceived(items));
@@ -44,7 +50,9 @@ export const keepResults =
         await dispatch(refreshResult(id));
         if (since) void dispatch(keepCardPictures(id));
       } catch (error) {
-        if (mayPass(toFailure(error))) return;
+        // The server's own fault may lie with this scan alone.
+        const failure = toFailure(error);
+        if (mayPass(failure) && failure.code !== 'internal') return;
       }
     }
   };

@@ -3,16 +3,17 @@ import type { Correction, Target } from '../../../../core/api/pointing';
 import { scanSummarySchema, type ChangedItem, type ScanQuery } from '../../../../core/api/scans';
 import { nameOfLook } from '../../../../core/look';
 import type { Api } from '../../api/createApi';
+import { toFailure } from '../../api/failure';
 import { holdReply, replyOf } from '../heldResult';
 import { queryOf, selectChoices, selectTerms } from '../resultTerms';
 import { previewOf } from '../resultView';
-import { resultReceived } from '../slices/results';
+import { resultDoubted, resultReceived } from '../slices/results';
 import { scanChanged, summaryReceived } from '../slices/scans';
 import { createTask, type Thunk } from '../thunk';
 import type { Reply, ResultTerms } from '../types';
 import { choose } from './choices';
 import { keepCardPictures } from './pictures';
-import { receiveResult, refreshResult, sendTerms, termsAnswered, termsAsked } from './results';
+import { receiveScan, refreshResult, sendTerms, termsAnswered, termsAsked } from './results';
 
 type ItemChange =
   | { target: Target }
@@ -95,29 +96,37 @@ const removeItem =
     dispatch(holdChanged({ ...reply, items, terms }));
   };
 
-/** Changes a finished scan's items, which needs the network. Answers with the item that the change was about. */
-export const changeScan = createTask(
-  'scans/change',
-  async (
-    { scanId, change }: { scanId: string; change: ScanChange },
-    { dispatch, getState, extra: { api } },
-  ) => {
-    await dispatch(sendTerms(scanId));
-    let itemId: string | null = null;
+const makeChange =
+  (scanId: string, change: ScanChange): Thunk<Promise<string | null>> =>
+  async (dispatch, getState, { api }) => {
     if ('remove' in change) {
       await dispatch(removeItem(scanId, change.itemId));
     } else if ('original' in change) {
-      await api.answerOriginal(scanId, change.original);
+      dispatch(summaryReceived(scanSummarySchema.parse(await api.answerOriginal(scanId, change.original))));
       await dispatch(refreshResult(scanId));
     } else if ('person' in change) {
       const asked = termsAsked(getState(), scanId);
-      const scan = await api.readPerson(scanId, change.person, queryOf(asked));
-      dispatch(summaryReceived(scanSummarySchema.parse(scan)));
-      dispatch(receiveResult(scan, asked));
+      dispatch(receiveScan(await api.readPerson(scanId, change.person, queryOf(asked)), asked));
     } else {
-      itemId = await dispatch(changeItem(scanId, change));
+      return dispatch(changeItem(scanId, change));
     }
-    void dispatch(keepCardPictures(scanId));
-    return itemId;
+    return null;
+  };
+
+/** Changes a finished scan's items, which needs the network. Answers with the item that the change was about. */
+export const changeScan = createTask(
+  'scans/change',
+  async ({ scanId, change }: { scanId: string; change: ScanChange }, { dispatch }) => {
+    await dispatch(sendTerms(scanId));
+    try {
+      const itemId = await dispatch(makeChange(scanId, change));
+      void dispatch(keepCardPictures(scanId));
+      return itemId;
+    } catch (error) {
+      // The request may have arrived, and only its reply been lost.
+      if (['unreachable', 'unavailable', 'timeout'].includes(toFailure(error).code))
+        dispatch(resultDoubted(scanId));
+      throw error;
+    }
   },
 );

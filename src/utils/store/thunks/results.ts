@@ -39,6 +39,13 @@ export const receiveResult =
     dispatch(resultReceived({ scanId: scan.id, result: holdReply({ ...scan, terms }, held) }));
   };
 
+export const receiveScan =
+  (scan: Scan, asked: ResultTerms): Thunk =>
+  (dispatch) => {
+    dispatch(summaryReceived(scanSummarySchema.parse(scan)));
+    dispatch(receiveResult(scan, asked));
+  };
+
 /** From memory, or else from the cache. */
 export async function findResult(state: RootState, scanId: string): Promise<HeldResult | undefined> {
   const { app, results } = state;
@@ -74,7 +81,5 @@ export const refreshResult =
   async (dispatch, getState, { api }) => {
     await dispatch(sendTerms(scanId));
     const asked = termsAsked(getState(), scanId);
-    const scan = await api.scan(scanId, { ...queryOf(asked), moreShops }, signal);
-    dispatch(summaryReceived(scanSummarySchema.parse(scan)));
-    dispatch(receiveResult(scan, asked));
+    dispatch(receiveScan(await api.scan(scanId, { ...queryOf(asked), moreShops }, signal), asked));
   };
