@@ -52,3 +52,17 @@ test('Cancel stops a scan on the phone and on the server', async ({ page }) => {
     .poll(async () => (await shopper.api('GET', '/scans')).items)
     .toMatchObject([{ status: 'cancelled' }]);
 });
+
+test('while Claude is silent, the first lookalikes show and can be hearted', async ({ page }) => {
+  const shopper = new Shopper(page, demo.url);
+  await shopper.signIn();
+  await shopper.pick('looks/beach.jpg');
+  await shopper
+    .all('first-match')
+    .first()
+    .getByRole('button', { name: /^Save/ })
+    .click({ timeout: SCAN_DEADLINE_MS });
+  await expect.poll(async () => (await shopper.api('GET', '/favourites')).items).toHaveLength(1);
+  expect((await shopper.api('GET', '/scans')).items).toMatchObject([{ status: 'analysing' }]);
+  await shopper.button('Cancel').click();
+});

@@ -52,7 +52,7 @@ export function FirstMatches({ result: { items, touch } }: { result: ScanResult 
   const byRank = range(MOST_SHOWN).flatMap((rank) => items.flatMap(({ matches }) => matches[rank] ?? []));
   const shown = uniqBy(byRank, 'id').slice(0, MOST_SHOWN);
   return (
-    <View aria-hidden={shown.length === 0} style={shown.length === 0 && styles.waiting}>
+    <View aria-hidden={shown.length === 0}>
       <Type variant="label" tone="quiet">
         First lookalikes
       </Type>
@@ -79,7 +79,6 @@ export function FirstMatches({ result: { items, touch } }: { result: ScanResult 
 }
 
 const styles = StyleSheet.create({
-  waiting: { opacity: 0.5 },
   strip: { flexGrow: 0, marginHorizontal: -space.gutter, marginTop: space.s },
   row: { gap: space.s, paddingHorizontal: space.gutter },
   heart: { position: 'absolute', top: 0, right: 0 },
