@@ -1,17 +1,23 @@
 // A result follows the server, whatever changes there and whichever phone changes it.
-import { act } from '@testing-library/react-native';
+import { act, renderHook } from '@testing-library/react-native';
 import range from 'lodash/range';
+import { createElement } from 'react';
+import { Provider } from 'react-redux';
 import { applyChange, NO_CHOICES } from '../../../core/choices';
 import { fakeResultRoutes } from '../testing/fakeResultRoutes';
 import { launchApp } from '../testing/launchApp';
 import { phone } from '../testing/phone';
 import { garmentOf, productOf } from '../testing/samples';
 import { openResult, scan, scanAndOpen, wait } from '../testing/scanning';
+import { useAppSelector } from './hooks';
+import { selectFavourites } from './savedSelectors';
 import { updateProfile } from './thunks/account';
 import { chooseForItem } from './thunks/choices';
 import { addToCollection, saveCollection } from './thunks/collections';
 import { changeScan } from './thunks/pointing';
-import { dismissProduct, findMoreLike } from './thunks/products';
+import { dismissProduct, findMoreLike, toggleFavourite } from './thunks/products';
+import { refreshSaved } from './thunks/sync';
+import { useCheckedProduct } from './useCheckedProduct';
 
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
@@ -168,6 +174,32 @@ test('a removed item stays removed when every later read is lost, and after a re
   await close();
   const later = (await reopenOffline(scanId)).result.current;
   expect([later.items.length, later.look.total, later.scan.name]).toEqual([1, 60, 'Navy jeans']);
+});
+
+test('a correction whose reply is lost still reaches the screen', async () => {
+  const { store, server, scanId, result, prices } = await scanAndOpen();
+  server.outfit = [garmentOf('top', 'shirt', [33])];
+  server.fail('PATCH /scans/:id/items/:id', 'reply lost');
+  const change = { itemId: result.current.items[0].id, correction: { colour: 'green' } };
+  await act(() => store.dispatch(changeScan({ scanId, change })));
+  await wait(6000);
+  await wait(0);
+  expect(prices()).toEqual([33]);
+});
+
+test('a saved outside product that nobody has read for hours is read when its card shows', async () => {
+  const { store, server } = await launchApp({ status: 'trial' });
+  const [product] = server.outfit[0].products;
+  store.dispatch(toggleFavourite(product));
+  await wait(100);
+  server.account.favourites[0].unchecked = true;
+  server.gone.add(product.id);
+  await store.dispatch(refreshSaved());
+  const wrapper = ({ children }) => createElement(Provider, { store }, children);
+  await renderHook(() => useCheckedProduct(useAppSelector(selectFavourites)[0]), { wrapper });
+  await wait(100);
+  expect(selectFavourites(store.getState())).toMatchObject([{ available: false, unchecked: undefined }]);
+  expect(server.count('GET /products/:id')).toBe(1);
 });
 
 test('a tap, a correction, a removal and their Undo need no second read', async () => {
