@@ -59,9 +59,18 @@ for (const gap of [0, 300]) {
 
     await twice(/^Save /, 'POST /favourites', 'POST /signals');
     await twice(/^Save /, 'POST /favourites', 'POST /signals');
-    await twice(/^Not for me/, 'POST /signals');
+    await twice(/^Compare/);
+    await twice('Not for me', 'POST /signals');
     await twice('Undo', 'DELETE /signals/:id');
-    await twice(/^Not for me/, 'POST /signals');
+    await twice('Not for me', 'POST /signals');
+    await twice('Use this one');
+    await twice('Undo pick');
+    await twice('Shop', 'POST /signals');
+    await twice('Back');
+    await twice('Close');
+    await twice(/^Pattern/);
+    await twice(page.getByRole('radio', { name: /^Checked/ }), 'PATCH /scans/:id/items/:id');
+    await twice('Undo', 'POST /scans/:id/items/:id/undo');
     await twice(/^Skip: /);
     await twice(/^Put back: /);
     await expect(shopper.button(/^Skip: /).first()).toBeVisible();

@@ -40,14 +40,16 @@ test('Not for me hides a product on the phone and the server, and Undo brings it
   const [{ id }] = (await shopper.api('GET', '/scans')).items;
   const bestOnServer = async () => (await shopper.api('GET', `/scans/${id}`)).items[0].matches[0].id;
   const best = await bestOnServer();
-  const first = shopper.all('product-card').first();
-  const shown = await first.innerText();
-  const dismiss = () => first.getByRole('button', { name: /^Not for me/ }).click();
-  await dismiss();
-  await expect(first).not.toHaveText(shown, { useInnerText: true });
+  const title = shopper.all('product-title').first();
+  const shown = await title.innerText();
+  await shopper.button(`Compare: ${shown}`).click();
+  await shopper.button('Not for me').click();
+  await expect(title).not.toHaveText(shown);
   await expect.poll(bestOnServer).not.toBe(best);
 
   await shopper.button('Undo').click();
-  await expect(first).toHaveText(shown, { useInnerText: true });
+  await expect(title).toHaveText(shown);
   await expect.poll(bestOnServer).toBe(best);
+  await shopper.button('Close').click();
+  await expect(title).toHaveText(shown);
 });

@@ -95,7 +95,9 @@ test('a look for $150 in size M, with a swap and a skip, is the same after a res
 
   const other = shopper.all('product-card').filter({ hasNotText: 'In your look' }).first();
   const swapped = await other.getByTestId('product-title').innerText();
-  await other.getByRole('button', { name: /^Use this one/ }).click();
+  await other.getByRole('button', { name: /^Compare/ }).click();
+  await shopper.button('Use this one').click();
+  await shopper.button('Close').click();
   await expect(shopper.all('pick-row')).toContainText('Your pick');
   await lookOf(shopper);
   const unwanted = shopper.all('look-pick').filter({ hasNotText: swapped }).first();

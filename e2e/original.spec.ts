@@ -27,6 +27,8 @@ test('a product page at $890 gives cheaper lookalikes of that one piece, each wi
     prices.map(() => 89000),
   );
 
+  await expect(shopper.all('best-saving')).toBeInViewport({ ratio: 1 });
+  await expect(shopper.all('look-strip')).not.toBeInViewport();
   await expect(shopper.text('Also in this photo')).toBeVisible();
   await shopper.all('item-row').nth(1).click();
   await expect(shopper.all('product-price').first()).toBeVisible();
@@ -39,4 +41,26 @@ test('a product page at $890 gives cheaper lookalikes of that one piece, each wi
   await shopper.all('original').click();
   await shopper.button('Open in your browser').first().click();
   await expect(await opened).toHaveURL(url);
+});
+
+test('a page that does not say what it sells claims no saving until the shopper names the piece', async ({
+  page,
+  postSite,
+  shopper,
+}) => {
+  await shopper.signIn();
+  await shopper.button('Paste link').click();
+  await page.getByRole('textbox', { name: 'Link' }).fill(`${postSite.url}/shop/edit`);
+  await shopper.button('Preview').click();
+  await shopper.button('Analyse').click();
+  await shopper.seesResult();
+  await expect(shopper.all('product-saving')).toHaveCount(0);
+
+  await shopper
+    .all('which-piece')
+    .getByRole('button', { name: /trousers/ })
+    .click();
+  await expect(shopper.all('product-saving').first()).toBeVisible();
+  await expect(shopper.all('item-row').first()).toContainText('trousers');
+  await expect(shopper.all('which-piece')).toBeHidden();
 });

@@ -24,7 +24,6 @@ async function edit(shopper, { description }) {
 async function remove(shopper, item) {
   await edit(shopper, item);
   await shopper.button('Remove item').tap();
-  await shopper.button('Remove').tap();
   await expect(shopper.all('item-row').filter({ hasText: item.description })).toHaveCount(0);
 }
 

@@ -1,11 +1,22 @@
 import { expect, test } from './testing/fixtures.ts';
 
-test('the first prices show without scrolling, and the filters stay in reach', async ({ shopper, page }) => {
+test('in both modes the first prices show without scrolling, and a low bar keeps the filters in reach', async ({
+  shopper,
+  page,
+}) => {
   await shopper.signIn();
   await shopper.scan();
-  await expect(shopper.all('product-price').first()).toBeInViewport({ ratio: 1 });
+  for (const mode of ['Whole look', 'Each piece']) {
+    await page.setViewportSize({ width: 390, height: 844 });
+    await shopper.button(mode).click();
+    await expect(shopper.button(mode)).toHaveAttribute('aria-pressed', 'true');
+    for (const card of [0, 1])
+      await expect(shopper.all('product-price').nth(card)).toBeInViewport({ ratio: 1 });
+    await page.setViewportSize({ width: 320, height: 568 });
+    expect((await shopper.all('filter-bar').boundingBox())!.height).toBeLessThanOrEqual(568 / 4);
+  }
 
-  await shopper.text(/may earn a commission/).scrollIntoViewIfNeeded();
+  await shopper.button('Missed something?').scrollIntoViewIfNeeded();
   await expect(page.getByRole('slider')).toBeInViewport({ ratio: 1 });
   await expect(shopper.button(/^Style/)).toBeInViewport({ ratio: 1 });
 });

@@ -33,6 +33,8 @@ export const TOURS: Record<string, Tour> = {
     await step('Try again', 'How do you shop?', 'onboarding');
     await step(/^Currency/, 'Search currencies', 'currency sheet');
     await shopper.button('Close').click();
+    await step('Save and continue', 'Choose a department above', 'onboarding, no department');
+    await page.getByRole('radio', { name: 'Women', exact: true }).click();
     await page.getByLabel('Minimum').fill('900');
     await step('Save and continue', 'Check your budget above', 'onboarding, wrong budget');
     await page.getByLabel('Minimum').fill('0');
@@ -125,8 +127,6 @@ export const TOURS: Record<string, Tour> = {
     await see('dead link');
     await shopper.back();
 
-    await step(/^Not for me/, 'Undo', 'result, dismissed');
-    await shopper.button('Undo').click();
     await step(/^Item 2 on the photo/, 'Shop the look', 'result, second item');
     await page.getByRole('slider').click({ position: { x: 2, y: 22 } });
     await expect(shopper.text('No matches in budget').first()).toBeVisible();
@@ -140,6 +140,34 @@ export const TOURS: Record<string, Tour> = {
     await step('Delete collection', 'Your favourites stay saved', 'delete collection');
   },
 
+  async comparing(shopper, see) {
+    const { page } = shopper;
+    const step = stepper(shopper, see);
+    await shopper.signIn();
+    await shopper.scan('looks/boardwalk.jpg');
+    await step(/^Compare/, 'Use this one', 'compare');
+    await step('Use this one', 'Undo pick', 'compare, picked');
+    await step('More like this', /^(Back to matches|Nothing more like this)/, 'compare, more like this');
+    await page.route(/\/products\/[\w-]+$/, (route) => route.fulfill({ json: { available: false } }));
+    await step('Not for me', 'This product may no longer be available', 'compare, hidden and gone');
+    await page.context().setOffline(true);
+    await step('Undo', /^No connection\./, 'compare, offline');
+    await page.context().setOffline(false);
+    await shopper.button('Close').click();
+
+    await step(/^Colour/, 'In another colour', 'colour sheet');
+    await shopper.button('Close').click();
+    await step(/^Length/, 'Above the knee', 'length sheet');
+    const seen = Promise.withResolvers<void>();
+    await page.route('**/items/*', (route) => seen.promise.then(() => route.continue()), { times: 1 });
+    await page.getByRole('radio', { checked: false }).first().click();
+    await expect(shopper.button(/, searching$/)).toBeVisible();
+    await see('result, chip searching');
+    seen.resolve();
+    await expect(shopper.button('Undo')).toBeVisible({ timeout: 30_000 });
+    await see('result, steered');
+  },
+
   async 'whole look'(shopper, see) {
     const { page } = shopper;
     const step = stepper(shopper, see);
@@ -150,7 +178,7 @@ export const TOURS: Record<string, Tour> = {
     await shopper.button(/^Outerwear/).click();
     await step('M', 'S/M/L', 'sizes sheet, open');
     await step('Save', /^(Size M|Check size)/, 'result, with a size');
-    await step('Whole look', /pieces$|^See your look/, 'whole look');
+    await step('Whole look', / picked$/, 'whole look');
     await step(strip, 'Save as a collection', 'your look');
     await shopper.text(/may earn a commission/).scrollIntoViewIfNeeded();
     await see('your look, lower half');
@@ -163,7 +191,12 @@ export const TOURS: Record<string, Tour> = {
     await step(/in total$/, 'Most to spend in total', 'total sheet');
     await page.getByRole('textbox').fill('4');
     await step('Fit the look', 'Nothing fits this total', 'whole look, nothing fits');
-    await step(/^Use this one/, /^Your picks are/, 'whole look, over');
+    await shopper
+      .button(/^Compare/)
+      .first()
+      .click();
+    await shopper.button('Use this one').click();
+    await step('Close', /^Your picks are/, 'whole look, over');
     await page.context().setOffline(true);
     await step(strip, 'Not in this look', 'your look, offline');
     await shopper.back();
@@ -215,7 +248,7 @@ export const TOURS: Record<string, Tour> = {
     await step('Box it anew', 'Drag a new box around it', 'photo, boxing anew');
     await shopper.back();
     await shopper.button(/^Edit /).click();
-    await step('Remove item', 'Remove this item?', 'remove item');
+    await step('Remove item', / removed$/, 'item removed');
   },
 
   async 'product link'(shopper, see, postSite) {
@@ -227,6 +260,11 @@ export const TOURS: Record<string, Tour> = {
     await step('Analyse', /^Save \$/, 'result, with the original');
     await shopper.text('Also in this photo').scrollIntoViewIfNeeded();
     await see('result, also in this photo');
+    await shopper.back();
+    await shopper.button('Paste link').click();
+    await shopper.page.getByRole('textbox').fill(`${postSite}/shop/edit`);
+    await shopper.button('Preview').click();
+    await step('Analyse', 'Which piece is it?', 'result, which piece');
   },
 
   async sharing(shopper, see, postSite) {

@@ -4,24 +4,28 @@ import { dataPath } from '../../server/testing/sharedData.ts';
 
 const POST = '<title>Beach day</title><meta property="og:image" content="/media/beach.jpg">';
 
-const PRODUCT = `<title>Ribbed Knit Sweater | Maison Lune</title><script type="application/ld+json">${JSON.stringify(
-  {
+const productPage = (name: string): string =>
+  `<title>${name} | Maison Lune</title><script type="application/ld+json">${JSON.stringify({
     '@type': 'Product',
-    name: 'Ribbed Knit Sweater',
+    name,
     brand: { name: 'Maison Lune' },
     image: '/media/beach.jpg',
     offers: { price: '890.00', priceCurrency: 'USD' },
-  },
-)}</script>`;
+  })}</script>`;
 
-/** A site on loopback: `/p/beach` is a public post, `/shop/sweater` sells its top, and any other page has no picture. */
+/** Both show the beach photo. One sells its top, and the other does not say which piece. */
+const PRODUCTS: Record<string, string> = {
+  '/shop/sweater': productPage('Ribbed Knit Sweater'),
+  '/shop/edit': productPage('The Amalfi'),
+};
+
+/** A site on loopback: `/p/beach` is a public post, `/shop/…` are products, and any other page has no picture. */
 export const startPostSite = (): Promise<LoopbackServer> =>
   loopbackServer(({ url = '' }, response) => {
     if (url === '/media/beach.jpg') {
       createReadStream(dataPath('looks/beach.jpg')).pipe(response.setHeader('content-type', 'image/jpeg'));
     } else {
-      const page =
-        url === '/shop/sweater' ? PRODUCT : url.startsWith('/p/beach') ? POST : '<title>Private</title>';
+      const page = PRODUCTS[url] ?? (url.startsWith('/p/beach') ? POST : '<title>Private</title>');
       response.setHeader('content-type', 'text/html').end(page);
     }
   });

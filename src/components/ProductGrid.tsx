@@ -2,9 +2,10 @@ import { useEffect, useState, type ComponentProps, type ReactElement } from 'rea
 import { FlatList, StyleSheet, type FlatListProps } from 'react-native';
 import { space } from '../utils/theme/scales';
 import { useCollectSheet } from './collections/useCollectSheet';
+import { CommissionNotice } from './CommissionNotice';
 import { ProductCard, type ShownProduct } from './ProductCard';
 
-type Props = Pick<ComponentProps<typeof ProductCard>, 'removal' | 'onUnsave'> &
+type Props = Pick<ComponentProps<typeof ProductCard>, 'removal'> &
   Pick<
     FlatListProps<ShownProduct>,
     'ListHeaderComponent' | 'ListEmptyComponent' | 'refreshing' | 'onRefresh'
@@ -28,22 +29,22 @@ function useLingering<Row>(rows: readonly Row[]): readonly Row[] {
 }
 
 /** Saved products, two to a row. Only the rows near the screen exist, so thousands open as fast as a few. */
-export function ProductGrid({ products, removal, onUnsave, ...list }: Props): ReactElement {
+export function ProductGrid({ products, removal, ...list }: Props): ReactElement {
   const { collect, sheet } = useCollectSheet();
   const shown = useLingering(products);
   return (
     <>
       <FlatList
         data={shown}
-        renderItem={({ item }) => (
-          <ProductCard product={item} onCollect={collect} removal={removal} onUnsave={onUnsave} />
-        )}
+        renderItem={({ item }) => <ProductCard product={item} onCollect={collect} removal={removal} />}
         numColumns={2}
         initialNumToRender={3}
         maxToRenderPerBatch={3}
         windowSize={7}
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.content}
+        ListFooterComponent={shown.length > 0 ? <CommissionNotice /> : undefined}
+        ListFooterComponentStyle={styles.foot}
         {...list}
       />
       {sheet}
@@ -53,5 +54,6 @@ export function ProductGrid({ products, removal, onUnsave, ...list }: Props): Re
 
 const styles = StyleSheet.create({
   content: { flexGrow: 1, paddingHorizontal: space.gutter },
+  foot: { paddingBottom: space.l },
   row: { justifyContent: 'space-between' },
 });

@@ -10,7 +10,6 @@ import { space } from '../../utils/theme/scales';
 import { Action } from '../Action';
 import { ErrorText } from '../ErrorText';
 import { useScanChange } from '../look/useScanChange';
-import { MessageDialog } from '../MessageDialog';
 import { Pill } from '../Pill';
 import { Section } from '../Section';
 import { Sheet } from '../Sheet';
@@ -29,7 +28,6 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
   const task = useScanChange(scanId);
   const [correction, setCorrection] = useState<Correction>({});
   const [everyKind, setEveryKind] = useState(false);
-  const [removing, setRemoving] = useState(false);
   const { colour = item.colour, kind = item.kind } = correction;
 
   async function apply(change: ScanChange): Promise<void> {
@@ -37,28 +35,11 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
   }
   const changed = colour !== item.colour || kind !== item.kind;
   const save = () => (changed ? apply({ itemId: item.id, correction }) : onClose());
-  function askToRemove(): void {
-    if (task.busy) return;
-    task.reset();
-    setRemoving(true);
-  }
+  const remove = () => task.busy || apply({ itemId: item.id, remove: true });
   function rebox(): void {
     if (task.busy) return;
     onClose();
     onRebox();
-  }
-
-  if (removing) {
-    const remove = () => apply({ itemId: item.id, remove: true });
-    return (
-      <MessageDialog
-        title="Remove this item?"
-        message={`${upperFirst(item.description)} leaves this scan. Anything you saved stays.`}
-        action={{ kind: 'danger', label: 'Remove', busy: task.busy, onPress: remove }}
-        error={task.failure?.message}
-        onClose={onClose}
-      />
-    );
   }
 
   const categories = everyKind ? CATEGORIES : [item.category];
@@ -76,7 +57,7 @@ export function CorrectionSheet({ scanId, item, onRebox, onClose }: Props): Reac
     >
       <View style={styles.row}>
         <Pill icon="crop-free" label="Box it anew" onPress={rebox} />
-        <Pill icon="trash-can-outline" label="Remove item" onPress={askToRemove} />
+        <Pill icon="trash-can-outline" label="Remove item" onPress={remove} />
       </View>
       <Section title={`The same, in ${colour}`}>
         <ColourSwatches

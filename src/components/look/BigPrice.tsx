@@ -9,6 +9,7 @@ interface Props {
   price: DisplayPrice;
   variant: 'display' | 'title';
   width: number;
+  testID?: string;
 }
 
 /** The display face's figures are at most about this wide for their size. */
@@ -16,15 +17,15 @@ const FIGURE_WIDTH = 0.56;
 /** Below this its hairlines vanish. */
 const LEAST_DISPLAY_SIZE = 20;
 
-/** A look's price in the display face. It shrinks to its width, since a price must not wrap. */
-export function BigPrice({ price, variant, width }: Props): ReactElement {
+/** A look's price, or a saving, in the display face. It shrinks to its width, since a price must not wrap. */
+export function BigPrice({ price, variant, width, testID = 'look-total' }: Props): ReactElement {
   const fontSize = Math.min(
     typeScale[variant].fontSize,
     width / (formatLookPrice(price).length * FIGURE_WIDTH),
   );
   return (
     <Type
-      testID="look-total"
+      testID={testID}
       variant={fontSize < LEAST_DISPLAY_SIZE ? 'price' : variant}
       allowFontScaling={false}
       style={{ fontSize }}

@@ -6,10 +6,9 @@ import { Type } from '../Type';
 export function SmallPrint(): ReactElement {
   return (
     <Type variant="fine" tone="quiet" style={styles.smallPrint}>
-      We may earn a commission when you buy through these links. Prices leave out delivery, and those marked ≈
-      are converted from another currency.
+      Prices leave out delivery, and those marked ≈ are converted from another currency.
     </Type>
   );
 }
 
-const styles = StyleSheet.create({ smallPrint: { paddingVertical: space.xl } });
+const styles = StyleSheet.create({ smallPrint: { paddingBottom: space.xl } });

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { phone } from '../../utils/testing/phone';
 import { garmentOf } from '../../utils/testing/samples';
-import { happen, openApp, openResult, shownPrices, tap } from '../testing/openApp';
+import { happen, inCompare, openApp, openResult, shownPrices, tap } from '../testing/openApp';
 
 const rows = () => screen.getAllByTestId('item-row');
 
 async function remove(name: string) {
   await tap(`Edit ${name}`);
   await tap(/Remove item$/);
-  await tap('Remove');
 }
 
 async function askForGreen() {
@@ -35,7 +34,7 @@ async function openTwoPeople() {
 
 test('a corrected item keeps neither its old matches nor its old pick', async () => {
   const server = await openResult();
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   await fireEvent(screen.getByLabelText('Maximum price'), 'rNCSliderValueChange', {
     nativeEvent: { value: 10 },
   });
@@ -62,7 +61,7 @@ test('a correction that is under way cannot be closed, so its failure is seen', 
 
 test('a removed item leaves the look, and a late reply does not bring it back', async () => {
   const server = await openResult();
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   const release = server.hold('GET /scans/:id');
   await tap('Whole look');
   await happen();
@@ -70,7 +69,7 @@ test('a removed item leaves the look, and a late reply does not bring it back', 
   await remove('Navy shirt');
   await happen(release);
   expect(rows()).toHaveLength(1);
-  expect(screen.getByTestId('look-strip')).toHaveTextContent(/^\$60 of \$90See your look/);
+  expect(screen.getByTestId('look-strip')).toHaveTextContent(/^\$60 of \$901 piece/);
 });
 
 test("another phone's change reaches the open result and the offline copy", async () => {
@@ -105,7 +104,7 @@ test('a screen reader reads another outfit from the list, and hears of a failure
   await tap('Read the outfit of the person: On the right');
   await tap('Back');
   expect(rows()).toHaveLength(1);
-  expect(screen.getByRole('button', { name: 'Item 1 on the photo: navy dress' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Item 1 on the photo: Navy dress' })).toBeOnTheScreen();
 });
 
 test('a tap in a listed box opens that item, and says so if a piece there could not be added', async () => {
@@ -149,7 +148,7 @@ test("the list, the look and the name are the chosen person's alone, and the swi
 
 test('Undo puts back a corrected item and a removed one, each with its pick, and can be tried again', async () => {
   const server = await openResult();
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   await askForGreen();
   expect(screen.getByText('Now showing green shirt')).toBeOnTheScreen();
   await tap('Undo');

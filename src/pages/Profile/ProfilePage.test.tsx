@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import moment from 'moment';
 import { newId } from '../../utils/api/newId';
 import { phone } from '../../utils/testing/phone';
-import { happen, openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
+import { happen, inCompare, openApp, openResult, openTab, shownPrices, tap, type } from '../testing/openApp';
 
 async function openProfile() {
   const server = await openApp({ status: 'trial' });
@@ -134,7 +134,7 @@ test.each([
 
 test('a hidden product stays hidden after Clear history, until Profile brings it back', async () => {
   await openResult();
-  await tap('Not for me: shirt at 24');
+  await inCompare('shirt at 24', 'Not for me');
   async function inProfile(row: string | RegExp, action: string) {
     await tap('Back');
     await openTab('Profile');

@@ -51,7 +51,7 @@ test('closing the sheet asks before typed text is lost', async () => {
 
 test("saved finds show today's price, a collection its sum, and one that is gone finds its like", async () => {
   await openResult({ status: 'trial', budgetMax: 50 });
-  await tap(/^The look/);
+  await tap(/See your look$/);
   await tap('Save as a collection');
   await tap('Create');
   const [shirt, jeans] = phone.server.account.entries;

@@ -38,6 +38,8 @@ export function BudgetSlider({ label, amount, saved, onChange }: Props): ReactEl
 
   return (
     <Slider
+      // iOS clamps a new value to the old track, so a track of another length is a new slider.
+      key={stops.length}
       accessibilityLabel={label}
       aria-valuemin={stops[0]}
       aria-valuemax={max}

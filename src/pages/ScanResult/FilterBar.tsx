@@ -1,50 +1,54 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { priceOfLook } from '../../../core/look';
 import { useNoticesAbove } from '../../components/Notices';
 import { Overlay } from '../../components/Overlay';
-import { Segments } from '../../components/Segments';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { roundUp } from '../../utils/format/budgetStops';
+import { formatLookPrice, overText } from '../../utils/format/look';
 import { formatAmount, formatBudget } from '../../utils/format/money';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { space, TOUCH, typeScale } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 import { BudgetSlider } from './BudgetSlider';
-import { LookStrip } from './LookStrip';
 import { StyleChip } from './StyleChip';
 import { TotalSheet } from './TotalSheet';
 
-const MODES = { piece: 'Each piece', look: 'Whole look' };
 const LONGEST_AT_FULL_SIZE = 8;
+/** The bar's words grow no further, so that it leaves the screen to the cards. */
+const MOST_GROWTH = 1.3;
 
-/** Stays under the thumb while the list scrolls. */
+/** Stays under the thumb while the list scrolls, at one height in both modes. */
 export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   const styles = useStyles();
   const [height, setHeight] = useState(0);
   useNoticesAbove(height, useIsFocused());
-  const { saved, budget, limit, look } = result;
+  const { saved, budget, limit, look, setLimit } = result;
+  const whole = limit !== null;
   // The first total takes in the look as it stands, so that the switch alone leaves nothing out.
   const firstTotal = result.lastTotal ?? roundUp(look.total || saved.max);
-  const latest = useRef({ firstTotal, setLimit: result.setLimit });
-  useEffect(() => void (latest.current = { firstTotal, setLimit: result.setLimit }));
-  const switchMode = useCallback(
-    (whole: boolean) => latest.current.setLimit(whole ? latest.current.firstTotal : null),
-    [],
-  );
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.bar}>
-      {limit !== null && <LookStrip result={result} />}
-      <View style={[styles.row, styles.switches]}>
-        <ModeSwitch whole={limit !== null} onChange={switchMode} />
+    <View
+      testID="filter-bar"
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.bar}
+    >
+      <View style={[styles.row, styles.wrapping]}>
+        <View style={styles.modes}>
+          <Mode label="Each piece" chosen={!whole} onPress={() => whole && setLimit(null)} />
+          <Mode label="Whole look" chosen={whole} onPress={() => whole || setLimit(firstTotal)} />
+        </View>
         <StyleChip style={result.style} onChange={result.setStyle} />
       </View>
-      {limit === null ? (
+      {whole ? (
+        <TotalRow key={saved.currency} limit={limit} result={result} />
+      ) : (
         <View style={styles.row}>
           <View style={styles.amount}>
-            <Amount amount={formatBudget(budget)} unit="per item" />
+            <Amount amount={formatBudget(budget)} note="per item" />
           </View>
           <BudgetSlider
             key={saved.currency}
@@ -54,41 +58,58 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
             onChange={result.setMax}
           />
         </View>
-      ) : (
-        <TotalRow key={saved.currency} limit={limit} result={result} />
       )}
     </View>
   );
 }
 
-/** Paper's segments are slow to draw, so the slider's moves pass them by. */
-const ModeSwitch = memo(function ModeSwitch({
-  whole,
-  onChange,
+function Mode({
+  label,
+  chosen,
+  onPress,
 }: {
-  whole: boolean;
-  onChange: (whole: boolean) => void;
+  label: string;
+  chosen: boolean;
+  onPress: () => void;
 }): ReactElement {
+  const styles = useStyles();
   return (
-    <View style={useStyles().modes}>
-      <Segments
-        labels={MODES}
-        value={whole ? 'look' : 'piece'}
-        onChange={(mode) => onChange(mode === 'look')}
-      />
-    </View>
+    // Phones read out the state, and a browser the attribute.
+    <Tappable
+      accessibilityState={{ selected: chosen }}
+      {...{ 'aria-pressed': chosen }}
+      onPress={onPress}
+      style={styles.mode}
+    >
+      <View style={[styles.underline, chosen && styles.chosen]}>
+        <Type
+          variant="small"
+          tone={chosen ? 'ink' : 'quiet'}
+          maxFontSizeMultiplier={MOST_GROWTH}
+          style={styles.strong}
+        >
+          {label}
+        </Type>
+      </View>
+    </Tappable>
   );
-});
+}
 
 function TotalRow({ limit, result }: { limit: number; result: ScanResult }): ReactElement {
   const styles = useStyles();
   const [typing, setTyping] = useState(false);
-  const { saved, items, setLimit } = result;
+  const { saved, items, look, setLimit } = result;
   const amount = formatAmount(limit, saved.currency);
+  const note = look.picks.length > 0 ? `${formatLookPrice(priceOfLook(look))} picked` : 'in total';
   return (
     <View style={styles.row}>
-      <Tappable accessibilityHint="Type another total" onPress={() => setTyping(true)} style={styles.amount}>
-        <Amount amount={amount} unit="in total" editable />
+      <Tappable
+        aria-label={`${amount} in total`}
+        accessibilityHint="Type another total"
+        onPress={() => setTyping(true)}
+        style={styles.amount}
+      >
+        <Amount amount={amount} note={note} over={Boolean(overText(look))} editable />
       </Tappable>
       <BudgetSlider
         label="Total for the look"
@@ -110,15 +131,14 @@ function TotalRow({ limit, result }: { limit: number; result: ScanResult }): Rea
   );
 }
 
-function Amount({
-  amount,
-  unit,
-  editable,
-}: {
+interface AmountProps {
   amount: string;
-  unit: string;
+  note: string;
+  over?: boolean;
   editable?: boolean;
-}): ReactElement {
+}
+
+function Amount({ amount, note, over, editable }: AmountProps): ReactElement {
   const styles = useStyles();
   // A number must not break in two.
   const isLong = amount.split(' ').some((word) => word.length > LONGEST_AT_FULL_SIZE);
@@ -127,13 +147,13 @@ function Amount({
       <Type
         testID="budget"
         variant="strong"
-        maxFontSizeMultiplier={isLong ? 1 : 1.3}
+        maxFontSizeMultiplier={isLong ? 1 : MOST_GROWTH}
         style={[editable && styles.editable, isLong && styles.long]}
       >
         {amount}
       </Type>
-      <Type variant="fine" tone="quiet" maxFontSizeMultiplier={1.3}>
-        {unit}
+      <Type variant="fine" tone={over ? 'error' : 'quiet'} maxFontSizeMultiplier={MOST_GROWTH}>
+        {note}
       </Type>
     </>
   );
@@ -143,13 +163,18 @@ const useStyles = themedStyles((colours) =>
   StyleSheet.create({
     bar: {
       paddingHorizontal: space.gutter,
-      paddingBottom: space.xs,
+      paddingVertical: 2,
       borderTopWidth: StyleSheet.hairlineWidth,
       borderTopColor: colours.rule,
     },
     row: { flexDirection: 'row', alignItems: 'center', gap: space.s },
-    switches: { paddingTop: space.s, paddingBottom: space.xs },
-    modes: { flex: 1 },
+    // With very large text the style chip takes a row of its own.
+    wrapping: { flexWrap: 'wrap', rowGap: 0 },
+    modes: { flexGrow: 1, flexDirection: 'row', gap: space.l },
+    mode: { minHeight: TOUCH, justifyContent: 'center' },
+    underline: { paddingVertical: space.xs, borderBottomWidth: 2, borderBottomColor: 'transparent' },
+    chosen: { borderBottomColor: colours.accent },
+    strong: { fontWeight: '600' },
     // A fixed width, so that the track stays put while the amount changes.
     amount: { width: 104, minHeight: TOUCH, justifyContent: 'center' },
     long: { ...typeScale.fine },

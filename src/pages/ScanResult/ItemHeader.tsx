@@ -9,7 +9,7 @@ import { NumberBadge } from '../../components/plate/NumberBadge';
 import { Plate } from '../../components/plate/Plate';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
-import { emptyTitle } from '../../utils/format/look';
+import { emptyTitle, MORE_SHOPS_TITLES } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
@@ -55,7 +55,9 @@ export const ItemHeader = memo(
   function ItemHeader({ item, uri, photo, price, leftOut, open, onToggle, onEdit }: Props): ReactElement {
     const styles = useStyles();
     const compact = useCompact();
-    const note = leftOut ?? emptyTitle(item);
+    // An open item without cards says why in their place.
+    const searching = item.moreShops === 'searching' && MORE_SHOPS_TITLES.searching;
+    const note = open ? !item.empty && (searching || leftOut) : (leftOut ?? emptyTitle(item));
     const { name } = item;
     const unsaid = [item.category, item.colour].filter(
       (fact) => !name.toLowerCase().includes(fact.toLowerCase()),
@@ -73,12 +75,16 @@ export const ItemHeader = memo(
             <Type variant="strong" numberOfLines={open ? undefined : 2}>
               {name}
             </Type>
-            {unsaid.length > 0 && (
+            {unsaid.length > 0 && !(open && note) && (
               <Type variant="fine" tone="quiet">
                 {unsaid.map(upperFirst).join(' · ')}
               </Type>
             )}
-            {!open && note && <Type variant="fine">{note}</Type>}
+            {note && (
+              <Type variant="fine" tone={open && searching ? 'accent' : 'ink'}>
+                {note}
+              </Type>
+            )}
           </View>
           {!open && !compact && price && <Type variant="small">{formatPrice(price)}</Type>}
           <Chevron towards={open ? 'up' : 'down'} />

@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
+import clamp from 'lodash/clamp';
 import { useCallback, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { CARD_SHARE } from '../../components/ProductCard';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { othersIn } from '../../utils/format/look';
@@ -8,7 +10,9 @@ import { itemsHeading } from '../../utils/format/labels';
 import type { Size } from '../../utils/format/plateLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space, TOUCH } from '../../utils/theme/scales';
-import { LookTotal } from './LookTotal';
+import { useCompact } from '../../utils/theme/useCompact';
+import { BestSaving } from './BestSaving';
+import { LookStrip } from './LookStrip';
 import { MarkedPhoto } from './MarkedPhoto';
 import { OriginalCard } from './OriginalCard';
 
@@ -25,20 +29,31 @@ const PHOTO_SHARE = 0.6;
 /** The original's name needs more room than a count does. */
 const PHOTO_SHARE_BESIDE_ORIGINAL = 0.48;
 const WIDEST_PHOTO = 300;
+const SQUAREST_SHAPE = 0.9;
+/** What must fit under the photo besides a card's picture: the item's row, its chips, and the card's words. */
+const WORDS_BELOW = 232;
 
-/** The photo with its numbered boxes, and beside it any original and what the look costs. */
+/** A link's result is about its product, unless that is known not to be in the photo. */
+export const isAboutOriginal = ({ original }: ScanResult): boolean =>
+  Boolean(original?.itemId ?? original?.inDoubt);
+
+/** The photo with its numbered boxes, and beside it the look, or else the original and the best saving on it. */
 export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Props): ReactElement {
   const { scanId, items, people, original } = result;
+  const compact = useCompact();
   const navigation = useNavigation();
   const openPhoto = useCallback(() => navigation.navigate('Photo', { scanId }), [navigation, scanId]);
   const others = othersIn(people);
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * (original ? PHOTO_SHARE_BESIDE_ORIGINAL : PHOTO_SHARE), WIDEST_PHOTO);
-  const frame = { width, height: width / PICTURE_SHAPE };
-  const marks = items.map(({ id, number, description, box, anchor }) => ({
+  const room = viewport.height - WORDS_BELOW - (column * CARD_SHARE) / PICTURE_SHAPE;
+  const frame = { width, height: clamp(room, width / SQUAREST_SHAPE, width / PICTURE_SHAPE) };
+  const beside = column - width - space.l;
+  const originalItem = items.find(({ id }) => id === original?.itemId);
+  const marks = items.map(({ id, number, name, box, anchor }) => ({
     id,
     number,
-    description,
+    description: name,
     box,
     anchor,
   }));
@@ -71,14 +86,16 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
               </Type>
             </Tappable>
           ) : (
-            !original && (
+            !original &&
+            !compact && (
               <Type variant="small" tone="quiet">
                 Tap a number to shop it
               </Type>
             )
           )}
         </View>
-        <LookTotal result={result} width={column - width - space.l} />
+        {originalItem && <BestSaving item={originalItem} result={result} width={beside} />}
+        {!isAboutOriginal(result) && <LookStrip result={result} width={beside} />}
       </View>
     </View>
   );
@@ -88,5 +105,5 @@ const styles = StyleSheet.create({
   header: { flexDirection: 'row', gap: space.l, paddingBottom: space.m },
   others: { minHeight: TOUCH, justifyContent: 'center' },
   link: { textDecorationLine: 'underline' },
-  summary: { flex: 1, justifyContent: 'space-between', gap: space.l },
+  summary: { flex: 1, justifyContent: 'space-between', gap: space.s },
 });

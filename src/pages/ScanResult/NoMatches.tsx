@@ -57,7 +57,13 @@ export function NoMatches({ item, result }: { item: ResultItem; result: ScanResu
     case 'still_reading':
       return <EmptyState title={title} detail={DETAILS[empty]} />;
     case 'more_shops':
-      if (item.moreShops === 'searching') return <Loading label={title} />;
+      if (item.moreShops === 'searching') {
+        return (
+          <EmptyState title={title}>
+            <Loading label={title} />
+          </EmptyState>
+        );
+      }
       return (
         <EmptyState title={title}>
           {item.moreShops !== 'capped' && (

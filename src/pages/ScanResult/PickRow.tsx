@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Match } from '../../../core/api/products';
 import { PickPicture } from '../../components/look/PickPicture';
 import { PieceAction } from '../../components/look/PieceAction';
+import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { leftOutText } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
@@ -9,25 +11,46 @@ import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
 import { radius, space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
 
+interface Props {
+  item: ResultItem;
+  result: ScanResult;
+  onCompare: (pick: Match) => void;
+}
+
 /** An item's part in the look. Its pick may not be among the cards, so it has a row of its own. */
-export function PickRow({ item, result }: { item: ResultItem; result: ScanResult }): ReactElement {
+export function PickRow({ item, result, onCompare }: Props): ReactElement {
   const styles = useStyles();
   const { picks, leftOut } = result.look;
   const pick = picks.find(({ itemId }) => itemId === item.id);
   const out = leftOut.find(({ itemId }) => itemId === item.id);
   return (
     <View testID="pick-row" style={[styles.row, pick && styles.picked]}>
-      {pick && <PickPicture product={pick.match} width={32} />}
-      <View style={styles.words}>
-        <Type variant="small" numberOfLines={1} style={styles.lead}>
-          {pick
-            ? `${pick.fixed ? 'Your pick' : 'In your look'} · ${formatPrice(pick.match.displayPrice)}`
-            : 'Not in your look'}
-        </Type>
-        <Type variant="fine" tone="quiet" numberOfLines={1}>
-          {out ? leftOutText(out, item, result) : pick?.match.title}
-        </Type>
-      </View>
+      {pick ? (
+        <Tappable
+          accessibilityHint="Compares it with the photo"
+          onPress={() => onCompare(pick.match)}
+          style={styles.pick}
+        >
+          <PickPicture product={pick.match} width={32} />
+          <View style={styles.words}>
+            <Type variant="small" style={styles.lead}>
+              {`${pick.fixed ? 'Your pick' : 'In your look'} · ${formatPrice(pick.match.displayPrice)}`}
+            </Type>
+            <Type variant="fine" tone="quiet" numberOfLines={1}>
+              {pick.match.title}
+            </Type>
+          </View>
+        </Tappable>
+      ) : (
+        <View style={styles.words}>
+          <Type variant="small" style={styles.lead}>
+            Not in your look
+          </Type>
+          <Type variant="fine" tone="quiet">
+            {out && leftOutText(out, item, result)}
+          </Type>
+        </View>
+      )}
       <PieceAction item={item} result={result} />
     </View>
   );
@@ -40,13 +63,14 @@ const useStyles = themedStyles((colours) =>
       flexDirection: 'row',
       alignItems: 'center',
       gap: space.s,
-      marginBottom: space.xs,
+      marginVertical: space.xs,
       paddingHorizontal: space.s,
       borderRadius: radius.sharp,
       backgroundColor: colours.well,
     },
     picked: { backgroundColor: colours.accentWash },
-    words: { flex: 1 },
+    pick: { flex: 1, alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: space.s },
+    words: { flex: 1, paddingVertical: space.xs },
     lead: { fontWeight: '600' },
   }),
 );

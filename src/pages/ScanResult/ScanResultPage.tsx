@@ -20,10 +20,12 @@ import { space } from '../../utils/theme/scales';
 import { FilterBar } from './FilterBar';
 import { ItemHeader } from './ItemHeader';
 import { ItemMatches } from './ItemMatches';
-import { LookHeader } from './LookHeader';
+import { isAboutOriginal, LookHeader } from './LookHeader';
+import { LookStrip } from './LookStrip';
 import { NoOutfit } from './NoOutfit';
 import { SizesOffer } from './SizesOffer';
 import { useOpenItem } from './useOpenItem';
+import { WhichPiece } from './WhichPiece';
 
 export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): ReactElement {
   const { scanId } = route.params;
@@ -39,10 +41,12 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
     [navigation, scanId],
   );
 
+  const aboutOriginal = isAboutOriginal(result);
+
   // The page renders on every move of the slider.
   const topBar = useMemo(
     () => (
-      <TopBar title="Shop the look">
+      <TopBar title={aboutOriginal ? 'Find it for less' : 'Shop the look'}>
         <IconAction
           icon="bookmark-plus-outline"
           label="Add scan to a collection"
@@ -50,7 +54,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
         />
       </TopBar>
     ),
-    [collect, scanId],
+    [aboutOriginal, collect, scanId],
   );
   const foot = useMemo(
     () => (
@@ -92,15 +96,18 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
           onOpen={open}
         />
         <LookNotes result={result} />
-        <SizesOffer />
+        {result.original?.inDoubt && <WhichPiece result={result} uri={uri} photo={photo} onAnswered={open} />}
         {items.map((item, position) => {
           const out = look.leftOut.find(({ itemId }) => itemId === item.id);
           return (
             <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
               {position === 1 && items[0]!.id === result.original?.itemId && (
-                <Type variant="heading" style={styles.also}>
-                  Also in this photo
-                </Type>
+                <View style={styles.also}>
+                  <Type role="heading" aria-level={2} variant="heading">
+                    Also in this photo
+                  </Type>
+                  <LookStrip result={result} width={viewport.width / 2 - space.gutter} inRow />
+                </View>
               )}
               <ItemHeader
                 item={item}
@@ -113,6 +120,8 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
                 onEdit={setEditingId}
               />
               {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
+              {/* Not above the cards, where it would push their prices off the first screen. */}
+              {position === 0 && <SizesOffer />}
             </View>
           );
         })}
@@ -136,6 +145,6 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter },
-  foot: { marginTop: space.m },
-  also: { marginTop: space.l, marginBottom: space.s },
+  foot: { gap: space.l, marginTop: space.m },
+  also: { gap: space.s, marginTop: space.l, marginBottom: space.m },
 });

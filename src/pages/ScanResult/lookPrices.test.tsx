@@ -5,7 +5,7 @@ import { phone } from '../../utils/testing/phone';
 import { garmentOf } from '../../utils/testing/samples';
 import { happen, openApp, openResult, shownPrices, tap, type } from '../testing/openApp';
 
-async function openShirtAt40() {
+async function openShirtAt40(more = {}) {
   const server = await openApp({ status: 'trial', budgetMin: 50 });
   const scan = server.account.addScan({}, server.outfit);
   const [price, currency] = [40, 'USD'];
@@ -17,6 +17,7 @@ async function openShirtAt40() {
     currency,
     displayPrice: { amount: price, currency, approximate: false },
     itemId: scan.garments[0].id,
+    ...more,
   };
   await happen(phone.foreground);
   await tap(/^Navy shirt and/);
@@ -41,7 +42,30 @@ test('a product held from an earlier budget is not picked once it has sold out',
 test("an original below the profile's minimum still has its cheaper lookalikes, in the look too", async () => {
   await openShirtAt40();
   expect(shownPrices()).toEqual(['$24.00', '$19.00']);
-  expect(screen.getByTestId('look-total')).toHaveTextContent('$84');
+  expect(screen.getByTestId('look-price')).toHaveTextContent('$84');
+});
+
+test("a link's result leads with the best saving, which opens in Compare", async () => {
+  await openShirtAt40();
+  expect(screen.getByTestId('best-saving')).toHaveTextContent('Save up to$21See it for $19.00');
+  await tap(/^Save up to/);
+  expect(screen.getByTestId('compared-words')).toHaveTextContent(/^\$19.00Save \$21.00/);
+});
+
+test('no saving is claimed until the shopper says which piece it is', async () => {
+  await openShirtAt40({ itemId: null, inDoubt: true });
+  expect(screen.queryByText(/^Save /)).toBeNull();
+  await tap('Navy shirt');
+  expect(screen.queryByText('Which piece is it?')).toBeNull();
+  expect(screen.getByTestId('best-saving')).toBeOnTheScreen();
+});
+
+test('after None of these, the result is about the look', async () => {
+  await openShirtAt40({ itemId: null, inDoubt: true });
+  expect(screen.queryByTestId('look-strip')).toBeNull();
+  await tap('None of these');
+  expect([screen.queryByText('Which piece is it?'), screen.queryByText(/^Save /)]).toEqual([null, null]);
+  expect(screen.getByTestId('look-strip')).toBeOnTheScreen();
 });
 
 test("an original's page that fails is not called a search", async () => {

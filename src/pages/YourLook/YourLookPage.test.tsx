@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { Share } from 'react-native';
 import { phone } from '../../utils/testing/phone';
 import { garmentOf } from '../../utils/testing/samples';
-import { happen, openApp, openResult, tap, type } from '../testing/openApp';
+import { happen, inCompare, openApp, openResult, tap, type } from '../testing/openApp';
 
 async function setTotal(text: string) {
   await tap(/in total$/);
@@ -44,9 +44,9 @@ test("a total finds what is not among an item's first twenty, and further totals
 test('a fixed pick refits the rest, says by how much it passes the total, and can be skipped', async () => {
   await openWholeLook('100');
   expect(strip()).toHaveTextContent(/\$93 of \$100/);
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   expect(strip()).toHaveTextContent(/\$84 of \$100/);
-  await tap('Use this one: shirt at 150');
+  await inCompare('shirt at 150', 'Use this one');
   expect(strip()).toHaveTextContent(/\$150 of \$100Your picks are \$50 over/);
   await tap('Skip: navy shirt');
   expect(strip()).toHaveTextContent(/\$60 of \$1001 of 2 pieces/);
@@ -56,12 +56,16 @@ test('a fixed pick refits the rest, says by how much it passes the total, and ca
 
 test('a fixed pick that is dismissed is not called unavailable, and Undo fixes it again', async () => {
   await openWholeLook('100');
-  await tap('Use this one: shirt at 24');
-  await tap('Not for me: shirt at 24');
-  expect(strip()).toHaveTextContent(/\$93 of \$100See your look/);
+  await inCompare('shirt at 24', 'Use this one');
+  await tap('Compare: shirt at 24');
+  await tap('Not for me');
+  expect(screen.getByTestId('look-strip', { includeHiddenElements: true })).toHaveTextContent(
+    /\$93 of \$1002 pieces/,
+  );
   await tap('Undo');
+  await tap('Close');
   await happen();
-  expect(strip()).toHaveTextContent(/\$84 of \$100See your look/);
+  expect(strip()).toHaveTextContent(/\$84 of \$1002 pieces/);
 });
 
 test('what does not fit is named with its least total, and the look is shared and saved', async () => {
@@ -91,7 +95,7 @@ test('choices made offline refit from the phone, say so, outlast a restart and r
   const server = await openWholeLook('100');
   await happen(() => phone.setOnline(false));
   await setTotal('70');
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   expect(strip()).toHaveTextContent(/\$69 of \$70From matches on this phone/);
 
   await screen.unmount();
@@ -109,7 +113,7 @@ test('choices made offline refit from the phone, say so, outlast a restart and r
 
 test("another phone's later choices win, and a pick that sells out is named and refitted", async () => {
   const server = await openWholeLook('100');
-  await tap('Use this one: shirt at 24');
+  await inCompare('shirt at 24', 'Use this one');
   await tap('Back');
   const [scan] = server.account.scans;
   const changedAt = new Date(Date.now() + 1000).toISOString();

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { priceOfLook } from '../../../core/look';
+import { CommissionNotice } from '../../components/CommissionNotice';
 import { Loading } from '../../components/Loading';
 import { BigPrice } from '../../components/look/BigPrice';
 import { LookNotes } from '../../components/look/LookNotes';
@@ -68,6 +69,7 @@ export function YourLookPage({ route }: PageProps<'YourLook'>): ReactElement {
             <SizesToCheck look={look} />
           </View>
           <ShoppingList result={result} uri={uri} photo={scan.photo} />
+          <CommissionNotice />
           <SmallPrint />
         </ScrollView>
       ) : (

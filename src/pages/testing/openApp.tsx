@@ -52,3 +52,10 @@ export async function openResult(user: User = { status: 'trial' }) {
   await tap('Upload photo');
   return server;
 }
+
+/** Opens Compare on a card, taps one of its actions, and closes it if it is still open. */
+export async function inCompare(title: string, action: string): Promise<void> {
+  await tap(`Compare: ${title}`);
+  await tap(action);
+  if (screen.queryByRole('button', { name: 'Close' })) await tap('Close');
+}

@@ -1,4 +1,5 @@
 import type { SourceType } from '../../../core/api/scans';
+import type { Aspect, Cut, Difference } from '../../../core/cut';
 import type { Plan } from '../../../core/entitlement';
 import type { Category, Department, Style } from '../../../core/taxonomy';
 
@@ -20,6 +21,39 @@ export const CATEGORY_LABELS: Record<Category, string> = {
 };
 
 export const DEPARTMENT_LABELS: Record<Department, string> = { all: 'All', women: 'Women', men: 'Men' };
+
+type CutLabels = { [Name in Aspect]: Record<NonNullable<Cut[Name]>, { name: string; detail?: string }> };
+
+const CUT_LABELS: CutLabels = {
+  length: {
+    mini: { name: 'Mini', detail: 'Above the knee' },
+    midi: { name: 'Midi', detail: 'From the knee to the calf' },
+    maxi: { name: 'Maxi', detail: 'To the ankle or the floor' },
+  },
+  sleeves: { none: { name: 'Sleeveless' }, short: { name: 'Short sleeves' }, long: { name: 'Long sleeves' } },
+  pattern: {
+    plain: { name: 'Plain', detail: 'One colour' },
+    striped: { name: 'Striped', detail: 'Across or down' },
+    checked: { name: 'Checked', detail: 'Gingham, plaid or tartan' },
+    print: { name: 'Print', detail: 'Flowers, dots or any pattern all over' },
+    graphic: { name: 'Graphic', detail: 'A picture, a logo or words' },
+  },
+};
+
+export const cutLabel = <Name extends Aspect>(
+  aspect: Name,
+  value: NonNullable<Cut[Name]>,
+): { name: string; detail?: string } => CUT_LABELS[aspect][value];
+
+export const DIFFERENCE_LABELS: Record<Difference, string> = {
+  shorter: 'Shorter',
+  longer: 'Longer',
+  sleeveless: CUT_LABELS.sleeves.none.name,
+  short_sleeves: CUT_LABELS.sleeves.short.name,
+  long_sleeves: CUT_LABELS.sleeves.long.name,
+  plain: CUT_LABELS.pattern.plain.name,
+  patterned: 'Patterned',
+};
 
 export const PLAN_LABELS: Record<Plan, { name: string; period: string }> = {
   weekly: { name: 'Weekly', period: 'week' },

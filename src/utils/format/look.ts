@@ -14,12 +14,6 @@ export function formatLookPrice({ amount, currency, approximate }: DisplayPrice)
   return (approximate ? '≈\u00A0' : '') + formatAmount(amount, currency);
 }
 
-/** "$138 of $150". */
-export function lookAgainstLimit(look: ScanLook): string {
-  const price = formatLookPrice(priceOfLook(look));
-  return look.limit === null ? price : `${price} of ${formatAmount(look.limit, look.currency)}`;
-}
-
 /** By how much the shopper's own picks pass the total, if they do. */
 export function overText({ total, limit, currency }: ScanLook): string | null {
   if (limit === null || total <= limit) return null;

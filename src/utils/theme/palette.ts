@@ -36,6 +36,8 @@ export const onPhoto = {
   paper: light.raised,
   ink: light.ink,
   accent: light.accent,
+  /** Beside a product's picture that does not fill its frame. Shops shoot on white. */
+  backdrop: '#FFFFFF',
   veil: 'rgba(255, 253, 249, 0.92)',
   shade: 'rgba(26, 23, 20, 0.45)',
   glow: 'rgba(124, 199, 210, 0.5)',
