@@ -97,3 +97,14 @@ test('Clear history keeps what was saved, and Delete account leaves nothing in t
   ];
   await expect.poll(() => page.evaluate(leftOver)).toEqual([]);
 });
+
+test('a notice leaves an open sheet free', async ({ page, shopper }) => {
+  await shopper.signIn();
+  await shopper.tab('Profile').click();
+  await shopper.button('Restore purchases').click();
+  await shopper.button(/^Budget/).click();
+  await expect(async () => {
+    const notice = (await shopper.text('Your subscription is restored').boundingBox())!;
+    expect(notice.y + notice.height).toBeLessThan((await page.getByRole('dialog').boundingBox())!.y);
+  }).toPass();
+});

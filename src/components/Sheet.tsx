@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Modal } from 'react-native-paper';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,6 +8,7 @@ import { themedStyles } from '../utils/theme/themedStyles';
 import { IconAction } from './IconAction';
 import { KeyboardClearance } from './KeyboardClearance';
 import { MessageDialog } from './MessageDialog';
+import { useNoticesAbove } from './Notices';
 import { useCovered } from './Overlay';
 import { useSingleTap } from './TapGuard';
 import { Type } from './Type';
@@ -22,6 +23,9 @@ interface Props {
   children: ReactNode;
   footer?: ReactNode;
 }
+
+/** What a notice of two lines needs. */
+const NOTICE_HEIGHT = 88;
 
 /** A bottom sheet. Render it, or the form that owns it, inside an Overlay. */
 export function Sheet({
@@ -46,7 +50,14 @@ export function Sheet({
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS })), [offset]);
   const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
-  if (useCovered()) return null;
+  // A notice stands above the sheet if there is room, and otherwise above its footer.
+  const covered = useCovered();
+  const [height, setHeight] = useState(0);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const room = useWindowDimensions().height - top - height;
+  useNoticesAbove(room >= NOTICE_HEIGHT ? height - bottom : footerHeight + space.m, !covered);
+
+  if (covered) return null;
   return (
     <Modal
       visible
@@ -69,6 +80,7 @@ export function Sheet({
           aria-label={title}
           aria-hidden={asking}
           {...{ inert: asking }}
+          onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
           style={[styles.sheet, { paddingBottom: bottom + space.m }, rising]}
         >
           <View style={styles.header}>
@@ -80,7 +92,14 @@ export function Sheet({
           <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
-          {footer ? <View style={styles.content}>{footer}</View> : null}
+          {footer ? (
+            <View
+              onLayout={({ nativeEvent }) => setFooterHeight(nativeEvent.layout.height)}
+              style={styles.content}
+            >
+              {footer}
+            </View>
+          ) : null}
         </Animated.View>
       </KeyboardClearance>
       {asking && (
