@@ -10,6 +10,8 @@ type Erasing = Pick<Services, 'db' | 'blobs' | 'now'>;
 
 export const LIFETIME_MS = 6 * 3_600_000;
 const SWEEP_MS = 10_000;
+/** A little early, so that nothing passes its lifetime between two sweeps. */
+const ERASED_AT_MS = LIFETIME_MS - 2 * SWEEP_MS;
 const BATCH = 25;
 
 /** What stays is ids, and the category and tier that a late signal is counted under. */
@@ -68,18 +70,23 @@ async function eraseOlderThan(services: Erasing, ageMs: number): Promise<void> {
   while ((await eraseProducts(services, old, null)) > 0) await breathe();
 }
 
-/** Erases what would be over its lifetime by the next sweep. Without the key, that is everything. */
+/** Erases what has reached its lifetime. Without the key, that is everything. */
 export const eraseExpired = (services: Erasing & Pick<Services, 'settings'>): Promise<void> =>
-  eraseOlderThan(services, services.settings.CHANNEL3_API_KEY ? LIFETIME_MS - 2 * SWEEP_MS : 0);
+  eraseOlderThan(services, services.settings.CHANNEL3_API_KEY ? ERASED_AT_MS : 0);
 
-/** Sweeps once, and then until the signal aborts. Returns the function that waits for the sweep in hand. */
+/** Sweeps until the signal aborts. After the first try, it returns the function that waits for the sweep in hand. */
 export async function keepErasing(
   services: Erasing & Pick<Services, 'settings' | 'log'>,
   signal: AbortSignal,
 ): Promise<() => Promise<void>> {
-  await eraseExpired(services);
-  // By age alone from here on, so that a process which has yet to be given the key undoes no other's work.
+  const first = Promise.withResolvers<void>();
+  let hasSwept = false;
   const chore = { name: 'Erasing outside products', pauseMs: SWEEP_MS, log: services.log, signal };
-  const sweeping = repeat(chore, () => eraseOlderThan(services, LIFETIME_MS - 2 * SWEEP_MS));
+  const sweeping = repeat(chore, async () => {
+    // Later sweeps go by age alone, so that a process which has yet to be given the key undoes no other's work.
+    await (hasSwept ? eraseOlderThan(services, ERASED_AT_MS) : eraseExpired(services)).finally(first.resolve);
+    hasSwept = true;
+  });
+  await Promise.race([first.promise, sweeping]);
   return () => sweeping;
 }
