@@ -28,6 +28,14 @@ const PUBLIC = [
   'POST /webhooks/revenuecat',
 ];
 
+/** A route checks its body before its query. */
+const VALID_BODIES = {
+  'POST /scans/{id}/items': { point: { x: 0.5, y: 0.5 } },
+  'PATCH /scans/{id}/items/{itemId}': { colour: 'green' },
+  'POST /scans/{id}/people': { index: 0 },
+  'PUT /scans/{id}/original': { itemId: null },
+};
+
 const { paths } = (await api.call('GET', '/openapi.json')).body;
 const routes = Object.entries(paths).flatMap(([path, operations]) =>
   Object.entries(operations).map(([verb, operation]) => {
@@ -124,6 +132,8 @@ test("with another user's ids no route reads or changes anything of theirs", asy
     'PATCH /scans/{id}/items/{itemId}': [{ colour: 'green' }],
     'POST /scans/{id}/people': [{ index: 0 }],
     'PUT /scans/{id}/choices': [{ style: 'designer' }],
+    'PATCH /scans/{id}/choices': [{ style: 'designer' }],
+    'PUT /scans/{id}/original': [{ itemId: null }],
     'POST /links/preview': [{ url: owned.scan }],
   };
 
@@ -186,7 +196,7 @@ test('a malformed field or parameter is a 400 that names it, and changes nothing
           place === 'path'
             ? fill(path.replace(`{${name}}`, value), [owned.collection])
             : [`${valid}?${name}=${value}`];
-        await assertNames(name, method, url, json && '{}');
+        await assertNames(name, method, url, json && JSON.stringify(VALID_BODIES[`${method} ${path}`] ?? {}));
       }
     }
   }
