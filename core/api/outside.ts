@@ -15,4 +15,9 @@ export const moreShopsSchema = z.enum([
 export type MoreShops = z.infer<typeof moreShopsSchema>;
 
 /** How long after a reply with a `searching` item the app reads the scan again. */
-export const MORE_SHOPS_POLL_MS = 700;
+export const MORE_SHOPS_POLL_MS = 500;
+
+/** The service's links soon expire, so its products' links are this path on our server, which redirects to a fresh one. */
+export const SHOP_PATH = '/shop';
+export const shopPath = (productId: string): string => `${SHOP_PATH}?product=${productId}`;
+export const isShopRedirect = (url: string): boolean => url.includes(shopPath(''));

@@ -100,10 +100,3 @@ export const newEntrySchema = z.object({
   refId: idSchema,
 });
 export type NewEntry = z.infer<typeof newEntrySchema>;
-
-/** GET /dismissals: the products that “Not for me” hides. DELETE /dismissals brings them all back. */
-export const dismissalsSchema = z.object({
-  count: z.number().int(),
-  products: z.array(z.object({ id: idSchema, styleId: idSchema })).optional(),
-});
-export type Dismissals = z.infer<typeof dismissalsSchema>;

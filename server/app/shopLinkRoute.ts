@@ -1,8 +1,8 @@
 import * as z from 'zod';
 import { idSchema } from '../../core/api/common.ts';
+import { SHOP_PATH } from '../../core/api/outside.ts';
 import type { App } from '../http/App.ts';
 import { OutsideFailure } from '../outside/channel3.ts';
-import { SHOP_PATH } from '../outside/products.ts';
 import { FRESH_MS, readAgain, type Rereading } from '../outside/readAgain.ts';
 import { layOut } from './pages/layOut.ts';
 

@@ -21,7 +21,8 @@ export function itemWords({
   category,
 }: Pick<Item, 'description' | 'colour' | 'cut' | 'kind' | 'category'>): string {
   const described = plainWords(description);
-  const isUnsaid = (word: string): boolean => !described.some((said) => said.includes(word));
+  const isUnsaid = (word: string): boolean =>
+    !described.some((said) => said.split('-').includes(word) || said === word);
   const traits = [
     colour,
     cut.pattern === 'plain' ? '' : cut.pattern,

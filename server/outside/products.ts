@@ -1,6 +1,7 @@
 // Makes ordinary products of what the outside search proposes, with the feeds' own reader, loader and writer.
 import { sql, type RawBuilder } from 'kysely';
 import { v5 as uuid } from 'uuid';
+import { shopPath } from '../../core/api/outside.ts';
 import { toMinor } from '../../core/money.ts';
 import { PictureLoader, pictureVersion, storePicture } from '../catalogue/importing/PictureLoader.ts';
 import { productRow } from '../catalogue/importing/productRow.ts';
@@ -25,10 +26,6 @@ export interface OutsideOffer extends Offer {
 const NAMESPACE = '0b8e4c1a-52d7-4f39-a6c0-7e91d3f5b284';
 /** Against it a relative address resolves to one that cannot be fetched. */
 const NO_FEED = { base: new URL('https://outside.invalid/'), currency: undefined };
-
-/** Tracked links soon expire, so cards and snapshots hold this path on our server, which leads to a fresh one. */
-export const SHOP_PATH = '/shop';
-export const shopPath = (productId: string): string => `${SHOP_PATH}?product=${productId}`;
 
 /** The rows that a feed could have listed. One whose words name no garment is left out, since no model settles it here. */
 export const readOffers = (rows: OutsideRow[], country: string): OutsideOffer[] =>
@@ -93,7 +90,7 @@ export async function storeOffer(
   };
   await db.transaction().execute(async (transaction) => {
     await upsertProducts(transaction, [row], false);
-    await sql`update vector_due set turn = ${turn} where product_id = ${id} and turn > 0`.execute(
+    await sql`update vector_due set turn = ${turn} where product_id = ${id} and turn > ${turn} and claimed_until is null`.execute(
       transaction,
     );
   });

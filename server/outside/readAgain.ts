@@ -85,15 +85,16 @@ export async function requireProduct(
   });
 }
 
-/** Waits a while for the vector of an outside product that has just been brought back. False if it is still to come. */
-export async function untilEmbedded({ db }: Pick<Services, 'db'>, productId: string): Promise<boolean> {
+/** For a search by a product's own vector. It waits a while for that of an outside product which has just come back. */
+export async function requireVector(services: Rereading, productId: string): Promise<void> {
+  if (!services.settings.CHANNEL3_API_KEY) return;
+  await requireProduct(services, productId);
   const due = sql`
     select from product join vector_due on product_id = id
     where id = ${productId} and found_for is not null and not lost
       and not exists (select from product_vector where product_id = ${productId})`;
-  for (let waited = 0; waited < VECTOR_MS; waited += POLL_MS) {
-    if ((await due.execute(db)).rows.length === 0) return true;
+  for (let waited = 0; (await due.execute(services.db)).rows.length > 0; waited += POLL_MS) {
+    if (waited >= VECTOR_MS) throw unavailable();
     await sleep(POLL_MS);
   }
-  return false;
 }

@@ -1,6 +1,7 @@
 // Looks up the items of a scan's result that need it, and says where each stands. The products themselves come by search.
 import { sql } from 'kysely';
-import type { MoreShops } from '../../core/api/outside.ts';
+import type { FixedPick } from '../../core/api/look.ts';
+import { shopPath, type MoreShops } from '../../core/api/outside.ts';
 import type { Item, Scan } from '../../core/api/scans.ts';
 import { hasAccess, statusAt } from '../../core/entitlement.ts';
 import { cheaperThan } from '../../core/saving.ts';
@@ -13,14 +14,15 @@ import type { Services } from '../services.ts';
 import { questionFor } from './channel3.ts';
 import { itemWords } from './itemWords.ts';
 import { searchesLeft } from './limits.ts';
-import { shopPath } from './products.ts';
 import { IS_UNCHECKED } from './readAgain.ts';
 import { keyOf, keysUnderway, makeRequests, progressOf } from './requests.ts';
 import type { OutsideRequest } from './tables.ts';
 import { workWhile, type OutsideRun } from './workOutside.ts';
 
-type Asking = Pick<Services, 'db' | 'settings' | 'now'>;
+export type Asking = Pick<Services, 'db' | 'settings' | 'now'>;
 type Terms = Pick<Shopper, 'department' | 'country' | 'newOnly' | 'sizes' | 'knownSizeOnly'>;
+/** A whole scan, or one of its items in the scan's terms. */
+type Result = Pick<Scan, 'status' | 'items' | 'budget' | 'original' | 'look'>;
 
 /** What could be asked for an item. */
 interface Errand {
@@ -50,7 +52,7 @@ async function termsOfUser({ db, now }: Asking, userId: string): Promise<Terms |
 
 async function searchesFor(
   { db }: Asking,
-  { items, budget, original }: Scan,
+  { items, budget, original }: Result,
   terms: Terms,
 ): Promise<Errand[]> {
   const rates = await currentRates(db);
@@ -67,8 +69,9 @@ async function searchesFor(
 }
 
 /** A fixed pick looks lost to search once its lifetime is over, and until it has a vector again. */
-async function rereadsFor({ db }: Asking, { look }: Scan): Promise<Errand[]> {
-  if (!look?.lost.length) return [];
+async function rereadsFor({ db }: Asking, { items }: Result): Promise<Errand[]> {
+  const lost = items.flatMap((item) => item.lost ?? []);
+  if (lost.length === 0) return [];
   const lacksVector = sql`available and not exists (select from product_vector where product_id = id)`;
   const products = await db
     .selectFrom('product')
@@ -76,11 +79,11 @@ async function rereadsFor({ db }: Asking, { look }: Scan): Promise<Errand[]> {
     .where(
       'id',
       'in',
-      look.lost.map(({ productId }) => productId),
+      lost.map(({ productId }) => productId),
     )
     .where('foundFor', 'is not', null)
     .execute();
-  return look.lost.flatMap(({ itemId, productId }) =>
+  return lost.flatMap(({ itemId, productId }) =>
     products
       .filter(({ id }) => id === productId)
       .map(({ isNeeded }) => ({ itemId, request: { productId }, isNeeded })),
@@ -101,13 +104,13 @@ async function ask(
 }
 
 /** `wasUnderway` holds the keys of the requests that the search may have seen only a part of. */
-async function withStates(
+async function withStates<Read extends Result>(
   services: Asking,
   userId: string | null,
-  scan: Scan,
+  scan: Read,
   errands: Errand[],
   wasUnderway: ReadonlySet<string>,
-): Promise<Scan> {
+): Promise<Read> {
   if (errands.length === 0) return scan;
   const keys = errands.map(({ request }) => keyOf(request));
   const [progress, left] = await Promise.all([progressOf(services, keys), searchesLeft(services, userId)]);
@@ -117,27 +120,25 @@ async function withStates(
     const isCapped = known !== 'searching' && 'question' in request && left <= 0;
     return [{ itemId, request, isNeeded, state: isCapped ? 'capped' : (known ?? 'unasked') }];
   });
+  const mayReturn = (pick: FixedPick): boolean =>
+    told.some(({ request }) => 'productId' in request && request.productId === pick.productId);
   const withState = (item: Item): Item => ({
     ...item,
+    lost: item.lost && mayReturn(item.lost) ? undefined : item.lost,
     moreShops: STATES.find((state) =>
       told.some((errand) => errand.itemId === item.id && errand.state === state),
     ),
   });
-  const mayReturn = (productId: string): boolean =>
-    told.some(({ request }) => 'productId' in request && request.productId === productId);
-  const look = scan.look && {
-    ...scan.look,
-    lost: scan.look.lost.filter(({ productId }) => !mayReturn(productId)),
-  };
+  const look = scan.look && { ...scan.look, lost: scan.look.lost.filter((pick) => !mayReturn(pick)) };
   return { ...scan, items: scan.items.map(withState), look };
 }
 
 /** Reads a shopper's scan. Only with an `openItemId` is anything asked, and the reply never waits for the answer. */
-export async function withMoreShops(
+export async function withMoreShops<Read extends Result>(
   services: Asking,
   { userId, openItemId }: { userId: string; openItemId?: string | undefined },
-  read: () => Promise<Scan>,
-): Promise<Scan> {
+  read: () => Promise<Read>,
+): Promise<Read> {
   if (!services.settings.CHANNEL3_API_KEY) return read();
   // Before the search, so that a request which ends meanwhile does not pass an early result off as complete.
   const wasUnderway = await keysUnderway(services);

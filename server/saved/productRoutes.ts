@@ -6,8 +6,7 @@ import { currentRates } from '../catalogue/rates/currentRates.ts';
 import { findSimilar } from '../catalogue/search/findSimilar.ts';
 import { Refusal } from '../errors.ts';
 import type { App } from '../http/App.ts';
-import { unavailable } from '../http/asRefusal.ts';
-import { FRESH_MS, requireProduct, untilEmbedded } from '../outside/readAgain.ts';
+import { FRESH_MS, requireProduct, requireVector } from '../outside/readAgain.ts';
 import type { Services } from '../services.ts';
 import { productsToday } from './snapshots.ts';
 
@@ -34,10 +33,7 @@ export function productRoutes(app: App, services: Services): void {
         querystring: similarQuerySchema,
         response: { 200: similarSchema },
       },
-      async preHandler({ params }) {
-        await requireProduct(services, params.id);
-        if (!(await untilEmbedded(services, params.id))) throw unavailable();
-      },
+      preHandler: ({ params }) => requireVector(services, params.id),
     },
     async ({ userId, params, query }) => {
       const [shopper, rates] = await Promise.all([loadShopper(services, userId), currentRates(services.db)]);

@@ -1,6 +1,7 @@
 /// <reference lib="dom" />
 import { useEffect, type ReactElement } from 'react';
 import { Linking } from 'react-native';
+import { isShopRedirect } from '../../core/api/outside';
 import { siteOf } from '../utils/format/labels';
 import { Action } from './Action';
 import { EmptyState } from './EmptyState';
@@ -11,7 +12,7 @@ import { isDeadStatus, type WebPageProps } from './webPageProps';
  * server's own pages are framed, and a shop opens in a new tab.
  */
 export function WebPage({ url, onProgress, onDead }: WebPageProps): ReactElement {
-  const ours = url.startsWith(`${location.origin}/`);
+  const ours = url.startsWith(`${location.origin}/`) && !isShopRedirect(url);
 
   useEffect(() => {
     if (!ours) return onProgress(1);
@@ -23,7 +24,7 @@ export function WebPage({ url, onProgress, onDead }: WebPageProps): ReactElement
   return (
     <EmptyState
       icon="storefront-outline"
-      title={`Continue to ${siteOf(url)}`}
+      title={`Continue to ${isShopRedirect(url) ? 'the shop' : siteOf(url)}`}
       detail="On a phone the shop opens here. In this demo it opens in a new tab."
     >
       <Action icon="open-in-new" label="Open the shop" onPress={() => Linking.openURL(url)} />

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
+import { isShopRedirect } from '../../../core/api/outside';
 import { Action } from '../../components/Action';
 import { EmptyState } from '../../components/EmptyState';
 import { IconAction } from '../../components/IconAction';
@@ -47,7 +48,7 @@ export function BrowserPage({ navigation, route }: PageProps<'Browser'>): ReactE
         />
       </TopBar>
       <Type variant="fine" tone="quiet" centred numberOfLines={1} ellipsizeMode="head" style={styles.site}>
-        {siteOf(address)}
+        {isShopRedirect(address) ? retailer : siteOf(address)}
       </Type>
       <View style={styles.track}>
         {state === 'open' && progress < 1 && (
