@@ -86,7 +86,8 @@ test('a real shop, which may refuse frames, opens in a new tab', async ({ shoppe
   await shopper.signIn();
   await page.route(/\/scans\/[\w-]+(\?|$)/, async (route) => {
     const json = await (await route.fetch()).json();
-    for (const item of json.items) for (const match of item.matches) match.productUrl = productUrl;
+    for (const item of json.items)
+      for (const match of [...item.matches, ...(item.options ?? [])]) match.productUrl = productUrl;
     await route.fulfill({ json });
   });
   await shopper.scan();

@@ -1,9 +1,8 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/Action';
 import { CommissionNotice } from '../../../components/CommissionNotice';
 import { Icon, type IconName } from '../../../components/Icon';
-import { useNoticesAbove } from '../../../components/Notices';
 import { Tappable } from '../../../components/Tappable';
 import { Type } from '../../../components/Type';
 import { space, TOUCH } from '../../../utils/theme/scales';
@@ -64,10 +63,8 @@ export function CompareActions({
   onMore,
   onDismiss,
 }: Props): ReactElement {
-  const [height, setHeight] = useState(0);
-  useNoticesAbove(height + space.l, true);
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.actions}>
+    <View style={styles.actions}>
       <Action kind={available ? 'main' : 'outline'} label="Shop" onPress={onShop} />
       <View style={styles.row}>
         <MinorAction

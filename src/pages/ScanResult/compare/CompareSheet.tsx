@@ -27,7 +27,7 @@ interface Props {
   onClose: () => void;
 }
 
-/** What the last action came to. A snackbar would cover the next product's words. */
+/** What the last action came to. Told in the sheet, since a screen reader cannot leave it for a snackbar's Undo. */
 interface Outcome {
   message: string;
   undo?: () => void;
