@@ -117,6 +117,55 @@ test("our own outlines show while Claude thinks, and Claude's answer replaces th
   }
 });
 
+test('the first guess has matches, an item that Claude agrees with keeps its id and place, and a failure ends it', async (t) => {
+  const guessed = (category, kind, box) => ({
+    category,
+    kind,
+    colour: 'red',
+    description: `Red ${kind}`,
+    box,
+  });
+  const guess = [
+    guessed('bottom', 'jeans', { x: 0.3, y: 0.52, w: 0.4, h: 0.4 }),
+    guessed('bag', 'clutch', { x: 0, y: 0, w: 0.1, h: 0.1 }),
+  ];
+  const vector = new Float32Array(vision.recipe.dimensions).fill(1, 0, 1);
+  await stockLookalikes(services.db, vision.recipe, { category: 'bag', vector }, [
+    { sku: 'early', price: 900 },
+  ]);
+  t.after(() => services.db.deleteFrom('product').execute());
+  const { open } = vision;
+  t.mock.method(vision, 'open', (...args) => ({
+    ...open(...args),
+    detect: async () => guess,
+    probes: async ({ category }) => [{ category, vector }],
+  }));
+  const user = await api.signUp();
+  async function scanUntil(answer) {
+    const shown = Promise.withResolvers();
+    claude.reply = (request) => shown.promise.then(() => answer(request));
+    const id = await startScan(user);
+    let early = { revision: 0, items: [] };
+    while (early.items.length === 0)
+      early = (await user.call('GET', `/scans/${id}?after=${early.revision}`)).body;
+    shown.resolve();
+    return [early, await endedScan(user, id)];
+  }
+
+  const [early, done] = await scanUntil(reply);
+  assert.deepEqual([early.status, early.items[1].matches[0].sku], ['analysing', 'early']);
+  assert.deepEqual(
+    done.items.map(({ kind }) => kind),
+    ['trousers', 'blouse'],
+  );
+  assert.deepEqual(
+    done.items.map(({ id }, at) => id === early.items[at].id),
+    [true, false],
+  );
+  const [, failed] = await scanUntil(() => 'not a list');
+  assert.deepEqual([failed.status, failed.items], ['failed', []]);
+});
+
 test('no outfit is a done scan with no items', async () => {
   claude.reply = () => [];
   const user = await api.signUp();
