@@ -10,6 +10,7 @@ import {
   scanSummarySchema,
 } from '../../core/api/scans.ts';
 import type { Billing } from '../billing/createBilling.ts';
+import { Refusal } from '../errors.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import { inTurn } from '../http/inTurn.ts';
 import { readPage } from '../http/paging.ts';
@@ -151,7 +152,7 @@ function historyRoutes(app: App, services: Services): void {
         .where(isScan({ userId, id: params.id }))
         .executeTakeFirstOrThrow(noSuchScan);
       const full = await blobs.get(photoKey);
-      if (!full) throw noSuchScan();
+      if (!full) throw new Refusal('not_found', "This scan's photo is no longer stored.");
       const thumb = { longEdge: THUMB_EDGE, userId, signal: hangUpSignal(reply) };
       const jpeg = query.size === 'thumb' ? (await normalisePhoto(full, thumb)).jpeg : full;
       return reply.type('image/jpeg').send(jpeg);
