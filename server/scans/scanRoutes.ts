@@ -14,6 +14,7 @@ import { Refusal } from '../errors.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import { inTurn } from '../http/inTurn.ts';
 import { readPage } from '../http/paging.ts';
+import { requireVector } from '../outside/readAgain.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
@@ -80,6 +81,7 @@ function resultRoute(app: App, services: Services): void {
         querystring: scanQuerySchema,
         response: { 200: similarSchema },
       },
+      preHandler: ({ params }) => requireVector(services, params.productId),
     },
     ({ userId, params: { id, ...asked }, query }, reply) =>
       inTurn(reply, () => readSimilar(services, { userId, id }, query, asked)),

@@ -33,6 +33,7 @@ export function suits({ department, dismissed, country, newOnly }: Shopper): Raw
     dismissed.length > 0 &&
       sql`group_id not in (select group_id from product where id = any(${dismissed}::uuid[]))`,
     country && sql`(shop_id in (select id from shop where ${country} <> all(ships_to))) is not true`,
+    country && sql`(found_for is null or found_for = ${country})`,
     newOnly && sql`not second_hand`,
   ];
   return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;

@@ -1,4 +1,5 @@
 import type { ScanLook } from '../../../core/api/look.ts';
+import type { MoreShops } from '../../../core/api/outside.ts';
 import type { Match } from '../../../core/api/products.ts';
 import type { Box, Item, Original, Scan } from '../../../core/api/scans.ts';
 import { centreOf } from '../../../core/boxes.ts';
@@ -8,6 +9,10 @@ import { itemNames } from '../../../core/names.ts';
 import { factsText, hiddenText, priceBeforeSale } from '../../../core/productFacts.ts';
 
 const MATCHES_SHOWN = 5;
+const MORE_SHOPS: Partial<Record<MoreShops, string>> = {
+  unreachable: 'More shops could not be reached',
+  capped: "Today's searches of more shops are used up (OUTFIT_OUTSIDE_DAILY_SEARCHES)",
+};
 
 const priceText = ({
   amount,
@@ -39,7 +44,7 @@ function matchLines(matches: readonly Match[]): string[] {
 }
 
 function whyEmpty(
-  { id, nearestPrice, emptiedBy }: Item,
+  { id, nearestPrice, emptiedBy, moreShops }: Item,
   { stillReading, original }: Scan,
   country?: string,
 ): string[] {
@@ -48,7 +53,7 @@ function whyEmpty(
     hiddenText(emptiedBy, country),
   ].flatMap((reason) => reason || []);
   const none = original?.itemId === id && original.displayPrice ? 'Nothing cheaper yet' : 'Nothing close yet';
-  return reasons.length > 0 ? reasons : [stillReading ? 'Nothing found so far' : none];
+  return reasons.length > 0 ? reasons : [stillReading || moreShops ? 'Nothing found so far' : none];
 }
 
 /** Under a total an item shows its pick alone, or why it has none. */
@@ -93,7 +98,8 @@ export function describeScan(scan: Scan, country?: string): string[] {
   const names = itemNames(items);
   const itemLines = (item: Item): string[] => {
     const found = look.limit === null ? matchLines(item.matches) : pickLines(item, look);
-    const lines = item.matches.length > 0 ? found : whyEmpty(item, scan, country);
+    const elsewhere = (item.moreShops && MORE_SHOPS[item.moreShops]) ?? [];
+    const lines = (item.matches.length > 0 ? found : whyEmpty(item, scan, country)).concat(elsewhere);
     return [`${item.index + 1}. ${names[item.id]} (${item.category})`, ...lines.map((line) => `   ${line}`)];
   };
   const piece = items.find(({ id }) => id === original?.itemId);

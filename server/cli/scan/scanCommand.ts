@@ -73,7 +73,8 @@ async function scan(
     import('../../catalogue/embedding/vectorsDue.ts'),
   ]);
   await embedIfNobodyDoes({ services, vision, signal: context.signal, onProgress: context.note });
-  if (!(await hasProducts(services.db)) && !(await isStillReading(services.db, vision.recipe.version))) {
+  const canMatch = services.settings.CHANNEL3_API_KEY || (await hasProducts(services.db));
+  if (!canMatch && !(await isStillReading(services.db, vision.recipe.version))) {
     context.note(
       'The catalogue is empty, so nothing can match. Add a shop: outfit shops add <feed> --name NAME',
     );

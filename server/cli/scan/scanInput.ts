@@ -10,7 +10,8 @@ import type { Rates } from '../../../core/money.ts';
 import { findLink } from '../../../core/sharedText.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
 import { messageOf, Refusal } from '../../errors.ts';
-import type { Services } from '../../services.ts';
+import { afterMoreShops } from '../../outside/withMoreShops.ts';
+import type { CommandServices } from '../../services.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Detector, Photo, Vision } from '../../vision/types.ts';
 import { analysePhoto, failureOf } from '../../scans/worker/analysePhoto.ts';
@@ -21,7 +22,7 @@ import { shopLook } from '../../scans/reading/shopLook.ts';
 export const MAX_FILE_BYTES = 100 * 2 ** 20;
 
 export interface InputScanner {
-  services: Pick<Services, 'db' | 'publicUrl' | 'fetch' | 'now'>;
+  services: CommandServices;
   vision: Vision;
   detector: Detector;
   /** The detector gives only the piece at one point, which need not be a linked page's product. */
@@ -109,10 +110,13 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
     const { items, version, probes } = analysis;
     const searchable = items.map((item, index) => ({ item, query: { version, probes: probes[index]! } }));
     const shopping = { shopper, rates, original, choices: NO_CHOICES, limit: total };
-    const shopped = await shopLook(services, searchable, shopping);
     const people = analysis.people.map((person) => ({ ...person, chosen: person.read }));
-    const found = { ...shopped, itemCount: items.length, name: nameOfLook(items), people, original };
-    return { scan: { ...scan, ...found }, reason: null };
+    const found = { ...scan, itemCount: items.length, name: nameOfLook(items), people, original };
+    const read = async (): Promise<Scan> => ({
+      ...found,
+      ...(await shopLook(services, searchable, shopping)),
+    });
+    return { scan: await afterMoreShops({ services, vision, signal }, shopper, read), reason: null };
   } catch (error) {
     signal.throwIfAborted();
     const unreadable = error instanceof Refusal ? error.code : 'internal';

@@ -7,6 +7,7 @@ import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
 import { applySales } from '../../catalogue/upkeep/applySales.ts';
 import { Refusal } from '../../errors.ts';
+import { eraseExpired } from '../../outside/lifetime.ts';
 import type { CommandServices } from '../../services.ts';
 import type { Detector, Vision } from '../../vision/types.ts';
 import { chooseDetector } from '../../scans/worker/chooseDetector.ts';
@@ -56,8 +57,9 @@ export async function* scanInputs(
     country,
     newOnly,
   } = options;
-  // No worker may be running to start and end sales.
+  // No worker may be running to start and end sales, or to erase outside products.
   await applySales(services.db, services.now());
+  await eraseExpired(services);
   const rates = await currentRates(services.db);
   if (!rates.perEuro[currency])
     throw new Refusal('bad_request', `There is no exchange rate for ${currency}.`);

@@ -8,6 +8,7 @@ import { currentRates } from '../../catalogue/rates/currentRates.ts';
 import { findSimilar } from '../../catalogue/search/findSimilar.ts';
 import { Search, type Searching } from '../../catalogue/search/Search.ts';
 import { Refusal } from '../../errors.ts';
+import { withMoreShops, type Asking } from '../../outside/withMoreShops.ts';
 import { toOriginal } from '../original.ts';
 import { listedItems, withWearers } from '../outfits.ts';
 import { noSuchItem } from '../pointing/changeItems.ts';
@@ -78,21 +79,31 @@ async function openReading(services: Searching, key: ScanKey, query: ScanQuery):
   };
 }
 
-export async function readScan(services: Searching, key: ScanKey, query: ScanQuery): Promise<Scan> {
-  const { head, listed, shopping } = await openReading(services, key, query);
-  return { ...head, ...(await shopLook(services, listed, shopping, key.userId)) };
+export function readScan(services: Searching & Asking, key: ScanKey, query: ScanQuery): Promise<Scan> {
+  return withMoreShops(services, { userId: key.userId, openItemId: query.moreShops }, async () => {
+    const { head, listed, shopping } = await openReading(services, key, query);
+    return { ...head, ...(await shopLook(services, listed, shopping, key.userId)) };
+  });
 }
 
 export async function readItem(
-  services: Searching,
+  services: Searching & Asking,
   key: ScanKey,
   query: ScanQuery,
   itemId: string,
 ): Promise<ChangedItem> {
-  const { head, listed, shopping } = await openReading(services, key, query);
-  const { items, stillReading } = await shopItems(services, listed, shopping, { userId: key.userId, itemId });
+  const { userId } = key;
+  const { items, ...scan } = await withMoreShops(
+    services,
+    { userId, openItemId: query.moreShops },
+    async () => {
+      const { head, listed, shopping } = await openReading(services, key, query);
+      const shopped = await shopItems(services, listed, shopping, { userId, itemId });
+      return { ...head, ...shopped, itemIds: listed.map(({ item }) => item.id) };
+    },
+  );
   if (!items[0]) throw noSuchItem();
-  return { ...items[0], scan: { ...head, stillReading, itemIds: listed.map(({ item }) => item.id) } };
+  return { ...items[0], scan };
 }
 
 /** They are ordered by their likeness to the product, but each card is the one that the item's look would show. */
