@@ -15,9 +15,10 @@ const replyShape = {
   items: [new schema.Entity('items', { matches: [match], options: [match] })],
   look: { picks: [{ match }] },
 };
+const KEPT = ['id', 'revision', 'terms', 'status', 'items', 'people', 'original', 'look', 'stillReading'];
 
 export function holdReply(reply: Reply, earlier?: HeldResult): HeldResult {
-  const kept = pick(reply, 'id', 'terms', 'status', 'items', 'people', 'original', 'look', 'stillReading');
+  const kept = pick(reply, KEPT);
   const { result, entities } = normalize<unknown, Partial<HeldResult>, HeldResult['reply']>(kept, replyShape);
   const { matches = {} } = entities;
   // An unchanged match stays the same object, so that its card is not drawn again.
@@ -47,5 +48,9 @@ export function upgradeResult(
 ): HeldResult {
   const { itemIds, items, matches, people, original } = stored;
   if (!itemIds) return stored;
-  return { reply: { id, terms: null, status: 'done', items: itemIds, people, original }, items, matches };
+  return {
+    reply: { id, revision: 0, terms: null, status: 'done', items: itemIds, people, original },
+    items,
+    matches,
+  };
 }

@@ -60,7 +60,7 @@ export interface ResultTerms extends Pick<Choices, 'picks' | 'skips'> {
 
 export interface Reply extends Pick<
   Scan,
-  'id' | 'status' | 'items' | 'people' | 'original' | 'look' | 'stillReading'
+  'id' | 'revision' | 'status' | 'items' | 'people' | 'original' | 'look' | 'stillReading'
 > {
   /** What it answers. Null where it answers no terms exactly. */
   terms: ResultTerms | null;

@@ -25,16 +25,13 @@ function watchFinger(catchUp: () => void): { touch: TouchProps; holdsBack(): boo
   };
 }
 
-const isSameRevision = (one?: HeldResult, other?: HeldResult): boolean =>
-  !!one?.reply.terms && one.reply.terms.revision === other?.reply.terms?.revision;
-
 /** The scan's reply, and props for the view of its cards. New cards for the same items wait while a finger is on it. */
 export function useHeldResult(scanId: string): [HeldResult | undefined, TouchProps] {
   const [, catchUp] = useReducer((count: number) => count + 1, 0);
   const [{ touch, holdsBack }] = useState(() => watchFinger(catchUp));
   const held = useAppSelector(
     (state) => state.results[scanId],
-    (shown, newer) => shown === newer || (isSameRevision(shown, newer) && holdsBack()),
+    (shown, newer) => shown === newer || (shown?.reply.revision === newer?.reply.revision && holdsBack()),
   );
   return [held, touch];
 }

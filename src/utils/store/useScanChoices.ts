@@ -54,7 +54,12 @@ export function useScanChoices(scanId: string): ScanChoices {
   const { currency } = saved;
 
   return {
-    ...{ saved, budget, style, limit, picks, skips },
+    saved,
+    budget,
+    style,
+    limit,
+    picks,
+    skips,
     lastTotal: total,
     sliding: draft !== undefined,
     // From the band, so that dragging below the minimum and back restores the minimum.

@@ -20,7 +20,7 @@ import { useScanChoices, type ScanChoices } from './useScanChoices';
 
 export type { ResultItem };
 
-const NO_REPLY: Reply = { id: '', terms: null, status: 'pending', items: [] };
+const NO_REPLY: Reply = { id: '', revision: 0, terms: null, status: 'pending', items: [] };
 
 /** The terms that the cards depend on. From one set of cards, the phone fits any look as the server would. */
 const searchOf = (terms: ResultTerms) => [omit(terms, 'picks', 'skips', 'limit'), terms.limit === null];
@@ -80,7 +80,12 @@ export function useScanResult(scanId: string): ScanResult {
   return {
     ...choices,
     ...reading,
-    ...{ scanId, scan, items, look, preview, touch },
+    scanId,
+    scan,
+    items,
+    look,
+    preview,
+    touch,
     widen(price) {
       allowMoreShops();
       choices.widen(price);

@@ -156,7 +156,12 @@ export class FakeAccount {
         nearestPrice,
       });
       return {
-        ...{ ...garment, index, matches, nearestPrice, options, pick },
+        ...garment,
+        index,
+        matches,
+        nearestPrice,
+        options,
+        pick,
         box: { x: 0.3, y: 0.1 + index / 8, w: 0.4, h: 0.12 },
         ...(filter && { emptiedBy: [filter] }),
         lost: chosen && reason && { ...chosen, reason },

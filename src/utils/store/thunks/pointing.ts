@@ -82,18 +82,17 @@ const changeItem =
 const removeItem =
   (scanId: string, itemId: string): Thunk<Promise<void>> =>
   async (dispatch, getState, { api }) => {
-    const { revision: before } = selectTerms(getState(), scanId);
     await api.removeItem(scanId, itemId);
     const held = getState().results[scanId];
     if (!held?.reply.items.includes(itemId)) return;
     const reply = replyOf(held);
     const items = reply.items.filter(({ id }) => id !== itemId);
-    // The server's revision has risen by one, so a slower reply from before is known as old.
-    const revision = Math.max(before + 1, selectTerms(getState(), scanId).revision);
+    // The server's revision is past that of any reply with the item, so a slower one is known as old.
+    const revision = Math.max(reply.revision + 1, selectTerms(getState(), scanId).revision);
     // Only the server knows what becomes of the original when its piece goes.
     const terms = reply.original?.itemId === itemId ? null : dispatch(termsIfCurrent(scanId, revision));
     dispatch(scanChanged({ id: scanId, revision, itemCount: items.length, name: nameOfLook(items) }));
-    dispatch(holdChanged({ ...reply, items, terms }));
+    dispatch(holdChanged({ ...reply, revision, items, terms }));
   };
 
 const makeChange =
