@@ -73,6 +73,3 @@ export function applyChange(choices: Choices, { items = {}, ...rest }: ChoiceCha
   }
   return { ...choices, ...rest, picks: picks.slice(-MAX_CHOSEN), skips: skips.slice(-MAX_CHOSEN) };
 }
-
-export const isLater = (one: Choices, other: Choices): boolean =>
-  Date.parse(one.changedAt) > Date.parse(other.changedAt);

@@ -23,7 +23,6 @@ export type LostReason = (typeof LOST_REASONS)[number];
 export const lostPickSchema = fixedPickSchema.extend({
   reason: z.enum(LOST_REASONS).optional().catch('other'),
 });
-export type LostPick = z.infer<typeof lostPickSchema>;
 
 /** What a scan remembers. Where it has no budget or style, the profile's holds. */
 export const choicesSchema = z.object({
@@ -51,7 +50,6 @@ export const newChoicesSchema = choicesSchema.partial().strict();
 
 /** An item's fixed pick; `skip` to leave it out; or `best` to leave it to the rule. */
 const itemChoiceSchema = z.union([fixedPickSchema.omit({ itemId: true }), z.enum(['skip', 'best'])]);
-export type ItemChoice = z.infer<typeof itemChoiceSchema>;
 
 /** PATCH /scans/:id/choices. Each choice that is sent stands unless a later one of the same thing is stored. */
 export const choiceChangeSchema = choicesSchema

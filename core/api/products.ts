@@ -89,6 +89,3 @@ export const similarQuerySchema = z
   .object({ min: z.coerce.number().pipe(amountSchema), max: z.coerce.number().pipe(amountSchema) })
   .partial();
 export type SimilarQuery = z.infer<typeof similarQuerySchema>;
-
-/** GET /products/:id. `available` is false for a product that is sold out, has left its shop or never was. */
-export const availabilitySchema = z.object({ available: z.boolean() });

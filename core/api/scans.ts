@@ -35,7 +35,7 @@ export type Point = z.infer<typeof pointSchema>;
 
 export type Filter = z.infer<typeof filterSchema>;
 
-export const itemSchema = z.object({
+const itemSchema = z.object({
   id: idSchema,
   index: z.number().int(),
   category: z.enum(CATEGORIES),

@@ -83,16 +83,19 @@ export async function explainEmpty(search: Search, shopper: Shopper): Promise<Om
   return { nearestPrice: price, ...(emptiedBy.length > 0 && { emptiedBy }) };
 }
 
-/** What keeps a product that is on offer from this shopper. Rules are lifted one more at a time, until it shows. */
+/**
+ * What keeps a product that is on offer from this shopper. Rules are lifted one more at a time, until it shows.
+ * Null if none does, as when it has no vector by this recipe yet.
+ */
 export async function explainHidden(
   search: Search,
   productId: string,
   shopper: Shopper,
-): Promise<LostReason> {
+): Promise<LostReason | null> {
   let lifted = shopper;
   for (const [reason, change] of Object.entries(LIFTED)) {
     lifted = { ...lifted, ...change };
     if ((await search.among([productId], lifted)).length > 0) return reason as LostReason;
   }
-  return 'gone';
+  return null;
 }

@@ -25,7 +25,7 @@ async function bestAtEveryPrice(search: Search, shelf: Shelf, shopper: Shopper):
   }
 }
 
-export interface OptionsWanted {
+interface OptionsWanted {
   /** Also below and above the budget. */
   atAnyPrice?: boolean;
   /** How many other items may want the same products. */

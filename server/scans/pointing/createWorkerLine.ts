@@ -11,7 +11,7 @@ import type { ItemChange } from './changeItems.ts';
 
 const WAIT_MS = 20_000;
 
-export interface WorkerLine {
+interface WorkerLine {
   listen(): Promise<void>;
   /** Returns the id of the item that was asked about. */
   ask(key: ScanKey, change: ItemChange): Promise<string>;

@@ -83,7 +83,7 @@ async function pickToday(
   // It is from before the item was given another category, so calling it lost would be untrue.
   if (product && search.shelves.every(({ category }) => category !== product.category)) return {};
   const reason = product?.available ? await explainHidden(search, fixed.productId, shopper) : 'gone';
-  return { lost: { ...fixed, reason } };
+  return reason ? { lost: { ...fixed, reason } } : {};
 }
 
 /** `listed` is the whole outfit, whose other items may want the same products. */

@@ -15,7 +15,7 @@ export interface Searchable {
   query?: ItemQuery;
 }
 
-export interface Shopped {
+interface Shopped {
   items: Item[];
   stillReading: boolean;
 }
@@ -23,7 +23,7 @@ export interface Shopped {
 /** An item takes a connection for each tier, so one shopper's large scans could otherwise hold them all. */
 const turns = new Turns({ atOnce: Infinity, eachUser: 2, waiting: Infinity });
 
-export interface ShopOptions {
+interface ShopOptions {
   /** Whose turn the searches take. */
   userId?: string;
   /** Only this item is searched for and returned. */

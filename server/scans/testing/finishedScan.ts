@@ -8,7 +8,7 @@ import { claimScan, finishScan } from '../scanState.ts';
 import type { StoredItem } from '../tables.ts';
 import { startScan } from './scanning.ts';
 
-export type ItemFacts = Pick<StoredItem, 'category'> & Partial<StoredItem>;
+type ItemFacts = Pick<StoredItem, 'category'> & Partial<StoredItem>;
 
 /** A red piece that fills the photo, unless told otherwise. */
 export const itemWith = (facts: ItemFacts): StoredItem => ({
