@@ -11,6 +11,9 @@ import { testModelStore } from '../testing/testModelStore.ts';
 // From transformers 5.27 in fp32, on `pattern`: every 8th value of SigLIP's pooled output at 224 × 224, and
 // every 1601st of DINOv2's blocks at 224 × 350.
 import pytorch from '../testing/pytorchOutputs.json' with { type: 'json' };
+// From training/head_outputs.py, on the same pattern.
+import heads from '../testing/headOutputs.json' with { type: 'json' };
+import { detector } from './detector.ts';
 import { dinov2Blocks, dinov2Pixels } from './dinov2Blocks.ts';
 import { Layers } from './Layers.ts';
 
@@ -50,6 +53,23 @@ for (const [precision, least] of [
     }
   });
 }
+
+test('both heads, the refiner and the adapters give what they give in Python', async (t) => {
+  const model = await prepareModel({ ...detector('fp32'), name: randomUUID() }, testModelStore);
+  t.after(() => rm(model.path));
+  const outputs = await run(model, { pixels: pattern(224, 350) });
+  for (const [name, { every, values }] of Object.entries(heads)) {
+    // The garment head's probabilities are mostly near 0, so their logarithms are compared.
+    const isChance = name === 'cells' || name === 'scene';
+    const ours = everyNth(outputs[name].data, every).map((value) => (isChance ? Math.log(value) : value));
+    assert.equal(ours.length, values.length, name);
+    // ONNX Runtime's sigmoid is rough for the very least of them.
+    const gap = Math.max(
+      ...values.map((value, i) => (isChance && value < -12 ? 0 : Math.abs(value - ours[i]))),
+    );
+    assert.ok(gap < 0.02, `${name} is off by ${gap}`);
+  }
+});
 
 test('SigLIP in int8 stays close to PyTorch', async () => {
   const { tokens } = await run(models.tower, { pixels: pattern(224, 224) });
