@@ -1,3 +1,4 @@
+import type { Cut } from './cut.ts';
 import type { Kind } from './kinds.ts';
 
 /** The colours that a piece is named by and that a shopper can ask for, each with a swatch, in a picker's order. */
@@ -36,6 +37,40 @@ export type Colour = keyof typeof SWATCHES;
 
 export const COLOURS = Object.keys(SWATCHES) as [Colour, ...Colour[]];
 
-/** What a piece is called: "Navy blazer". */
-export const describePiece = (colour: string, kind: Kind | 'piece'): string =>
-  `${colour} ${kind}`.trim().replace(/^./u, (first) => first.toUpperCase());
+const PATTERN_WORDS = {
+  plain: '',
+  striped: 'striped',
+  checked: 'checked',
+  print: 'printed',
+  graphic: 'graphic',
+};
+const SLEEVE_WORDS = { none: 'sleeveless', short: 'short-sleeved', long: 'long-sleeved' };
+
+/** The sleeves that go without saying. */
+const USUAL_SLEEVES: Partial<Record<Kind | 'piece', Cut['sleeves']>> = {
+  't-shirt': 'short',
+  'polo shirt': 'short',
+  'tank top': 'none',
+  'long-sleeve top': 'long',
+  sweater: 'long',
+  sweatshirt: 'long',
+  hoodie: 'long',
+  abaya: 'long',
+};
+
+/** What a piece is called, with all that is sure of its cut and worth saying: "Navy blazer", "Red maxi skirt". */
+export function describePiece(colour: string, kind: Kind | 'piece', cut: Cut = {}): string {
+  const sleeves = cut.sleeves === USUAL_SLEEVES[kind] || kind === 'sari' ? undefined : cut.sleeves;
+  const isMisnamed = sleeves && (kind === 'tank top' || kind === 'long-sleeve top');
+  const words = [
+    colour,
+    cut.pattern && PATTERN_WORDS[cut.pattern],
+    sleeves && SLEEVE_WORDS[sleeves],
+    (kind === 'dress' || kind === 'skirt') && cut.length,
+    isMisnamed ? 'top' : kind,
+  ];
+  return words
+    .filter(Boolean)
+    .join(' ')
+    .replace(/^./u, (first) => first.toUpperCase());
+}

@@ -1,6 +1,7 @@
+import type { Aspect } from '../core/cut.ts';
 import { ALL_KINDS, type Kind } from '../core/kinds.ts';
 import { SMALL_CATEGORIES } from '../core/taxonomy.ts';
-import type { Traits } from '../server/vision/likeness/Likeness.ts';
+import type { Traits } from '../server/vision/likeness/Traits.ts';
 import { withSurroundings } from '../server/vision/likeness/withSurroundings.ts';
 import { productTraits } from '../server/vision/productTraits.ts';
 import type { ProductFacts } from '../server/vision/types.ts';
@@ -38,13 +39,13 @@ export async function productExamples(
 export async function streetExamples(bench: Workbench): Promise<Example[]> {
   const byPhoto = await bench.map('Street photos', streetPhotos('train'), async ({ path, items }) => {
     const examiner = await bench.examine(path);
-    const examples = items.map(async ({ category, label, box, trueMask }) => ({
-      category,
-      kind: KIND_OF_LABEL[label] ?? null,
-      traits: await examiner.traits(withSurroundings(box, category, examiner.picture), await trueMask(), {
-        isSmall: SMALL_CATEGORIES.includes(category),
-      }),
-    }));
+    const hidden: Aspect[] = items.some(({ category }) => category === 'outerwear') ? ['sleeves'] : [];
+    const examples = items.map(async ({ category, label, box, trueMask }) => {
+      const frame = withSurroundings(box, category, examiner.picture);
+      const isSmall = SMALL_CATEGORIES.includes(category);
+      const traits = await examiner.traits(frame, await trueMask(), { isSmall });
+      return { category, kind: KIND_OF_LABEL[label] ?? null, traits: { ...traits, inView: { hidden } } };
+    });
     return Promise.all(examples);
   });
   return byPhoto.flat();

@@ -3,7 +3,7 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { dataPath } from '../server/testing/sharedData.ts';
 import { testModelStore } from '../server/vision/testing/testModelStore.ts';
-import { fitColourPrompts, fitPrompts } from './fitPrompts.ts';
+import { fitColourPrompts, fitCutPrompts, fitDepartmentPrompts, fitPrompts } from './fitPrompts.ts';
 import { arcadeProducts, sampleProducts } from './sampleProducts.ts';
 import { siglipText } from './siglipText.ts';
 import { Workbench } from './Workbench.ts';
@@ -15,12 +15,15 @@ if (!values['keep-head']) {
   execFileSync('python3', [join(import.meta.dirname, 'train.py'), dataPath(), features], {
     stdio: 'inherit',
   });
+  execFileSync('python3', [join(import.meta.dirname, 'head_outputs.py')], { stdio: 'inherit' });
 }
 
 await using bench = await Workbench.open();
 const embedText = await siglipText(bench.run, testModelStore);
 await fitPrompts(embedText);
 await fitColourPrompts(embedText);
+await fitCutPrompts(embedText);
+await fitDepartmentPrompts(embedText);
 
 // These read the prompt vectors as they load.
 const { productExamples, streetExamples } = await import('./examples.ts');

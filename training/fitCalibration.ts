@@ -21,8 +21,8 @@ const MOST_REFUSED = 0.05;
  * is better than nothing.
  */
 const MOST_REFUSED_OF: Partial<Record<Category, number>> = {
-  top: 0.18,
-  outerwear: 0.16,
+  top: 0.19,
+  outerwear: 0.2,
   shoes: 0.02,
   bag: 0.02,
 };
@@ -63,7 +63,7 @@ function calibrationOf(reaches: Reach[], mostRefused = MOST_REFUSED): Calibratio
 function reachesIn(stock: Example[], items: Example[], likeness: Likeness): Reach[] {
   const seenKind = ({ category, traits }: Example): Kind =>
     likeness.kindChances(category, traits.embedding).likeliest();
-  const vectors = stock.map((product) => likeness.productVector(product.traits, product));
+  const vectors = stock.map((product) => likeness.product(product.traits, product).vector);
   const families = stock.map((product) => familyOf(product.kind ?? seenKind(product)));
   return items.flatMap((item) => {
     const kind = seenKind(item);

@@ -1,6 +1,7 @@
 import { COLOURS } from '../core/colours.ts';
 import { ALL_KINDS, type Kind } from '../core/kinds.ts';
 import { fittedPath } from '../server/vision/fittedPath.ts';
+import { CUT_PROMPTS } from '../server/vision/likeness/cutPrompts.ts';
 import { meanOf, unit } from '../server/vision/likeness/vectors.ts';
 import type { EmbedText } from './siglipText.ts';
 import { writeWeights } from './writeWeights.ts';
@@ -26,12 +27,12 @@ function promptsOf(kind: Kind): string[] {
 }
 
 /** Each kind's vector is the mean of four plain prompts, so that the product needs no text tower. */
-export async function fitPrompts(embedText: EmbedText): Promise<void> {
-  const vectors: Record<string, Float32Array> = {};
-  for (const kind of ALL_KINDS)
-    vectors[kind] = unit(meanOf(await Promise.all(promptsOf(kind).map(embedText))));
-  await writeWeights(fittedPath('prompts.safetensors'), vectors);
-}
+export const fitPrompts = (embedText: EmbedText): Promise<void> =>
+  writeMeans(
+    'prompts.safetensors',
+    ALL_KINDS.map((kind) => [kind, promptsOf(kind)]),
+    embedText,
+  );
 
 const COLOURED = ['a # top', '# trousers', 'a # dress', 'a # jacket', '# shoes', 'a # bag', 'a # scarf'];
 
@@ -44,3 +45,21 @@ export async function fitColourPrompts(embedText: EmbedText): Promise<void> {
   }
   await writeWeights(fittedPath('colours.safetensors'), vectors);
 }
+
+async function writeMeans(file: string, prompts: [string, string[]][], embedText: EmbedText): Promise<void> {
+  const vectors: Record<string, Float32Array> = {};
+  for (const [name, texts] of prompts) vectors[name] = unit(meanOf(await Promise.all(texts.map(embedText))));
+  await writeWeights(fittedPath(file), vectors);
+}
+
+export const fitCutPrompts = (embedText: EmbedText): Promise<void> =>
+  writeMeans('cuts.safetensors', CUT_PROMPTS, embedText);
+
+const GOODS = ['top', 'shirt', 'trousers', 'jacket', 'shoes', 'clothing'];
+
+export const fitDepartmentPrompts = (embedText: EmbedText): Promise<void> =>
+  writeMeans(
+    'departments.safetensors',
+    ['men', 'women'].map((name) => [name, GOODS.map((goods) => `a photo of ${name}'s ${goods}`)]),
+    embedText,
+  );

@@ -13,11 +13,12 @@ export interface SampleProduct extends Offer {
 /** The other shops have few of these. */
 export const ARCADE_CATEGORIES: Category[] = ['shoes', 'bag', 'accessory', 'jewellery'];
 
-async function readShops(feeds: Record<string, string>): Promise<SampleProduct[]> {
+/** Each feed is named by its path in the data folder. */
+export async function readShops(feeds: Record<string, string>): Promise<SampleProduct[]> {
   const access = { fetch: createGuardedFetch([]), signal: new AbortController().signal };
   const products: SampleProduct[] = [];
   for (const [shop, feed] of Object.entries(feeds)) {
-    using spool = await spoolFeed({ source: dataPath('shops', shop, feed) }, access);
+    using spool = await spoolFeed({ source: dataPath(feed) }, access);
     for await (const { offer } of spool.listings()) {
       products.push({ ...offer, shop, imagePath: fileURLToPath(offer.image) });
     }
@@ -27,8 +28,10 @@ async function readShops(feeds: Record<string, string>): Promise<SampleProduct[]
 
 /** The three shops that may be trained on, as the importer reads them. */
 export const sampleProducts = (): Promise<SampleProduct[]> =>
-  readShops({ venia: 'feed.xml', luma: 'feed.tsv', thrift: 'feed.csv' });
+  readShops({ venia: 'shops/venia/feed.xml', luma: 'shops/luma/feed.tsv', thrift: 'shops/thrift/feed.csv' });
 
 /** Its rights are not stated, so it only calibrates and measures. */
 export const arcadeProducts = async (): Promise<SampleProduct[]> =>
-  (await readShops({ arcade: 'feed.tsv' })).filter(({ category }) => ARCADE_CATEGORIES.includes(category));
+  (await readShops({ arcade: 'shops/arcade/feed.tsv' })).filter(({ category }) =>
+    ARCADE_CATEGORIES.includes(category),
+  );

@@ -70,6 +70,8 @@ export interface ProductTable {
   department: Department;
   /** Its department is `all` because its shop says so, which its picture cannot overrule. */
   unisex: Generated<boolean>;
+  /** What its picture says, which counts only where its shop says nothing. It is written with its vector. */
+  seenDepartment: ColumnType<Department, never, Department>;
   tier: Tier;
   currency: string;
   /** What it costs now, in its cheapest size. */

@@ -3,8 +3,8 @@ import type { Embedding } from '../catalogue/embedding/embedDue.ts';
 import { Halfvec, readHalfvec } from '../catalogue/search/Halfvec.ts';
 import type { Db } from '../db/tables.ts';
 import { packProbe, unpackProbe } from '../scans/storedProbes.ts';
-import { analysePhoto } from '../scans/worker/analysePhoto.ts';
-import type { Probe, Recipe } from '../vision/types.ts';
+import type { StoredItem } from '../scans/tables.ts';
+import type { PhotoView, Probe, Recipe } from '../vision/types.ts';
 
 interface Move {
   from: string;
@@ -31,7 +31,16 @@ async function carriedOver(db: Db, { category, vector }: Probe, { from, to }: Mo
   return { category, vector: readHalfvec(closest.bytes).map((value) => value * closest.likeness) };
 }
 
-/** Returns false if the scan stays behind. Its items stay as they are, so no detector is called. */
+/** The items keep their boxes and names, so no detector is called. They gain what they lack of their cut. */
+const readAgain = (view: PhotoView, items: StoredItem[]): Promise<{ item: StoredItem; probes: Probe[] }[]> =>
+  Promise.all(
+    items.map(async (item) => {
+      const [cut, probes] = await Promise.all([view.cutOf(item), view.probes(item)]);
+      return { item: { ...item, cut: { ...cut, ...item.cut } }, probes };
+    }),
+  );
+
+/** Returns false if the scan stays behind. */
 async function reembed(
   { services, vision, signal }: Embedding,
   id: string,
@@ -48,21 +57,26 @@ async function reembed(
   if (!scan) return true;
   const { items, revision, width, height } = scan;
   const jpeg = await blobs.get(scan.photoKey);
-  const analysis =
+  const read =
     jpeg &&
-    (await analysePhoto({ jpeg, width, height }, { vision, signal, detector: async () => items }).catch(
-      (error) => {
-        // A photo that no longer decodes is as good as lost.
-        if (signal.aborted) throw error;
-        return null;
-      },
-    ));
-  if (!analysis && keepsLost) return false;
+    (await readAgain(vision.open({ jpeg, width, height }, signal), items).catch((error) => {
+      // A photo that no longer decodes is as good as lost.
+      if (signal.aborted) throw error;
+      return null;
+    }));
+  if (!read && keepsLost) return false;
   const probes =
-    analysis?.probes ??
+    read?.map((one) => one.probes) ??
     (await Promise.all(
       scan.probes!.map((ofItem) =>
-        Promise.all(ofItem.map((probe) => carriedOver(db, unpackProbe(probe), move))),
+        Promise.all(
+          ofItem.map(async (stored) => {
+            // An item that was changed during the upgrade has its new probes already.
+            const { version: from = move.from } = stored;
+            const probe = unpackProbe(stored);
+            return from === move.to.version ? probe : carriedOver(db, probe, { from, to: move.to });
+          }),
+        ),
       ),
     ));
   // One that was edited meanwhile comes up again in a later batch.
@@ -70,6 +84,7 @@ async function reembed(
     .updateTable('scan')
     .set({
       recipeVersion: move.to.version,
+      items: JSON.stringify(read?.map(({ item }) => item) ?? items),
       probes: JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe))),
     })
     .where('id', '=', id)
@@ -95,6 +110,7 @@ export async function reembedScans(
       .selectFrom('scan')
       .select('id')
       .where('recipeVersion', '=', from)
+      .where('status', '=', 'done')
       .where(sql<boolean>`id <> all(${lost}::uuid[])`)
       .orderBy(sql`random()`)
       .limit(BATCH)

@@ -18,13 +18,18 @@ import { embedIfNobodyDoes, tendVectors } from './upkeepVectors.ts';
 
 const DAY = 86_400_000;
 
-/** Each release's last migration, and the garments of its home that have matches. */
+/** Each release's last migration, the length of its first scan's dress, and the garments of its home that have matches. */
 const RELEASES = {
   '8e8cf56': {
     step: '0005-saved',
+    length: 'mini',
     garments: { 'Mint dress': 'dress', 'Beige sweater': 'top', 'White trousers': 'bottom' },
   },
-  '8cdbf2c': { step: '0011-people', garments: { 'Mint dress': 'dress', 'Cream sweater': 'top' } },
+  '8cdbf2c': {
+    step: '0011-people',
+    length: 'maxi',
+    garments: { 'Mint dress': 'dress', 'Cream sweater': 'top' },
+  },
 };
 
 /** Gives a PostgreSQL database the released schema, and then the rows of the released embedded one. */
@@ -52,7 +57,7 @@ async function copyToPostgres(dataDir, connectionString, step) {
   await pool.end();
 }
 
-function opensWhole(release, { step, garments }) {
+function opensWhole(release, { step, length, garments }) {
   let stored, installation, api, vision, call;
   before(async () => {
     stored = JSON.parse(await readFile(dataPath('released', release, 'stored.json'), 'utf8'));
@@ -116,7 +121,7 @@ function opensWhole(release, { step, garments }) {
       }
       for (const { description, matches } of scan.items) {
         assert.ok(matches.every((match) => match.id !== stored.dismissed));
-        if (matches.length > 0) best[description] = matches[0].category;
+        if (matches.length > 0) best[description] ??= matches[0].category;
       }
     }
     return best;
@@ -145,6 +150,9 @@ function opensWhole(release, { step, garments }) {
       vectors,
       products.map(() => ({ version })),
     );
+    const { items } = await get(`/scans/${stored.scans[0].id}`);
+    assert.partialDeepStrictEqual(items[0].cut, { length, sleeves: 'none' });
+    assert.ok(await db.selectFrom('product').select('id').where('cut', '!=', {}).executeTakeFirst());
     const scans = await db.selectFrom('scan').select('recipeVersion').distinct().execute();
     assert.deepEqual(scans, [{ recipeVersion: version }]);
     assert.partialDeepStrictEqual(await assertWhole(), garments);

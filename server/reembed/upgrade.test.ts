@@ -37,7 +37,8 @@ function release(version, padding, beforeProduct = () => {}) {
     recipe: recipeWithFloor(-1, version, padding + models.recipe.dimensions),
     async embedProduct(photo, facts) {
       await beforeProduct();
-      return widened(await models.embedProduct(photo, facts));
+      const embedded = await models.embedProduct(photo, facts);
+      return { ...embedded, vector: widened(embedded.vector) };
     },
     open(photo, signal) {
       const view = models.open(photo, signal);
@@ -55,7 +56,7 @@ async function addTop(vision, hue) {
       .modulate({ hue })
       .toBuffer(),
   );
-  const product = productWith(await vision.embedProduct(picture, { category: 'top', kind: null }));
+  const product = productWith((await vision.embedProduct(picture, { category: 'top', kind: null })).vector);
   await blobs.put(productPictureBlob(product.id.replaceAll('-', '')), picture.jpeg);
   await stockProducts(db, vision.recipe, [product]);
   return product.id;

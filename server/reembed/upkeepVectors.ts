@@ -7,6 +7,7 @@ import {
   dueRows,
   hasAny,
   IS_CLAIMED,
+  IS_OUTSIDE,
   queueCatalogue,
   retryLost,
 } from '../catalogue/embedding/vectorsDue.ts';
@@ -49,7 +50,8 @@ export async function markInUse(db: Db, { version }: Recipe, now: Date): Promise
 async function embedCatalogue(run: Reembedding): Promise<void> {
   const { db, log } = run.services;
   const { recipe } = run.vision;
-  if (!(await hasAny(dueRows(db, recipe.version)))) return;
+  // The outside search embeds its own few products, and each would set off a tidying here.
+  if (!(await hasAny(dueRows(db, recipe.version).where(({ not }) => not(IS_OUTSIDE))))) return;
   async function report(): Promise<void> {
     const left = (await otherRecipes(db, recipe)).length > 0 ? await countOf(awaited(db, recipe.version)) : 0;
     if (left > 0) run.onProgress(`Updating the catalogue for this release's models: ${left} products to go`);

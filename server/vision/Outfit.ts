@@ -1,10 +1,12 @@
 import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
-import { areaOf, overlapOf } from '../../core/boxes.ts';
+import { areaOf, findSamePiece } from '../../core/boxes.ts';
 import { describePiece } from '../../core/colours.ts';
+import { aspectsOf, type Cut } from '../../core/cut.ts';
 import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../core/kinds.ts';
 import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
-import { agreedBox } from './agreedBox.ts';
+import { categoryOf } from './detection/classes.ts';
+import { cutInView } from './detection/cutInView.ts';
 import { findItems, findPointed, nameItem, type FoundItem, type Judge } from './detection/findItems.ts';
 import { garmentMask, isOverlooked, locateGarment } from './detection/garmentMask.ts';
 import { deepestPoint, type Mask } from './detection/Mask.ts';
@@ -15,9 +17,10 @@ import type { Examiner } from './Examiner.ts';
 import { Colouring } from './likeness/Colouring.ts';
 import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
-import { NAMED_BY_PLACE, type Likeness, type Traits } from './likeness/Likeness.ts';
+import { NAMED_BY_PLACE, sureCut, type Likeness } from './likeness/Likeness.ts';
 import { neighboursOf } from './likeness/neighbours.ts';
 import { rivalKinds } from './likeness/rivalKinds.ts';
+import type { Traits } from './likeness/Traits.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
@@ -29,8 +32,6 @@ const SUBJECT_AREA = 0.06;
 const CLOSE_UP_AREA = 0.6;
 /** Beside a piece that is this much larger, the whole picture would show mostly that one. */
 const LESSER_PIECE = 0.7;
-
-const SAME_ITEM = 0.5;
 
 /** One person of a shopper's photo, or its only item, segmented. */
 export class Outfit {
@@ -68,17 +69,20 @@ export class Outfit {
   }
 
   hasItemIn(box: Box): boolean {
-    return this.#worn.some((item) => overlapOf(item.box, box) >= SAME_ITEM);
+    return findSamePiece({ box }, this.#worn) !== undefined;
   }
 
   anchorOf({ category, box }: Pick<Sighting, 'category' | 'box'>): Point {
     return deepestPoint(this.#maskOf(category, box));
   }
 
+  async cutOf(sighting: Sighting): Promise<Cut> {
+    return sureCut(await this.#traitsOf(sighting), sighting);
+  }
+
   async probes(sighting: Sighting): Promise<Probe[]> {
     const { category, statedBy } = sighting;
-    const box = statedBy?.box === 'claude' ? agreedBox(sighting, this.#worn) : sighting.box;
-    const traits = await this.#traits(category, box);
+    const traits = await this.#traitsOf(sighting);
     const readings = [sighting];
     // A top under a coat looks like a coat too, but there the coat is an item of its own.
     const rival = rivalKinds(category, kindCosines(traits.embedding)).find((kind) => !this.#wears([kind]));
@@ -89,6 +93,13 @@ export class Outfit {
       category: reading.category,
       vector: this.#likeness.itemVector(traits, reading),
     }));
+  }
+
+  /** Where Claude has boxed a piece that we have too, our own box is read, since that one is embedded already. */
+  #traitsOf({ category, box, statedBy }: Sighting): Promise<Traits> {
+    const own = this.#worn.map((piece) => ({ box: piece.box, category: categoryOf(piece.slot) }));
+    const agreed = statedBy?.box === 'claude' ? findSamePiece({ category, box }, own) : undefined;
+    return this.#traits(category, agreed?.box ?? box);
   }
 
   #wears(kinds: readonly Kind[]): boolean {
@@ -117,13 +128,18 @@ export class Outfit {
       : garmentMask(this.#segmentation, category, box),
   );
 
-  readonly #traits = memoised((category: Category, box: Box): Promise<Traits> => {
+  readonly #traits = memoised(async (category: Category, box: Box): Promise<Traits> => {
     const mask = this.#maskOf(category, box);
     const neighbours = neighboursOf(this.#segmentation, this.#worn, { category, box, mask });
     // What the head has overlooked is named by SigLIP alone, which takes all its pixels.
     const isSeen = this.#segmentation.scene === 'worn' && !this.#isOverlooked(category, box);
     const isSmall = SMALL_CATEGORIES.includes(category) && isSeen;
-    return this.#examiner.traits(this.#frameOf(category, box), mask, { ...neighbours, isSmall });
+    const traits = await this.#examiner.traits(this.#frameOf(category, box), mask, {
+      ...neighbours,
+      isSmall,
+    });
+    if (aspectsOf({ category }).length === 0) return traits;
+    return { ...traits, inView: cutInView(this.#segmentation, box, this.#examiner.picture) };
   });
 
   async #describe(item: FoundItem): Promise<Sighting> {
@@ -133,13 +149,15 @@ export class Outfit {
       ? item.kind
       : this.#likeness.kindChances(category, traits.embedding).likeliest();
     const colour = new Colouring(traits, category).name;
+    const cut = sureCut(traits, { category, kind });
     return {
       category,
       kind,
       box,
       anchor: this.anchorOf(item),
       colour,
-      description: describePiece(colour, kind),
+      cut,
+      description: describePiece(colour, kind, cut),
     };
   }
 }

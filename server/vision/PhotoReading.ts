@@ -1,6 +1,7 @@
 import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
-import { centreOf, holds, overlapOf } from '../../core/boxes.ts';
+import { centreOf, findSamePiece, holds, overlapOf } from '../../core/boxes.ts';
+import { aspectsOf, type Cut } from '../../core/cut.ts';
 import type { Category } from '../../core/taxonomy.ts';
 import { ITEM_CLASSES } from './detection/classes.ts';
 import type { Figure } from './detection/findFigures.ts';
@@ -16,8 +17,6 @@ import type { Picture } from './Picture.ts';
 import { Piece } from './Piece.ts';
 import type { Probe, Sighting } from './types.ts';
 
-/** A box that overlaps a piece's this much is a box of that piece. */
-const SAME_PIECE = 0.5;
 const MOST_OF_IT = 0.7;
 /** How far a finger may miss, as a share of the photo's longer side. */
 const FINGER = 0.015;
@@ -75,7 +74,8 @@ export class PhotoReading {
 
   async detectAt(target: Target): Promise<Sighting | null> {
     const box = 'box' in target ? target.box : around(target.point, FINGER, this.#examiner.picture);
-    const piece = 'box' in target ? this.#pieceLike(box) : heaviestIn(box, this.#survey.pieces)[0];
+    const piece =
+      'box' in target ? findSamePiece({ box }, this.#survey.pieces) : heaviestIn(box, this.#survey.pieces)[0];
     if (piece) return (await this.#pieceIn(piece.box)).detect();
     for (const wearer of this.#wearersOf(box)) {
       const sighting = await (await this.#outfit(wearer)).detectAt(target);
@@ -98,13 +98,17 @@ export class PhotoReading {
     return (await this.#readerOf(sighting)).probes(sighting);
   }
 
+  async cutOf(sighting: Sighting): Promise<Cut> {
+    return aspectsOf(sighting).length > 0 ? (await this.#readerOf(sighting)).cutOf(sighting) : {};
+  }
+
   async anchorOf(sighting: Sighting): Promise<Point> {
     return (await this.#readerOf(sighting)).anchorOf(sighting);
   }
 
   async #readerOf({ box, statedBy }: Sighting): Promise<Outfit | Piece> {
     if (statedBy?.box && this.#isPartOfLone(box)) return this.#pieceIn(box);
-    const piece = this.#pieceLike(box);
+    const piece = findSamePiece({ box }, this.#survey.pieces);
     let likeliest: Outfit | undefined;
     for (const wearer of piece ? [] : this.#wearersOf(box)) {
       const outfit = await this.#outfit(wearer);
@@ -120,12 +124,6 @@ export class PhotoReading {
     if (people.length + pieces.length > 0 || glance.scene === 'worn') return false;
     const clothing = maskOf(glance, ITEM_CLASSES);
     return weightIn(clothing, box) < MOST_OF_IT * totalWeight(clothing);
-  }
-
-  #pieceLike(box: Box): Figure | undefined {
-    return this.#survey.pieces
-      .filter((piece) => overlapOf(piece.box, box) >= SAME_PIECE)
-      .sort((a, b) => overlapOf(b.box, box) - overlapOf(a.box, box))[0];
   }
 
   /** The numbers of the people who may wear what is in a box, likeliest first. */

@@ -1,4 +1,5 @@
 import type { Box, Point } from '../../core/api/scans.ts';
+import type { Cut } from '../../core/cut.ts';
 import { cutOut } from './detection/cutOut.ts';
 import type { Mask } from './detection/Mask.ts';
 import { glanceAt } from './detection/segment.ts';
@@ -44,6 +45,10 @@ export class Piece {
 
   probes(sighting: Sighting): Promise<Probe[]> {
     return this.#outfit.probes({ ...sighting, box: this.#inFrame(sighting.box) });
+  }
+
+  cutOf(sighting: Sighting): Promise<Cut> {
+    return this.#outfit.cutOf({ ...sighting, box: this.#inFrame(sighting.box) });
   }
 
   anchorOf(sighting: Sighting): Point {

@@ -9,7 +9,8 @@ import { sampleProducts } from '../../training/sampleProducts.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { visionOn } from './createVision.ts';
 import { corrected } from './corrected.ts';
-import { dot } from './likeness/vectors.ts';
+import { CUT_VALUES } from './likeness/CutChances.ts';
+import { dot, unit } from './likeness/vectors.ts';
 import { memoised } from './memoised.ts';
 import { prepareModels } from './models.ts';
 import { normalisePhoto } from './normalisePhoto.ts';
@@ -41,7 +42,9 @@ test('a picture of any shape gives a unit vector', async () => {
     [1600, 2],
     [2, 1600],
   ]) {
-    assertUnit(await vision.embedProduct(await plain(width, height), { category: 'top', kind: null }));
+    assertUnit(
+      (await vision.embedProduct(await plain(width, height), { category: 'top', kind: null })).vector,
+    );
   }
 });
 
@@ -140,7 +143,11 @@ test('clothes worn outdoors find their own styles', { skip: needsData }, async (
   const vectors = products.map(async (product) =>
     vision.embedProduct(await readPhoto(product.imagePath), product),
   );
-  const shelf = new Shelf(products, await Promise.all(vectors), vision.recipe.calibration);
+  const shelf = new Shelf(
+    products,
+    (await Promise.all(vectors)).map(({ vector }) => vector),
+    vision.recipe.calibration,
+  );
   const scan = memoised(async (path) => {
     const view = open(await readPhoto(path));
     return Promise.all(
@@ -156,7 +163,11 @@ test('another colour finds the same piece in that colour', { skip: needsData }, 
   const vectors = await Promise.all(
     photos.map((photo, index) => vision.embedProduct(photo, colourways[index])),
   );
-  const shelf = new Shelf(colourways, vectors, vision.recipe.calibration);
+  const shelf = new Shelf(
+    colourways,
+    vectors.map(({ vector }) => vector),
+    vision.recipe.calibration,
+  );
   const view = open(photos[colourways.findIndex(({ sku }) => sku === 'mh01-black')]);
   const hoodie = await view.detectAs('top');
   const firstFor = async (sighting) =>
@@ -173,9 +184,43 @@ test(
     const view = await openSample('looks', 'vt10_look.jpg');
     const top = await view.detectAs('top');
     const [{ vector: seen }] = await view.probes(top);
+    const likeness = (vector) => unit(vector.slice(0, -CUT_VALUES - 1));
     const nearness = async (speaker) =>
-      dot(seen, (await view.probes({ ...top, kind: 'hoodie', statedBy: { kind: speaker } }))[0].vector);
+      dot(
+        likeness(seen),
+        likeness((await view.probes({ ...top, kind: 'hoodie', statedBy: { kind: speaker } }))[0].vector),
+      );
     const [ours, claude, shopper] = await Promise.all([undefined, 'claude', 'shopper'].map(nearness));
     assert.ok(ours > 0.9999 && claude < 0.995 && shopper < claude - 0.1, `${[ours, claude, shopper]}`);
   },
 );
+
+test('a name says what is sure of the cut, and nothing of what is hidden', { skip: needsData }, async () => {
+  const garments = async (name) =>
+    Object.groupBy(await (await openSample('looks', name)).detect(), (item) => item.category);
+  const { dress } = await garments('vd04_look.jpg');
+  assert.partialDeepStrictEqual(dress[0].cut, { length: 'maxi', sleeves: 'none' });
+  assert.match(dress[0].description, / sleeveless maxi dress$/);
+  const { top } = await garments('vsw09_look.jpg');
+  assert.equal(top[0].cut.sleeves, undefined, 'under a cardigan');
+
+  const { jpeg, width, height } = await readPhoto(dataPath('looks', 'vd04_look.jpg'));
+  const toThigh = sharp(jpeg).extract({ left: 0, top: 0, width, height: Math.round(0.6 * height) });
+  const { cut } = await open(await normalisePhoto(await toThigh.toBuffer())).detectAs('dress');
+  assert.deepEqual([cut.length, cut.sleeves], [undefined, 'none']);
+});
+
+test('saris, abayas and hijabs are found and named', { skip: needsData }, async () => {
+  const kinds = async (name) => (await (await openSample('dress', name)).detect()).map(({ kind }) => kind);
+  assert.deepEqual(await kinds('sari-15.jpg'), ['sari']);
+  assert.partialDeepStrictEqual((await kinds('abaya-33.jpg')).toSorted(), ['abaya', 'hijab']);
+});
+
+test("a shop's picture gives a department where it is sure", { skip: needsData }, async () => {
+  const products = await sampleProducts();
+  async function seenIn(sku) {
+    const { imagePath, category, kind } = products.find((product) => product.sku.startsWith(sku));
+    return (await vision.embedProduct(await readPhoto(imagePath), { category, kind })).department;
+  }
+  assert.deepEqual(await Promise.all(['mh01-', 'vt10-', '24-'].map(seenIn)), ['men', 'women', 'all']);
+});

@@ -42,12 +42,13 @@ export function visionOn(runner: Runner, models: Models): Vision {
         detectPerson: async (box) => (await reading).detectPerson(box),
         detectAt: async (target) => (await reading).detectAt(target),
         anchorOf: async (sighting) => (await reading).anchorOf(sighting),
+        cutOf: async (sighting) => (await reading).cutOf(sighting),
         probes: async (sighting) => (await reading).probes(sighting),
       };
     },
     async embedProduct(photo, facts) {
       const examiner = new Examiner(await Picture.decode(photo), models, inBackground);
-      return likeness.productVector(await productTraits(examiner, facts.category), facts);
+      return likeness.product(await productTraits(examiner, facts.category), facts);
     },
     close: () => runner.close(),
   };

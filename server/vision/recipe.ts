@@ -5,12 +5,14 @@ import { DIMENSIONS } from './likeness/Likeness.ts';
 import type { Recipe } from './types.ts';
 
 /** Raise it with any change to the code or the models that moves a vector. Fitted files count by their hash. */
-const REVISION = 5;
+const REVISION = 6;
 const FITTED = [
   'adapters.safetensors',
   'head.safetensors',
   'prompts.safetensors',
   'colours.safetensors',
+  'cuts.safetensors',
+  'departments.safetensors',
   'likeness.safetensors',
   'calibration.json',
 ];

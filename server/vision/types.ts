@@ -1,8 +1,8 @@
 import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
-import type { Cut } from '../../core/cut.ts';
+import type { Aspect, Cut } from '../../core/cut.ts';
 import type { Kind } from '../../core/kinds.ts';
-import type { Category } from '../../core/taxonomy.ts';
+import type { Category, Department } from '../../core/taxonomy.ts';
 
 /** An upright sRGB JPEG with no metadata and a long edge of at most 1600 px. */
 export interface Photo {
@@ -18,13 +18,17 @@ export interface Sighting {
   category: Category;
   kind: Kind | null;
   colour: string;
+  /** What is sure of it. */
   cut?: Cut;
   description: string;
   box: Box;
   /** A point well inside what shows of the piece itself, where its number can lie. */
   anchor?: Point;
-  /** Who said so, where it is not our own reading. Claude's word is evidence, and a shopper's is obeyed. */
-  statedBy?: Partial<Record<'kind' | 'colour' | 'box', Speaker>>;
+  /**
+   * Who said so, where it is not our own reading. Claude's word is evidence, and a shopper's is obeyed.
+   * An aspect of the cut that has a speaker and no value is one that they could not tell.
+   */
+  statedBy?: Partial<Record<'kind' | 'colour' | 'box' | Aspect, Speaker>>;
 }
 
 /** What to search one category with. An item that may belong to two categories has two. */
@@ -51,6 +55,8 @@ export interface PhotoView {
   detectAt(target: Target): Promise<Sighting | null>;
   /** For a box that the local detector did not draw. */
   anchorOf(sighting: Sighting): Promise<Point>;
+  /** What is sure of the cut, from the picture and from whoever stated it. It shares its pass with `probes`. */
+  cutOf(sighting: Sighting): Promise<Cut>;
   /** Takes a sighting from any detector. The first probe is in the sighting's own category. */
   probes(sighting: Sighting): Promise<Probe[]>;
 }
@@ -79,7 +85,18 @@ export interface ProductFacts {
   /** What the feed says, where it is that precise. */
   kind: Kind | null;
   /** What the product's own words say. */
-  cut?: Cut;
+  statedCut?: Cut;
+  /** Its picture is one of the demo's drawings. */
+  isDrawing?: boolean;
+}
+
+export interface EmbeddedProduct {
+  /** Of unit length. */
+  vector: Float32Array;
+  /** What is sure, from its words and its picture. */
+  cut: Cut;
+  /** What its picture alone says: `all` in any doubt. */
+  department: Department;
 }
 
 export interface Vision {
@@ -88,8 +105,8 @@ export interface Vision {
   lanes: number;
   /** Starts the passes that need no sighting, so that they overlap a remote detector's wait. */
   open(photo: Photo, signal: AbortSignal): PhotoView;
-  /** Returns a unit vector. Its passes wait while those of an open photo are queued. */
-  embedProduct(photo: Photo, facts: ProductFacts): Promise<Float32Array>;
+  /** Its passes wait while those of an open photo are queued. */
+  embedProduct(photo: Photo, facts: ProductFacts): Promise<EmbeddedProduct>;
   close(): Promise<void>;
 }
 

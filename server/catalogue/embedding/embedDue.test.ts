@@ -13,7 +13,11 @@ const { services, vision, run, embedded, publish, searchable } = await openTestC
 const { db, blobs } = services;
 const { version, dimensions } = vision.recipe;
 const storeOnly = { ...run, leavesVectors: true };
-const unit = (place) => Float32Array.from({ length: dimensions }, (_, index) => Number(index === place));
+const unit = (place) => ({
+  vector: Float32Array.from({ length: dimensions }, (_, index) => Number(index === place)),
+  cut: {},
+  department: 'all',
+});
 const workerWith = (embedProduct) => ({ ...run, vision: { ...vision, lanes: 1, embedProduct } });
 const work = () => embedDue({ ...run, vision });
 
@@ -100,4 +104,38 @@ test('a picture that is lost or damaged before it is embedded holds nothing up, 
   assert.deepEqual([await work(), await isStillReading(db, version)], [1, false]);
   await refreshShop(run, shop.id);
   assert.deepEqual([(await searchable()).length, embedded.length], [3, 3]);
+});
+
+test("a picture's department stands where the shop states none, and outlasts a refresh", async () => {
+  const rows = (price) => [
+    row('a', { price }),
+    row('b', { price, gender: 'female' }),
+    row('c', { price, gender: 'unisex' }),
+  ];
+  const departments = async () => {
+    const found = await db
+      .selectFrom('productVector')
+      .innerJoin('product', 'product.id', 'productId')
+      .select('productVector.department')
+      .orderBy('sku')
+      .execute();
+    return found.map(({ department }) => department);
+  };
+  const shop = publish(rows('10.00 USD'));
+  await addShop(storeOnly, shop);
+  await embedDue(workerWith(async () => ({ ...unit(0), department: 'men' })));
+  assert.deepEqual(await departments(), ['men', 'women', 'all']);
+  publish(rows('12.00 USD'));
+  await refreshShop(storeOnly, shop.id);
+  assert.deepEqual(await departments(), ['men', 'women', 'all']);
+});
+
+test('products that share a picture each keep the cut that their own words state', async () => {
+  const skirt = (id, title) => row(id, { title, product_type: 'Skirts', image_link: 'images/a.jpg' });
+  await addShop(run, publish([skirt('a', 'Mini skirt'), skirt('b', 'Maxi skirt')]));
+  const products = await db.selectFrom('product').select('cut').orderBy('sku').execute();
+  assert.deepEqual(
+    products.map(({ cut }) => cut.length),
+    ['mini', 'maxi'],
+  );
 });

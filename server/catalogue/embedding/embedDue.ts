@@ -1,8 +1,9 @@
 import { setTimeout as sleep } from 'node:timers/promises';
+import { sql } from 'kysely';
 import sharp from 'sharp';
 import type { Db } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
-import type { Vision } from '../../vision/types.ts';
+import type { EmbeddedProduct, Vision } from '../../vision/types.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import { readHalfvec } from '../search/Halfvec.ts';
 import { storeVectors } from '../search/storeVectors.ts';
@@ -26,15 +27,20 @@ interface Scope {
 
 const POLL_MS = 100;
 
-/** The vector of another product of the same kind and picture, so that the models never read a picture twice. */
-async function twinVector(db: Db, version: string, product: Claim): Promise<Float32Array | undefined> {
+/** What was made for another product of the same picture, kind and words, so that the models never read a picture twice. */
+async function twinOf(db: Db, version: string, product: Claim): Promise<EmbeddedProduct | undefined> {
   const twin = await db
     .selectFrom('product')
     .innerJoin('productVector', 'productId', 'product.id')
-    .select(({ fn }) => fn<Uint8Array>('halfvec_send', ['embedding']).as('bytes'))
+    .select(({ fn }) => [
+      fn<Uint8Array>('halfvec_send', ['embedding']).as('bytes'),
+      'product.cut',
+      'seenDepartment',
+    ])
     .where('imageKey', '=', product.imageKey)
     .where('productVector.category', '=', product.category)
     .where('product.kind', 'is not distinct from', product.kind)
+    .where(sql<boolean>`stated_cut = ${JSON.stringify(product.statedCut)}::jsonb`)
     .where('version', '=', version)
     // The vector of one that is due may be of its picture before.
     .where(({ not, exists, selectFrom }) =>
@@ -49,13 +55,13 @@ async function twinVector(db: Db, version: string, product: Claim): Promise<Floa
     )
     .limit(1)
     .executeTakeFirst();
-  return twin && readHalfvec(twin.bytes);
+  return twin && { vector: readHalfvec(twin.bytes), cut: twin.cut, department: twin.seenDepartment };
 }
 
 /** Null if the picture is lost. */
-async function vectorOf({ services, vision }: Embedding, product: Claim): Promise<Float32Array | null> {
+async function readProduct({ services, vision }: Embedding, product: Claim): Promise<EmbeddedProduct | null> {
   const { db, blobs } = services;
-  const twin = await twinVector(db, vision.recipe.version, product);
+  const twin = await twinOf(db, vision.recipe.version, product);
   if (twin) return twin;
   const key = productPictureBlob(product.imageKey);
   const jpeg = await blobs.get(key);
@@ -67,20 +73,26 @@ async function vectorOf({ services, vision }: Embedding, product: Claim): Promis
   // A damaged file goes, so that the next refresh finds it lost and fetches it again.
   if (!decoded) return blobs.remove(key).then(() => null);
   const { width, height } = decoded.info;
-  return vision.embedProduct({ jpeg, width, height }, { category: product.category, kind: product.kind });
+  const { category, kind, statedCut, isDrawing } = product;
+  return vision.embedProduct({ jpeg, width, height }, { category, kind, statedCut, isDrawing });
 }
 
 async function settle(
   { services, vision }: Embedding,
   claim: Claim,
-  vector: Float32Array | null,
+  embedded: EmbeddedProduct | null,
 ): Promise<void> {
   const { productId, turn } = claim;
   await services.db.transaction().execute(async (transaction) => {
     // An import locks the product before its place in the queue, so the other order could deadlock.
-    await transaction.selectFrom('product').select('id').where('id', '=', productId).forShare().execute();
+    await transaction
+      .selectFrom('product')
+      .select('id')
+      .where('id', '=', productId)
+      .forNoKeyUpdate()
+      .execute();
     const place = { productId, turn };
-    if (!vector) {
+    if (!embedded) {
       await transaction
         .updateTable('vectorDue')
         .set({ lost: true })
@@ -92,7 +104,14 @@ async function settle(
       .deleteFrom('vectorDue')
       .where(({ and }) => and(place))
       .executeTakeFirstOrThrow();
-    if (numDeletedRows) await storeVectors(transaction, vision.recipe, [{ productId, vector }]);
+    if (!numDeletedRows) return;
+    const { vector, cut, department } = embedded;
+    await transaction
+      .updateTable('product')
+      .set({ cut: JSON.stringify(cut), seenDepartment: department })
+      .where('id', '=', productId)
+      .execute();
+    await storeVectors(transaction, vision.recipe, [{ productId, vector }]);
   });
 }
 
@@ -113,18 +132,20 @@ export async function embedDue(
   const failed = new AbortController();
   const signal = AbortSignal.any([run.signal, failed.signal]);
   const inHand = new Set<Promise<void>>();
-  const beingMade = new Map<string, Promise<Float32Array | null>>();
+  const beingMade = new Map<string, Promise<EmbeddedProduct | null>>();
   let made = 0;
 
   async function embed(product: Claim): Promise<void> {
-    const subject = `${product.category} ${product.kind} ${product.imageKey}`;
-    if (!beingMade.has(subject)) beingMade.set(subject, vectorOf(run, product));
-    let vector = await beingMade.get(subject)!;
-    if (vector && product.isOutside)
-      vector = await behindShopsOwn(services.db, vision.recipe.version, product, vector);
-    await settle(run, product, vector);
+    const subject = JSON.stringify([product.category, product.kind, product.statedCut, product.imageKey]);
+    if (!beingMade.has(subject)) beingMade.set(subject, readProduct(run, product));
+    let embedded = await beingMade.get(subject)!;
+    if (embedded && product.isOutside) {
+      const vector = await behindShopsOwn(services.db, vision.recipe.version, product, embedded.vector);
+      embedded = { ...embedded, vector };
+    }
+    await settle(run, product, embedded);
     beingMade.delete(subject);
-    if (vector) made++;
+    if (embedded) made++;
   }
 
   try {

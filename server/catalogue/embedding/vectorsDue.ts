@@ -3,6 +3,7 @@
 import { sql, type Generated, type SelectQueryBuilder } from 'kysely';
 import type { Db, Tables } from '../../db/tables.ts';
 import type { ProductFacts, Recipe } from '../../vision/types.ts';
+import { DRAWINGS } from '../shops.ts';
 
 declare module '../../db/tables.ts' {
   interface Tables {
@@ -50,7 +51,7 @@ export async function queueProducts(
     where id = any(${ids}::uuid[]) and (id = any(${changed}::uuid[]) or ${LACKS_VECTOR})
     on conflict (product_id, version) do update
       set turn = default, lost = false, claimed_until = null, shop_id = excluded.shop_id, awaited = vector_due.awaited or excluded.awaited
-      where excluded.product_id = any(${changed}::uuid[]) or vector_due.shop_id is null
+      where excluded.product_id = any(${changed}::uuid[]) or (vector_due.shop_id is null and excluded.shop_id is not null)
   `.execute(db);
 }
 
@@ -130,6 +131,8 @@ export const claim = (db: Db, rows: DueRows, count: number): Promise<Claim[]> =>
       'imageKey',
       'category',
       'kind',
+      'statedCut',
+      sql<boolean>`product.shop_id is not distinct from ${DRAWINGS.id}`.as('isDrawing'),
       sql<boolean>`found_for is not null`.as('isOutside'),
     ])
     .execute();

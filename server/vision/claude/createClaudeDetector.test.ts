@@ -32,6 +32,7 @@ const detect = (options = {}, signal = new AbortController().signal, view = {}) 
     untilSpare: async () => {},
     detect: async () => [],
     anchorOf: async () => anchor,
+    cutOf: async ({ cut }) => cut,
     ...view,
   });
 const statedBy = { kind: 'claude', colour: 'claude', box: 'claude' };
@@ -39,7 +40,7 @@ const anchor = { x: 0.5, y: 0.4 };
 
 test('the photo is sent as it is, and pixel corners come back as fractions', async () => {
   assert.deepEqual(await detect(), [
-    { ...blazer, statedBy, anchor, box: { x: 0.25, y: 0.25, w: 0.5, h: 0.25 } },
+    { ...blazer, statedBy, anchor, cut: {}, box: { x: 0.25, y: 0.25, w: 0.5, h: 0.25 } },
   ]);
   assert.deepEqual(
     claude.requests.map(({ image, model }) => [image, model]),
@@ -59,6 +60,14 @@ test('our own guess is made only if cores come free before the reply', async (t)
   assert.equal(guess.mock.callCount(), 1);
 });
 
+test('the cut comes in the same call, less what is unknown or does not apply', async () => {
+  claude.reply = () => [{ ...blazer, kind: 'skirt', length: 'Maxi', sleeves: 'long', pattern: 'unknown' }];
+  const [skirt] = await detect();
+  assert.deepEqual(skirt.cut, { length: 'maxi' });
+  assert.deepEqual(skirt.statedBy, { ...statedBy, length: 'claude', pattern: 'claude' });
+  assert.equal(claude.requests.length, 1);
+});
+
 test('an untidy reply is mended', async () => {
   claude.reply = () => [
     {
@@ -73,7 +82,7 @@ test('an untidy reply is mended', async () => {
     { ...blazer, box: { x1: 1300, y1: 0, x2: 1400, y2: 90 } },
   ];
   const [first, second, ...rest] = await detect();
-  assert.deepEqual(first, { ...blazer, statedBy, anchor, box: { x: 0.5, y: 0, w: 0.5, h: 0.5 } });
+  assert.deepEqual(first, { ...blazer, statedBy, anchor, cut: {}, box: { x: 0.5, y: 0, w: 0.5, h: 0.5 } });
   assert.deepEqual([second.category, second.kind, rest], ['accessory', null, []]);
 
   claude.reply = () => Array(40).fill(blazer);

@@ -70,10 +70,11 @@ export function createClaudeDetector({
     onUsage?.(message.usage);
     if (message.stop_reason !== 'end_turn') throw new Error(`Claude stopped early: ${message.stop_reason}`);
     const text = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
-    const anchored = readOutfitReply(text, view.photo).map(async (sighting) => ({
+    const read = readOutfitReply(text, view.photo).map(async (sighting) => ({
       ...sighting,
       anchor: await view.anchorOf(sighting),
+      cut: await view.cutOf(sighting),
     }));
-    return Promise.all(anchored);
+    return Promise.all(read);
   };
 }

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { aspectsOf, CUTS } from '../../../core/cut.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND } from '../../../core/kinds.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
 import type { Photo, Sighting } from '../types.ts';
@@ -13,6 +14,9 @@ const askedItem = z.object({
   category: z.enum(CATEGORIES),
   kind: z.enum([...ALL_KINDS, 'other']),
   colour: z.string(),
+  length: z.enum([...CUTS.length, 'unknown']),
+  sleeves: z.enum([...CUTS.sleeves, 'unknown']),
+  pattern: z.enum([...CUTS.pattern, 'unknown']),
   description: z.string(),
   box: z.object({ x1: z.number(), y1: z.number(), x2: z.number(), y2: z.number() }),
 });
@@ -22,7 +26,13 @@ export const outfitSchema = z.object({ items: z.array(askedItem) });
 
 // Enum values can come back in another capitalisation.
 const lowerCase = z.string().toLowerCase();
-const givenItem = askedItem.extend({ category: lowerCase.pipe(z.enum(CATEGORIES)), kind: lowerCase });
+const givenItem = askedItem.extend({
+  category: lowerCase.pipe(z.enum(CATEGORIES)),
+  kind: lowerCase,
+  length: lowerCase.optional(),
+  sleeves: lowerCase.optional(),
+  pattern: lowerCase.optional(),
+});
 const replySchema = z.object({ items: z.array(givenItem) });
 export type ReplyItem = z.infer<typeof givenItem>;
 
@@ -41,18 +51,23 @@ function span(from: number, to: number, size: number): [start: number, length: n
 
 type Size = Pick<Photo, 'width' | 'height'>;
 
-function toSighting({ category, kind, colour, description, box }: ReplyItem, size: Size): Sighting {
+function toSighting(item: ReplyItem, size: Size): Sighting {
+  const { box } = item;
   const [x, w] = span(box.x1, box.x2, size.width);
   const [y, h] = span(box.y1, box.y2, size.height);
-  const knownKind = ALL_KINDS.find((known) => known === kind);
+  const kind = ALL_KINDS.find((known) => known === item.kind) ?? null;
+  // The kind decides, so that a blazer is outerwear here as it is in the catalogue.
+  const category = kind ? CATEGORY_OF_KIND[kind] : item.category;
+  const answered = aspectsOf({ category, kind }).filter((aspect) => item[aspect]);
+  const told = answered.filter((aspect) => CUTS[aspect].some((value) => value === item[aspect]));
   return {
-    // The kind decides, so that a blazer is outerwear here as it is in the catalogue.
-    category: knownKind ? CATEGORY_OF_KIND[knownKind] : category,
-    kind: knownKind ?? null,
-    colour: oneLine(colour, COLOUR_LENGTH).toLowerCase(),
-    description: oneLine(description, DESCRIPTION_LENGTH),
+    category,
+    kind,
+    colour: oneLine(item.colour, COLOUR_LENGTH).toLowerCase(),
+    cut: Object.fromEntries(told.map((aspect) => [aspect, item[aspect]])),
+    description: oneLine(item.description, DESCRIPTION_LENGTH),
     box: { x, y, w, h },
-    statedBy: { kind: 'claude', colour: 'claude', box: 'claude' },
+    statedBy: Object.fromEntries(['kind', 'colour', 'box', ...answered].map((field) => [field, 'claude'])),
   };
 }
 

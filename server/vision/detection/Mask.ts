@@ -9,6 +9,8 @@ export interface Mask {
   weights: Float32Array;
 }
 
+/** Straps and collars are thinner than a patch, so their odds stay under a half. */
+export const THIN_PART = 0.3;
 /** The two sides of an open coat, or two shoes, can differ this much in size. */
 const LESSER_PIECE = 0.1;
 

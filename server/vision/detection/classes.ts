@@ -1,4 +1,4 @@
-import { KINDS, type Kind } from '../../../core/kinds.ts';
+import { CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 
 /** What the head tells apart, in the order of training/classes.py. */
@@ -48,13 +48,15 @@ export const SLOTS: Slot[] = [
   { classes: ['bag'], kinds: KINDS.bag, isSmall: true },
   { classes: ['hat'], kinds: ['hat'], isSmall: true },
   { classes: ['glasses'], kinds: ['sunglasses'], isSmall: true },
-  { classes: ['scarf'], kinds: ['scarf'], isSmall: true },
+  { classes: ['scarf'], kinds: ['scarf', 'hijab'], isSmall: true },
   { classes: ['tie'], kinds: ['tie'], isSmall: true },
   { classes: ['belt'], kinds: ['belt'], isSmall: true },
   { classes: ['gloves'], kinds: ['gloves'], isSmall: true },
   { classes: ['necklace'], kinds: ['necklace'], isSmall: true },
   { classes: ['trinket'], kinds: ['watch', 'bracelet', 'earrings', 'ring'], isOnePiece: true, isSmall: true },
 ];
+
+export const categoryOf = ({ kinds }: Slot): Category => CATEGORY_OF_KIND[kinds[0]!];
 
 export const ITEM_CLASSES = SLOTS.flatMap((slot) => slot.classes);
 

@@ -1,10 +1,10 @@
 import type { Target } from '../../../core/api/pointing.ts';
 import type { Box } from '../../../core/api/scans.ts';
-import { areaOf, centreOf } from '../../../core/boxes.ts';
+import { areaOf, boxAround, centreOf } from '../../../core/boxes.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
 import type { Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
-import { classesOf, ITEM_CLASSES, type Slot } from './classes.ts';
+import { categoryOf, classesOf, ITEM_CLASSES, type Slot } from './classes.ts';
 import { locateGarment } from './garmentMask.ts';
 import { totalWeight } from './Mask.ts';
 import { itemAtPoint, itemInBox } from './pointedItem.ts';
@@ -32,6 +32,10 @@ const [HEADS_SAY, HEADS_DOUBT] = [0.008, 0.05];
 /** Of the close look. Nothing but an accessory or jewellery is as small. */
 const TINY = 0.008;
 const CARRIED: Kind[] = [...KINDS.shoes, 'sunglasses', 'hat'];
+/** The head has seen none of these, and takes one for a coat, a dress, or a blouse and a skirt. */
+const ROBES: Kind[] = ['sari', 'abaya', 'kaftan', 'kurta'];
+/** A garment is read again if a robe's prompts are within `doubt` of its own kind's, and is one from `proof` on. */
+const ROBE_COSINE = { doubt: 0.01, proof: 0.045 };
 
 function nearestKind(kinds: readonly Kind[], cosines: KindCosines): Kind {
   return kinds.reduce((best, kind) => (cosines[kind] > cosines[best] ? kind : best));
@@ -55,16 +59,33 @@ function kindIn({ kinds }: Slot, cosines: KindCosines): Kind {
 
 /** Proven items are those that need no shopper to point at them. */
 async function judgeWorn({ slot, box }: Candidate, judge: Judge): Promise<FoundItem & { isProven: boolean }> {
-  const cosines = await judge.item(CATEGORY_OF_KIND[slot.kinds[0]!], box);
+  const cosines = await judge.item(categoryOf(slot), box);
   const kind = kindIn(slot, cosines);
   const isProven = slot.isSmall ? cosines[kind] >= LEAST_SMALL_COSINE : showsClothing(cosines);
   return { category: CATEGORY_OF_KIND[kind], kind, box, isProven };
 }
 
+/** Reads the garments that look like a robe as one, and puts it in their place if it is one. */
+async function joinRobe(items: FoundItem[], judge: Judge): Promise<FoundItem[]> {
+  const parts: FoundItem[] = [];
+  for (const item of items) {
+    const { category, kind, box } = item;
+    if (!GARMENTS.includes(category) || (category === 'bottom' && kind !== 'skirt')) continue;
+    const cosines = await judge.item(category, box);
+    if (cosines[nearestKind(ROBES, cosines)] >= cosines[kind] - ROBE_COSINE.doubt) parts.push(item);
+  }
+  if (parts.length === 0) return items;
+  const box = parts.length > 1 ? boxAround(parts.map((part) => part.box)) : parts[0]!.box;
+  const cosines = await judge.item('dress', box);
+  const kind = nearestKind(ALL_KINDS, cosines);
+  if (!ROBES.includes(kind) || cosines[kind] < ROBE_COSINE.proof) return items;
+  return [{ category: CATEGORY_OF_KIND[kind], kind, box }, ...items.filter((item) => !parts.includes(item))];
+}
+
 /** The head has learnt a short dress from a long top, so among garments it has a say. It knows few other goods. */
 function loneKind(segmentation: Segmentation, cosines: KindCosines): Kind {
   const nearest = nearestKind(ALL_KINDS, cosines);
-  if (!GARMENTS.includes(CATEGORY_OF_KIND[nearest])) return nearest;
+  if (!GARMENTS.includes(CATEGORY_OF_KIND[nearest]) || ROBES.includes(nearest)) return nearest;
   const whole = totalWeight(maskOf(segmentation, ITEM_CLASSES)) + 1;
   const scored = GARMENTS.map((category) => {
     const kind = nameItem(category, cosines);
@@ -93,7 +114,8 @@ export async function findItems(
   const worn = await Promise.all(judged);
   if (!worn.some(({ isProven }) => isProven)) return findLone(segmentation, judge);
   // One piece shows that this is someone dressed. A plain top, dim or seen from behind, is like no prompt.
-  return worn.filter(({ category, isProven }) => isProven || GARMENTS.includes(category));
+  const kept = worn.filter(({ category, isProven }) => isProven || GARMENTS.includes(category));
+  return joinRobe(kept, judge);
 }
 
 /** The head misses much jewellery, and whatever is unlike its training photos, so SigLIP names what a box holds. */
@@ -126,5 +148,8 @@ export async function findPointed(
   const item = await judgeWorn(pointed, judge);
   // The head may take a necklace for a bag's strap. A box lets SigLIP say otherwise.
   const isDoubted = 'box' in target && pointed.slot.isSmall && !item.isProven;
-  return (isDoubted && (await findOverlooked(segmentation, target.box, judge))) || item;
+  return (
+    (isDoubted && (await findOverlooked(segmentation, target.box, judge))) ||
+    (await joinRobe([item], judge))[0]
+  );
 }

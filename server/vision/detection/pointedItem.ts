@@ -1,17 +1,17 @@
 import type { Box, Point } from '../../../core/api/scans.ts';
-import { holds, overlapOf } from '../../../core/boxes.ts';
-import { ITEM_CLASSES, SLOTS } from './classes.ts';
-import { boxAround, cellsNear, islandsOf, mainCells, weightIn, within } from './Mask.ts';
+import { holds, isSamePiece, overlapOf } from '../../../core/boxes.ts';
+import { categoryOf, ITEM_CLASSES, SLOTS } from './classes.ts';
+import { boxAround, cellsNear, islandsOf, mainCells, THIN_PART, weightIn, within } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 import { settleOutfit } from './settleOutfit.ts';
-import { THIN_PART, type Candidate } from './wornItems.ts';
+import type { Candidate } from './wornItems.ts';
 
 /** How far a finger may miss, in cells. */
 const REACH = 2;
 /** The shopper says that something is there, so the head need not be sure. */
 const LEAST_ODDS = 0.2;
-/** A dragged box is taken for an item's own box from the first overlap, and for its category from the second. */
-const [SAME_BOX, SAME_ITEM] = [0.6, 0.3];
+/** A dragged box is on an item if it holds this share of it, and that part fills this share of the box. */
+const LEAST_PART = 0.3;
 
 /** What is worn under a finger. */
 export function itemAtPoint(segmentation: Segmentation, point: Point): Candidate | undefined {
@@ -28,7 +28,7 @@ export function itemAtPoint(segmentation: Segmentation, point: Point): Candidate
   return { slot, box: boxAround(isMain ? main : touched, mask) };
 }
 
-/** What is worn in a dragged box. The box stays as it was drawn unless it nearly is the item's own. */
+/** What is worn in a dragged box. The box stays as it was drawn unless it goes round the whole item. */
 export function itemInBox(segmentation: Segmentation, box: Box): Candidate | undefined {
   const settled = settleOutfit(segmentation);
   const fits = SLOTS.flatMap((slot) => {
@@ -38,8 +38,10 @@ export function itemInBox(segmentation: Segmentation, box: Box): Candidate | und
     const own = boxAround(mainCells(mask, THIN_PART), mask);
     const [whole, part] = [overlapOf(own, box), overlapOf(boxAround(inside, mask), box)];
     // A box on a necklace is full of the top behind it, but the top reaches far beyond the box.
-    const isPart = weightIn(mask, box) >= SAME_ITEM * weightIn(mask, own) && part >= SAME_ITEM;
-    return isPart ? [{ slot, box: whole >= SAME_BOX ? own : box, fit: whole + part }] : [];
+    const isPart = weightIn(mask, box) >= LEAST_PART * weightIn(mask, own) && part >= LEAST_PART;
+    const category = categoryOf(slot);
+    const isWhole = isSamePiece({ box, category }, { box: own, category });
+    return isPart ? [{ slot, box: isWhole ? own : box, fit: whole + part }] : [];
   });
   return fits.sort((a, b) => b.fit - a.fit)[0];
 }

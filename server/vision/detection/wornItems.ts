@@ -1,7 +1,7 @@
 import type { Box } from '../../../core/api/scans.ts';
 import { SLOTS, type Slot } from './classes.ts';
 import { GARMENTS, reweighed, settleOutfit } from './settleOutfit.ts';
-import { boxAround, islandsOf, mainCells } from './Mask.ts';
+import { boxAround, islandsOf, mainCells, THIN_PART } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
 export interface Candidate {
@@ -9,8 +9,6 @@ export interface Candidate {
   box: Box;
 }
 
-/** Straps and collars are thinner than a patch, so their odds stay under a half. */
-export const THIN_PART = 0.3;
 /** The mean odds of an item's cells, and how many it has of a close look's 6,400. */
 const PROOF = {
   garment: { confidence: 0.72, cells: 12 },

@@ -6,7 +6,7 @@ import type { KindCosines } from './kindCosines.ts';
 const RIVALS: Partial<Record<Category, Kind[]>> = {
   top: ['cardigan', 'jacket', 'blazer', 'dress'],
   outerwear: ['sweater', 'sweatshirt', 'hoodie', 'shirt', 'blouse', 'tank top'],
-  dress: ['coat', 'cardigan', 'blouse', 't-shirt', 'sweater', 'shirt'],
+  dress: ['coat', 'cardigan', 'blouse', 't-shirt', 'sweater', 'shirt', 'kurta'],
 };
 /** From behind, a jacket shows no zip. At twice this, three times as many items are searched in two categories. */
 const DOUBT = 0.02;

@@ -1,0 +1,71 @@
+// The cut's share in a likeness, on embeddings that are made of the prompts themselves.
+import assert from 'node:assert/strict';
+import { readFileSync } from 'node:fs';
+import { test } from 'node:test';
+import * as fc from 'fast-check';
+import { CUTS } from '../../../core/cut.ts';
+import { CATEGORIES } from '../../../core/taxonomy.ts';
+import { fittedPath } from '../fittedPath.ts';
+import { Weights } from '../graphs/Weights.ts';
+import { Likeness, sureCut } from './Likeness.ts';
+import { dot, unit } from './vectors.ts';
+
+const likeness = new Likeness();
+const prompts = new Weights(readFileSync(fittedPath('cuts.safetensors')));
+const skirt = { category: 'bottom', kind: 'skirt' };
+const seenAs = (phrase, inView) => ({
+  embedding: unit(prompts.get(`bottom: ${phrase} #`).data),
+  framing: 'whole',
+  colours: [[40, 50, 30]],
+  inView,
+});
+
+/** How an item scores one picture, as the words of three shops describe it. */
+const scores = (traits, item) =>
+  CUTS.length.map((length) =>
+    dot(
+      likeness.itemVector(traits, { ...skirt, ...item }),
+      likeness.product(seenAs('plain', { hidden: ['length'] }), { ...skirt, statedCut: { length } }).vector,
+    ),
+  );
+
+test('a maxi skirt prefers a maxi, then a midi, then a mini', () => {
+  const [mini, midi, maxi] = scores(seenAs('maxi'));
+  assert.ok(maxi > midi + 0.03 && midi > mini + 0.03);
+});
+
+test('what is hidden, or what Claude cannot tell, is unknown and costs nothing', () => {
+  const [, , best] = scores(seenAs('maxi'));
+  for (const [traits, item] of [
+    [seenAs('maxi', { hidden: ['length'] }), {}],
+    [seenAs('maxi'), { statedBy: { length: 'claude' } }],
+  ]) {
+    assert.equal(sureCut(traits, { ...skirt, ...item }).length, undefined);
+    assert.ok(scores(traits, item).every((score) => Math.abs(score - best) < 1e-3));
+  }
+});
+
+test("Claude's word is sure unless the picture speaks against it, and a shopper's is obeyed", () => {
+  const mini = (speaker) => ({ ...skirt, cut: { length: 'mini' }, statedBy: { length: speaker } });
+  assert.equal(sureCut(seenAs('maxi', { hidden: ['length'] }), mini('claude')).length, 'mini');
+  assert.equal(sureCut(seenAs('maxi'), mini('claude')).length, undefined);
+  assert.equal(sureCut(seenAs('maxi'), mini('shopper')).length, 'mini');
+  const [asked, ...others] = scores(seenAs('maxi'), mini('shopper'));
+  assert.ok(asked > Math.max(...others) + 0.3);
+});
+
+test("a hem's height on a standing person decides where the picture does not", () => {
+  const lengthAt = (hem) => sureCut(seenAs('plain', { hidden: [], hem }), skirt).length;
+  assert.deepEqual([0.5, 1.05].map(lengthAt), ['mini', 'maxi']);
+});
+
+test("a product's vector has unit length, whatever is seen and stated", () => {
+  const statedCut = fc.record(
+    Object.fromEntries(Object.entries(CUTS).map(([aspect, values]) => [aspect, fc.constantFrom(...values)])),
+    { requiredKeys: [] },
+  );
+  const facts = fc.record({ category: fc.constantFrom(...CATEGORIES), statedCut, isDrawing: fc.boolean() });
+  const isUnit = (phrase, product) =>
+    Math.abs(Math.hypot(...likeness.product(seenAs(phrase), { ...product, kind: null }).vector) - 1) < 1e-4;
+  fc.assert(fc.property(fc.constantFrom('mini', 'plain', 'striped'), facts, isUnit), { seed: 3 });
+});
