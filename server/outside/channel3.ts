@@ -19,6 +19,7 @@ export interface Question extends Pick<Shopper, 'budget' | 'department'> {
 /** A product at one retailer, as a feed would list it. Its `id` is the service's, and the same at every retailer. */
 export interface OutsideRow extends Fields {
   id: string;
+  group: string;
   retailer: string;
 }
 
@@ -77,6 +78,12 @@ const productSchema = z.object({
     .nullish(),
   gender: z.string().nullish(),
   age: z.string().nullish(),
+  variants: z
+    .object({
+      options: z.array(z.object({ values: z.array(z.object({ product_id: z.string().nullish() })) })),
+    })
+    .nullish()
+    .catch(null),
   offers: z.array(offerSchema.nullable().catch(null)).nullish(),
 });
 
@@ -108,10 +115,15 @@ function rowsOf({
   category,
   gender,
   age,
+  variants,
   offers,
 }: z.infer<typeof productSchema>): OutsideRow[] {
+  // Each colour is a product of its own, which names the others.
+  const family =
+    variants?.options.flatMap(({ values }) => values.flatMap((value) => value.product_id || [])) ?? [];
   const product = {
     id,
+    group: [id, ...family].sort()[0]!,
     title,
     brand: brands?.[0]?.name,
     image: (images?.find((image) => image.is_main_image) ?? images?.[0])?.url,

@@ -33,7 +33,7 @@ export const readOffers = (rows: OutsideRow[], country: string): OutsideOffer[] 
     const offer = readOffer(fields, NO_FEED);
     if (offer instanceof Skip || offer.doubt === 'unnamed') return [];
     const id = uuid(`${country} ${retailer} ${offer.secondHand} ${fields.id}`, NAMESPACE);
-    return { ...offer, id, sku: fields.id, group: fields.id, retailer, country };
+    return { ...offer, id, sku: fields.id, group: fields.group, retailer, country };
   });
 
 /** The cheapest of a product's offers that answers the question. If none does, search's own filters keep it out. */

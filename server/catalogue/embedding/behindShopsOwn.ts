@@ -3,8 +3,11 @@ import type { Db } from '../../db/tables.ts';
 import { Halfvec, readHalfvec } from '../search/Halfvec.ts';
 import type { Claim } from './vectorsDue.ts';
 
-/** The likeness of two copies of one picture that differ only in size and compression. */
-const SAME_PICTURE = 0.98;
+/** Resizing and compressing a picture takes its likeness to itself down to about this. Two black T-shirts come just under. */
+const SAME_PICTURE = 0.95;
+/** Enough where one title holds the other. */
+const SAME_NAME = 0.85;
+const COMPARED = 5;
 const JUST_BEHIND = 0.995;
 
 /**
@@ -18,15 +21,18 @@ export async function behindShopsOwn(
   { productId, category }: Claim,
   vector: Float32Array,
 ): Promise<Float32Array> {
-  const { rows } = await sql<{ groupId: string; distance: number; bytes: Uint8Array }>`
-    select group_id, distance, halfvec_send(embedding) as bytes from (
-      select group_id, embedding, embedding::halfvec(${sql.lit(vector.length)}) <#> ${new Halfvec(vector)}::halfvec as distance
+  const { rows } = await sql<{ groupId: string; bytes: Uint8Array }>`
+    select own.group_id, halfvec_send(embedding) as bytes from (
+      select product_id, embedding, embedding::halfvec(${sql.lit(vector.length)}) <#> ${new Halfvec(vector)}::halfvec as distance
       from product_vector
       where version = ${version} and category = ${category} and available and found_for is null
-      order by distance limit 1
-    ) closest`.execute(db);
+      order by distance limit ${COMPARED}
+    ) closest join product own on own.id = product_id join product found on found.id = ${productId}
+    where -distance >= ${SAME_PICTURE} or -distance >= ${SAME_NAME}
+      and strpos(lower(found.title), lower(own.title)) + strpos(lower(own.title), lower(found.title)) > 0
+    order by distance limit 1`.execute(db);
   const [own] = rows;
-  if (!own || -own.distance < SAME_PICTURE) return vector;
+  if (!own) return vector;
   await db.updateTable('product').set({ groupId: own.groupId }).where('id', '=', productId).execute();
   return readHalfvec(own.bytes).map((value) => value * JUST_BEHIND);
 }

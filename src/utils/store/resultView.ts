@@ -51,6 +51,7 @@ function whyEmpty(itemId: string, reply: Reply, terms: ResultTerms): Cause | nul
   const { matches, nearestPrice, emptiedBy, moreShops } = reply.items.find(({ id }) => id === itemId)!;
   const holds = (term: keyof ResultTerms): boolean => !reply.terms || isEqual(reply.terms[term], terms[term]);
   if (reply.status !== 'done' || matches.length > 0 || !holds('filters') || !holds('hidden')) return null;
+  if (moreShops === 'searching') return 'more_shops';
   if (nearestPrice) return reply.terms && holds('budget') && holds('ratesDate') ? 'out_of_budget' : null;
   if (reply.stillReading) return 'still_reading';
   if (emptiedBy) return 'filtered';
