@@ -85,9 +85,8 @@ test('a real shop, which may refuse frames, opens in a new tab', async ({ shoppe
   const productUrl = `${postSite.url}/p/beach`;
   await shopper.signIn();
   await page.route(/\/scans\/[\w-]+(\?|$)/, async (route) => {
-    const json = await (await route.fetch()).json();
-    for (const item of json.items)
-      for (const match of [...item.matches, ...(item.options ?? [])]) match.productUrl = productUrl;
+    const reply = await (await route.fetch()).text();
+    const json = JSON.parse(reply, (key, value) => (key === 'productUrl' ? productUrl : value));
     await route.fulfill({ json });
   });
   await shopper.scan();

@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TouchableRipple } from 'react-native-paper';
 import { priceOfLook } from '../../../core/look';
 import { useNoticesAbove } from '../../components/Notices';
 import { Overlay } from '../../components/Overlay';
@@ -74,10 +75,9 @@ function Mode({
 }): ReactElement {
   const styles = useStyles();
   return (
-    // Phones read out the state, and a browser the attribute.
-    <Tappable
+    <TouchableRipple
+      accessibilityRole="button"
       accessibilityState={{ selected: chosen }}
-      {...{ 'aria-pressed': chosen }}
       onPress={onPress}
       style={styles.mode}
     >
@@ -91,7 +91,7 @@ function Mode({
           {label}
         </Type>
       </View>
-    </Tappable>
+    </TouchableRipple>
   );
 }
 
