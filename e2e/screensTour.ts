@@ -151,7 +151,7 @@ export const TOURS: Record<string, Tour> = {
     await page.route(/\/products\/[\w-]+$/, (route) => route.fulfill({ json: { available: false } }));
     await step('Not for me', 'This product may no longer be available', 'compare, hidden and gone');
     await page.context().setOffline(true);
-    await step('Undo', /^No connection\./, 'compare, offline');
+    await step('Undo', /as last seen/, 'compare, offline');
     await page.context().setOffline(false);
     await shopper.button('Close').click();
 
@@ -171,14 +171,14 @@ export const TOURS: Record<string, Tour> = {
   async 'whole look'(shopper, see) {
     const { page } = shopper;
     const step = stepper(shopper, see);
-    const strip = /^\S+ of \$/;
+    const strip = /See your look$/;
     await shopper.signIn();
     await shopper.scan('looks/lighthouse.jpg');
     await step('Set sizes', 'Your sizes', 'sizes sheet');
     await shopper.button(/^Outerwear/).click();
     await step('M', 'S/M/L', 'sizes sheet, open');
     await step('Save', /^(Size M|Check size)/, 'result, with a size');
-    await step('Whole look', / picked$/, 'whole look');
+    await step('Whole look', / in total$/, 'whole look');
     await step(strip, 'Save as a collection', 'your look');
     await shopper.text(/may earn a commission/).scrollIntoViewIfNeeded();
     await see('your look, lower half');

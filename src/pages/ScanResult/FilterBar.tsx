@@ -8,7 +8,7 @@ import { Overlay } from '../../components/Overlay';
 import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { roundUp } from '../../utils/format/budgetStops';
-import { formatLookPrice, overText } from '../../utils/format/look';
+import { formatLookPrice } from '../../utils/format/look';
 import { formatAmount, formatBudget } from '../../utils/format/money';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { space, TOUCH, typeScale } from '../../utils/theme/scales';
@@ -49,7 +49,10 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
       ) : (
         <View style={styles.row}>
           <View style={styles.amount}>
-            <Amount amount={formatBudget(budget)} note="per item" />
+            <Amount amount={formatBudget(budget)} />
+            <Type variant="fine" tone="quiet" maxFontSizeMultiplier={MOST_GROWTH}>
+              per item
+            </Type>
           </View>
           <BudgetSlider
             key={saved.currency}
@@ -99,17 +102,17 @@ function TotalRow({ limit, result }: { limit: number; result: ScanResult }): Rea
   const styles = useStyles();
   const [typing, setTyping] = useState(false);
   const { saved, items, look, setLimit } = result;
-  const amount = formatAmount(limit, saved.currency);
-  const note = look.picks.length > 0 ? `${formatLookPrice(priceOfLook(look))} picked` : 'in total';
+  const over = look.total > limit;
+  const price = formatLookPrice({ ...priceOfLook(look), amount: over ? look.total - limit : look.total });
   return (
     <View style={styles.row}>
-      <Tappable
-        aria-label={`${amount} in total`}
-        accessibilityHint="Type another total"
-        onPress={() => setTyping(true)}
-        style={styles.amount}
-      >
-        <Amount amount={amount} note={note} over={Boolean(overText(look))} editable />
+      <Tappable accessibilityHint="Type another total" onPress={() => setTyping(true)} style={styles.amount}>
+        <Type variant="fine" tone={over ? 'error' : 'quiet'} maxFontSizeMultiplier={MOST_GROWTH}>
+          {`${price} ${over ? 'over' : 'of'}`}
+        </Type>
+        <Type variant="fine" tone="quiet" maxFontSizeMultiplier={MOST_GROWTH}>
+          <Amount amount={formatAmount(limit, saved.currency)} editable /> in total
+        </Type>
       </Tappable>
       <BudgetSlider
         label="Total for the look"
@@ -131,31 +134,19 @@ function TotalRow({ limit, result }: { limit: number; result: ScanResult }): Rea
   );
 }
 
-interface AmountProps {
-  amount: string;
-  note: string;
-  over?: boolean;
-  editable?: boolean;
-}
-
-function Amount({ amount, note, over, editable }: AmountProps): ReactElement {
+function Amount({ amount, editable }: { amount: string; editable?: boolean }): ReactElement {
   const styles = useStyles();
   // A number must not break in two.
   const isLong = amount.split(' ').some((word) => word.length > LONGEST_AT_FULL_SIZE);
   return (
-    <>
-      <Type
-        testID="budget"
-        variant="strong"
-        maxFontSizeMultiplier={isLong ? 1 : MOST_GROWTH}
-        style={[editable && styles.editable, isLong && styles.long]}
-      >
-        {amount}
-      </Type>
-      <Type variant="fine" tone={over ? 'error' : 'quiet'} maxFontSizeMultiplier={MOST_GROWTH}>
-        {note}
-      </Type>
-    </>
+    <Type
+      testID="budget"
+      variant="strong"
+      maxFontSizeMultiplier={isLong ? 1 : MOST_GROWTH}
+      style={[editable && styles.editable, isLong && styles.long]}
+    >
+      {amount}
+    </Type>
   );
 }
 

@@ -79,6 +79,7 @@ export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
         <>
           {(pick || result.skips.includes(item.id)) && pickRow}
           <NoMatches item={item} result={result} />
+          {item.empty !== 'more_shops' && !result.preview && <Unsearched item={item} result={result} />}
         </>
       ) : (
         <>

@@ -71,7 +71,7 @@ test('a fixed pick that is dismissed is not called unavailable, and Undo fixes i
 test('what does not fit is named with its least total, and the look is shared and saved', async () => {
   const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
   const server = await openWholeLook('50');
-  await tap(/^\$\d+ of \$50/);
+  await tap(/See your look$/);
   expect(screen.getByTestId('look-left-out')).toHaveTextContent(/Navy jeansFits a total of \$64/);
   await tap('Raise to $64: navy jeans');
   expect(screen.getAllByTestId('look-pick')).toHaveLength(2);

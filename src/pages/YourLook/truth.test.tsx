@@ -15,7 +15,7 @@ async function openLook(profile = {}, choose?) {
   scan.choices = { ...NO_CHOICES, total: TOTAL, ...choose?.(scan) };
   await happen(phone.foreground);
   await tap(/^Navy shirt/);
-  await tap(/\$\d+ of \$500/);
+  await tap(/See your look$/);
   return server;
 }
 

@@ -73,7 +73,7 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
   }
 
   async function findMore(): Promise<void> {
-    if (!online) return tell({ message: 'More like this needs a connection.' });
+    if (!online) return tell({ message: 'More like this needs a connection' });
     const found = await search.run({ scanId, itemId: item.id, productId: product.id });
     if (onShow.current !== product.id) return;
     if (!found.ok) return tell({ message: found.failure.message });
@@ -108,11 +108,6 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
     }
   }
 
-  function backToMatches(): void {
-    showMatches();
-    setOutcome(undefined);
-  }
-
   return (
     <Sheet
       title={item.name}
@@ -129,22 +124,21 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
         />
       }
     >
-      {/* The sheet grows upwards, so notes at its top move nothing under the finger. */}
-      {(outcome || like || !available || !online) && (
-        <View style={styles.notes}>
-          {!online && <Note text="No connection. Prices are as last seen." />}
-          {like && (
-            <Note text={`More like ${truncate(like.title, { length: 32, omission: '…' })}`}>
-              <TextLink strong label="Back to matches" onPress={backToMatches} />
-            </Note>
-          )}
-          {outcome && (
-            <Note text={outcome.message}>
-              {outcome.undo && <TextLink strong label="Undo" onPress={outcome.undo} />}
-            </Note>
-          )}
-          {!available && <Note text="This product may no longer be available" />}
+      {/* The sheet grows upwards, so a note at its top moves nothing under the finger. */}
+      {outcome ? (
+        <View style={styles.note}>
+          <Note text={outcome.message}>
+            {outcome.undo && <TextLink strong label="Undo" onPress={outcome.undo} />}
+          </Note>
         </View>
+      ) : (
+        like && (
+          <View style={styles.note}>
+            <Note text={`Like ${truncate(like.title, { length: 28, omission: '…' })}`}>
+              <TextLink strong label="Back to matches" onPress={showMatches} />
+            </Note>
+          </View>
+        )
       )}
       <SideBySide
         uri={uri}
@@ -158,6 +152,7 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
       <ComparedWords
         product={product}
         available={available}
+        online={online}
         cut={item.cut ?? {}}
         position={position}
         count={products.length}
@@ -167,4 +162,4 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
   );
 }
 
-const styles = StyleSheet.create({ notes: { marginTop: -space.s, marginBottom: -space.l } });
+const styles = StyleSheet.create({ note: { marginTop: -space.s, marginBottom: -space.l } });

@@ -13,6 +13,7 @@ import { usePalette } from '../../../utils/theme/themedStyles';
 interface Props {
   product: Match;
   available: boolean;
+  online: boolean;
   /** The item's. */
   cut: Cut;
   position: number;
@@ -66,7 +67,15 @@ function CutLine({
 }
 
 /** What a shopper weighs: the price, the size, and where the cut surely agrees with the piece or differs. */
-export function ComparedWords({ product, available, cut, position, count, onStep }: Props): ReactElement {
+export function ComparedWords({
+  product,
+  available,
+  online,
+  cut,
+  position,
+  count,
+  onStep,
+}: Props): ReactElement {
   const { title, retailer, score, cut: own = {} } = product;
   const facts = factsText(product);
   const same = ASPECTS.flatMap((aspect) => {
@@ -116,11 +125,21 @@ export function ComparedWords({ product, available, cut, position, count, onStep
         <Type testID="product-title" variant="small" numberOfLines={2} style={styles.title}>
           {title}
         </Type>
+        {!available && (
+          <Type variant="small" tone="error">
+            This product may no longer be available
+          </Type>
+        )}
         <Type variant="small" tone="quiet">
           {[facts, retailer, scoreText(score)].filter(Boolean).join(' · ')}
         </Type>
         <CutLine icon="not-equal-variant" lead="Differs" words={differences} />
         <CutLine icon="check" lead="Same" words={same} />
+        {!online && (
+          <Type variant="fine" tone="quiet">
+            No connection, so the price is as last seen.
+          </Type>
+        )}
       </View>
     </View>
   );
