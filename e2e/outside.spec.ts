@@ -41,12 +41,20 @@ test('with no shop at all a shopper finds the very dress, saves it, and opens it
   await shopper.button(`Save ${DRESS}`).first().click();
   await expect.poll(async () => (await shopper.api('GET', '/favourites')).items).toHaveLength(1);
 
+  const asked = day.service.searches.length;
+  const slider = (await page.getByRole('slider').boundingBox())!;
+  await page.mouse.move(slider.x + slider.width / 2, slider.y + slider.height / 2);
+  await page.mouse.down();
+  await page.mouse.move(slider.x, slider.y + slider.height / 2, { steps: 10 });
+  await page.mouse.up();
+  await expect(shopper.button('Search more shops')).toBeVisible();
+  expect(day.service.searches).toHaveLength(asked);
+
   await page.goto('about:blank');
   await demo.stop();
   await day.passSixHours();
   await startDemo();
   expect((await shopper.api('GET', '/favourites')).items).toMatchObject([{ unchecked: true }]);
-  const searches = day.service.searches.length;
   await shopper.restart();
   await shopper.tab('Saved').click();
   await expect(shopper.all('product-title')).toHaveText([DRESS]);
@@ -56,5 +64,5 @@ test('with no shop at all a shopper finds the very dress, saves it, and opens it
     shopper.button('Open the shop').click(),
   ]);
   await expect(shop.getByText('This is a sample product')).toBeVisible();
-  expect(day.service.searches).toHaveLength(searches);
+  expect(day.service.searches).toHaveLength(asked);
 });
