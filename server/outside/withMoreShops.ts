@@ -173,14 +173,13 @@ async function withTrackedLinks(
   );
 }
 
-/** For a command: reads a scan, does the asking and the embedding itself, and reads it again when all has come. */
+/** For a command that has the key: reads a scan, does the asking and the embedding itself, and reads it again when all has come. */
 export async function afterMoreShops(
   run: OutsideRun & { services: Pick<Services, 'publicUrl'> },
   terms: Terms,
   read: () => Promise<Scan>,
 ): Promise<Scan> {
   const { services, vision } = run;
-  if (!services.settings.CHANNEL3_API_KEY) return read();
   await adoptRecipe(services.db, vision.recipe, services.now());
   const first = await read();
   const searches = await searchesFor(services, first, terms);

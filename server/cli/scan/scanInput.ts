@@ -10,7 +10,6 @@ import type { Rates } from '../../../core/money.ts';
 import { findLink } from '../../../core/sharedText.ts';
 import type { Shopper } from '../../catalogue/search/types.ts';
 import { messageOf, Refusal } from '../../errors.ts';
-import { afterMoreShops } from '../../outside/withMoreShops.ts';
 import type { CommandServices } from '../../services.ts';
 import { normalisePhoto } from '../../vision/normalisePhoto.ts';
 import type { Detector, Photo, Vision } from '../../vision/types.ts';
@@ -116,6 +115,8 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
       ...found,
       ...(await shopLook(services, searchable, shopping)),
     });
+    if (!services.settings.CHANNEL3_API_KEY) return { scan: await read(), reason: null };
+    const { afterMoreShops } = await import('../../outside/withMoreShops.ts');
     return { scan: await afterMoreShops({ services, vision, signal }, shopper, read), reason: null };
   } catch (error) {
     signal.throwIfAborted();
