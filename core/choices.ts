@@ -63,7 +63,7 @@ export const filtersOf = ({
   newOnly,
 });
 
-/** Makes each choice in `change`, whatever its date, and leaves the others as they are. */
+/** Makes each choice in `change`, whatever its date. The others stay, but a product that is picked again leaves its earlier item. */
 export function applyChange(choices: Choices, { items = {}, ...rest }: ChoiceChange): Choices {
   const picks = choices.picks.filter(({ itemId }) => !items[itemId]);
   const skips = choices.skips.filter((itemId) => !items[itemId]);
@@ -71,5 +71,7 @@ export function applyChange(choices: Choices, { items = {}, ...rest }: ChoiceCha
     if (choice === 'skip') skips.push(itemId);
     else if (choice !== 'best') picks.push({ itemId, ...choice });
   }
-  return { ...choices, ...rest, picks: picks.slice(-MAX_CHOSEN), skips: skips.slice(-MAX_CHOSEN) };
+  const productIds = picks.map(({ productId }) => productId);
+  const once = picks.filter(({ productId }, at) => productIds.lastIndexOf(productId) === at);
+  return { ...choices, ...rest, picks: once.slice(-MAX_CHOSEN), skips: skips.slice(-MAX_CHOSEN) };
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import * as fc from 'fast-check';
+import { applyChange, NO_CHOICES } from './choices.ts';
 import { frontier, nameOfLook, planLooks } from './look.ts';
 import { displayPrice, toMajor, toMinor } from './money.ts';
 import { CATEGORIES } from './taxonomy.ts';
@@ -165,6 +166,23 @@ test('of two items that want one product, the one that loses less takes another'
       { reason: 'no_match', taken: true },
     ]);
   }
+});
+
+test('a product that is fixed for two items is bought once', () => {
+  const [both, other] = [product('both', 20, 0.9), product('other', 30, 0.6)];
+  const pieces = ['a', 'b'].map((itemId) => ({
+    itemId,
+    category: 'top',
+    candidates: [both, other],
+    fixed: both,
+  }));
+  assert.deepEqual(idsOf(planLooks(pieces, 'USD')(100)), ['both', 'other']);
+});
+
+test('picking a product for a second item takes it from the first', () => {
+  const pick = { productId: 'both', title: 'Top' };
+  const moved = applyChange(applyChange(NO_CHOICES, { items: { a: pick } }), { items: { b: pick } });
+  assert.deepEqual(moved.picks, [{ itemId: 'b', ...pick }]);
 });
 
 test('the look counts the sizes to check, and names the band where it keeps a piece out', () => {

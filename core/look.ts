@@ -96,16 +96,20 @@ const worthOf = (category: Category, { score }: Candidate): number =>
 
 /** Without a limit nothing counts as a cost. That leaves one set at each step, which is quick enough for a moving slider. */
 function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boolean): OptionSet<Priced<T>>[] {
-  const fixedIds = new Set(pieces.map(({ fixed, skipped }) => !skipped && fixed?.id));
-  const free = pieces.map(({ candidates, fixed, skipped }) =>
-    fixed || skipped ? [] : candidates.filter((one) => !fixedIds.has(one.id) && !isLoose(one)),
+  const fixedIds = pieces.map(({ fixed, skipped }) => !skipped && fixed?.id);
+  // A product that is fixed for two items stays with the first.
+  const kept = pieces.map(({ fixed }, place) =>
+    fixed && fixedIds.indexOf(fixed.id) === place ? fixed : undefined,
+  );
+  const free = pieces.map(({ candidates, skipped }, place) =>
+    kept[place] || skipped ? [] : candidates.filter((one) => !fixedIds.includes(one.id) && !isLoose(one)),
   );
   const groups = rivalGroups(free.map((candidates) => candidates.map(({ id }) => id)));
 
-  const slots = pieces.map(({ category, fixed, skipped }, place) => {
+  const slots = pieces.map(({ category }, place) => {
     const rivals = groups.find((group) => group.includes(place))!.length - 1;
-    const isRequired = fixed !== undefined && !skipped;
-    const matches = isRequired
+    const fixed = kept[place];
+    const matches = fixed
       ? [fixed]
       : thinned(frontier(free[place]!, rivals), optionsEach(pieces.length), rivals);
     const options = matches.map((match) => ({
@@ -114,7 +118,7 @@ function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boole
       cost: hasLimit ? minorOf(match) : 0,
       worth: worthOf(category, match),
     }));
-    return { options, isRequired };
+    return { options, isRequired: fixed !== undefined };
   });
   return bestSets(slots, groups);
 }
