@@ -1,5 +1,5 @@
 import upperFirst from 'lodash/upperFirst';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Correction } from '../../../core/api/pointing';
 import type { Item } from '../../../core/api/scans';
@@ -7,31 +7,46 @@ import { SWATCHES, type Colour } from '../../../core/colours';
 import { aspectsOf, CUTS, type Aspect, type Cut } from '../../../core/cut';
 import { cutLabel } from '../../utils/format/labels';
 import { ChoiceChip } from '../ChoiceChip';
+import { useScanChange } from '../look/useScanChange';
+import { useNotice } from '../Notices';
 import { Overlay } from '../Overlay';
 import { RadioList } from '../RadioList';
 import { Sheet } from '../Sheet';
 import { ColourSwatches } from './ColourSwatches';
 
-interface Props {
-  item: Pick<Item, 'category' | 'kind' | 'colour' | 'cut'>;
-  /** What is being searched for. Its chip shows it at once. */
-  asked: Correction | undefined;
-  onChange: (correction: Correction) => void;
+interface Props extends Pick<Item, 'category' | 'kind' | 'colour' | 'cut'> {
+  scanId: string;
+  itemId: string;
 }
 
 type Steered = 'colour' | Aspect;
 
 /** An item's colour and cut. One tap and one choice ask for the same piece in another. */
-export function CutChips({ item, asked, onChange }: Props): ReactElement {
+export const CutChips = memo(function CutChips({
+  scanId,
+  itemId,
+  colour: own,
+  cut,
+  ...item
+}: Props): ReactElement {
+  const notify = useNotice();
+  const change = useScanChange(scanId);
+  // What is being searched for. Its chip shows it at once.
+  const [asked, setAsked] = useState<Correction>();
   const [choosing, setChoosing] = useState<Steered>();
   const close = () => setChoosing(undefined);
   const aspects = aspectsOf(item);
-  const shown = { colour: item.colour, ...item.cut, ...asked };
+  const shown = { colour: own, ...cut, ...asked };
   const swatch: string | undefined = SWATCHES[shown.colour as Colour];
 
-  function choose(name: Steered, value: Colour | Cut[Aspect]): void {
+  async function choose(name: Steered, value: Colour | Cut[Aspect]): Promise<void> {
     close();
-    if (value !== shown[name]) onChange({ [name]: value });
+    if (value === shown[name]) return;
+    const correction = { [name]: value };
+    setAsked(correction);
+    const outcome = await change.run({ itemId, correction });
+    setAsked(undefined);
+    if (!outcome.ok) notify({ message: `Couldn't change that. ${outcome.failure.message}` });
   }
   const chip = (name: Steered) => ({
     name: upperFirst(name),
@@ -74,6 +89,6 @@ export function CutChips({ item, asked, onChange }: Props): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 } });

@@ -1,5 +1,5 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { priceOfLook } from '../../../core/look';
@@ -30,6 +30,12 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   const whole = limit !== null;
   // The first total takes in the look as it stands, so that the switch alone leaves nothing out.
   const firstTotal = result.lastTotal ?? roundUp(look.total || saved.max);
+  const latest = useRef({ firstTotal, setLimit });
+  useEffect(() => void (latest.current = { firstTotal, setLimit }));
+  const switchMode = useCallback(
+    (toWhole: boolean) => latest.current.setLimit(toWhole ? latest.current.firstTotal : null),
+    [],
+  );
 
   return (
     <View
@@ -38,10 +44,7 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
       style={styles.bar}
     >
       <View style={[styles.row, styles.wrapping]}>
-        <View style={styles.modes}>
-          <Mode label="Each piece" chosen={!whole} onPress={() => whole && setLimit(null)} />
-          <Mode label="Whole look" chosen={whole} onPress={() => whole || setLimit(firstTotal)} />
-        </View>
+        <ModeSwitch whole={whole} onChange={switchMode} />
         <StyleChip style={result.style} onChange={result.setStyle} />
       </View>
       {whole ? (
@@ -67,21 +70,20 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   );
 }
 
-function Mode({
-  label,
-  chosen,
-  onPress,
+/** Drawn apart, so that the slider's moves pass it by. */
+const ModeSwitch = memo(function ModeSwitch({
+  whole,
+  onChange,
 }: {
-  label: string;
-  chosen: boolean;
-  onPress: () => void;
+  whole: boolean;
+  onChange: (whole: boolean) => void;
 }): ReactElement {
   const styles = useStyles();
-  return (
+  const mode = (label: string, chosen: boolean) => (
     <TouchableRipple
       accessibilityRole="button"
       accessibilityState={{ selected: chosen }}
-      onPress={onPress}
+      onPress={() => chosen || onChange(!whole)}
       style={styles.mode}
     >
       <View style={[styles.underline, chosen && styles.chosen]}>
@@ -96,7 +98,13 @@ function Mode({
       </View>
     </TouchableRipple>
   );
-}
+  return (
+    <View style={styles.modes}>
+      {mode('Each piece', !whole)}
+      {mode('Whole look', whole)}
+    </View>
+  );
+});
 
 function TotalRow({ limit, result }: { limit: number; result: ScanResult }): ReactElement {
   const styles = useStyles();

@@ -1,12 +1,9 @@
 import { useEffect, useEffectEvent, useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Correction } from '../../../core/api/pointing';
 import type { Match } from '../../../core/api/products';
 import { Action } from '../../components/Action';
 import { CommissionNotice } from '../../components/CommissionNotice';
 import { CutChips } from '../../components/corrections/CutChips';
-import { useScanChange } from '../../components/look/useScanChange';
-import { useNotice } from '../../components/Notices';
 import { Overlay } from '../../components/Overlay';
 import { ProductCard } from '../../components/ProductCard';
 import { TextLink } from '../../components/TextLink';
@@ -49,35 +46,25 @@ function Unsearched({ item: { id, moreShops }, result }: Omit<Props, 'onCollect'
 
 /** The open item: its chips, its cards and its part in the look. */
 export function ItemMatches({ item, result, onCollect }: Props): ReactElement {
-  const { matches } = item;
-  const notify = useNotice();
+  const { id, category, kind, colour, cut, matches } = item;
   const [showAll, setShowAll] = useState(false);
   const [compared, setCompared] = useState<Match>();
 
-  const change = useScanChange(result.scanId);
-  const [asked, setAsked] = useState<Correction>();
-  async function steer(correction: Correction): Promise<void> {
-    setAsked(correction);
-    const outcome = await change.run({ itemId: item.id, correction });
-    setAsked(undefined);
-    if (!outcome.ok) notify({ message: `Couldn't change that. ${outcome.failure.message}` });
-  }
-
   // The outside search turns to the item that the shopper has opened.
   const lookUp = useEffectEvent(() => {
-    if (item.moreShops === 'unasked' || item.moreShops === 'searching') result.searchMoreShops(item.id);
+    if (item.moreShops === 'unasked' || item.moreShops === 'searching') result.searchMoreShops(id);
   });
   useEffect(() => lookUp(), []);
 
-  const pick = result.look.picks.find(({ itemId }) => itemId === item.id);
+  const pick = result.look.picks.find(({ itemId }) => itemId === id);
   const pickRow = <PickRow item={item} result={result} onCompare={setCompared} />;
   const shown = showAll ? matches : matches.slice(0, FIRST_SHOWN);
   return (
     <View style={styles.matches}>
-      <CutChips item={item} asked={asked} onChange={steer} />
+      <CutChips scanId={result.scanId} itemId={id} {...{ category, kind, colour, cut }} />
       {matches.length === 0 ? (
         <>
-          {(pick || result.skips.includes(item.id)) && pickRow}
+          {(pick || result.skips.includes(id)) && pickRow}
           <NoMatches item={item} result={result} />
           {item.empty !== 'more_shops' && !result.preview && <Unsearched item={item} result={result} />}
         </>
