@@ -118,7 +118,7 @@ test("after any changes of terms, catalogue and network, the screen at rest has 
       if (changedUnseen) await act(() => phone.foreground());
       for (let turn = 0; turn < 3; turn++) await wait(7000);
 
-      const answer = scanSchema.parse(server.account.answer(stored, { options: 'all' }, server.rates));
+      const answer = scanSchema.parse(server.account.answer(stored, { options: 'all' }, server));
       const cardsOf = ({ items }) =>
         items.map(({ id, matches, nearestPrice }) => ({ id, matches, nearestPrice }));
       expect(result.current).toMatchObject({ preview: false, failure: null, budget: answer.budget });

@@ -1,7 +1,9 @@
 // What a route of the fake server is given, and how it refuses.
 import { pageQuerySchema } from '../../../core/api/common';
 import type { ErrorCode } from '../../../core/api/errors';
+import { hasAccess } from '../../../core/entitlement';
 import type { Rates } from '../../../core/money';
+import { newId } from '../api/newId';
 import type { FakeAccount, FakeScan } from './FakeAccount';
 import type { Garment } from './samples';
 
@@ -11,11 +13,12 @@ export interface Call {
     analysis: Pick<FakeScan, 'status' | 'errorCode'>;
     rates: Rates;
     gone: Set<string>;
-    endSessions(): void;
+    endSession(token: string): void;
     changeScan(scan: FakeScan, change: Partial<FakeScan>): FakeScan;
     nextScanChange(): Promise<void>;
   };
   account: FakeAccount;
+  token: string;
   ids: string[];
   query: Record<string, string>;
   body: Record<string, unknown>;
@@ -35,11 +38,22 @@ export function refuse(code: ErrorCode): never {
   throw new Refusal(code);
 }
 
+export function requireAccess({ entitlement }: FakeAccount) {
+  if (!hasAccess(entitlement.status)) refuse('subscription_required');
+}
+
 export const find = <T extends { id: string }>(rows: T[], id?: string) =>
   rows.find((row) => row.id === id) ?? refuse('not_found');
 
-export function page<T>(rows: T[], query: Call['query']) {
-  const { cursor = 0, limit } = pageQuerySchema.parse(query);
-  const end = Number(cursor) + limit;
-  return { items: rows.slice(Number(cursor), end), nextCursor: end < rows.length ? String(end) : null };
+/** The rows that each cursor has yet to give. */
+const cursors = new Map<string, unknown[]>();
+
+/** Rows that come or go between pages shift no others. */
+export function page<T>(rows: T[], query: Call['query'], show: (row: T) => unknown = (row) => row) {
+  const { cursor, limit } = pageQuerySchema.parse(query);
+  const due = cursor ? (cursors.get(cursor) ?? refuse('bad_request')) : undefined;
+  const rest = due ? rows.filter((row) => due.includes(row)) : rows;
+  const nextCursor = rest.length > limit ? newId() : null;
+  if (nextCursor) cursors.set(nextCursor, rest.slice(limit));
+  return { items: rest.slice(0, limit).map(show), nextCursor };
 }

@@ -1,47 +1,60 @@
 // The fake server's routes that read and change a finished scan.
+import isEqual from 'lodash/isEqual';
 import pickBy from 'lodash/pickBy';
-import { choiceChangeSchema, choicesSchema, type Choices } from '../../../core/api/look';
+import { choiceChangeSchema, newChoicesSchema, type Choices } from '../../../core/api/look';
+import { originalAnswerSchema } from '../../../core/api/original';
 import { correctionSchema, personChoiceSchema, targetSchema } from '../../../core/api/pointing';
+import { similarQuerySchema } from '../../../core/api/products';
 import { scanQuerySchema } from '../../../core/api/scans';
 import { applyChange, NO_CHOICES } from '../../../core/choices';
 import { describePiece } from '../../../core/colours';
-import { hasAccess } from '../../../core/entitlement';
-import { nameOfLook } from '../../../core/look';
 import { newId } from '../api/newId';
 import { listedIn, type FakeScan } from './FakeAccount';
-import { find, refuse, type Call, type Routes } from './fakeCall';
+import { find, refuse, requireAccess, type Call, type Routes } from './fakeCall';
 
 const read = ({ server, account, ids, query }: Call) =>
-  account.answer(find(account.scans, ids[0]), scanQuerySchema.parse(query), server.rates);
+  account.answer(find(account.scans, ids[0]), scanQuerySchema.parse(query), server);
 
-/** Lets `change` alter a scan, and answers with the scan as it then reads. */
-function changeItems(call: Call, change: (scan: FakeScan) => void) {
-  const scan = find(call.account.scans, call.ids[0]);
-  if (!hasAccess(call.account.entitlement.status)) refuse('subscription_required');
-  change(scan);
-  const listed = listedIn(scan);
-  call.server.changeScan(scan, { itemCount: listed.length, name: nameOfLook(listed) });
+function doneScan({ account, ids }: Call) {
+  const scan = find(account.scans, ids[0]);
+  return scan.status === 'done' ? scan : refuse('conflict');
+}
+
+/** Answers with the scan as it then reads. A change that changes nothing raises no revision. */
+function changeScan(call: Call, change: (scan: FakeScan) => Partial<FakeScan>) {
+  const scan = doneScan(call);
+  const changed = change(scan);
+  if (!isEqual(scan, { ...scan, ...changed })) call.server.changeScan(scan, changed);
   return read(call);
 }
 
 type Stored = FakeScan['garments'][number];
 
-function changeItem(call: Call, change: (garment: Stored) => Stored, id = call.ids[1]) {
-  const { items, ...scan } = changeItems(call, (stored) => {
-    const garment = find(stored.garments, id);
-    stored.garments = stored.garments.with(stored.garments.indexOf(garment), change(garment));
+/** Puts the garment that `change` gives in its place or at the end, and answers with its item. */
+function changeItem(call: Call, change: (scan: FakeScan) => Stored) {
+  const stored = doneScan(call);
+  requireAccess(call.account);
+  const garment = change(stored);
+  const { items, ...scan } = changeScan(call, ({ garments }) => {
+    const place = garments.findIndex(({ id }) => id === garment.id);
+    return { garments: place < 0 ? [...garments, garment] : garments.with(place, garment) };
   });
-  const item = items.find((listed) => listed.id === id);
-  return { ...item, scan: { ...scan, look: undefined, itemIds: items.map((listed) => listed.id) } };
+  const item = items.find(({ id }) => id === garment.id);
+  return { ...item, scan: { ...scan, look: undefined, itemIds: items.map(({ id }) => id) } };
 }
 
+const restored = ({ removed: _, ...garment }: Stored) => garment;
+
 /** Pointing finds the server's `outfit`, as a scan does. */
-const newGarments = ({ server }: Call, { people }: FakeScan) =>
-  server.outfit.map((garment) => ({
-    ...garment,
-    id: newId(),
-    person: people?.findIndex(({ chosen }) => chosen),
-  }));
+const newGarments = ({ server }: Call, person?: number) =>
+  server.outfit.map((garment) => ({ ...garment, id: newId(), person }));
+
+/** A search by a product finds those of the first garment in the server's `outfit`, but for its own colours. */
+function productsLike({ outfit, gone }: Call['server'], productId = '') {
+  const { products } = outfit[0]!;
+  const own = gone.has(productId) ? undefined : products.find(({ id }) => id === productId);
+  return products.filter(({ styleId }) => styleId !== own?.styleId);
+}
 
 const storeChoices = (scan: FakeScan, choices: Choices) =>
   (scan.choices = { ...choices, revision: (scan.choices?.revision ?? 0) + 1 });
@@ -57,52 +70,83 @@ export const fakeResultRoutes: Routes = {
     }
     return read(call);
   },
-  'POST /scans/:id/items': (call) => {
-    targetSchema.parse(call.body);
-    const scan = find(call.account.scans, call.ids[0]);
-    const found = newGarments(call, scan)[0] ?? refuse('nothing_there');
-    scan.garments = [...scan.garments, { ...found, removed: true }];
-    return changeItem(call, () => found, found.id);
-  },
+  'POST /scans/:id/items': (call) =>
+    changeItem(call, ({ garments, people = [] }) => {
+      targetSchema.parse(call.body);
+      const person = people.findIndex(({ chosen }) => chosen);
+      const found = newGarments(call, Math.max(person, 0))[0] ?? refuse('nothing_there');
+      return restored(garments.find(({ products }) => products === found.products) ?? found);
+    }),
+  // The corrected item has the products of the first garment in the server's `outfit`.
   'PATCH /scans/:id/items/:id': (call) =>
-    changeItem(call, (before) => {
-      const { colour = before.colour, kind = 'shirt', box: _, ...cut } = correctionSchema.parse(call.body);
+    changeItem(call, (scan) => {
+      const garment = find(listedIn(scan), call.ids[1]);
+      const correction = correctionSchema.parse(call.body);
+      if (isEqual(correction, garment.correction)) return garment;
+      const { colour = garment.colour, kind = garment.kind ?? 'shirt', box: _, ...cut } = correction;
       const { products } = call.server.outfit[0]!;
       const description = describePiece(colour, kind);
-      return { ...before, colour, cut: { ...before.cut, ...cut }, description, products, before };
+      const before = { ...garment, before: undefined };
+      return {
+        ...garment,
+        colour,
+        cut: { ...garment.cut, ...cut },
+        description,
+        products,
+        correction,
+        before,
+      };
     }),
-  'POST /scans/:id/items/:id/undo': (call) => changeItem(call, (garment) => garment.before ?? garment),
+  'POST /scans/:id/items/:id/undo': (call) =>
+    changeItem(call, (scan) => {
+      const garment = find(listedIn(scan), call.ids[1]);
+      return garment.before ?? garment;
+    }),
   'DELETE /scans/:id/items/:id': (call) =>
-    void changeItem(call, (garment) => ({ ...garment, removed: true })),
+    void changeScan(call, ({ garments }) => {
+      requireAccess(call.account);
+      return { garments: garments.map((one) => (one.id === call.ids[1] ? { ...one, removed: true } : one)) };
+    }),
   'POST /scans/:id/items/:id/restore': (call) =>
-    changeItem(call, (garment) => ({ ...garment, removed: false })),
+    changeItem(call, ({ garments }) => restored(find(garments, call.ids[1]))),
   'POST /scans/:id/people': (call) =>
-    changeItems(call, (scan) => {
-      const person = scan.people![personChoiceSchema.parse(call.body).index]!;
-      for (const other of scan.people!) other.chosen = other === person;
-      if (!person.read) scan.garments = [...scan.garments, ...newGarments(call, scan)];
-      person.read = true;
+    changeScan(call, ({ garments, people = [] }) => {
+      const { index } = personChoiceSchema.parse(call.body);
+      const person = people[index] ?? refuse('not_found');
+      if (!person.read) requireAccess(call.account);
+      return {
+        people: people.map((one) => ({ ...one, chosen: one === person, read: one.read || one === person })),
+        garments: person.read ? garments : [...garments, ...newGarments(call, index)],
+      };
     }),
   'PUT /scans/:id/original': (call) =>
-    changeItems(call, ({ original }) =>
-      Object.assign(original!, { itemId: call.body.itemId, inDoubt: false }),
-    ),
-  // It finds the first garment of the server's `outfit`.
+    changeScan(call, (scan) => {
+      const { itemId } = originalAnswerSchema.parse(call.body);
+      return {
+        original: { ...scan.original!, itemId: itemId && find(listedIn(scan), itemId).id, inDoubt: false },
+      };
+    }),
   'GET /scans/:id/items/:id/similar/:id': ({ server, account, ids, query }) => {
     const scan = find(account.scans, ids[0]);
-    const garment = find(scan.garments, ids[1]);
-    const products = server.outfit[0]!.products.filter(({ id }) => id !== ids[2]);
-    garment.similar = products;
+    const garment = find(listedIn(scan), ids[1]);
+    const products = (garment.similar = productsLike(server, ids[2]));
     const asked = { ...scan, garments: [{ ...garment, products }] };
-    return account.answer(asked, scanQuerySchema.parse(query), server.rates).items[0];
+    return account.answer(asked, scanQuerySchema.parse(query), server).items[0];
+  },
+  'GET /products/:id/similar': ({ server, account, ids, query }) => {
+    const garments = [{ ...server.outfit[0]!, id: '', products: productsLike(server, ids[0]) }];
+    return account.answer({ status: 'done', garments }, similarQuerySchema.parse(query), server).items[0];
   },
 
-  'PUT /scans/:id/choices': ({ account, ids, body }) =>
-    storeChoices(find(account.scans, ids[0]), choicesSchema.parse(body)),
+  'PUT /scans/:id/choices': ({ account, ids, body }) => {
+    const scan = find(account.scans, ids[0]);
+    const [stored, sent] = [scan.choices ?? NO_CHOICES, { ...NO_CHOICES, ...newChoicesSchema.parse(body) }];
+    return storeChoices(scan, sent.changedAt < stored.changedAt ? stored : sent);
+  },
   'PATCH /scans/:id/choices': ({ account, ids, body }) => {
     const scan = find(account.scans, ids[0]);
     const { changedAt, items, price, ...rest } = choiceChangeSchema.parse(body);
-    const at = Math.min(Date.parse(changedAt!), Date.now());
+    const at = changedAt ? Math.min(Date.parse(changedAt), Date.now()) : Date.now();
     const dates = (scan.chosenAt ??= {});
     const stands = (_: unknown, key: string) => at >= (dates[key] ?? 0) && (dates[key] = at);
     const change = {

@@ -1,13 +1,16 @@
+import { ZodError } from 'zod';
 import { appleSignInSchema, type Session } from '../../../core/api/account';
 import { ERROR_STATUS, type ErrorCode } from '../../../core/api/errors';
 import type { Rates } from '../../../core/money';
 import { newId } from '../api/newId';
-import { FakeAccount, type FakeScan } from './FakeAccount';
+import { FakeAccount, summaryOfItems, type FakeScan } from './FakeAccount';
 import { Refusal } from './fakeCall';
 import { fakeRoutes } from './fakeRoutes';
 import { sampleOutfit } from './samples';
 
 const ID = /[\da-f]{8}-[\da-f-]{27}/g;
+
+const CREATES = /^POST .*\/(signals|favourites|collections|entries)$/;
 
 /** A refusal, or a connection that drops before the request arrives or before its reply does, or a Wi-Fi's own page. */
 export type Fault = ErrorCode | 'request lost' | 'reply lost' | 'sign-in page';
@@ -69,12 +72,15 @@ export class FakeServer {
 
   accountOf = (userId: string) => this.accounts.get(userId);
 
+  endSession = (token: string) => void this.sessions.delete(token);
+
   endSessions = () => this.sessions.clear();
 
   changeScan(scan: FakeScan, change: Partial<FakeScan>): FakeScan {
     this.scanChange.resolve();
     this.scanChange = Promise.withResolvers();
-    return Object.assign(scan, change, { revision: scan.revision + 1 });
+    Object.assign(scan, change, { revision: scan.revision + 1 });
+    return Object.assign(scan, summaryOfItems(scan));
   }
 
   nextScanChange = () => this.scanChange.promise;
@@ -102,12 +108,12 @@ export class FakeServer {
     try {
       if (fault && fault !== 'reply lost') throw new Refusal(fault);
       const answer = await this.answer(route, url, token, body);
-      response = reply(answer === undefined ? 204 : route === 'POST /favourites' ? 201 : 200, answer);
+      response = reply(answer === undefined ? 204 : CREATES.test(route) ? 201 : 200, answer);
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
-      const resetAt =
-        error.code === 'daily_limit' ? new Date(Date.now() + 3600_000).toISOString() : undefined;
-      response = reply(ERROR_STATUS[error.code], { code: error.code, message: error.message, resetAt });
+      if (!(error instanceof Refusal || error instanceof ZodError)) throw error;
+      const code = error instanceof Refusal ? error.code : 'bad_request';
+      const resetAt = code === 'daily_limit' ? new Date(Date.now() + 3600_000).toISOString() : undefined;
+      response = reply(ERROR_STATUS[code], { code, message: error.message, resetAt });
     }
     await this.holds.get(route);
     if (fault === 'reply lost') throw new TypeError('Network request failed');
@@ -120,6 +126,6 @@ export class FakeServer {
     if (!account) throw new Refusal('unauthorized');
     if (account.deleted) throw new Refusal('account_deleted');
     const [ids, query] = [url.pathname.match(ID) ?? [], Object.fromEntries(url.searchParams)];
-    return fakeRoutes[route]({ server: this, account, ids, query, body });
+    return fakeRoutes[route]({ server: this, account, token, ids, query, body });
   }
 }
