@@ -47,7 +47,6 @@ test('offline, a page that fails is not blamed on the product', async () => {
 test('a favourite that has left its shop says so before opening', async () => {
   const server = await openResult();
   await tap('Save shirt at 48');
-  server.account.favourites[0].available = false;
   server.gone.add(server.outfit[0].products[0].id);
   await openApp();
   await openTab('Saved');
@@ -72,9 +71,11 @@ test('a favourite that leaves its shop while the app is open says so too, and so
 test('a favourite that is back in its shop is not said to be sold out in a size', async () => {
   const server = await openResult();
   await tap('Save shirt at 48');
-  Object.assign(server.account.favourites[0], { available: false, today: null });
+  server.gone.add(server.outfit[0].products[0].id);
   await openApp();
   await openTab('Saved');
+  expect(screen.getByText('May be unavailable')).toBeOnTheScreen();
+  server.gone.clear();
   await tap(/shirt at 48/, 'link');
   await tap('Back');
   expect(screen.getByTestId('product-card')).not.toHaveTextContent(/Sold out|unavailable/);
