@@ -62,7 +62,7 @@ export async function eraseProducts(
   return erased.length;
 }
 
-async function eraseOlderThan(services: Erasing, ageMs: number): Promise<void> {
+export async function eraseExpired(services: Erasing, ageMs = ERASED_AT_MS): Promise<void> {
   const { db, now } = services;
   const before = new Date(+now() - ageMs);
   await db.deleteFrom('outsideRequest').where('askedAt', '<=', before).execute();
@@ -70,22 +70,18 @@ async function eraseOlderThan(services: Erasing, ageMs: number): Promise<void> {
   while ((await eraseProducts(services, old, null)) > 0) await breathe();
 }
 
-/** Erases what has reached its lifetime. Without the key, that is everything. */
-export const eraseExpired = (services: Erasing & Pick<Services, 'settings'>): Promise<void> =>
-  eraseOlderThan(services, services.settings.CHANNEL3_API_KEY ? ERASED_AT_MS : 0);
-
 /** Sweeps until the signal aborts. After the first try, it returns the function that waits for the sweep in hand. */
 export async function keepErasing(
   services: Erasing & Pick<Services, 'settings' | 'log'>,
   signal: AbortSignal,
 ): Promise<() => Promise<void>> {
   const first = Promise.withResolvers<void>();
-  let hasSwept = false;
+  // Without the key everything goes, but only once: a server that has yet to be given it must undo no other's work.
+  let ageMs = services.settings.CHANNEL3_API_KEY ? ERASED_AT_MS : 0;
   const chore = { name: 'Erasing outside products', pauseMs: SWEEP_MS, log: services.log, signal };
   const sweeping = repeat(chore, async () => {
-    // Later sweeps go by age alone, so that a process which has yet to be given the key undoes no other's work.
-    await (hasSwept ? eraseOlderThan(services, ERASED_AT_MS) : eraseExpired(services)).finally(first.resolve);
-    hasSwept = true;
+    await eraseExpired(services, ageMs).finally(first.resolve);
+    ageMs = ERASED_AT_MS;
   });
   await Promise.race([first.promise, sweeping]);
   return () => sweeping;

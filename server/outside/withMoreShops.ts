@@ -25,7 +25,7 @@ type Terms = Pick<Shopper, 'department' | 'country' | 'newOnly' | 'sizes' | 'kno
 type Result = Pick<Scan, 'status' | 'items' | 'budget' | 'original' | 'look'>;
 
 /** What could be asked for an item. */
-interface Errand {
+interface Lookup {
   itemId: string;
   request: OutsideRequest;
   /** One that is not needed may still be under way: the first close matches come before the last. */
@@ -54,7 +54,7 @@ async function searchesFor(
   { db }: Asking,
   { items, budget, original }: Result,
   terms: Terms,
-): Promise<Errand[]> {
+): Promise<Lookup[]> {
   const rates = await currentRates(db);
   return items.flatMap((item) => {
     // The service lists no sizes, so nothing that it found could be shown.
@@ -69,7 +69,7 @@ async function searchesFor(
 }
 
 /** A fixed pick looks lost to search once its lifetime is over, and until it has a vector again. */
-async function rereadsFor({ db }: Asking, { items }: Result): Promise<Errand[]> {
+async function rereadsFor({ db }: Asking, { items }: Result): Promise<Lookup[]> {
   const lost = items.flatMap((item) => item.lost ?? []);
   if (lost.length === 0) return [];
   const lacksVector = sql`available and not exists (select from product_vector where product_id = id)`;
@@ -93,10 +93,10 @@ async function rereadsFor({ db }: Asking, { items }: Result): Promise<Errand[]> 
 async function ask(
   services: Asking,
   userId: string | null,
-  errands: Errand[],
+  lookups: Lookup[],
   openItemId?: string,
 ): Promise<void> {
-  const requests = errands
+  const requests = lookups
     .filter(({ isNeeded }) => isNeeded)
     .map(({ itemId, request }) => ({ request, isOpen: itemId === openItemId }))
     .sort((a, b) => Number(b.isOpen) - Number(a.isOpen));
@@ -108,13 +108,13 @@ async function withStates<Read extends Result>(
   services: Asking,
   userId: string | null,
   scan: Read,
-  errands: Errand[],
+  lookups: Lookup[],
   wasUnderway: ReadonlySet<string>,
 ): Promise<Read> {
-  if (errands.length === 0) return scan;
-  const keys = errands.map(({ request }) => keyOf(request));
+  if (lookups.length === 0) return scan;
+  const keys = lookups.map(({ request }) => keyOf(request));
   const [progress, left] = await Promise.all([progressOf(services, keys), searchesLeft(services, userId)]);
-  const told = errands.flatMap(({ itemId, request, isNeeded }, index): (Errand & { state: MoreShops })[] => {
+  const told = lookups.flatMap(({ itemId, request, isNeeded }, index): (Lookup & { state: MoreShops })[] => {
     const known = wasUnderway.has(keys[index]!) ? 'searching' : progress.get(keys[index]!);
     if (known === 'answered' || (known !== 'searching' && !isNeeded)) return [];
     const isCapped = known !== 'searching' && 'question' in request && left <= 0;
@@ -126,7 +126,7 @@ async function withStates<Read extends Result>(
     ...item,
     lost: item.lost && mayReturn(item.lost) ? undefined : item.lost,
     moreShops: STATES.find((state) =>
-      told.some((errand) => errand.itemId === item.id && errand.state === state),
+      told.some((lookup) => lookup.itemId === item.id && lookup.state === state),
     ),
   });
   const look = scan.look && { ...scan.look, lost: scan.look.lost.filter((pick) => !mayReturn(pick)) };
@@ -145,12 +145,12 @@ export async function withMoreShops<Read extends Result>(
   const scan = await read();
   if (scan.status !== 'done') return scan;
   const terms = await termsOfUser(services, userId);
-  const errands = [
+  const lookups = [
     ...(await rereadsFor(services, scan)),
     ...(terms ? await searchesFor(services, scan, terms) : []),
   ];
-  if (openItemId) await ask(services, userId, errands, openItemId);
-  return withStates(services, userId, scan, errands, wasUnderway);
+  if (openItemId) await ask(services, userId, lookups, openItemId);
+  return withStates(services, userId, scan, lookups, wasUnderway);
 }
 
 /** No server need be running to lead from our own address to the shop. */
@@ -173,7 +173,7 @@ async function withTrackedLinks(
   );
 }
 
-/** For a command that has the key: reads a scan, does the asking and the embedding itself, and reads it again when all has come. */
+/** For a command that has the key. It asks and embeds by itself, and reads the scan again when all has come. */
 export async function afterMoreShops(
   run: OutsideRun & { services: Pick<Services, 'publicUrl'> },
   terms: Terms,
@@ -187,6 +187,6 @@ export async function afterMoreShops(
   const keys = searches.map(({ request }) => keyOf(request));
   await workWhile(run, async () => [...(await progressOf(services, keys)).values()].includes('searching'));
   const scan = await read();
-  const errands = await searchesFor(services, scan, terms);
-  return withTrackedLinks(services, await withStates(services, null, scan, errands, new Set()));
+  const lookups = await searchesFor(services, scan, terms);
+  return withTrackedLinks(services, await withStates(services, null, scan, lookups, new Set()));
 }

@@ -26,7 +26,13 @@ export function withinBands(
 }
 
 /** Every filter but those of price and size. */
-export function suits({ department, dismissed, country, newOnly }: Shopper): RawBuilder<boolean> {
+export function suits({
+  department,
+  dismissed,
+  country,
+  newOnly,
+  ownShopsOnly,
+}: Shopper): RawBuilder<boolean> {
   const conditions = [
     sql`available`,
     department !== 'all' && sql`department in ('all', ${department})`,
@@ -34,6 +40,7 @@ export function suits({ department, dismissed, country, newOnly }: Shopper): Raw
       sql`group_id not in (select group_id from product where id = any(${dismissed}::uuid[]))`,
     country && sql`(shop_id in (select id from shop where ${country} <> all(ships_to))) is not true`,
     country && sql`(found_for is null or found_for = ${country})`,
+    ownShopsOnly && sql`found_for is null`,
     newOnly && sql`not second_hand`,
   ];
   return sql`(${sql.join(conditions.filter(Boolean), sql` and `)})`;

@@ -24,6 +24,8 @@ export interface Shopper {
   /** An ISO 3166 code. Shops that say that they do not ship there are left out. */
   country?: string | null;
   newOnly?: boolean;
+  /** Leaves out what the outside search has found. */
+  ownShopsOnly?: boolean;
 }
 
 /** An item's probes, with the version of the recipe that made them. */

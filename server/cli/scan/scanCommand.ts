@@ -53,7 +53,13 @@ function sizes(text: string, earlier: Sizes = {}): Sizes {
 const forTerminal = (line: string): string => line.replace(/[\p{Cc}\p{Bidi_Control}]/gu, ' ');
 
 async function hasProducts(db: Db): Promise<boolean> {
-  const any = await db.selectFrom('product').select('id').where('available', '=', true).limit(1).execute();
+  const any = await db
+    .selectFrom('product')
+    .select('id')
+    .where('available', '=', true)
+    .where('foundFor', 'is', null)
+    .limit(1)
+    .execute();
   return any.length > 0;
 }
 

@@ -71,6 +71,8 @@ export async function* scanInputs(
     knownSizeOnly,
     country,
     newOnly,
+    // Another process may have the key, so its products are passed over and not erased.
+    ownShopsOnly: !services.settings.CHANNEL3_API_KEY,
     signals: [],
     dismissed: [],
   };
