@@ -147,7 +147,7 @@ export const TOURS: Record<string, Tour> = {
     await shopper.scan('looks/boardwalk.jpg');
     await step(/^Compare/, 'Use this one', 'compare');
     await step('Use this one', 'Undo pick', 'compare, picked');
-    await step('More like this', /^(Back to matches|Nothing more like this)/, 'compare, more like this');
+    await step('More like this', /^(More like (?!this)|Nothing more like this)/, 'compare, more like this');
     await page.route(/\/products\/[\w-]+$/, (route) => route.fulfill({ json: { available: false } }));
     await step('Not for me', 'This product may no longer be available', 'compare, hidden and gone');
     await page.context().setOffline(true);

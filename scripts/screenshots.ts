@@ -30,6 +30,19 @@ async function shootTheLook(shopper: Shopper): Promise<void> {
   await shopper.back();
 }
 
+async function shootCompare(shopper: Shopper): Promise<void> {
+  await shopper
+    .button(/^Compare/)
+    .first()
+    .click();
+  // The click has scrolled the page behind the sheet.
+  await shopper.page
+    .getByRole('img', { name: 'Your photo', exact: true, includeHidden: true })
+    .scrollIntoViewIfNeeded();
+  await shoot(shopper, 'compare');
+  await shopper.button('Close').click();
+}
+
 await using browser = await screensBrowser(process.argv[2]?.replace(/\/$/, ''));
 const shopper = await browser.newShopper({ deviceScaleFactor: 2, reducedMotion: 'reduce' });
 
@@ -37,7 +50,7 @@ await shopper.page.goto(shopper.url);
 await shopper.button('Continue with Apple').waitFor();
 await shoot(shopper, 'welcome');
 
-await shopper.signIn('trial', { style: 'fair_quality' });
+await shopper.signIn('trial', { style: 'fair_quality', department: 'women' });
 for (const look of ['boardwalk', 'lighthouse', 'beach']) {
   await shopper.scan(`looks/${look}.jpg`);
   await shopper
@@ -45,6 +58,7 @@ for (const look of ['boardwalk', 'lighthouse', 'beach']) {
     .first()
     .click();
   if (look === 'beach') await shoot(shopper, 'result');
+  if (look === 'boardwalk') await shootCompare(shopper);
   await shopper.button(/^Item 2 on the photo/).click();
   if (await shopper.button(/^Save /).count())
     await shopper

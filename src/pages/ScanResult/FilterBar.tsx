@@ -83,6 +83,7 @@ const ModeSwitch = memo(function ModeSwitch({
     <TouchableRipple
       accessibilityRole="button"
       accessibilityState={{ selected: chosen }}
+      rippleColor="transparent"
       onPress={() => chosen || onChange(!whole)}
       style={styles.mode}
     >

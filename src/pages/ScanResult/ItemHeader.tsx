@@ -87,7 +87,7 @@ export const ItemHeader = memo(
             )}
           </View>
           {!open && !compact && price && <Type variant="small">{formatPrice(price)}</Type>}
-          <Chevron towards={open ? 'up' : 'down'} />
+          {!(open && compact) && <Chevron towards={open ? 'up' : 'down'} />}
         </Tappable>
         {open && <IconAction icon="pencil-outline" label={`Edit ${name}`} onPress={() => onEdit(item.id)} />}
       </View>

@@ -7,7 +7,7 @@ import { Tappable } from '../../components/Tappable';
 import { Type } from '../../components/Type';
 import { othersIn } from '../../utils/format/look';
 import { itemsHeading } from '../../utils/format/labels';
-import type { Size } from '../../utils/format/plateLayout';
+import { outfitBox, placePhoto, type Size } from '../../utils/format/plateLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space, TOUCH } from '../../utils/theme/scales';
 import { useCompact } from '../../utils/theme/useCompact';
@@ -30,6 +30,7 @@ const PHOTO_SHARE = 0.6;
 const PHOTO_SHARE_BESIDE_ORIGINAL = 0.48;
 const WIDEST_PHOTO = 300;
 const SQUAREST_SHAPE = 0.9;
+const NARROWEST_SHAPE = 0.6;
 /** What must fit under the photo besides a card's picture: the item's row, its chips, and the card's words. */
 const WORDS_BELOW = 232;
 
@@ -47,8 +48,11 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * (original ? PHOTO_SHARE_BESIDE_ORIGINAL : PHOTO_SHARE), WIDEST_PHOTO);
   const room = viewport.height - WORDS_BELOW - (column * CARD_SHARE) / PICTURE_SHAPE;
-  const frame = { width, height: clamp(room, width / SQUAREST_SHAPE, width / PICTURE_SHAPE) };
-  const beside = column - width - space.l;
+  const largest = { width, height: clamp(room, width / SQUAREST_SHAPE, width / PICTURE_SHAPE) };
+  // A tall photo gives up the width that it cannot fill.
+  const filled = placePhoto(photo, largest, outfitBox(items.map(({ box }) => box))).width;
+  const frame = { ...largest, width: clamp(filled, largest.height * NARROWEST_SHAPE, width) };
+  const beside = column - frame.width - space.l;
   const originalItem = items.find(({ id }) => id === original?.itemId);
   const marks = items.map(({ id, number, name, box, anchor }) => ({
     id,

@@ -71,6 +71,19 @@ test('an item with cards says that more shops are being searched, or could not b
   expect(server.account.lookUps.length).toBeGreaterThan(asked);
 });
 
+test('it opens on the first item with something to buy, and stays there when the budget empties it', async () => {
+  phone.server.outfit = [
+    garmentOf('outerwear', 'coat', []),
+    garmentOf('top', 'shirt', [60]),
+    garmentOf('bottom', 'jeans', [20]),
+  ];
+  await openResult();
+  expect(shownPrices()).toEqual(['$60.00']);
+  await slideTo(30);
+  await happen();
+  expect(screen.getByRole('button', { name: /^Item 2 on/ })).toBeExpanded();
+});
+
 test('the style chip re-ranks and hides nothing', async () => {
   await openResult();
   await tap('Style: Fair quality');

@@ -33,7 +33,10 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   const { scan, items, look, failure } = result;
   const uri = useScanPhoto(scanId);
   const { collect, sheet } = useCollectSheet();
-  const { openId, open, toggle, viewport, scroller, placeOf } = useOpenItem(items, route.params.open);
+  const { openId, firstId, open, toggle, viewport, scroller, placeOf } = useOpenItem(
+    result,
+    route.params.open,
+  );
   const [editingId, setEditingId] = useState<string>();
   const editing = items.find(({ id }) => id === editingId);
   const openPhoto = useCallback(
@@ -121,7 +124,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
               />
               {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
               {/* Not above the cards, where it would push their prices off the first screen. */}
-              {position === 0 && <SizesOffer />}
+              {item.id === firstId && <SizesOffer />}
             </View>
           );
         })}

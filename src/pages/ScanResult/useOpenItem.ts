@@ -2,11 +2,14 @@ import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObjec
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import type { Size } from '../../utils/format/plateLayout';
+import type { ScanResult } from '../../utils/store/useScanResult';
 
 type OnLayout = (event: LayoutChangeEvent) => void;
 
 interface OpenItem {
   openId: string | undefined;
+  /** The item that the result opened on. */
+  firstId: string | undefined;
   open: (id: string) => void;
   toggle: (id: string) => void;
   /** The size of the scrolling area. */
@@ -16,14 +19,26 @@ interface OpenItem {
   placeOf: (id: string) => OnLayout;
 }
 
-/** An item's header and its first row of cards. */
-const REVEALED_HEIGHT = 400;
+/** An item's header, its chips and its first row of cards. */
+const REVEALED_HEIGHT = 440;
 
 /** One item is open at a time. Opening one scrolls just far enough to show its first products. */
-export function useOpenItem(items: readonly { id: string }[], asked?: { itemId: string }): OpenItem {
+export function useOpenItem(
+  { items, original }: Pick<ScanResult, 'items' | 'original'>,
+  asked?: { itemId: string },
+): OpenItem {
   const [choice, setChoice] = useState<{ id?: string }>();
   const stands = choice && (!choice.id || items.some(({ id }) => id === choice.id));
-  const openId = stands ? choice.id : items[0]?.id;
+  // A result opens on its original, or else on something to buy at some price, and stays there when the cards change.
+  const [firstId, setFirstId] = useState<string>();
+  const first =
+    items.find(({ id }) => id === firstId) ??
+    items.find(
+      ({ id, matches, nearestPrice }) => id === original?.itemId || matches.length > 0 || nearestPrice,
+    ) ??
+    items[0];
+  if (first && first.id !== firstId && first.empty !== 'searching') setFirstId(first.id);
+  const openId = stands ? choice.id : first?.id;
   const window = useWindowDimensions();
   const [viewport, setViewport] = useState<Size>(window);
   const animated = !useReducedMotion();
@@ -53,6 +68,7 @@ export function useOpenItem(items: readonly { id: string }[], asked?: { itemId: 
 
   return {
     openId,
+    firstId,
     open,
     toggle,
     viewport,

@@ -134,8 +134,8 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
       ) : (
         like && (
           <View style={styles.note}>
-            <Note text={`Like ${truncate(like.title, { length: 28, omission: '…' })}`}>
-              <TextLink strong label="Back to matches" onPress={showMatches} />
+            <Note text={`More like ${truncate(like.title, { length: 20, omission: '…' })}`}>
+              <TextLink strong label="Back" name="Back to matches" onPress={showMatches} />
             </Note>
           </View>
         )

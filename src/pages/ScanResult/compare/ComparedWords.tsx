@@ -21,7 +21,7 @@ interface Props {
   onStep: (by: 1 | -1) => void;
 }
 
-/** The title, the shop, and what is the same and what is not. */
+/** The title, the shop, the size and the cut. */
 const USUAL_LINES = 4;
 
 /** Not a Tappable: quick taps here are meant, and each is a step. */
@@ -61,7 +61,7 @@ function CutLine({
   return (
     <View style={styles.cut}>
       <Icon name={icon} size={16} />
-      <Type variant="small" style={styles.grow}>{`${lead}: ${words.join(', ').toLowerCase()}`}</Type>
+      <Type variant="small" style={styles.shrink}>{`${lead}: ${words.join(', ').toLowerCase()}`}</Type>
     </View>
   );
 }
@@ -131,10 +131,13 @@ export function ComparedWords({
           </Type>
         )}
         <Type variant="small" tone="quiet">
-          {[facts, retailer, scoreText(score)].filter(Boolean).join(' · ')}
+          {`${retailer} · ${scoreText(score)}`}
         </Type>
-        <CutLine icon="not-equal-variant" lead="Differs" words={differences} />
-        <CutLine icon="check" lead="Same" words={same} />
+        {facts ? <Type variant="small">{facts}</Type> : null}
+        <View style={styles.cuts}>
+          <CutLine icon="not-equal-variant" lead="Differs" words={differences} />
+          <CutLine icon="check" lead="Same" words={same} />
+        </View>
         {!online && (
           <Type variant="fine" tone="quiet">
             No connection, so the price is as last seen.
@@ -149,10 +152,12 @@ const styles = StyleSheet.create({
   all: { marginTop: -space.m },
   top: { flexDirection: 'row', alignItems: 'center', marginRight: -space.m },
   grow: { flex: 1 },
+  shrink: { flexShrink: 1 },
   step: { width: TOUCH, height: TOUCH, alignItems: 'center', justifyContent: 'center' },
   pressed: { opacity: 0.6 },
   position: { minWidth: 48, fontVariant: ['tabular-nums'] },
   words: { gap: space.xs },
   title: { fontWeight: '600' },
-  cut: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  cuts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: space.l, rowGap: space.xs },
+  cut: { maxWidth: '100%', flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
