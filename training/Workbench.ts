@@ -2,7 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import pLimit from 'p-limit';
 import { readSettings, settingsSchema } from '../server/settings.ts';
-import { Examiner } from '../server/vision/Examiner.ts';
+import { FeatureExtractor } from '../server/vision/FeatureExtractor.ts';
 import { prepareModels, type Models } from '../server/vision/models.ts';
 import { normalisePhoto } from '../server/vision/normalisePhoto.ts';
 import { Picture } from '../server/vision/Picture.ts';
@@ -34,8 +34,8 @@ export class Workbench {
 
   readonly run: RunPass = (model, inputs) => this.runner.run(model, inputs, { urgent: false });
 
-  async examine(path: string): Promise<Examiner> {
-    return new Examiner(await Picture.decode(await readPhoto(path)), this.models, this.run);
+  async extractorFor(path: string): Promise<FeatureExtractor> {
+    return new FeatureExtractor(await Picture.decode(await readPhoto(path)), this.models, this.run);
   }
 
   /** Works through a list, enough at a time to fill the lanes, and says how far it is. */

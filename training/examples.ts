@@ -31,19 +31,19 @@ export async function productExamples(
 ): Promise<(Example & SampleProduct)[]> {
   return bench.map('Products', products, async (product) => ({
     ...product,
-    traits: await productTraits(await bench.examine(product.imagePath), product.category),
+    traits: await productTraits(await bench.extractorFor(product.imagePath), product.category),
   }));
 }
 
 /** The items of the training photos, in their true boxes and masks. */
 export async function streetExamples(bench: Workbench): Promise<Example[]> {
   const byPhoto = await bench.map('Street photos', streetPhotos('train'), async ({ path, items }) => {
-    const examiner = await bench.examine(path);
+    const extractor = await bench.extractorFor(path);
     const hidden: Aspect[] = items.some(({ category }) => category === 'outerwear') ? ['sleeves'] : [];
     const examples = items.map(async ({ category, label, box, trueMask }) => {
-      const frame = withSurroundings(box, category, examiner.picture);
+      const frame = withSurroundings(box, category, extractor.picture);
       const isSmall = SMALL_CATEGORIES.includes(category);
-      const traits = await examiner.traits(frame, await trueMask(), { isSmall });
+      const traits = await extractor.traits(frame, await trueMask(), { isSmall });
       return { category, kind: KIND_OF_LABEL[label] ?? null, traits: { ...traits, inView: { hidden } } };
     });
     return Promise.all(examples);

@@ -22,7 +22,7 @@ const SMALL_SIDE = 160;
 const OFF_GARMENT_FOCUS: Record<Framing, number> = { whole: 0.7, crop: 0.003 };
 
 /** Makes the model passes over one picture. SigLIP's tower reads each box once. */
-export class Examiner {
+export class FeatureExtractor {
   readonly picture: Picture;
   readonly #models: Models;
   readonly #run: RunPass;
@@ -32,6 +32,11 @@ export class Examiner {
     this.picture = picture;
     this.#models = models;
     this.#run = run;
+  }
+
+  /** The same models, on another picture. */
+  on(picture: Picture): FeatureExtractor {
+    return new FeatureExtractor(picture, this.#models, this.#run);
   }
 
   readonly segment: SegmentPass = async (region, { rows, cols }) => {
