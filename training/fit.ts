@@ -3,7 +3,13 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { dataPath } from '../server/testing/sharedData.ts';
 import { testModelStore } from '../server/vision/testing/testModelStore.ts';
-import { fitColourPrompts, fitCutPrompts, fitDepartmentPrompts, fitPrompts } from './fitPrompts.ts';
+import {
+  fitColourPrompts,
+  fitCutPrompts,
+  fitDepartmentPrompts,
+  fitPrompts,
+  fitSceneryPrompts,
+} from './fitPrompts.ts';
 import { arcadeProducts, sampleProducts } from './sampleProducts.ts';
 import { siglipText } from './siglipText.ts';
 import { Workbench } from './Workbench.ts';
@@ -24,6 +30,7 @@ await fitPrompts(embedText);
 await fitColourPrompts(embedText);
 await fitCutPrompts(embedText);
 await fitDepartmentPrompts(embedText);
+await fitSceneryPrompts(embedText);
 
 // These read the prompt vectors as they load.
 const { productExamples, streetExamples } = await import('./examples.ts');

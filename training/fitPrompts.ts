@@ -63,3 +63,31 @@ export const fitDepartmentPrompts = (embedText: EmbedText): Promise<void> =>
     ['men', 'women'].map((name) => [name, GOODS.map((goods) => `a photo of ${name}'s ${goods}`)]),
     embedText,
   );
+
+const SCENERY = [
+  'a blurred background',
+  'a plain wall',
+  'a brick wall',
+  'a building',
+  'a window',
+  'a door',
+  'pavement',
+  'a road',
+  'a floor',
+  'sand',
+  'grass',
+  'trees',
+  'the sky',
+  'water',
+  'a car',
+  'furniture',
+  'a shadow',
+  'a blank surface',
+];
+
+export const fitSceneryPrompts = (embedText: EmbedText): Promise<void> =>
+  writeMeans(
+    'scenery.safetensors',
+    SCENERY.map((thing) => [thing, [`a photo of ${thing}`, thing]]),
+    embedText,
+  );

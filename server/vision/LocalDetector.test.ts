@@ -6,6 +6,7 @@ import { centreOf, holds } from '../../core/boxes.ts';
 import { readPhoto } from '../../training/Workbench.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { createVision } from './createVision.ts';
+import { widened } from './detection/segment.ts';
 import { dot, unit } from './likeness/vectors.ts';
 import { normalisePhoto } from './normalisePhoto.ts';
 import { testModelStore } from './testing/testModelStore.ts';
@@ -78,6 +79,13 @@ test('sandals in a hand are not a bag, and the sky is nothing', { skip: needsDat
   assert.ok(items.some(({ kind, box }) => kind === 'sandals' && box.y < 0.7));
   assert.equal(await view.detectAt({ point: { x: 0.2, y: 0.1 } }), null);
   assert.equal(await view.detectAt({ box: { x: 0.1, y: 0.02, w: 0.2, h: 0.15 } }), null);
+});
+
+test('a box on the ground makes no item, and a loose one gives its piece', { skip: needsData }, async () => {
+  const view = open(await readPhoto(dataPath('street', 'photos', '0016.jpg')));
+  assert.equal(await view.detectAt({ box: { x: 0.02, y: 0.8, w: 0.2, h: 0.16 } }), null);
+  const coat = (await view.detect()).find(({ category }) => category === 'outerwear');
+  assert.deepEqual(await view.detectAt({ box: widened(coat.box, 0.15, 0.15, view.photo) }), coat);
 });
 
 test('a pair of earrings is one item, not a collage', { skip: needsData }, async () => {

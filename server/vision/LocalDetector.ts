@@ -47,6 +47,7 @@ export class LocalDetector {
   async detectAt(target: Target): Promise<Sighting | null> {
     const { piece, wearers } = this.#subjects.at(target);
     if (piece) return this.#inCutOut(piece);
+    if ('box' in target && (await this.#subjects.isBackground(target.box))) return null;
     for (const wearer of wearers) {
       const sighting = await this.#pointedAt(await this.#subjects.person(wearer), target);
       if (sighting) return sighting;

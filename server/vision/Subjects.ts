@@ -1,7 +1,7 @@
 import type { Target } from '../../core/api/pointing.ts';
 import type { Box, Point } from '../../core/api/scans.ts';
-import { centreOf, findSamePiece, holds, overlapOf } from '../../core/boxes.ts';
-import { ITEM_CLASSES } from './detection/classes.ts';
+import { boxAround, centreOf, findSamePiece, holds, overlapOf } from '../../core/boxes.ts';
+import { CLASSES, ITEM_CLASSES } from './detection/classes.ts';
 import { cutOut } from './detection/cutOut.ts';
 import type { Figure } from './detection/findFigures.ts';
 import { totalWeight, weightIn } from './detection/Mask.ts';
@@ -16,6 +16,7 @@ import {
 import { maskOf } from './detection/Segmentation.ts';
 import { personAt, survey, type Survey } from './detection/survey.ts';
 import type { FeatureExtractor } from './FeatureExtractor.ts';
+import { isScenery } from './likeness/isScenery.ts';
 import { memoised } from './memoised.ts';
 import { Subject } from './Subject.ts';
 import type { Sighting } from './types.ts';
@@ -98,6 +99,16 @@ export class Subjects {
     const box = 'box' in target ? target.box : around(target.point, FINGER, this.#extractor.picture);
     const piece = 'box' in target ? findSamePiece({ box }, pieces) : heaviestIn(box, pieces)[0];
     return { piece: piece?.box, wearers: piece ? [] : this.#wearersOf(box) };
+  }
+
+  /** Whether a box holds only ground, walls or sky. A thin belt looks like those too, but it lies on someone. */
+  async isBackground(box: Box): Promise<boolean> {
+    const { glance } = this.#survey;
+    // A box may be smaller than the glance's cells.
+    const near = boxAround([box, around(centreOf(box), FINGER, this.#extractor.picture)]);
+    const isEmpty =
+      weightIn(maskOf(glance, ['background']), near) >= MOST_OF_IT * weightIn(maskOf(glance, CLASSES), near);
+    return isEmpty && isScenery(await this.#extractor.embed(box));
   }
 
   /** The one in which an item is read, whichever detector boxed it. */

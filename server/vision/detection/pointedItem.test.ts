@@ -38,6 +38,11 @@ test('a rough box is mended, and a box on one shoe is kept', () => {
   assert.deepEqual(named(itemInBox(outfit, shoe)), ['shoes', shoe]);
 });
 
+test('a loose box round a top is the top, though it holds much of the jacket', () => {
+  const layers = sketch(['ooottooo', 'ooottooo'], legend);
+  assert.equal(named(itemInBox(layers, { x: 0.28, y: 0, w: 0.44, h: 1 }))[0], 'top');
+});
+
 test('a small box on a top is not the top, since it may hold a necklace', () => {
   assert.equal(itemInBox(outfit, { x: 0.2, y: 0.05, w: 0.1, h: 0.1 }), undefined);
 });

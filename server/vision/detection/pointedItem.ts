@@ -41,7 +41,9 @@ export function itemInBox(segmentation: Segmentation, box: Box): Candidate | und
     const isPart = weightIn(mask, box) >= LEAST_PART * weightIn(mask, own) && part >= LEAST_PART;
     const category = categoryOf(slot);
     const isWhole = isSamePiece({ box, category }, { box: own, category });
-    return isPart ? [{ slot, box: isWhole ? own : box, fit: whole + part }] : [];
+    // A box round all of a top holds much of the jacket too, so a whole item comes before any part of one.
+    if (isWhole) return [{ slot, box: own, fit: 2 + whole }];
+    return isPart ? [{ slot, box, fit: whole + part }] : [];
   });
   return fits.sort((a, b) => b.fit - a.fit)[0];
 }

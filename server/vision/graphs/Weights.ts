@@ -25,6 +25,10 @@ export class Weights implements Tensors {
       file.length - Math.max(...Object.values(this.#entries).map((entry) => entry.data_offsets[1]));
   }
 
+  get keys(): string[] {
+    return Object.keys(this.#entries);
+  }
+
   has(key: string): boolean {
     return key in this.#entries;
   }
