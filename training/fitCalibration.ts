@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { ASPECTS } from '../core/cut.ts';
 import type { Kind } from '../core/kinds.ts';
 import { CATEGORIES, type Category } from '../core/taxonomy.ts';
 import { fittedPath } from '../server/vision/fittedPath.ts';
@@ -22,7 +23,7 @@ const MOST_REFUSED = 0.05;
  */
 const MOST_REFUSED_OF: Partial<Record<Category, number>> = {
   top: 0.19,
-  outerwear: 0.2,
+  outerwear: 0.19,
   shoes: 0.02,
   bag: 0.02,
 };
@@ -33,6 +34,8 @@ const SIMILARITY_OF_RARE_BEST = 0.9;
 /** The best inner product that a street item reaches. */
 interface Reach {
   best: number;
+  /** With its cut left unknown. */
+  bestInAllElse: number;
   bestOutsideFamily: number;
 }
 
@@ -50,11 +53,13 @@ function calibrationOf(reaches: Reach[], mostRefused = MOST_REFUSED): Calibratio
     REFUSED_WHEN_ABSENT,
   );
   const floor = Math.min(quantile(bests, mostRefused), Math.max(LEAST_FLOOR, strangers));
+  // How many cuts the sample shops stock differs by category, and must not make one category's scale kinder.
+  const scale = reaches.map(({ bestInAllElse }) => bestInAllElse);
   const curve: Calibration['curve'] = [
     [0, 0],
     [floor, SIMILARITY_AT_FLOOR],
-    [quantile(bests, 0.5), SIMILARITY_OF_USUAL_BEST],
-    [quantile(bests, 0.98), SIMILARITY_OF_RARE_BEST],
+    [quantile(scale, 0.5), SIMILARITY_OF_USUAL_BEST],
+    [quantile(scale, 0.98), SIMILARITY_OF_RARE_BEST],
     [1, 1],
   ];
   return { curve, floor };
@@ -69,10 +74,14 @@ function reachesIn(stock: Example[], items: Example[], likeness: Likeness): Reac
     const kind = seenKind(item);
     const sought = familyOf(kind);
     if (!families.includes(sought)) return [];
-    const probe = likeness.itemVector(item.traits, { category: item.category, kind });
-    const scores = vectors.map((vector) => dot(probe, vector));
+    const scoresOf = (traits: Example['traits']): number[] => {
+      const probe = likeness.itemVector(traits, { category: item.category, kind });
+      return vectors.map((vector) => dot(probe, vector));
+    };
+    const scores = scoresOf(item.traits);
+    const bestInAllElse = Math.max(...scoresOf({ ...item.traits, inView: { hidden: ASPECTS } }));
     const outside = scores.filter((_, product) => families[product] !== sought);
-    return { best: Math.max(...scores), bestOutsideFamily: Math.max(0, ...outside) };
+    return { best: Math.max(...scores), bestInAllElse, bestOutsideFamily: Math.max(0, ...outside) };
   });
 }
 

@@ -5,7 +5,7 @@ import { DIMENSIONS } from './likeness/Likeness.ts';
 import type { Recipe } from './types.ts';
 
 /** Raise it with any change to the code or the models that moves a vector. Fitted files count by their hash. */
-const REVISION = 6;
+const REVISION = 7;
 const FITTED = [
   'adapters.safetensors',
   'head.safetensors',

@@ -19,7 +19,7 @@ const INSTRUCTIONS = `You list the clothes and accessories in a photo, so that a
 - With no clothing or accessory in the photo, return an empty list.
 - colour: the main colour in one or two everyday words, such as "navy".
 - length, of a skirt or dress: mini ends above the knee, midi from the knee to the calf, and maxi at the ankle or below.
-- sleeves, of a top or dress: none, short (to the elbow) or long.
+- sleeves, of a top or dress: none, short (to the elbow) or long. Long sleeves that are rolled up are long.
 - pattern, of any garment: plain, striped, checked, print (all over, such as flowers, dots or leopard) or graphic (one picture, logo or slogan).
 - Give "unknown" for a length, sleeves or pattern that does not apply, is hidden or is in doubt, such as sleeves under a coat or a hem outside the photo.
 - description: at most ten words that a shop might use, such as "Navy cropped double-breasted blazer". Describe the item, never the person.

@@ -6,13 +6,19 @@ import { fittedPath } from '../fittedPath.ts';
 import { Weights } from '../graphs/Weights.ts';
 import { memoised } from '../memoised.ts';
 import { cutPromptNames } from './cutPrompts.ts';
-import { labDistance, medianLab } from './lab.ts';
+import { labDistance, medianLab, type Lab } from './lab.ts';
 import type { Traits } from './Traits.ts';
-import { dot, joined, meanOf, minus, scaled, softmax } from './vectors.ts';
+import { dot, meanOf, minus, scaled, softmax } from './vectors.ts';
 
 export const CUT_VALUES = Object.values(CUTS).flat().length;
 
 type Value = NonNullable<Cut[Aspect]>;
+
+interface Garment {
+  category: Category;
+  kind: Kind | null;
+  spread: number;
+}
 
 const valuesOf = (aspect: Aspect): readonly Value[] => CUTS[aspect];
 
@@ -27,34 +33,46 @@ const SHARPNESS = { length: 170, sleeves: 170, pattern: 130 };
 const LOG_ODDS = { graphic: 2, hem: 60, spread: 3 };
 /** The hem's heights at the knee and above the ankle, where a mini becomes a midi and a midi a maxi. */
 const [KNEE, ANKLE] = [0.7, 0.87];
-/** In Lab. Folds and shade spread a plain cloth's pixels less than this, and most patterns spread them more. */
-const SPREAD = { usual: 16, least: 2 };
+/** In Lab. Folds and shade spread a plain cloth's pixels less than `usual`. A `bold` pattern shows from afar, and a `faint` one hardly. */
+const SPREAD = { usual: 16, least: 2, bold: 20, faint: 12 };
 /** From this chance on, a value is stated. */
 const SURE = 0.9;
+/** Up to this chance, a value is not held against a product. */
+const UNLIKELY = 1 / 3;
 /** A midi for a maxi, or checks for stripes, is less of a miss than a mini for either, or plain cloth. */
 const NEAR_MISS = 0.4;
+/** Stripes are like stripes, but prints differ so much that another one is worth less than the right colour. */
+const ANY_PRINT = 0.5;
+const ALL_OVER: Value[] = ['striped', 'checked', 'print'];
 
-/** SigLIP gives a plain top some of the pattern of the skirt below it, and the garment's own pixels do not. */
-function spreadOdds({ colours }: Traits): number {
+/** How far a garment's pixels lie from their median. SigLIP gives a plain top some of the pattern of the skirt below it, and these do not. */
+function spreadOf(colours: Lab[]): number {
   const median = medianLab(colours);
   const distances = Float32Array.from(colours, (colour) => labDistance(colour, median)).sort();
-  const spread = distances[Math.floor(0.6 * distances.length)]!;
-  return LOG_ODDS.spread * Math.log((spread + SPREAD.least) / (SPREAD.usual + SPREAD.least));
+  return distances[Math.floor(0.6 * distances.length)]!;
 }
 
 /** What the pixels and the garment's place on the body add to the prompts' log-odds. */
-function measuredOdds(aspect: Aspect, category: Category, traits: Traits): Partial<Record<Value, number>> {
-  const hem = traits.inView?.hem;
-  if (aspect === 'pattern')
-    return { plain: -spreadOdds(traits), graphic: category === 'top' ? 0 : -LOG_ODDS.graphic };
+function measuredOdds(
+  aspect: Aspect,
+  { category, spread }: Garment,
+  hem: number | undefined,
+): Partial<Record<Value, number>> {
+  if (aspect === 'pattern') {
+    const plain = LOG_ODDS.spread * Math.log((SPREAD.usual + SPREAD.least) / (spread + SPREAD.least));
+    return { plain, graphic: category === 'top' ? 0 : -LOG_ODDS.graphic };
+  }
   if (aspect === 'sleeves' || hem === undefined) return {};
   return { mini: LOG_ODDS.hem * (KNEE - hem), maxi: LOG_ODDS.hem * (hem - ANKLE) };
 }
 
-function missOf(aspect: Aspect, wanted: number, got: number): number {
+function missOf(aspect: Aspect, wanted: Value, got: Value, spread: number): number {
   if (wanted === got) return 0;
-  // Mini and plain come first among their aspects' values.
-  return aspect !== 'sleeves' && wanted > 0 && got > 0 ? NEAR_MISS : 1;
+  const isNear =
+    aspect !== 'sleeves' && [wanted, got].every((value) => value !== 'mini' && value !== 'plain');
+  // Lace or a tone-on-tone check is better matched by plain cloth than by a loud print.
+  const boldness = ALL_OVER.includes(wanted) ? Math.min(1, spread / SPREAD.bold) ** 2 : 1;
+  return boldness * (wanted === 'print' ? ANY_PRINT : 1) * (isNear ? NEAR_MISS : 1);
 }
 
 const evenChances = (aspect: Aspect): Float32Array =>
@@ -62,47 +80,44 @@ const evenChances = (aspect: Aspect): Float32Array =>
 
 /** The probability of each length, sleeve and pattern of one garment. */
 export class CutChances {
-  readonly #category: Category;
-  readonly #aspects: readonly Aspect[];
+  readonly #garment: Garment;
   /** An aspect that is hidden, or that the garment has not, is left out. */
   readonly #chances: Partial<Record<Aspect, Float32Array>>;
 
-  constructor(
-    category: Category,
-    aspects: readonly Aspect[],
-    chances: Partial<Record<Aspect, Float32Array>>,
-  ) {
-    this.#category = category;
-    this.#aspects = aspects;
+  constructor(garment: Garment, chances: Partial<Record<Aspect, Float32Array>>) {
+    this.#garment = garment;
     this.#chances = chances;
   }
 
-  static read(garment: { category: Category; kind: Kind | null }, traits: Traits): CutChances {
-    const aspects = aspectsOf(garment);
-    const seen = aspects.filter((aspect) => !traits.inView?.hidden.includes(aspect));
+  static read(
+    { category, kind }: Omit<Garment, 'spread'>,
+    { embedding, colours, inView }: Traits,
+  ): CutChances {
+    const garment = { category, kind, spread: spreadOf(colours) };
+    const seen = aspectsOf(garment).filter((aspect) => !inView?.hidden.includes(aspect));
     const chances = seen.map((aspect) => {
-      const measured = measuredOdds(aspect, garment.category, traits);
+      const measured = measuredOdds(aspect, garment, inView?.hem);
       const logits = Float32Array.from(valuesOf(aspect), (value) => {
-        const cosines = promptsOf(garment.category, aspect, value).map((one) => dot(traits.embedding, one));
+        const cosines = promptsOf(category, aspect, value).map((prompt) => dot(embedding, prompt));
         return SHARPNESS[aspect] * Math.max(...cosines) + (measured[value] ?? 0);
       });
       return [aspect, softmax(logits)];
     });
-    return new CutChances(garment.category, aspects, Object.fromEntries(chances));
+    return new CutChances(garment, Object.fromEntries(chances));
   }
 
   /** Moves the share `trust` of an aspect's probability to a stated value. With no value, the aspect is unknown. */
   given(aspect: Aspect, stated: Value | undefined, trust: number): CutChances {
-    if (!this.#aspects.includes(aspect)) return this;
+    if (!aspectsOf(this.#garment).includes(aspect)) return this;
     const seen = this.#chances[aspect];
     const told = Float32Array.from(valuesOf(aspect), (value) => Number(value === stated));
     const mixed = seen?.map((chance, index) => trust * told[index]! + (1 - trust) * chance) ?? told;
-    return new CutChances(this.#category, this.#aspects, { ...this.#chances, [aspect]: stated && mixed });
+    return new CutChances(this.#garment, { ...this.#chances, [aspect]: stated && mixed });
   }
 
   sure(): Cut {
     return Object.fromEntries(
-      this.#aspects.flatMap((aspect) =>
+      aspectsOf(this.#garment).flatMap((aspect) =>
         valuesOf(aspect)
           .filter((_, index) => (this.#chances[aspect]?.[index] ?? 0) >= SURE)
           .map((value) => [aspect, value]),
@@ -110,9 +125,16 @@ export class CutChances {
     );
   }
 
-  /** For a product: the chance of every value. */
+  /** For a product: how surely it has each value. What is unknown, unlikely or faint is 0, and so no miss. */
   toVector(): Float32Array {
-    return joined(ASPECTS.map((aspect) => this.#chances[aspect] ?? evenChances(aspect)));
+    const sureness = ASPECTS.flatMap((aspect) =>
+      valuesOf(aspect).map((value, index) => {
+        const chance = this.#chances[aspect]?.[index] ?? 0;
+        const shows = ALL_OVER.includes(value) ? Math.min(1, this.#garment.spread / SPREAD.faint) : 1;
+        return (shows * Math.max(0, chance - UNLIKELY)) / (1 - UNLIKELY);
+      }),
+    );
+    return Float32Array.from(sureness);
   }
 
   /**
@@ -122,15 +144,19 @@ export class CutChances {
   misses(aspect: Aspect): Float32Array {
     const chances = this.#chances[aspect];
     if (!chances) return new Float32Array(CUTS[aspect].length);
-    const misses = chances.map((_, got) =>
-      chances.reduce((sum, chance, wanted) => sum + chance * missOf(aspect, wanted, got), 0),
+    const values = valuesOf(aspect);
+    const misses = Float32Array.from(values, (got) =>
+      dot(
+        chances,
+        Float32Array.from(values, (wanted) => missOf(aspect, wanted, got, this.#garment.spread)),
+      ),
     );
     return misses.map((miss) => miss - Math.min(...misses));
   }
 
   /** The way from this cut to another value among SigLIP's embeddings. */
   stepTo(aspect: Aspect, wanted: Value): Float32Array {
-    const promptOf = (value: Value): Float32Array => meanOf(promptsOf(this.#category, aspect, value));
+    const promptOf = (value: Value): Float32Array => meanOf(promptsOf(this.#garment.category, aspect, value));
     const chances = this.#chances[aspect] ?? evenChances(aspect);
     return valuesOf(aspect).reduce(
       (rest, value, index) => minus(rest, scaled(promptOf(value), chances[index]!)),

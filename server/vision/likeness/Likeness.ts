@@ -18,7 +18,7 @@ import type { Traits } from './Traits.ts';
 import { dot, joined, minus, scaled, unit } from './vectors.ts';
 
 /** What an item is called, and by whom. */
-export type Naming = Pick<Sighting, 'category' | 'kind' | 'cut' | 'statedBy'> & { colour?: string };
+type Naming = Pick<Sighting, 'category' | 'kind' | 'cut' | 'statedBy'> & { colour?: string };
 
 export const DIMENSIONS = SIGLIP_WIDTH + COLOUR_DIMENSIONS + KIND_DIMENSIONS + CUT_VALUES + 1;
 
@@ -39,7 +39,7 @@ const KIND_WEIGHTS: Record<Category, number> = {
   jewellery: 0.6,
 };
 /** What a sure miss takes off an inner product. A faint print is plain from another angle, so it costs less. */
-const CUT_PENALTY = { length: 0.14, sleeves: 0.14, pattern: 0.09 };
+const CUT_PENALTY = { length: 0.18, sleeves: 0.14, pattern: 0.09 };
 /** Of a garment's squared length. It decides only how much the cut counts between two products. */
 const CUT_SHARE = 0.1;
 /** Once a shopper has asked for a cut, this share of the likeness is having it, and any other value is a sure miss. */
