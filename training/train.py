@@ -1,4 +1,10 @@
-"""Trains the detector and writes it where the server reads it."""
+"""Trains the detector and writes it where the server reads it.
+
+1. The garment head learns from the frozen backbone's features of street and shop photos.
+2. It, the refiner and the adapters learn from the same views, drawn afresh.
+3. They learn from views as people post them: half-length, tilted, dim, beside friends.
+4. The layout head learns from groups, collages and flat lays that are made of cut-outs.
+"""
 
 import argparse
 from pathlib import Path
