@@ -1,7 +1,7 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
-import { mkdir, mkdtemp, readFile, rm, writeFile } from 'node:fs/promises';
+import { cp, mkdir, mkdtemp, readFile, rm, symlink, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { after, test } from 'node:test';
@@ -22,8 +22,18 @@ const run = async (cwd, command, ...args) =>
   (await promisify(execFile)(command, args, { cwd, env: { ...plain, OUTFIT_HOME: join(cwd, 'home') } }))
     .stdout;
 
+/** In a copy, since packing builds the browser's files anew, which other tests may be serving. */
+async function pack() {
+  const copy = join(scratch, 'checkout');
+  const files = await run(checkout, 'git', 'ls-files', '-z', '--cached', '--others', '--exclude-standard');
+  for (const file of files.split('\0').filter((file) => file && existsSync(join(checkout, file))))
+    await cp(join(checkout, file), join(copy, file), { preserveTimestamps: true });
+  await symlink(join(checkout, 'node_modules'), join(copy, 'node_modules'));
+  return (await run(copy, 'npm', 'run', '-s', 'pack:server')).trim();
+}
+
 const sources = {
-  'the package': async () => (await run(checkout, 'npm', 'run', '-s', 'pack:server')).trim(),
+  'the package': pack,
   'a git URL': async () => `git+${pathToFileURL(checkout)}`,
 };
 
