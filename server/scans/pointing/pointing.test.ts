@@ -121,7 +121,9 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
     const [eager, other] = [await shopper(), await shopper()];
     const answered = [];
     const tap = (who) =>
-      who.call('POST', '/items', { point: who.trousers.anchor }).then(({ status }) => answered.push(status === 200 && who));
+      who
+        .call('POST', '/items', { point: who.trousers.anchor })
+        .then(({ status }) => answered.push(status === 200 && who));
     const many = Array.from({ length: 6 }, () => tap(eager));
     await Promise.race(many);
     await Promise.all([tap(other), ...many]);
