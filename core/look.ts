@@ -3,7 +3,7 @@ import type { LeftOut } from './api/look.ts';
 import type { Match } from './api/products.ts';
 import { bestSets, fills, optionIn, rivalGroups, type Option, type OptionSet } from './bestSets.ts';
 import { toMajor, toMinor, type DisplayPrice } from './money.ts';
-import type { Category } from './taxonomy.ts';
+import { GARMENT_CATEGORIES, type Category } from './taxonomy.ts';
 
 /** Under this a card says "Loosely similar", and only the shopper can pick it. */
 const LOOSE_SIMILARITY = 0.45;
@@ -12,7 +12,6 @@ const LOOSE_SIMILARITY = 0.45;
 const MAX_OPTIONS = 480;
 export const optionsEach = (items: number): number => Math.floor(MAX_OPTIONS / items);
 
-const GARMENTS: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 /** More than all the scores of a look can add up to, so that one more garment always wins. */
 const GARMENT_WORTH = 1e6;
 const EXTRAS: readonly Category[] = ['bag', 'accessory', 'jewellery'];
@@ -92,7 +91,8 @@ type Priced<T> = Option & { match: T };
 
 const minorOf = ({ displayPrice }: Candidate): number => toMinor(displayPrice.amount, displayPrice.currency);
 const worthOf = (category: Category, { score }: Candidate): number =>
-  (GARMENTS.includes(category) ? GARMENT_WORTH : 0) + weightOf(category) * Math.round((1 + score) * 1e4);
+  (GARMENT_CATEGORIES.includes(category) ? GARMENT_WORTH : 0) +
+  weightOf(category) * Math.round((1 + score) * 1e4);
 
 /** Without a limit nothing counts as a cost. That leaves one set at each step, which is quick enough for a moving slider. */
 function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boolean): OptionSet<Priced<T>>[] {

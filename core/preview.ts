@@ -26,7 +26,7 @@ export const priceToBeat = (itemId: string, original?: Original | null): Display
   original?.itemId === itemId ? original.displayPrice : null;
 
 /** As on the server, the minimum gives way to an original that costs less. */
-export function budgetOf(itemId: string, budget: Budget, original?: Original | null): Budget {
+function budgetForItem(itemId: string, budget: Budget, original?: Original | null): Budget {
   const price = priceToBeat(itemId, original);
   return price ? cheaperThan(price, budget) : budget;
 }
@@ -96,7 +96,7 @@ export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget)
     const items: Item[] = [];
     const pieces = priced.map(({ item, held, prices }) => {
       const { id: itemId, category, pick: fixed } = item;
-      const band = budgetOf(itemId, budget, original);
+      const band = budgetForItem(itemId, budget, original);
       const candidates = held.filter((match) => withinBudget(match.displayPrice, band));
       const gap = ({ amount }: DisplayPrice): number => Math.max(band.min - amount, amount - band.max);
       const outside = candidates.length > 0 ? [] : prices.filter((price) => gap(price) > 0);

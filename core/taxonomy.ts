@@ -9,6 +9,7 @@ export const CATEGORIES = [
   'jewellery',
 ] as const;
 export type Category = (typeof CATEGORIES)[number];
+export const GARMENT_CATEGORIES: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 /** Worn, these are small or thin, and lie on something else. */
 export const SMALL_CATEGORIES: readonly Category[] = ['accessory', 'jewellery'];
 

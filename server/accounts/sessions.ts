@@ -1,10 +1,10 @@
 import { hash, randomBytes } from 'node:crypto';
+import { DAY_MS } from '../../core/limits.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
 import { accountDeleted } from '../http/asRefusal.ts';
 import type { Services } from '../services.ts';
 
-const DAY_MS = 86_400_000;
 export const SESSION_IDLE_MS = 180 * DAY_MS;
 
 const signedOut = (): Refusal => new Refusal('unauthorized', 'Sign in again.');

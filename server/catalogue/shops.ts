@@ -1,6 +1,7 @@
 import { setImmediate as breathe } from 'node:timers/promises';
 import { sql, type Selectable } from 'kysely';
 import { v5 as uuid } from 'uuid';
+import { DAY_MS } from '../../core/limits.ts';
 import type { Tier } from '../../core/taxonomy.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
@@ -77,7 +78,7 @@ export async function suspendFailingShops(db: Db, now: Date): Promise<void> {
   const failing = db
     .selectFrom('shop')
     .select('id')
-    .where('failingSince', '<=', new Date(now.getTime() - FAILING_DAYS * 86_400_000))
+    .where('failingSince', '<=', new Date(now.getTime() - FAILING_DAYS * DAY_MS))
     .forShare();
   const batch = db
     .selectFrom('product')

@@ -1,6 +1,7 @@
 // The service's guide lets ids be kept for good, and all else for some hours.
 import { setImmediate as breathe } from 'node:timers/promises';
 import { sql, type SelectQueryBuilder } from 'kysely';
+import { HOUR_MS } from '../../core/limits.ts';
 import { removeUnusedPictures } from '../catalogue/upkeep/pruneCatalogue.ts';
 import type { Tables } from '../db/tables.ts';
 import { repeat } from '../repeat.ts';
@@ -8,7 +9,7 @@ import type { Services } from '../services.ts';
 
 type Erasing = Pick<Services, 'db' | 'blobs' | 'now'>;
 
-export const LIFETIME_MS = 6 * 3_600_000;
+export const LIFETIME_MS = 6 * HOUR_MS;
 const SWEEP_MS = 10_000;
 /** A little early, so that nothing passes its lifetime between two sweeps. */
 const ERASED_AT_MS = LIFETIME_MS - 2 * SWEEP_MS;

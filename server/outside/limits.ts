@@ -1,6 +1,7 @@
 // How much the outside search may be called, counted in the database so that it holds for all processes together.
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { HOUR_MS } from '../../core/limits.ts';
 import type { Db } from '../db/tables.ts';
 import type { Services } from '../services.ts';
 import { OutsideFailure } from './channel3.ts';
@@ -10,7 +11,7 @@ type Counting = Pick<Services, 'db' | 'settings' | 'now'>;
 /** Enough for a few scans, where a tenth of a small cap would not cover one. */
 const LEAST_SHARE = 20;
 const PATIENCE_MS = 5000;
-const LONGEST_PAUSE_MS = 3_600_000;
+const LONGEST_PAUSE_MS = HOUR_MS;
 
 const dayOf = (time: Date): string => time.toISOString().slice(0, 10);
 

@@ -1,5 +1,6 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { sql } from 'kysely';
+import { DAY_MS } from '../../core/limits.ts';
 import { embedDue } from '../catalogue/embedding/embedDue.ts';
 import {
   adoptRecipe,
@@ -30,7 +31,7 @@ const MARK_MS = 5 * SECOND_MS;
 /** A recipe that has not been marked for this long has no worker left. */
 const ABANDONED_MS = 3 * MARK_MS;
 /** Its vectors took hours to make, so they outlast a worker that is down for a while, or a change of mind. */
-const KEPT_MS = 86_400_000;
+const KEPT_MS = DAY_MS;
 const PROGRESS_MS = 30 * SECOND_MS;
 /** More lost pictures than this share means the wrong store, and moving scans would leave them with few matches. */
 const MOST_LOST = 0.1;

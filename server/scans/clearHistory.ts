@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { DAY_MS } from '../../core/limits.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import type { Services } from '../services.ts';
@@ -7,7 +8,7 @@ import { removeStrayPhotos } from './strayPhotos.ts';
 type Needs = Pick<Services, 'db' | 'blobs' | 'log' | 'now'>;
 
 /** Long enough for an Undo that waits in an offline phone's queue. */
-const UNDO_MS = 24 * 60 * 60 * 1000;
+const UNDO_MS = DAY_MS;
 
 /** Returns the photos that are now stray. */
 async function deleteUnheld(

@@ -2,7 +2,7 @@
 import type { Original, Person } from '../../core/api/scans.ts';
 import { areaOf, isSamePiece, overlapOf } from '../../core/boxes.ts';
 import { displayPrice, toMajor, type Money, type Rates } from '../../core/money.ts';
-import { SMALL_CATEGORIES, type Category } from '../../core/taxonomy.ts';
+import { GARMENT_CATEGORIES, SMALL_CATEGORIES } from '../../core/taxonomy.ts';
 import { classify, UNNAMED, type Garment } from '../catalogue/offers/classify.ts';
 import { Skip } from '../catalogue/offers/Skip.ts';
 import type { PageProduct } from '../links/pageProduct.ts';
@@ -21,9 +21,6 @@ export interface StoredOriginal {
   piece?: Piece | null;
 }
 
-/** The detector takes these for one another, where a page's word is the better one. */
-const CLOTHES: readonly Category[] = ['top', 'bottom', 'dress', 'outerwear'];
-
 export function originalOf({ title, brand, filing, price }: PageProduct): StoredOriginal {
   const named = classify({ title, brand: brand ?? '', productType: filing, taxonomy: '', tags: '' });
   if (!(named instanceof Skip))
@@ -31,7 +28,9 @@ export function originalOf({ title, brand, filing, price }: PageProduct): Stored
   return { title, brand, price, garment: named.reason === UNNAMED ? 'unnamed' : 'other' };
 }
 
-const isClothing = ({ category }: Pick<Sighting, 'category'>): boolean => CLOTHES.includes(category);
+/** The detector takes these for one another, where a page's word is the better one. */
+const isClothing = ({ category }: Pick<Sighting, 'category'>): boolean =>
+  GARMENT_CATEGORIES.includes(category);
 
 /**
  * The page says that its product is in the picture, so it is looked for where the detector has missed it. That

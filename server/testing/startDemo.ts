@@ -22,7 +22,7 @@ async function importSamples(environment: Environment): Promise<void> {
 }
 
 /** A new home that holds the small shops. */
-export async function stockedHome(): Promise<{ OUTFIT_HOME: string; OUTFIT_SAMPLES: string }> {
+async function stockedHome(): Promise<{ OUTFIT_HOME: string; OUTFIT_SAMPLES: string }> {
   const within = (folder: string) => ({
     OUTFIT_HOME: join(folder, 'home'),
     OUTFIT_SAMPLES: join(folder, 'shops'),

@@ -41,7 +41,7 @@ const SCHEMA = /* sql */ `
   create table turn (turn integer, listing_id text, primary key (turn, listing_id)) without rowid;
   create index skipped_order on skipped (row);
 `;
-const ROWS_BETWEEN_BREATHS = 100;
+export const ROWS_BETWEEN_BREATHS = 100;
 /** Far more than any waist and length chart has. */
 const MOST_SIZES = 200;
 const EXAMPLES = 3;

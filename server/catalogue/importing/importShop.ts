@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/limits.ts';
 import type { Db } from '../../db/tables.ts';
 import { messageOf } from '../../errors.ts';
 import { FeedError } from '../feed/FeedError.ts';
@@ -27,7 +28,7 @@ import { spoolFeed } from './spoolFeed.ts';
 import { BUSY, tryShopLock, withShopLock } from './withShopLock.ts';
 
 /** Refreshes are daily, so a picture that is replaced at its address is noticed within a week. */
-const PICTURE_CHECK_MS = 6 * 86_400_000;
+const PICTURE_CHECK_MS = 6 * DAY_MS;
 const NOT_SHRUNK = { shrunkAt: null, shrunkBy: null };
 
 const readFeed = ({ services, signal, onProgress }: ImportRun, shop: Shop): Promise<Spool> =>

@@ -1,11 +1,11 @@
 // A table has no closing mark, so one that is cut off reads as a whole one. What the shop had before gives it away.
+import { HOUR_MS } from '../../../core/limits.ts';
 import { FeedError } from '../feed/FeedError.ts';
 import type { StoredShop } from '../shops.ts';
 import { describeSkips } from './describeReport.ts';
 import type { Losses } from './matchStored.ts';
 import type { Spool } from './Spool.ts';
 
-const HOUR_MS = 3_600_000;
 /** A daily refresh comes a little early, and a second try by hand confirms nothing. */
 const NEXT_DAY_MS = 20 * HOUR_MS;
 /** Takes in yesterday's refresh, even if today's is late. */

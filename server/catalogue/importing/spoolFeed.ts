@@ -8,7 +8,7 @@ import { UNNAMED } from '../offers/classify.ts';
 import { priceAt } from '../offers/pricing.ts';
 import { readOffer, type Offer } from '../offers/readOffer.ts';
 import { Skip } from '../offers/Skip.ts';
-import { Spool } from './Spool.ts';
+import { ROWS_BETWEEN_BREATHS, Spool } from './Spool.ts';
 
 export interface SpoolOptions extends FeedAccess {
   /** Product ids are made from it and the colourway. */
@@ -18,7 +18,6 @@ export interface SpoolOptions extends FeedAccess {
   seesPictures?: boolean;
 }
 
-const ROWS_BETWEEN_BREATHS = 100;
 const ROWS_BETWEEN_NOTES = 100_000;
 
 async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Promise<void> {

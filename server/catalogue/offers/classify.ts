@@ -1,5 +1,5 @@
 import { CATEGORY_OF_KIND, type Kind } from '../../../core/kinds.ts';
-import type { Category } from '../../../core/taxonomy.ts';
+import { GARMENT_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import { taxonomySense } from './googleTaxonomy.ts';
 import { termsIn, type Mention } from './lexicon.ts';
 import { Remembered } from './Remembered.ts';
@@ -51,7 +51,7 @@ const CLAUSE_BREAK = /\s[-–—/]\s|[,|(:]|\s(?:in|for|by|aus|für|voor)\s/i;
 const AND = /&|,|\/|\s(?:and|und|et|y|e)\s/i;
 /** Kinds whose name also closes the name of a finer one: "Jogger Pants", "Blazer Jacket". */
 const GENERAL: ReadonlySet<Sense> = new Set(['shirt', 'trousers', 'jacket']);
-const GARMENTS: ReadonlySet<Sense> = new Set(['top', 'bottom', 'dress', 'outerwear']);
+const GARMENTS: ReadonlySet<Sense> = new Set(GARMENT_CATEGORIES);
 
 const isKind = (sense: Sense): sense is Kind => sense in CATEGORY_OF_KIND;
 const isLeftOut = (sense: Sense): sense is LeftOut => sense in LEFT_OUT;

@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { DAY_MS } from '../../../core/limits.ts';
 import type { Fields } from '../feed/FeedRow.ts';
 import { readPrice, ZERO_PRICE } from './readPrice.ts';
 import { Skip } from './Skip.ts';
@@ -12,7 +13,6 @@ export interface Pricing {
   saleEndsAt: number | null;
 }
 
-const DAY_MS = 86_400_000;
 const MOMENT = /^(\d{4}-\d\d-\d\d)(?:[T ](\d\d:\d\d(?::\d\d(?:\.\d+)?)?))? ?(?:Z|([+-]\d\d):?(\d\d)?)?$/i;
 const daySchema = z.iso.date();
 

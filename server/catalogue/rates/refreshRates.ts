@@ -1,5 +1,6 @@
 import { json } from 'node:stream/consumers';
 import * as z from 'zod';
+import { DAY_MS } from '../../../core/limits.ts';
 import { isCurrency, type Rates } from '../../../core/money.ts';
 import type { Services } from '../../services.ts';
 import { currentRates } from './currentRates.ts';
@@ -8,7 +9,6 @@ const replySchema = z.object({ date: z.iso.date(), eur: z.record(z.string(), z.u
 const rateSchema = z.number().positive();
 /** ISO 4217 lists precious metals and the IMF's unit too. */
 const NOT_MONEY = new Set(['XAG', 'XAU', 'XDR', 'XPD', 'XPT']);
-const DAY_MS = 86_400_000;
 const LARGEST_MOVE = 0.25;
 
 type Needs = Pick<Services, 'db' | 'fetch' | 'settings' | 'now'>;

@@ -1,10 +1,10 @@
 import { setImmediate as breathe } from 'node:timers/promises';
+import { DAY_MS } from '../../../core/limits.ts';
 import type { Db } from '../../db/tables.ts';
 import type { Services } from '../../services.ts';
 import { productPictureBlob } from '../productPicture.ts';
 import type { BlobStore } from '../../storage/types.ts';
 
-const DAY_MS = 86_400_000;
 /** Long enough for a phone that was offline to send its hearts, and for a size to come back into stock. */
 const GONE_PRODUCT_DAYS = 60;
 /** A picture is stored before its product is. */

@@ -1,3 +1,4 @@
+import { HOUR_MS } from '../../../core/limits.ts';
 import { messageOf } from '../../errors.ts';
 import type { Services } from '../../services.ts';
 import type { Vision } from '../../vision/types.ts';
@@ -5,7 +6,7 @@ import { refreshShopIfIdle } from '../importing/importShop.ts';
 import { findShop, suspendFailingShops, type StoredShop } from '../shops.ts';
 
 /** Checked hourly, so a little under a day keeps each shop to the same hour. */
-const REFRESH_AFTER_MS = 23.5 * 3_600_000;
+const REFRESH_AFTER_MS = 23.5 * HOUR_MS;
 
 async function refreshShops(
   services: Services,

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../../core/limits.ts';
 import { CATEGORIES, TIERS, type Category, type Tier } from '../../../core/taxonomy.ts';
 import { counted } from '../../catalogue/importing/describeReport.ts';
 import { currentRates } from '../../catalogue/rates/currentRates.ts';
@@ -11,7 +12,7 @@ const RATES_USABLE_DAYS = 30;
 /** A rule of thumb: a category has some ten kinds in some ten colours, so with fewer most items find nothing close. */
 export const LEAST_GROUPS = 100;
 
-const daysSince = (time: Date | string): number => Math.floor((Date.now() - +new Date(time)) / 86_400_000);
+const daysSince = (time: Date | string): number => Math.floor((Date.now() - +new Date(time)) / DAY_MS);
 
 export async function checkRates(db: Db): Promise<Verdict> {
   const { date } = await currentRates(db);

@@ -1,8 +1,6 @@
-import { SCANS_PER_DAY } from '../../../core/limits.ts';
+import { DAY_MS, SCANS_PER_DAY } from '../../../core/limits.ts';
 import type { Db } from '../../db/tables.ts';
 import { Refusal } from '../../errors.ts';
-
-const DAY_MS = 24 * 60 * 60 * 1000;
 
 /** Failures and their retries are free up to this many a day. Beyond that they take the place of scans. */
 export const FREE_ATTEMPTS_PER_DAY = 60;

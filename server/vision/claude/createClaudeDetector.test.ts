@@ -2,10 +2,11 @@ import assert from 'node:assert/strict';
 import { after, beforeEach, test } from 'node:test';
 import { setImmediate } from 'node:timers/promises';
 import * as fc from 'fast-check';
+import { DETECTED_ITEMS } from '../../../core/limits.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
 import { drawnOutfit } from '../../scans/testing/scanning.ts';
 import { createClaudeDetector } from './createClaudeDetector.ts';
-import { MAX_ITEMS, readOutfitReply } from './outfitReply.ts';
+import { readOutfitReply } from './outfitReply.ts';
 
 const claude = await startClaudeStandIn();
 after(() => claude.close());
@@ -86,7 +87,7 @@ test('an untidy reply is mended', async () => {
   assert.deepEqual([second.category, second.kind, rest], ['accessory', null, []]);
 
   claude.reply = () => Array(40).fill(blazer);
-  assert.equal((await detect()).length, MAX_ITEMS);
+  assert.equal((await detect()).length, DETECTED_ITEMS);
 });
 
 test('only an empty list means no outfit', async () => {

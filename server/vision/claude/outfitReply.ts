@@ -1,11 +1,10 @@
 import * as z from 'zod';
 import { aspectsOf, CUTS } from '../../../core/cut.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND } from '../../../core/kinds.ts';
+import { DETECTED_ITEMS } from '../../../core/limits.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
 import type { Photo, Sighting } from '../types.ts';
 
-/** Each item costs a model pass and a search, so a reply cannot ask for more than an outfit has. */
-export const MAX_ITEMS = 12;
 const COLOUR_LENGTH = 30;
 const DESCRIPTION_LENGTH = 120;
 
@@ -78,5 +77,5 @@ export function readOutfitReply(json: string, size: Size): Sighting[] {
     .map((item) => toSighting(item, size))
     .filter(({ box }) => box.w * size.width >= 1 && box.h * size.height >= 1);
   if (items.length > 0 && sightings.length === 0) throw new Error('Claude put no box inside the photo');
-  return sightings.slice(0, MAX_ITEMS);
+  return sightings.slice(0, DETECTED_ITEMS);
 }

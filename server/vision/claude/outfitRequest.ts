@@ -1,9 +1,10 @@
 import type Anthropic from '@anthropic-ai/sdk';
 import { zodOutputFormat } from '@anthropic-ai/sdk/helpers/zod';
 import { KINDS } from '../../../core/kinds.ts';
+import { DETECTED_ITEMS } from '../../../core/limits.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
 import type { Photo } from '../types.ts';
-import { MAX_ITEMS, outfitSchema } from './outfitReply.ts';
+import { outfitSchema } from './outfitReply.ts';
 
 /** Thinking counts against this too. */
 const MAX_TOKENS = 4000;
@@ -13,7 +14,7 @@ const INSTRUCTIONS = `You list the clothes and accessories in a photo, so that a
 - With several people, take only the most prominent one, and nothing that the others wear or carry.
 - Clothes that nobody wears count too. In a collage, a flat lay or a grid of product photos, each piece is an item with a box of its own, even where pieces touch or are of one kind. Of a shop's photo in a grid, take only the product that it shows.
 - Name what is carried for what it is: sandals in a hand are sandals, not a bag. Phones, cups and books are not items.
-- List each visible item once, from head to foot, and at most ${MAX_ITEMS}. A pair of shoes, gloves or earrings is one item with one box.
+- List each visible item once, from head to foot, and at most ${DETECTED_ITEMS}. A pair of shoes, gloves or earrings is one item with one box.
 - A sari with its blouse is one item, and so is an abaya or a kaftan. A hijab is an item of its own.
 - Leave out underwear, socks and tights, and anything too hidden to shop for.
 - With no clothing or accessory in the photo, return an empty list.

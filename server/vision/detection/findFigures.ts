@@ -24,7 +24,7 @@ export interface Figure {
 
 const [BACKGROUND, PERSON, PIECE, TYPICAL, MARK_FROM] = [0, 1, 2, 3, 4];
 const MARK = 8;
-export const LAYOUT_PLANES = MARK_FROM + MARK;
+const LAYOUT_PLANES = MARK_FROM + MARK;
 const PLACE_SCALE = 6;
 
 /** Squared distances between marks: of a figure's core, of its whole, and the least between two figures. */

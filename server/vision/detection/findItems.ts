@@ -2,7 +2,7 @@ import type { Target } from '../../../core/api/pointing.ts';
 import type { Box } from '../../../core/api/scans.ts';
 import { areaOf, boxAround, centreOf } from '../../../core/boxes.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND, KINDS, type Kind } from '../../../core/kinds.ts';
-import type { Category } from '../../../core/taxonomy.ts';
+import { GARMENT_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import type { KindCosines } from '../likeness/kindCosines.ts';
 import { categoryOf, classesOf, ITEM_CLASSES, type Slot } from './classes.ts';
 import { locateGarment } from './garmentMask.ts';
@@ -27,7 +27,6 @@ export interface FoundItem {
 const LEAST_COSINE = 0.03;
 /** A hand, a phone or a shadow can lie where a small item would, so it must look like its own kind. */
 const LEAST_SMALL_COSINE = 0.035;
-const GARMENTS: Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 const [HEADS_SAY, HEADS_DOUBT] = [0.008, 0.05];
 /** Of the close look. Nothing but an accessory or jewellery is as small. */
 const TINY = 0.008;
@@ -70,7 +69,7 @@ async function joinRobe(items: FoundItem[], judge: Judge): Promise<FoundItem[]> 
   const parts: FoundItem[] = [];
   for (const item of items) {
     const { category, kind, box } = item;
-    if (!GARMENTS.includes(category) || (category === 'bottom' && kind !== 'skirt')) continue;
+    if (!GARMENT_CATEGORIES.includes(category) || (category === 'bottom' && kind !== 'skirt')) continue;
     const cosines = await judge.item(category, box);
     if (cosines[nearestKind(ROBES, cosines)] >= cosines[kind] - ROBE_COSINE.doubt) parts.push(item);
   }
@@ -85,9 +84,9 @@ async function joinRobe(items: FoundItem[], judge: Judge): Promise<FoundItem[]> 
 /** The head has learnt a short dress from a long top, so among garments it has a say. It knows few other goods. */
 function loneKind(segmentation: Segmentation, cosines: KindCosines): Kind {
   const nearest = nearestKind(ALL_KINDS, cosines);
-  if (!GARMENTS.includes(CATEGORY_OF_KIND[nearest]) || ROBES.includes(nearest)) return nearest;
+  if (!GARMENT_CATEGORIES.includes(CATEGORY_OF_KIND[nearest]) || ROBES.includes(nearest)) return nearest;
   const whole = totalWeight(maskOf(segmentation, ITEM_CLASSES)) + 1;
-  const scored = GARMENTS.map((category) => {
+  const scored = GARMENT_CATEGORIES.map((category) => {
     const kind = nameItem(category, cosines);
     const share = totalWeight(maskOf(segmentation, classesOf(category))) / whole;
     return { kind, score: cosines[kind] + HEADS_SAY * Math.log(share + HEADS_DOUBT) };
@@ -114,7 +113,7 @@ export async function findItems(
   const worn = await Promise.all(judged);
   if (!worn.some(({ isProven }) => isProven)) return findLone(segmentation, judge);
   // One piece shows that this is someone dressed. A plain top, dim or seen from behind, is like no prompt.
-  const kept = worn.filter(({ category, isProven }) => isProven || GARMENTS.includes(category));
+  const kept = worn.filter(({ category, isProven }) => isProven || GARMENT_CATEGORIES.includes(category));
   return joinRobe(kept, judge);
 }
 
@@ -131,7 +130,7 @@ async function findOverlooked(
   const kind = nearestKind(isTiny ? [...KINDS.accessory, ...KINDS.jewellery] : ALL_KINDS, cosines);
   const category = CATEGORY_OF_KIND[kind];
   // A patch of cloth does not show what it is a part of.
-  const whole = isWorn && GARMENTS.includes(category) && itemAtPoint(segmentation, centreOf(box));
+  const whole = isWorn && GARMENT_CATEGORIES.includes(category) && itemAtPoint(segmentation, centreOf(box));
   return whole ? judgeWorn(whole, judge) : { category, kind, box };
 }
 

@@ -1,5 +1,6 @@
 import type { Point } from '../../../core/api/scans.ts';
 import { centreOf, holds } from '../../../core/boxes.ts';
+import { DETECTED_ITEMS } from '../../../core/limits.ts';
 import { WHOLE_PICTURE, type Size } from '../Picture.ts';
 import { findFigures, type Figure } from './findFigures.ts';
 import {
@@ -26,8 +27,6 @@ export interface Survey {
   pieces: Figure[];
 }
 
-/** As many as Claude may name. */
-const MAX_ITEMS = 12;
 /** Of the largest figure's area. A person of half the height has a quarter. */
 const LEAST_SHARE = { person: 0.15, piece: 0.02 };
 /** How much of a person's prominence is lost at the photo's edge. */
@@ -51,7 +50,7 @@ function piecesAmong(figures: Figure[]): Figure[] {
   const pieces = figures.filter(
     ({ isPerson, area }) => !isPerson && area >= LEAST_SHARE.piece * figures[0]!.area,
   );
-  return pieces.slice(0, MAX_ITEMS).sort((a, b) => centreOf(a.box).y - centreOf(b.box).y);
+  return pieces.slice(0, DETECTED_ITEMS).sort((a, b) => centreOf(a.box).y - centreOf(b.box).y);
 }
 
 export async function survey(pass: SegmentPass, photo: Size, glance: Look): Promise<Survey> {

@@ -1,6 +1,6 @@
 // Keeps one piece of an outfit from bleeding into another.
 import type { Box } from '../../../core/api/scans.ts';
-import { SMALL_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
+import { GARMENT_CATEGORIES, SMALL_CATEGORIES, type Category } from '../../../core/taxonomy.ts';
 import type { CellClass } from '../detection/classes.ts';
 import { weightAt, weightIn, within, type Mask } from '../detection/Mask.ts';
 import { maskOf, type Segmentation } from '../detection/Segmentation.ts';
@@ -15,7 +15,6 @@ export interface Neighbours {
   behind?: Mask;
 }
 
-const GARMENTS: Category[] = ['top', 'bottom', 'dress', 'outerwear'];
 const CARRIED: CellClass[] = ['bag', 'scarf'];
 const LAIN_ON: CellClass[] = ['skin', 'top', 'trousers', 'skirt', 'dress', 'outerwear'];
 /** Of the garment's own size. Anything smaller does no harm. */
@@ -33,7 +32,7 @@ export function neighboursOf(
     const around = { x: box.x - REACH, y: box.y - REACH, w: box.w + 2 * REACH, h: box.h + 2 * REACH };
     return { behind: within(maskOf(segmentation, LAIN_ON), around) };
   }
-  if (!GARMENTS.includes(category)) return {};
+  if (!GARMENT_CATEGORIES.includes(category)) return {};
   const carried = CARRIED.filter((name) => worn.some(({ slot }) => slot.classes.includes(name)));
   const inFront = maskOf(segmentation, carried);
   return weightIn(inFront, box) > LEAST_IN_FRONT * weightIn(mask, box) ? { inFront } : {};
