@@ -57,7 +57,7 @@ for (const look of ['boardwalk', 'lighthouse', 'beach']) {
     .button(/^Save /)
     .first()
     .click();
-  if (look === 'beach') await shoot(shopper, 'result');
+  if (look === 'boardwalk') await shoot(shopper, 'result');
   if (look === 'boardwalk') await shootCompare(shopper);
   await shopper.button(/^Item 2 on the photo/).click();
   if (await shopper.button(/^Save /).count())

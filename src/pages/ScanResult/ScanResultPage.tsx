@@ -12,16 +12,15 @@ import type { PageProps } from '../../components/navigation/routes';
 import { Overlay } from '../../components/Overlay';
 import { Page } from '../../components/Page';
 import { TopBar } from '../../components/TopBar';
-import { Type } from '../../components/Type';
 import { leftOutText } from '../../utils/format/look';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
 import { useScanResult } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
+import { AlsoInPhoto } from './AlsoInPhoto';
 import { FilterBar } from './FilterBar';
 import { ItemHeader } from './ItemHeader';
 import { ItemMatches } from './ItemMatches';
 import { isAboutOriginal, LookHeader } from './LookHeader';
-import { LookStrip } from './LookStrip';
 import { NoOutfit } from './NoOutfit';
 import { SizesOffer } from './SizesOffer';
 import { useOpenItem } from './useOpenItem';
@@ -105,12 +104,13 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
           return (
             <View key={item.id} testID="item-section" onLayout={placeOf(item.id)}>
               {position === 1 && items[0]!.id === result.original?.itemId && (
-                <View style={styles.also}>
-                  <Type role="heading" aria-level={2} variant="heading">
-                    Also in this photo
-                  </Type>
-                  <LookStrip result={result} width={viewport.width / 2 - space.gutter} inRow />
-                </View>
+                <AlsoInPhoto
+                  result={result}
+                  uri={uri}
+                  photo={photo}
+                  width={viewport.width - 2 * space.gutter}
+                  onAnswered={open}
+                />
               )}
               <ItemHeader
                 item={item}
@@ -149,5 +149,4 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.gutter },
   foot: { gap: space.l, marginTop: space.m },
-  also: { gap: space.s, marginTop: space.l, marginBottom: space.m },
 });

@@ -60,6 +60,18 @@ test('no saving is claimed until the shopper says which piece it is', async () =
   expect(screen.getByTestId('best-saving')).toBeOnTheScreen();
 });
 
+test('the saving moves to another piece if the shopper says that the page sells that', async () => {
+  await openShirtAt40();
+  await tap('The page sells another piece');
+  await tap('Navy jeans');
+  await happen();
+  expect(screen.getAllByTestId('item-row')[0]).toHaveTextContent(/Navy jeans/);
+  expect([screen.queryByText('Which piece is it?'), screen.queryByTestId('best-saving')]).toEqual([
+    null,
+    null,
+  ]);
+});
+
 test('after None of these, the result is about the look', async () => {
   await openShirtAt40({ itemId: null, inDoubt: true });
   expect(screen.queryByTestId('look-strip')).toBeNull();
