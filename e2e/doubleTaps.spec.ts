@@ -52,7 +52,7 @@ for (const gap of [0, 300]) {
     await twice('Start trial', 'POST /demo/store/customers/:id/purchase');
 
     await twice('Paste link');
-    await page.getByRole('textbox', { name: 'Link' }).fill(`${postSite.url}/p/beach`);
+    await page.getByRole('textbox', { name: 'Link' }).fill(`${postSite.url}/p/lighthouse`);
     await twice('Preview', 'POST /links/preview');
     await twice('Analyse', 'POST /scans');
     await shopper.seesResult();

@@ -10,7 +10,7 @@ test('taps and hearts move that kind of product up in a later scan', async ({ sh
     return (await shopper.api('GET', `/scans/${id}`)).items[0].matches;
   }
   await shopper.signIn('trial', { style: 'fair_quality', budgetMax: 300 });
-  await shopper.scan('looks/lighthouse.jpg');
+  await shopper.scan('looks/vt10_look.jpg');
   await shopper.showAllProducts();
   const [before, matches] = [await titles(), await latestMatches()];
   const place = matches.findIndex(({ tier }) => tier !== matches[0].tier);
@@ -27,7 +27,7 @@ test('taps and hearts move that kind of product up in a later scan', async ({ sh
     .toBe(1);
 
   await shopper.back();
-  await shopper.scan('looks/lighthouse.jpg');
+  await shopper.scan('looks/vt10_look.jpg');
   await shopper.showAllProducts();
   expect((await titles()).indexOf(before[place])).toBeLessThan(before.indexOf(before[place]));
 });
@@ -36,7 +36,7 @@ test('Not for me hides a product on the phone and the server, and Undo brings it
   shopper,
 }) => {
   await shopper.signIn();
-  await shopper.scan();
+  await shopper.scan('looks/lighthouse.jpg');
   const [{ id }] = (await shopper.api('GET', '/scans')).items;
   const bestOnServer = async () => (await shopper.api('GET', `/scans/${id}`)).items[0].matches[0].id;
   const best = await bestOnServer();

@@ -35,7 +35,7 @@ test('acceptance 7: "Summer" holds two products, and a second "Summer" is reject
     await shopper.button('Create').click();
   }
   await shopper.signIn();
-  await shopper.scan();
+  await shopper.scan('looks/lighthouse.jpg');
   const [first, second] = await shopper.all('product-title').allInnerTexts();
   const collect = (index: number) =>
     shopper

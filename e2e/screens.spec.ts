@@ -5,7 +5,7 @@ test('in both modes the first prices show without scrolling, and a low bar keeps
   page,
 }) => {
   await shopper.signIn();
-  await shopper.scan();
+  await shopper.scan('looks/lighthouse.jpg');
   for (const mode of ['Whole look', 'Each piece']) {
     await page.setViewportSize({ width: 390, height: 844 });
     await shopper.button(mode).click();

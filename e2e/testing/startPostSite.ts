@@ -2,7 +2,10 @@ import { createReadStream } from 'node:fs';
 import { loopbackServer, type LoopbackServer } from '../../server/testing/loopbackServer.ts';
 import { dataPath } from '../../server/testing/sharedData.ts';
 
-const POST = '<title>Beach day</title><meta property="og:image" content="/media/beach.jpg">';
+const POSTS: Record<string, string> = {
+  '/p/beach': '<title>Beach day</title><meta property="og:image" content="/media/beach.jpg">',
+  '/p/lighthouse': '<title>By the sea</title><meta property="og:image" content="/media/lighthouse.jpg">',
+};
 
 const productPage = (name: string): string =>
   `<title>${name} | Maison Lune</title><script type="application/ld+json">${JSON.stringify({
@@ -19,13 +22,14 @@ const PRODUCTS: Record<string, string> = {
   '/shop/edit': productPage('The Amalfi'),
 };
 
-/** A site on loopback: `/p/beach` is a public post, `/shop/…` are products, and any other page has no picture. */
+/** A site on loopback: `/p/…` are public posts, `/shop/…` are products, and any other page has no picture. */
 export const startPostSite = (): Promise<LoopbackServer> =>
   loopbackServer(({ url = '' }, response) => {
-    if (url === '/media/beach.jpg') {
-      createReadStream(dataPath('looks/beach.jpg')).pipe(response.setHeader('content-type', 'image/jpeg'));
+    const [, photo] = /^\/media\/(beach|lighthouse)\.jpg$/.exec(url) ?? [];
+    if (photo) {
+      createReadStream(dataPath(`looks/${photo}.jpg`)).pipe(response.setHeader('content-type', 'image/jpeg'));
     } else {
-      const page = PRODUCTS[url] ?? (url.startsWith('/p/beach') ? POST : '<title>Private</title>');
+      const page = PRODUCTS[url] ?? POSTS[url.split('?')[0]!] ?? '<title>Private</title>';
       response.setHeader('content-type', 'text/html').end(page);
     }
   });
