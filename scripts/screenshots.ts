@@ -58,7 +58,7 @@ for (const look of ['boardwalk', 'lighthouse', 'beach']) {
     .first()
     .click();
   if (look === 'boardwalk') await shoot(shopper, 'result');
-  if (look === 'boardwalk') await shootCompare(shopper);
+  if (look === 'beach') await shootCompare(shopper);
   await shopper.button(/^Item 2 on the photo/).click();
   if (await shopper.button(/^Save /).count())
     await shopper
