@@ -26,7 +26,7 @@ export interface Candidate {
 }
 
 /** An item of the outfit, and what could stand in for it. Every price is in the look's currency. */
-export interface Piece<T extends Candidate> {
+export interface LookItem<T extends Candidate> {
   itemId: string;
   category: Category;
   candidates: readonly T[];
@@ -95,7 +95,10 @@ const worthOf = (category: Category, { score }: Candidate): number =>
   weightOf(category) * Math.round((1 + score) * 1e4);
 
 /** Without a limit nothing counts as a cost. That leaves one set at each step, which is quick enough for a moving slider. */
-function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boolean): OptionSet<Priced<T>>[] {
+function solve<T extends Candidate>(
+  pieces: readonly LookItem<T>[],
+  hasLimit: boolean,
+): OptionSet<Priced<T>>[] {
   const fixedIds = pieces.map(({ fixed, skipped }) => !skipped && fixed?.id);
   // A product that is fixed for two items stays with the first.
   const kept = pieces.map(({ fixed }, place) =>
@@ -124,7 +127,7 @@ function solve<T extends Candidate>(pieces: readonly Piece<T>[], hasLimit: boole
 }
 
 function whyLeftOut(
-  { itemId, skipped, candidates, nearestPrice }: Piece<Candidate>,
+  { itemId, skipped, candidates, nearestPrice }: LookItem<Candidate>,
   leastLimit: number | null,
 ): LeftOut {
   if (skipped) return { itemId, reason: 'skipped', leastLimit: null };
@@ -139,7 +142,7 @@ function whyLeftOut(
  * first total that is asked for solves them all.
  */
 export function planLooks<T extends Candidate>(
-  pieces: readonly Piece<T>[],
+  pieces: readonly LookItem<T>[],
   currency: string,
 ): (limit: number | null) => Look<T> {
   // In one order for every caller, so that all break a tie alike.

@@ -31,7 +31,7 @@ function budgetForItem(itemId: string, budget: Budget, original?: Original | nul
   return price ? cheaperThan(price, budget) : budget;
 }
 
-/** One card a style, in its closest colour, and the best twenty of those. */
+/** One card a group, in its closest colour, and the best twenty of those. */
 function bestCards(matches: readonly Match[], style: Style): Match[] {
   const closest = new Map<string, Match>();
   for (const match of matches)

@@ -65,8 +65,8 @@ export const revenueCatSettingsSchema = z.object({
 });
 
 /** `demo` fills these in from its stand-ins. */
-export const outsideSettingsSchema = appleSettingsSchema.extend(revenueCatSettingsSchema.shape);
-export type OutsideSettings = z.infer<typeof outsideSettingsSchema>;
+export const vendorSettingsSchema = appleSettingsSchema.extend(revenueCatSettingsSchema.shape);
+export type VendorSettings = z.infer<typeof vendorSettingsSchema>;
 
 /** An empty setting counts as not set. */
 export const parseSettings = <T>(schema: z.ZodType<T>, environment: Environment): z.ZodSafeParseResult<T> =>

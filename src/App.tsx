@@ -4,10 +4,10 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 import { Provider } from 'react-redux';
 import { RootNavigator } from './components/navigation/RootNavigator';
 import type { Pages } from './components/navigation/routes';
-import { Notices } from './components/Notices';
-import { OverlayHost } from './components/Overlay';
-import { TapGuard } from './components/TapGuard';
-import { ThemeProvider } from './components/ThemeProvider';
+import { Notices } from './components/feedback/Notices';
+import { OverlayHost } from './components/overlays/Overlay';
+import { TapGuard } from './components/controls/TapGuard';
+import { ThemeProvider } from './components/layout/ThemeProvider';
 import { AnalysingPage } from './pages/Analysing/AnalysingPage';
 import { BrowserPage } from './pages/Browser/BrowserPage';
 import { CollectionPage } from './pages/Collection/CollectionPage';

@@ -75,8 +75,8 @@ function reachesIn(stock: Example[], items: Example[], likeness: Likeness): Reac
     const sought = familyOf(kind);
     if (!families.includes(sought)) return [];
     const scoresOf = (traits: Example['traits']): number[] => {
-      const probe = likeness.itemVector(traits, { category: item.category, kind });
-      return vectors.map((vector) => dot(probe, vector));
+      const queryVector = likeness.itemVector(traits, { category: item.category, kind });
+      return vectors.map((vector) => dot(queryVector, vector));
     };
     const scores = scoresOf(item.traits);
     const bestInAllElse = Math.max(...scoresOf({ ...item.traits, inView: { hidden: ASPECTS } }));

@@ -19,7 +19,7 @@ export async function readShops(feeds: Record<string, string>): Promise<SamplePr
   const products: SampleProduct[] = [];
   for (const [shop, feed] of Object.entries(feeds)) {
     using spool = await spoolFeed({ source: dataPath(feed) }, access);
-    for await (const { offer } of spool.listings()) {
+    for await (const { offer } of spool.feedProducts()) {
       products.push({ ...offer, shop, imagePath: fileURLToPath(offer.image) });
     }
   }

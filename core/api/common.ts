@@ -21,9 +21,9 @@ export const pageQuerySchema = z.object({
 export type PageQuery = z.infer<typeof pageQuerySchema>;
 
 /** Newest first. Send `nextCursor` back as `cursor` for the following page. */
-export interface Page<T> {
+export interface PagedList<T> {
   items: T[];
   nextCursor: string | null;
 }
-export const pageOf = <T>(item: z.ZodType<T>): z.ZodType<Page<T>> =>
+export const pagedListOf = <T>(item: z.ZodType<T>): z.ZodType<PagedList<T>> =>
   z.object({ items: z.array(item), nextCursor: z.string().nullable() });

@@ -12,7 +12,7 @@ import * as z from 'zod';
 import type { AppleSignIn } from '../../core/api/account.ts';
 import { messageOf, Refusal } from '../errors.ts';
 import { unavailable } from '../http/asRefusal.ts';
-import { callOutside } from '../http/callOutside.ts';
+import { callVendor } from '../http/callVendor.ts';
 import type { AppleSettings } from '../settings.ts';
 
 export const APPLE_ISSUER = 'https://appleid.apple.com';
@@ -72,10 +72,10 @@ function readTeamKey(pem: string): KeyObject {
   }
 }
 
-export function createApple(outside: AppleSettings, now: () => Date): Apple {
-  const teamKey = readTeamKey(outside.APPLE_PRIVATE_KEY);
-  const clientIds = [outside.APPLE_BUNDLE_ID, outside.APPLE_SERVICES_ID];
-  const keys = createRemoteJWKSet(new URL(`${outside.APPLE_URL}/auth/keys`));
+export function createApple(vendors: AppleSettings, now: () => Date): Apple {
+  const teamKey = readTeamKey(vendors.APPLE_PRIVATE_KEY);
+  const clientIds = [vendors.APPLE_BUNDLE_ID, vendors.APPLE_SERVICES_ID];
+  const keys = createRemoteJWKSet(new URL(`${vendors.APPLE_URL}/auth/keys`));
 
   // An unknown key is the token's fault. Any other failure here is Apple's or the network's.
   const findKey: JWTVerifyGetKey = (header, token) =>
@@ -111,8 +111,8 @@ export function createApple(outside: AppleSettings, now: () => Date): Apple {
 
   async function form(clientId: string, fields: Record<string, string>): Promise<RequestInit> {
     const issuedAt = Math.floor(now().getTime() / 1000);
-    const secret = await new SignJWT({ iss: outside.APPLE_TEAM_ID, sub: clientId, aud: APPLE_ISSUER })
-      .setProtectedHeader({ alg: 'ES256', kid: outside.APPLE_KEY_ID })
+    const secret = await new SignJWT({ iss: vendors.APPLE_TEAM_ID, sub: clientId, aud: APPLE_ISSUER })
+      .setProtectedHeader({ alg: 'ES256', kid: vendors.APPLE_KEY_ID })
       .setIssuedAt(issuedAt)
       .setExpirationTime(issuedAt + SECRET_LIFE_SECONDS)
       .sign(teamKey);
@@ -127,9 +127,9 @@ export function createApple(outside: AppleSettings, now: () => Date): Apple {
     const request = await form(clientId, {
       grant_type: 'authorization_code',
       code,
-      ...(clientId === outside.APPLE_SERVICES_ID && { redirect_uri: outside.APPLE_REDIRECT_URI }),
+      ...(clientId === vendors.APPLE_SERVICES_ID && { redirect_uri: vendors.APPLE_REDIRECT_URI }),
     });
-    return callOutside('Apple', `${outside.APPLE_URL}/auth/token`, request, (status, body) => {
+    return callVendor('Apple', `${vendors.APPLE_URL}/auth/token`, request, (status, body) => {
       if (status === 200) return tokensSchema.parse(JSON.parse(body));
       const reason = status === 400 ? failureSchema.parse(JSON.parse(body)).error : `status ${status}`;
       if (reason !== 'invalid_grant') throw new Error(reason);
@@ -148,7 +148,7 @@ export function createApple(outside: AppleSettings, now: () => Date): Apple {
 
     async revoke({ clientId, refreshToken }) {
       const request = await form(clientId, { token: refreshToken, token_type_hint: 'refresh_token' });
-      await callOutside('Apple', `${outside.APPLE_URL}/auth/revoke`, request, (status) => {
+      await callVendor('Apple', `${vendors.APPLE_URL}/auth/revoke`, request, (status) => {
         if (status !== 200) throw new Error(`status ${status}`);
       });
     },

@@ -17,7 +17,7 @@ const [api, vision] = await Promise.all([openTestApp(claude.environment), openTe
 const { services, standIns } = api;
 const { apple, revenueCat } = standIns;
 const { db } = services;
-await workAccountJobs(services, standIns.outside, createRevenueCat(standIns.outside));
+await workAccountJobs(services, standIns.vendors, createRevenueCat(standIns.vendors));
 await workScans(services, vision);
 after(async () => {
   await api.close();
@@ -99,7 +99,7 @@ test('writes that race with the deletion leave nothing, and none is a 500', asyn
 
 test('the calls to Apple and RevenueCat are retried until they succeed, for each device', async () => {
   const account = randomUUID();
-  const [ios, android] = [await signIn(account), await signIn(account, standIns.outside.APPLE_SERVICES_ID)];
+  const [ios, android] = [await signIn(account), await signIn(account, standIns.vendors.APPLE_SERVICES_ID)];
   revenueCat.purchase(ios.userId, 'yearly');
   const assertGone = await watch(ios);
   apple.setFault({ status: 503, times: 3 });

@@ -6,7 +6,7 @@ import { caller, openTestApp } from '../app/testing/openTestApp.ts';
 import { subjectOf } from '../demo/appleStandIn.ts';
 
 const api = await openTestApp();
-const { apple, outside } = api.standIns;
+const { apple, vendors } = api.standIns;
 after(() => api.close());
 
 async function signIn(account) {
@@ -40,7 +40,7 @@ test("an event in the form of Apple's documentation, with no expiry, is read too
     event_time: Math.floor(api.services.now() / 1000),
   };
   assert.equal(
-    await notify(apple.notification(account, '', { events, exp: undefined, aud: outside.APPLE_SERVICES_ID })),
+    await notify(apple.notification(account, '', { events, exp: undefined, aud: vendors.APPLE_SERVICES_ID })),
     200,
   );
   assert.equal(await standing(phone), 'unauthorized');

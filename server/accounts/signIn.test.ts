@@ -7,7 +7,7 @@ import { SIGN_INS_PER_MINUTE } from './accountRoutes.ts';
 
 const api = await openTestApp();
 const { services, standIns } = api;
-const { apple, outside } = standIns;
+const { apple, vendors } = standIns;
 after(() => api.close());
 beforeEach(() => services.advanceClock(61_000));
 
@@ -38,7 +38,7 @@ test('one Apple ID is one account on iOS and Android, also when both sign in at 
   const account = randomUUID();
   const credentials = [
     await credential(account),
-    await credential(account, { aud: outside.APPLE_SERVICES_ID }),
+    await credential(account, { aud: vendors.APPLE_SERVICES_ID }),
   ];
   const [ios, android] = await Promise.all(credentials.map(signIn));
   assert.deepEqual([ios.status, android.status], [200, 200]);
@@ -92,8 +92,8 @@ test("Apple's outage is a 503, and the same credential works afterwards", async 
 });
 
 test('a damaged private key is named at start-up', async () => {
-  const damaged = { ...outside, APPLE_PRIVATE_KEY: outside.APPLE_PRIVATE_KEY.slice(0, 80) };
-  await assert.rejects(startServer(services, { outside: damaged }), /APPLE_PRIVATE_KEY is damaged/);
+  const damaged = { ...vendors, APPLE_PRIVATE_KEY: vendors.APPLE_PRIVATE_KEY.slice(0, 80) };
+  await assert.rejects(startServer(services, { vendors: damaged }), /APPLE_PRIVATE_KEY is damaged/);
 });
 
 test('only the hash of a token is stored, and signing out ends that session alone', async () => {

@@ -1,6 +1,6 @@
 import { messageOf } from '../errors.ts';
 import type { Services } from '../services.ts';
-import type { OutsideSettings } from '../settings.ts';
+import type { VendorSettings } from '../settings.ts';
 import { userFolder } from '../storage/types.ts';
 import { createApple } from './createApple.ts';
 import { ACCOUNT_UPKEEP_QUEUE, ERASURE_QUEUE, type Erasure } from './queues.ts';
@@ -12,10 +12,10 @@ const ERASURES_AT_ONCE = 4;
 
 export async function workAccountJobs(
   { db, boss, blobs, log, now }: Pick<Services, 'db' | 'boss' | 'blobs' | 'log' | 'now'>,
-  outside: OutsideSettings,
+  vendors: VendorSettings,
   revenueCat: { deleteCustomer(userId: string): Promise<void> },
 ): Promise<void> {
-  const apple = createApple(outside, now);
+  const apple = createApple(vendors, now);
 
   function erase(erasure: Erasure): Promise<void> {
     if (erasure.kind === 'apple') return apple.revoke(erasure);

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { cases } from '../../core/api/testing/cases.ts';
 import { Client, GARMENTS, PAGE_PRODUCT, STOCK, type Backend } from '../../core/api/testing/contract.ts';
-import { at, PROBE, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
+import { at, QUERY_VECTOR, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { file, jsonLd, page } from '../links/testing/fakeWeb.ts';
 import { answerPointing } from '../scans/pointing/answerPointing.ts';
@@ -39,20 +39,20 @@ await stockProducts(
 );
 
 /** They lie one under another, on the first person. */
-const sightingOf = (kind) => ({
+const detectionOf = (kind) => ({
   kind,
   category: GARMENTS[kind],
   colour: 'navy',
   description: `navy ${kind}`,
   box: { x: 0, y: Object.keys(GARMENTS).indexOf(kind) / 4, w: 0.3, h: 0.2 },
 });
-const probesOf = ({ category }) => [{ category, vector: PROBE }];
+const queryVectorsOf = ({ category }) => [{ category, vector: QUERY_VECTOR }];
 
 let seen;
 const view = {
   detectAt: async () => seen,
   detectPerson: async () => [seen],
-  probes: async (item) => probesOf(item),
+  queryVectors: async (item) => queryVectorsOf(item),
 };
 await boss.work(POINTING_QUEUE, { pollingIntervalSeconds: 0.5 }, ([job]) =>
   answerPointing(services, { recipe, open: () => view }, job),
@@ -64,7 +64,7 @@ const attemptAt = (id) =>
 async function openBackend(): Promise<Backend> {
   const { userId, sessionToken } = await signUp();
   const appleAccount = randomUUID();
-  seen = sightingOf('shirt');
+  seen = detectionOf('shirt');
   await db.updateTable('product').set({ available: true }).where('available', '=', false).execute();
   return {
     token: sessionToken,
@@ -82,11 +82,11 @@ async function openBackend(): Promise<Backend> {
     async finishScan(id, garments, people) {
       const attempt = await attemptAt(id);
       const { original } = await claimScan(db, attempt, new Date());
-      const items = garments.map((kind) => ({ ...sightingOf(kind), id: randomUUID() }));
+      const items = garments.map((kind) => ({ ...detectionOf(kind), id: randomUUID() }));
       await finishScan(
         db,
         attempt,
-        { items, people, version: recipe.version, probes: items.map(probesOf) },
+        { items, people, version: recipe.version, queryVectors: items.map(queryVectorsOf) },
         original,
       );
     },
@@ -98,7 +98,7 @@ async function openBackend(): Promise<Backend> {
         .where('id', '=', id)
         .execute();
     },
-    see: (kind) => void (seen = kind && sightingOf(kind)),
+    see: (kind) => void (seen = kind && detectionOf(kind)),
   };
 }
 

@@ -54,7 +54,7 @@ test('the three pages are public, and link to each other', async () => {
 
 test('health is a 503 until scans can run', async (t) => {
   let ready = false;
-  const app = await createApp(services, { outside: standIns.outside, isReady: async () => ready });
+  const app = await createApp(services, { vendors: standIns.vendors, isReady: async () => ready });
   t.after(() => app.close());
   assert.equal((await app.inject('/health')).statusCode, 503);
   ready = true;
@@ -127,7 +127,7 @@ test('the log holds no token, key, photo or text of a user, and a 500 tells the 
   ]) {
     assert.ok(written.includes(expected), expected);
   }
-  const { REVENUECAT_SECRET_KEY, REVENUECAT_WEBHOOK_AUTHORIZATION } = standIns.outside;
+  const { REVENUECAT_SECRET_KEY, REVENUECAT_WEBHOOK_AUTHORIZATION } = standIns.vendors;
   const secrets = [...Object.values(credential), ...standIns.apple.grants.keys(), sessionToken, userId];
   for (const secret of [
     ...secrets,

@@ -12,7 +12,7 @@ import { keepErasing } from '../outside/lifetime.ts';
 import { savedRoutes } from '../saved/savedRoutes.ts';
 import { scanRoutes } from '../scans/scanRoutes.ts';
 import type { Services } from '../services.ts';
-import type { OutsideSettings } from '../settings.ts';
+import type { VendorSettings } from '../settings.ts';
 import type { App } from '../http/App.ts';
 import { closePromptly } from '../http/closePromptly.ts';
 import { limitRates } from '../http/limitRates.ts';
@@ -24,7 +24,7 @@ import { shopLinkRoute } from './shopLinkRoute.ts';
 import { statusRoutes } from './statusRoutes.ts';
 
 export interface AppOptions {
-  outside: OutsideSettings;
+  vendors: VendorSettings;
   /** Whether scans can run, for GET /health. */
   isReady: () => boolean | Promise<boolean>;
 }
@@ -83,7 +83,7 @@ function eraseWhileOpen(app: App, services: Services): void {
 }
 
 /** The whole API, not yet listening. A route needs a session unless its config says `public`. */
-export async function createApp(services: Services, { outside, isReady }: AppOptions): Promise<App> {
+export async function createApp(services: Services, { vendors, isReady }: AppOptions): Promise<App> {
   const app = createServer(services);
   app.decorateRequest('userId', '');
   app.addHook('onRequest', async (request, reply) => {
@@ -95,11 +95,11 @@ export async function createApp(services: Services, { outside, isReady }: AppOpt
   await limitRates(app, services);
   await publishOpenApi(app);
 
-  const billing = createBilling(services, outside);
+  const billing = createBilling(services, vendors);
   statusRoutes(app, services, isReady);
   pageRoutes(app);
-  accountRoutes(app, services, createApple(outside, services.now));
-  billingRoutes(app, billing, outside.REVENUECAT_WEBHOOK_AUTHORIZATION);
+  accountRoutes(app, services, createApple(vendors, services.now));
+  billingRoutes(app, billing, vendors.REVENUECAT_WEBHOOK_AUTHORIZATION);
   await savedRoutes(app, services);
   await scanRoutes(app, services, billing);
   linkRoutes(app, services);

@@ -171,7 +171,7 @@ test('a malformed field or parameter is a 400 that names it, and changes nothing
   const { owned } = await saveOneOfEach(db, user);
   await user.call('POST', `/scans/${owned.scan}/cancel`);
   const before = await rowsHolding(db, [user.userId]);
-  const webhook = { authorization: api.standIns.outside.REVENUECAT_WEBHOOK_AUTHORIZATION };
+  const webhook = { authorization: api.standIns.vendors.REVENUECAT_WEBHOOK_AUTHORIZATION };
   const values = ['"a\\u0000b"', '"\\ud83d"', '[[1]]', '['.repeat(20_000) + ']'.repeat(20_000)];
 
   async function assertNames(field, method, path, body) {

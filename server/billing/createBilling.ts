@@ -5,7 +5,7 @@ import { messageOf, Refusal } from '../errors.ts';
 import { isAccountGone, unavailable } from '../http/asRefusal.ts';
 import { countAttempt } from '../http/countAttempt.ts';
 import type { Services } from '../services.ts';
-import type { OutsideSettings } from '../settings.ts';
+import type { VendorSettings } from '../settings.ts';
 import { createRevenueCat } from './createRevenueCat.ts';
 import { standingOf, type Standing } from './subscriber.ts';
 
@@ -33,10 +33,10 @@ const NEVER_READ: Standing = {
 
 export function createBilling(
   services: Pick<Services, 'db' | 'boss' | 'log' | 'now'>,
-  outside: OutsideSettings,
+  vendors: VendorSettings,
 ): Billing {
   const { db, boss, log, now } = services;
-  const revenueCat = createRevenueCat(outside);
+  const revenueCat = createRevenueCat(vendors);
 
   async function stored(userId: string): Promise<Standing> {
     const row = await db

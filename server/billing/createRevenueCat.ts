@@ -1,5 +1,5 @@
-import { callOutside } from '../http/callOutside.ts';
-import type { OutsideSettings } from '../settings.ts';
+import { callVendor } from '../http/callVendor.ts';
+import type { VendorSettings } from '../settings.ts';
 import { subscriberReplySchema, type SubscriberReply } from './subscriber.ts';
 
 export interface RevenueCat {
@@ -11,18 +11,18 @@ export interface RevenueCat {
 export function createRevenueCat({
   REVENUECAT_URL,
   REVENUECAT_SECRET_KEY,
-}: Pick<OutsideSettings, 'REVENUECAT_URL' | 'REVENUECAT_SECRET_KEY'>): RevenueCat {
+}: Pick<VendorSettings, 'REVENUECAT_URL' | 'REVENUECAT_SECRET_KEY'>): RevenueCat {
   const headers = { authorization: `Bearer ${REVENUECAT_SECRET_KEY}` };
   const urlOf = (userId: string): string => `${REVENUECAT_URL}/v1/subscribers/${userId}`;
 
   return {
     readCustomer: (userId) =>
-      callOutside('RevenueCat', urlOf(userId), { headers }, (status, body) => {
+      callVendor('RevenueCat', urlOf(userId), { headers }, (status, body) => {
         if (status !== 200 && status !== 201) throw new Error(`status ${status}`);
         return subscriberReplySchema.parse(JSON.parse(body));
       }),
     deleteCustomer: (userId) =>
-      callOutside('RevenueCat', urlOf(userId), { method: 'DELETE', headers }, (status) => {
+      callVendor('RevenueCat', urlOf(userId), { method: 'DELETE', headers }, (status) => {
         if (status !== 200 && status !== 404) throw new Error(`status ${status}`);
       }),
   };

@@ -20,7 +20,7 @@ interface CheckedProduct {
 
 async function* productsOf(spool: Spool): AsyncGenerator<CheckedProduct> {
   const now = Date.now();
-  for await (const { offer } of spool.listings()) {
+  for await (const { offer } of spool.feedProducts()) {
     const { sku, title, category, currency } = offer;
     yield { sku, title, category, price: toMajor({ minor: priceAt(offer, now).price, currency }), currency };
   }
@@ -52,9 +52,9 @@ export async function printCheckJson(spool: Spool, print: Print): Promise<void> 
 async function describeUnreadSizes(spool: Spool): Promise<string[]> {
   const examples = new Set<string>();
   let count = 0;
-  for await (const listing of spool.listings()) {
+  for await (const feedProduct of spool.feedProducts()) {
     const unread =
-      isSized(listing.offer.category) && spool.sizesOf(listing).find(({ keys }) => isUnread(keys));
+      isSized(feedProduct.offer.category) && spool.sizesOf(feedProduct).find(({ keys }) => isUnread(keys));
     if (!unread) continue;
     count++;
     if (examples.size < PREVIEW) examples.add(unread.label);

@@ -1,13 +1,13 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { outsideSettingsSchema } from '../settings.ts';
+import { vendorSettingsSchema } from '../settings.ts';
 import { outfitProcess } from '../testing/outfitProcess.ts';
 import { productionSettings } from './productionSettings.ts';
 
-const outside = Object.keys(outsideSettingsSchema.shape).filter(
+const vendors = Object.keys(vendorSettingsSchema.shape).filter(
   (name) => !/^(APPLE|REVENUECAT)_URL$/.test(name),
 );
-const required = ['PUBLIC_URL', 'DATABASE_URL', 'ANTHROPIC_API_KEY', ...outside];
+const required = ['PUBLIC_URL', 'DATABASE_URL', 'ANTHROPIC_API_KEY', ...vendors];
 
 for (const command of ['serve', 'worker']) {
   test(`outfit ${command} names every missing setting and does not start`, async () => {

@@ -1,19 +1,19 @@
 import * as z from 'zod';
 import {
-  outsideSettingsSchema,
+  vendorSettingsSchema,
   readSettings,
   settingsSchema,
   type Environment,
-  type OutsideSettings,
+  type VendorSettings,
   type Settings,
 } from '../settings.ts';
 
 /** `serve` and `worker` take the same settings, so that a deployment has one list of them. */
-export function productionSettings(environment: Environment): Settings & OutsideSettings {
+export function productionSettings(environment: Environment): Settings & VendorSettings {
   const { DATABASE_URL, PUBLIC_URL, ANTHROPIC_API_KEY } = settingsSchema.shape;
   const schema = z.object({
     ...settingsSchema.shape,
-    ...outsideSettingsSchema.shape,
+    ...vendorSettingsSchema.shape,
     DATABASE_URL: DATABASE_URL.unwrap(),
     PUBLIC_URL: PUBLIC_URL.unwrap(),
     ANTHROPIC_API_KEY:

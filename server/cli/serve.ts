@@ -14,7 +14,7 @@ export async function serve(environment: Environment, stop: AbortSignal): Promis
   // Stays true: a server whose workers restart must keep serving saved things.
   let workerSeen = false;
   const isReady = async (): Promise<boolean> => (workerSeen ||= (await countScanWorkers(services.boss)) > 0);
-  const app = opened.adopt(await createApp(services, { outside: settings, isReady }), (it) => it.close());
+  const app = opened.adopt(await createApp(services, { vendors: settings, isReady }), (it) => it.close());
   await app.listen({ host: settings.HOST, port: settings.PORT });
   await untilAborted(stop);
   log.info('Finishing the requests in hand');

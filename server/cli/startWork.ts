@@ -5,7 +5,7 @@ import { workOutside } from '../outside/workOutside.ts';
 import { untilBestPlaced, upkeepVectors, type Reembedding } from '../reembed/upkeepVectors.ts';
 import { workScans } from '../scans/worker/workScans.ts';
 import type { Services } from '../services.ts';
-import type { OutsideSettings } from '../settings.ts';
+import type { VendorSettings } from '../settings.ts';
 import type { Vision } from '../vision/types.ts';
 
 /**
@@ -16,11 +16,11 @@ import type { Vision } from '../vision/types.ts';
 export async function startWork(
   services: Services,
   vision: Vision,
-  outside: OutsideSettings,
+  vendors: VendorSettings,
   { signal, onProgress }: Pick<Reembedding, 'signal' | 'onProgress'>,
 ): Promise<() => Promise<unknown>> {
   await workCatalogue(services, vision, signal);
-  await workAccountJobs(services, outside, createRevenueCat(outside));
+  await workAccountJobs(services, vendors, createRevenueCat(vendors));
   const reembedding = { services, vision, signal, onProgress };
   const finished = await upkeepVectors(reembedding);
   await untilBestPlaced(reembedding);

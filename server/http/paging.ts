@@ -1,5 +1,5 @@
 import { sql, type SelectQueryBuilder, type StringReference } from 'kysely';
-import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { PagedList, PageQuery } from '../../core/api/common.ts';
 import { Refusal } from '../errors.ts';
 
 // The last row's time in microseconds, which a Date would round, and its id.
@@ -9,11 +9,11 @@ const CURSOR = /^(\d{1,16})_([\da-f]{8}(?:-[\da-f]{4}){3}-[\da-f]{12})$/;
  * One page of `query`, newest first. With an index that ends in the `time` and `id` columns it costs the same
  * at any depth, and rows added or removed between pages never shift the rest.
  */
-export async function readPage<DB, Table extends keyof DB, Row>(
+export async function readPagedList<DB, Table extends keyof DB, Row>(
   query: SelectQueryBuilder<DB, Table, Row>,
   order: { time: StringReference<DB, Table>; id: StringReference<DB, Table> },
   { cursor, limit }: PageQuery,
-): Promise<Page<Row>> {
+): Promise<PagedList<Row>> {
   const [time, id] = [sql.ref(order.time), sql.ref(order.id)];
   if (cursor !== undefined) {
     const [, micros, lastId] = CURSOR.exec(cursor) ?? [];

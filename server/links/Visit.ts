@@ -7,7 +7,7 @@ import type { Fetched, FetchLimits, GuardedFetch } from '../outbound/guardedFetc
 import { normalisePhoto } from '../vision/normalisePhoto.ts';
 import type { Photo } from '../vision/types.ts';
 import { isLogoOrAvatar, isWallAddress } from './notThePost.ts';
-import { readPage, type Page } from './readPage.ts';
+import { readDocument, type HtmlDocument } from './readDocument.ts';
 
 /** Short enough that a site that hangs leaves time for another way to its picture. */
 const REQUEST_MS = 5000;
@@ -28,7 +28,7 @@ const mayPass = ({ fault, networkCode }: FetchFailure): boolean =>
 /** Where a link led. A post's address ends the journey, since its site has better ways to the picture. */
 export interface Arrival {
   url: URL;
-  page?: Page;
+  page?: HtmlDocument;
   photo?: Photo | null;
 }
 
@@ -54,7 +54,7 @@ export class Visit {
       if (postOf(url.href)) return { url };
       if (!succeeded(reply) || isWallAddress(url)) return null;
       const isPage = /html/i.test(headers.get('content-type') ?? '');
-      return isPage ? { url, page: await readPage(reply) } : { url, photo: await this.#decode(reply) };
+      return isPage ? { url, page: await readDocument(reply) } : { url, photo: await this.#decode(reply) };
     });
   }
 
@@ -62,7 +62,7 @@ export class Visit {
     const follow = (target: URL): boolean => !isWallAddress(target);
     const page = await this.#get(address, { follow }, async (reply) =>
       // A removed post may redirect to its author's profile or to the site's front page.
-      succeeded(reply) && postOf(reply.url.href) ? readPage(reply) : null,
+      succeeded(reply) && postOf(reply.url.href) ? readDocument(reply) : null,
     );
     return page?.pictures ?? [];
   }

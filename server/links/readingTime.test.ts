@@ -6,7 +6,7 @@ import * as fc from 'fast-check';
 import { SHARED_TEXT_LENGTH } from '../../core/limits.ts';
 import { linkIdentity } from '../../core/linkIdentity.ts';
 import { findLink } from '../../core/sharedText.ts';
-import { readPage } from './readPage.ts';
+import { readDocument } from './readDocument.ts';
 import { jsonLd } from './testing/fakeWeb.ts';
 
 const { FUZZ_RUNS } = process.env;
@@ -30,7 +30,7 @@ async function readPromptly(html) {
     }
   }
   const url = new URL('https://shop.example/p?variant=1');
-  const page = await readPage({ url, headers: new Headers(), body: chunks(Buffer.from(html)) });
+  const page = await readDocument({ url, headers: new Headers(), body: chunks(Buffer.from(html)) });
   times.push(cpuMs());
   const longest = Math.max(...times.slice(1).map((time, before) => time - times[before]));
   assert.ok(longest < LONGEST_WAIT_MS, `Others waited ${Math.round(longest)} ms`);

@@ -2,9 +2,9 @@ import { sql } from 'kysely';
 import type { Embedding } from '../catalogue/embedding/embedDue.ts';
 import { Halfvec, readHalfvec } from '../catalogue/search/Halfvec.ts';
 import type { Db } from '../db/tables.ts';
-import { packProbe, unpackProbe } from '../scans/storedProbes.ts';
+import { packQueryVector, unpackQueryVector } from '../scans/storedQueryVectors.ts';
 import type { StoredItem } from '../scans/tables.ts';
-import type { PhotoView, Probe, Recipe } from '../vision/types.ts';
+import type { PhotoView, QueryVector, Recipe } from '../vision/types.ts';
 
 interface Move {
   from: string;
@@ -14,10 +14,14 @@ interface Move {
 const BATCH = 200;
 
 /**
- * Carries a probe over with no photo: its closest product stands in for it, shortened to the likeness that the two
+ * Carries a query vector over with no photo: its closest product stands in for it, shortened to the likeness that the two
  * had, so that the scan still finds that product and its like, and claims no closer match than before.
  */
-async function carriedOver(db: Db, { category, vector }: Probe, { from, to }: Move): Promise<Probe> {
+async function carriedOver(
+  db: Db,
+  { category, vector }: QueryVector,
+  { from, to }: Move,
+): Promise<QueryVector> {
   const { rows } = await sql<{ bytes: Uint8Array; likeness: number }>`
     select halfvec_send(newer.embedding) as bytes, inner_product(older.embedding, ${new Halfvec(vector)}::halfvec) as likeness
     from product_vector older
@@ -32,11 +36,14 @@ async function carriedOver(db: Db, { category, vector }: Probe, { from, to }: Mo
 }
 
 /** The items keep their boxes and names, so no detector is called. They gain what they lack of their cut. */
-const readAgain = (view: PhotoView, items: StoredItem[]): Promise<{ item: StoredItem; probes: Probe[] }[]> =>
+const readAgain = (
+  view: PhotoView,
+  items: StoredItem[],
+): Promise<{ item: StoredItem; queryVectors: QueryVector[] }[]> =>
   Promise.all(
     items.map(async (item) => {
-      const [cut, probes] = await Promise.all([view.cutOf(item), view.probes(item)]);
-      return { item: { ...item, cut: { ...cut, ...item.cut } }, probes };
+      const [cut, queryVectors] = await Promise.all([view.cutOf(item), view.queryVectors(item)]);
+      return { item: { ...item, cut: { ...cut, ...item.cut } }, queryVectors };
     }),
   );
 
@@ -65,16 +72,18 @@ async function reembed(
       return null;
     }));
   if (!read && keepsLost) return false;
-  const probes =
-    read?.map((one) => one.probes) ??
+  const queryVectors =
+    read?.map((one) => one.queryVectors) ??
     (await Promise.all(
       scan.probes!.map((ofItem) =>
         Promise.all(
           ofItem.map(async (stored) => {
-            // An item that was changed during the upgrade has its new probes already.
+            // An item that was changed during the upgrade has its new query vectors already.
             const { version: from = move.from } = stored;
-            const probe = unpackProbe(stored);
-            return from === move.to.version ? probe : carriedOver(db, probe, { from, to: move.to });
+            const queryVector = unpackQueryVector(stored);
+            return from === move.to.version
+              ? queryVector
+              : carriedOver(db, queryVector, { from, to: move.to });
           }),
         ),
       ),
@@ -85,7 +94,7 @@ async function reembed(
     .set({
       recipeVersion: move.to.version,
       items: JSON.stringify(read?.map(({ item }) => item) ?? items),
-      probes: JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe))),
+      probes: JSON.stringify(queryVectors.map((ofItem) => ofItem.map(packQueryVector))),
     })
     .where('id', '=', id)
     .where('revision', '=', revision)

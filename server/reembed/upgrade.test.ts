@@ -42,9 +42,12 @@ function release(version, padding, beforeProduct = () => {}) {
     },
     open(photo, signal) {
       const view = models.open(photo, signal);
-      const probes = async (item) =>
-        (await view.probes(item)).map((probe) => ({ ...probe, vector: widened(probe.vector) }));
-      return { ...view, probes };
+      const queryVectors = async (item) =>
+        (await view.queryVectors(item)).map((queryVector) => ({
+          ...queryVector,
+          vector: widened(queryVector.vector),
+        }));
+      return { ...view, queryVectors };
     },
   };
 }
@@ -80,7 +83,7 @@ test('while a new release embeds the catalogue, the old workers take the scans a
   await workScans(services, old);
   const marking = setInterval(() => markInUse(db, old.recipe, services.now()), 1000);
   await markInUse(db, old.recipe, services.now());
-  started = startWork(services, next, api.standIns.outside, {
+  started = startWork(services, next, api.standIns.vendors, {
     signal: upgrading.signal,
     onProgress: () => {},
   });

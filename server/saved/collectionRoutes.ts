@@ -1,4 +1,4 @@
-import { idParamsSchema, idSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
+import { idParamsSchema, idSchema, pagedListOf, pageQuerySchema } from '../../core/api/common.ts';
 import {
   collectionChangeSchema,
   collectionSchema,
@@ -23,7 +23,9 @@ export function collectionRoutes(app: App, services: Services): void {
 
   app.get(
     '/collections',
-    { schema: { summary: 'List collections', querystring, response: { 200: pageOf(collectionSchema) } } },
+    {
+      schema: { summary: 'List collections', querystring, response: { 200: pagedListOf(collectionSchema) } },
+    },
     ({ userId, query }) => listCollections(services, userId, query),
   );
 
@@ -74,7 +76,7 @@ export function collectionRoutes(app: App, services: Services): void {
         summary: "List a collection's entries",
         params,
         querystring,
-        response: { 200: pageOf(entrySchema) },
+        response: { 200: pagedListOf(entrySchema) },
       },
     },
     ({ userId, params, query }) => listEntries(services, { userId, collectionId: params.id }, query),

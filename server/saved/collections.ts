@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { sql, type RawBuilder, type Selectable } from 'kysely';
-import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { PagedList, PageQuery } from '../../core/api/common.ts';
 import type { Collection, CollectionForm } from '../../core/api/saved.ts';
 import { coverOf } from '../../core/collectionCover.ts';
 import { nameKey } from '../../core/collectionName.ts';
@@ -8,15 +8,15 @@ import { MAX_COLLECTIONS } from '../../core/limits.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import { productPictureUrl } from '../catalogue/productPicture.ts';
 import { Refusal } from '../errors.ts';
-import { readPage } from '../http/paging.ts';
+import { readPagedList } from '../http/paging.ts';
 import { removeUnheldScans } from '../scans/clearHistory.ts';
 import type { Services } from '../services.ts';
 import { countOwn, limitReached } from './limits.ts';
 import type { CollectionTable } from './tables.ts';
 
-type Candidate = { kind: 'product'; imageKey: string } | { kind: 'scan'; refId: string };
+type Cover = { kind: 'product'; imageKey: string } | { kind: 'scan'; refId: string };
 
-const newestEntry = (condition: RawBuilder<unknown>): RawBuilder<Candidate | null> => sql`(
+const newestEntry = (condition: RawBuilder<unknown>): RawBuilder<Cover | null> => sql`(
   select jsonb_build_object(
     'kind', case when scan_id is null then 'product' else 'scan' end, 'refId', ref_id, 'imageKey', image_key
   ) from collection_entry entry
@@ -36,7 +36,7 @@ const COLUMNS = [
 ] as const;
 
 type Row = Omit<Selectable<CollectionTable>, 'userId' | 'nameKey'> &
-  Record<'newest' | 'newestProduct', Candidate | null>;
+  Record<'newest' | 'newestProduct', Cover | null>;
 
 function coverUrl({ newest, newestProduct }: Row, publicUrl: string): string | null {
   const cover = coverOf([newest, newestProduct].filter((entry) => entry !== null));
@@ -64,9 +64,9 @@ export async function listCollections(
   { db, publicUrl }: Pick<Services, 'db' | 'publicUrl'>,
   userId: string,
   query: PageQuery,
-): Promise<Page<Collection>> {
+): Promise<PagedList<Collection>> {
   const own = db.selectFrom('collection').select(COLUMNS).where('userId', '=', userId);
-  const page = await readPage(own, { time: 'createdAt', id: 'id' }, query);
+  const page = await readPagedList(own, { time: 'createdAt', id: 'id' }, query);
   return { ...page, items: page.items.map((row) => toCollection(row, publicUrl)) };
 }
 

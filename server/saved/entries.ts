@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import type { Selectable } from 'kysely';
-import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { PagedList, PageQuery } from '../../core/api/common.ts';
 import type { Entry, NewEntry } from '../../core/api/saved.ts';
 import { MAX_COLLECTION_ENTRIES } from '../../core/limits.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
-import { readPage } from '../http/paging.ts';
+import { readPagedList } from '../http/paging.ts';
 import { keepForUndo } from '../scans/clearHistory.ts';
 import { scanSummaries, scanSummary } from '../scans/scanSummary.ts';
 import type { Services } from '../services.ts';
@@ -83,9 +83,9 @@ export async function listEntries(
   services: Saving,
   key: CollectionKey,
   query: PageQuery,
-): Promise<Page<Entry>> {
+): Promise<PagedList<Entry>> {
   const { db } = services;
-  const page = await readPage(entriesOf(db, key), { time: 'addedAt', id: 'id' }, query);
+  const page = await readPagedList(entriesOf(db, key), { time: 'addedAt', id: 'id' }, query);
   if (page.items.length === 0) await collectionOf(db, key).executeTakeFirstOrThrow(noSuchCollection);
   return { ...page, items: await toEntries(services, key.userId, page.items) };
 }

@@ -1,4 +1,4 @@
-import { idParamsSchema, pageOf, pageQuerySchema } from '../../core/api/common.ts';
+import { idParamsSchema, pagedListOf, pageQuerySchema } from '../../core/api/common.ts';
 import { favouriteSchema, newFavouriteSchema } from '../../core/api/saved.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import type { Services } from '../services.ts';
@@ -12,7 +12,7 @@ export function favouriteRoutes(app: App, services: Services): void {
       schema: {
         summary: 'List favourites',
         querystring: pageQuerySchema,
-        response: { 200: pageOf(favouriteSchema) },
+        response: { 200: pagedListOf(favouriteSchema) },
       },
     },
     ({ userId, query }) => listFavourites(services, userId, query),

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import type { Page, PageQuery } from '../../core/api/common.ts';
+import type { PagedList, PageQuery } from '../../core/api/common.ts';
 import type { Favourite, NewFavourite } from '../../core/api/saved.ts';
 import { MAX_FAVOURITES } from '../../core/limits.ts';
 import { withAccountLocked } from '../accounts/withAccountLocked.ts';
 import type { Db } from '../db/tables.ts';
 import { Refusal } from '../errors.ts';
-import { readPage } from '../http/paging.ts';
+import { readPagedList } from '../http/paging.ts';
 import { countOwn, limitReached } from './limits.ts';
 import { productsToday, takeSnapshot, toSnapshot, type Saving } from './snapshots.ts';
 import type { FavouriteTable } from './tables.ts';
@@ -35,9 +35,9 @@ export async function listFavourites(
   services: Saving,
   userId: string,
   query: PageQuery,
-): Promise<Page<Favourite>> {
+): Promise<PagedList<Favourite>> {
   const own = services.db.selectFrom('favourite').select(COLUMNS).where('userId', '=', userId);
-  const page = await readPage(own, { time: 'savedAt', id: 'id' }, query);
+  const page = await readPagedList(own, { time: 'savedAt', id: 'id' }, query);
   return { ...page, items: await toFavourites(services, userId, page.items) };
 }
 

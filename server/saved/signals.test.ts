@@ -25,7 +25,7 @@ after(async () => {
 const top = { category: 'top', kind: 'blouse', colour: 'red', description: 'Red blouse' };
 claude.reply = () => [{ ...top, box: { x1: 90, y1: 80, x2: 210, y2: 200 } }];
 const view = vision.open(await normalisePhoto(await drawnOutfit()), new AbortController().signal);
-const [{ vector }] = await view.probes({ ...top, box: { x: 0.3, y: 0.2, w: 0.4, h: 0.3 } });
+const [{ vector }] = await view.queryVectors({ ...top, box: { x: 0.3, y: 0.2, w: 0.4, h: 0.3 } });
 const tops = {};
 for (const tier of TIERS) tops[tier] = await addProduct(services.db, { tier });
 await storeVectors(

@@ -16,7 +16,7 @@ const { services } = api;
 const { db } = services;
 after(() => api.close());
 
-const NOTHING_FOUND = { items: [], version: RECIPE.version, probes: [] };
+const NOTHING_FOUND = { items: [], version: RECIPE.version, queryVectors: [] };
 const attemptOf = (id) =>
   db.selectFrom('scan').select(['id as scanId', 'attemptId']).where('id', '=', id).executeTakeFirst();
 const statusOf = async (user, path) => (await user.call('GET', path)).status;

@@ -3,7 +3,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { after, test } from 'node:test';
 import { openTestApp } from '../app/testing/openTestApp.ts';
-import { at, PROBE, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
+import { at, QUERY_VECTOR, recipeWithFloor } from '../catalogue/search/testing/searchTerms.ts';
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { file, jsonLd, page } from '../links/testing/fakeWeb.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
@@ -58,8 +58,8 @@ async function scanned(query) {
     .executeTakeFirst();
   const { original } = await claimScan(db, attempt, new Date());
   const items = [item('top', 0.6), item('bottom', 0.4)];
-  const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
-  await finishScan(db, attempt, { items, people: [], version: recipe.version, probes }, original);
+  const queryVectors = items.map(({ category }) => [{ category, vector: QUERY_VECTOR }]);
+  await finishScan(db, attempt, { items, people: [], version: recipe.version, queryVectors }, original);
   return {
     url,
     read: async (terms = '') => (await user.call('GET', `/scans/${scanId}${terms}`)).body,

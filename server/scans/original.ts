@@ -6,10 +6,10 @@ import { GARMENT_CATEGORIES, SMALL_CATEGORIES } from '../../core/taxonomy.ts';
 import { classify, UNNAMED, type Garment } from '../catalogue/offers/classify.ts';
 import { Skip } from '../catalogue/offers/Skip.ts';
 import type { PageProduct } from '../links/pageProduct.ts';
-import type { Detector, Sighting } from '../vision/types.ts';
+import type { Detector, Detection } from '../vision/types.ts';
 
-type ListedItem = Pick<Sighting, 'category' | 'kind' | 'box'> & { id: string };
-type Piece = Omit<ListedItem, 'kind'>;
+type ListedItem = Pick<Detection, 'category' | 'kind' | 'box'> & { id: string };
+type OriginalItem = Omit<ListedItem, 'kind'>;
 
 export interface StoredOriginal {
   title: string;
@@ -18,7 +18,7 @@ export interface StoredOriginal {
   /** What the page's words say that it is. */
   garment: Garment | 'unnamed' | 'other';
   /** The item that was the product when the scan ended or the shopper answered. Null if they said that none is. */
-  piece?: Piece | null;
+  piece?: OriginalItem | null;
 }
 
 export function originalOf({ title, brand, filing, price }: PageProduct): StoredOriginal {
@@ -29,7 +29,7 @@ export function originalOf({ title, brand, filing, price }: PageProduct): Stored
 }
 
 /** The detector takes these for one another, where a page's word is the better one. */
-const isClothing = ({ category }: Pick<Sighting, 'category'>): boolean =>
+const isClothing = ({ category }: Pick<Detection, 'category'>): boolean =>
   GARMENT_CATEGORIES.includes(category);
 
 /**
@@ -41,15 +41,15 @@ export function alsoFinding(detector: Detector, original: StoredOriginal | null)
   if (typeof original?.garment !== 'object') return detector;
   const { category } = original.garment;
   return async (view, ...rest) => {
-    const sightings = await detector(view, ...rest);
-    const showsClothes = sightings.some(isClothing);
-    if (sightings.some((sighting) => sighting.category === category)) return sightings;
-    if (showsClothes && !isClothing({ category })) return sightings;
+    const detections = await detector(view, ...rest);
+    const showsClothes = detections.some(isClothing);
+    if (detections.some((detection) => detection.category === category)) return detections;
+    if (showsClothes && !isClothing({ category })) return detections;
     const piece = await view.detectAs(category);
-    const renamed = sightings.filter(({ box }) => isSamePiece({ box }, { box: piece.box }));
-    const isCovered = renamed.some((sighting) => sighting.category === 'outerwear');
-    if (isCovered || (showsClothes && areaOf(piece.box) === 1)) return sightings;
-    return [piece, ...sightings.filter((sighting) => !renamed.includes(sighting))];
+    const renamed = detections.filter(({ box }) => isSamePiece({ box }, { box: piece.box }));
+    const isCovered = renamed.some((detection) => detection.category === 'outerwear');
+    if (isCovered || (showsClothes && areaOf(piece.box) === 1)) return detections;
+    return [piece, ...detections.filter((detection) => !renamed.includes(detection))];
   };
 }
 
@@ -71,7 +71,7 @@ function findPiece(
   return largestOfKind ?? (alike.length === 1 && mayBeMisread ? alike[0] : undefined);
 }
 
-export const withAnswer = (original: StoredOriginal, item: Piece | null): StoredOriginal => ({
+export const withAnswer = (original: StoredOriginal, item: OriginalItem | null): StoredOriginal => ({
   ...original,
   piece: item && { id: item.id, category: item.category, box: item.box },
 });
@@ -89,7 +89,7 @@ export function withItem(
  * The item that is the product today. It may have been boxed anew, or removed and pointed at again, but one that
  * was given another category, or whose box was moved elsewhere, claims no saving.
  */
-function itemOf({ id, category, box }: Piece, items: readonly ListedItem[]): ListedItem | undefined {
+function itemOf({ id, category, box }: OriginalItem, items: readonly ListedItem[]): ListedItem | undefined {
   const alike = items.filter((item) => item.category === category);
   return (
     alike.find((item) => item.id === id && overlapOf(item.box, box) > 0) ??

@@ -7,7 +7,7 @@ import type { Services } from '../services.ts';
 import { withAnswer } from './original.ts';
 import { listedItems } from './outfits.ts';
 import { noSuchItem } from './pointing/changeItems.ts';
-import { doneScan } from './pointing/storedListing.ts';
+import { doneScan } from './pointing/storedItems.ts';
 import { readScan } from './reading/readScan.ts';
 import { isScan, NEXT_REVISION } from './scanState.ts';
 

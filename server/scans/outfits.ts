@@ -1,7 +1,7 @@
 // A scan keeps the items of everyone who was read, and lists one person's.
 import type { Person } from '../../core/api/scans.ts';
 import { centreOf, holds } from '../../core/boxes.ts';
-import type { Sighting } from '../vision/types.ts';
+import type { Detection } from '../vision/types.ts';
 import type { ScanTable, StoredItem } from './tables.ts';
 
 export interface Outfits extends Pick<ScanTable, 'person'> {
@@ -14,7 +14,7 @@ const BENEFIT_OF_DOUBT = 0.15;
 
 /** The place of the person on whom a piece lies: of those whose boxes hold it, the one who is most in line with it. */
 export function wearerOf(
-  { box, anchor = centreOf(box) }: Sighting,
+  { box, anchor = centreOf(box) }: Detection,
   people: readonly Person[],
   isLikely: (place: number) => boolean,
 ): number | undefined {

@@ -1,4 +1,4 @@
-import { idParamsSchema, pageOf } from '../../core/api/common.ts';
+import { idParamsSchema, pagedListOf } from '../../core/api/common.ts';
 import { choiceChangeSchema, choicesSchema, newChoicesSchema } from '../../core/api/look.ts';
 import { similarParamsSchema } from '../../core/api/pointing.ts';
 import { similarSchema } from '../../core/api/products.ts';
@@ -13,7 +13,7 @@ import type { Billing } from '../billing/createBilling.ts';
 import { Refusal } from '../errors.ts';
 import { NO_CONTENT, type App } from '../http/App.ts';
 import { inTurn } from '../http/inTurn.ts';
-import { readPage } from '../http/paging.ts';
+import { readPagedList } from '../http/paging.ts';
 import { requireVector } from '../outside/readAgain.ts';
 import { repeat } from '../repeat.ts';
 import type { Services } from '../services.ts';
@@ -126,7 +126,7 @@ function historyRoutes(app: App, services: Services): void {
       schema: {
         summary: "The user's scans, newest first",
         querystring: scanListQuerySchema,
-        response: { 200: pageOf(scanSummarySchema) },
+        response: { 200: pagedListOf(scanSummarySchema) },
       },
     },
     async ({ userId, query }) => {
@@ -137,7 +137,11 @@ function historyRoutes(app: App, services: Services): void {
         .select(SUMMARY_COLUMNS)
         .where('userId', '=', userId)
         .where('listed', '=', true);
-      const { items, nextCursor } = await readPage(own, { time: 'scan.createdAt', id: 'scan.id' }, query);
+      const { items, nextCursor } = await readPagedList(
+        own,
+        { time: 'scan.createdAt', id: 'scan.id' },
+        query,
+      );
       return { items: items.map(toSummary), nextCursor };
     },
   );

@@ -12,7 +12,7 @@ import type { ScanFailure } from '../../core/api/scans.ts';
 import type { Db, Tables } from '../db/tables.ts';
 import type { Analysis, Findings, Interim } from './worker/analysePhoto.ts';
 import { withItem, type StoredOriginal } from './original.ts';
-import { packProbe } from './storedProbes.ts';
+import { packQueryVector } from './storedQueryVectors.ts';
 import type { ScanTable } from './tables.ts';
 
 export interface ScanKey {
@@ -53,24 +53,28 @@ export const claimScan = (db: Db, attempt: Attempt, startedAt: Date): Promise<Cl
     .returning(['userId', 'photoKey', 'photoWidth', 'photoHeight', 'deadline', 'original'])
     .executeTakeFirst();
 
-const packed = (probes: Analysis['probes']): string =>
-  JSON.stringify(probes.map((ofItem) => ofItem.map(packProbe)));
+const packed = (queryVectors: Analysis['queryVectors']): string =>
+  JSON.stringify(queryVectors.map((ofItem) => ofItem.map(packQueryVector)));
 
-/** With probes, the items have matches while the scan goes on. */
+/** With query vectors, the items have matches while the scan goes on. */
 export async function showItems(
   db: Db,
   attempt: Attempt,
-  { items, version, probes }: Interim,
+  { items, version, queryVectors }: Interim,
 ): Promise<void> {
   await change(db, heldBy(attempt))
-    .set({ items: JSON.stringify(items), recipeVersion: version, probes: probes && packed(probes) })
+    .set({
+      items: JSON.stringify(items),
+      recipeVersion: version,
+      probes: queryVectors && packed(queryVectors),
+    })
     .execute();
 }
 
 export async function finishScan(
   db: Db,
   attempt: Attempt,
-  { items, version, probes, people }: Findings,
+  { items, version, queryVectors, people }: Findings,
   original?: StoredOriginal | null,
 ): Promise<void> {
   await change(db, heldBy(attempt))
@@ -78,7 +82,7 @@ export async function finishScan(
       status: 'done',
       items: JSON.stringify(items),
       recipeVersion: version,
-      probes: packed(probes),
+      probes: packed(queryVectors),
       people: JSON.stringify(people),
       original: original ? JSON.stringify(withItem(original, items, people)) : undefined,
     })

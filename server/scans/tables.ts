@@ -2,21 +2,21 @@ import type { ColumnType, Generated } from 'kysely';
 import type { Choices } from '../../core/api/look.ts';
 import type { Person, ScanFailure, ScanStatus, SourceType } from '../../core/api/scans.ts';
 import type { Category } from '../../core/taxonomy.ts';
-import type { Sighting } from '../vision/types.ts';
+import type { Detection } from '../vision/types.ts';
 import type { StoredOriginal } from './original.ts';
 
-export interface StoredItem extends Sighting {
+export interface StoredItem extends Detection {
   id: string;
   /** Its wearer's place in the scan's `people`. Where that is not stored, it is whoever it lies on. */
   person?: number;
   /** Kept for Undo, and so that it is not found again unasked. */
   removed?: boolean;
   /** As it was before its last correction. */
-  before?: Sighting;
+  before?: Detection;
 }
 
 /** The vector is little-endian float32, in base64. */
-export interface StoredProbe {
+export interface StoredQueryVector {
   category: Category;
   vector: string;
   /** Of the recipe that made it, where that is not the scan's: the item was changed during an upgrade. */
@@ -52,8 +52,8 @@ export interface ScanTable {
   /** Whose outfit is listed, as a place in `people`. Null until the shopper changes something. */
   person: number | null;
   recipeVersion: string | null;
-  /** Once the scan has a first guess or is done: each item's probes, in the order of `items`. */
-  probes: Json<StoredProbe[][] | null>;
+  /** Once the scan has a first guess or is done: each item's query vectors, in the order of `items`. */
+  probes: Json<StoredQueryVector[][] | null>;
   original: ColumnType<StoredOriginal | null, string | null, string>;
   choices: Json<Choices | null>;
   /** When each choice was made, in milliseconds since 1970, by its name or its item's id. */

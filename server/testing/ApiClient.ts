@@ -1,5 +1,5 @@
 import { randomInt, randomUUID } from 'node:crypto';
-import type { Page } from '../../core/api/common.ts';
+import type { PagedList } from '../../core/api/common.ts';
 import type { Scan } from '../../core/api/scans.ts';
 
 const REPLY_WAIT_MS = 30_000;
@@ -37,7 +37,7 @@ export class ApiClient {
   async all<T>(path: string): Promise<T[]> {
     const items: T[] = [];
     for (let query = ''; ;) {
-      const page = await this.json<Page<T>>('GET', path + query);
+      const page = await this.json<PagedList<T>>('GET', path + query);
       items.push(...page.items);
       if (page.nextCursor === null) return items;
       query = `?cursor=${page.nextCursor}`;

@@ -35,7 +35,7 @@ export class Cluster implements AsyncDisposable {
     this.#standIns = standIns;
     this.claude = claude;
     this.environment = {
-      ...standIns.outside,
+      ...standIns.vendors,
       ...claude.environment,
       HOST: '127.0.0.1',
       PUBLIC_URL: 'https://api.outfit.example',

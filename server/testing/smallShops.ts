@@ -2,7 +2,7 @@ import { cp, mkdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { dataPath } from './sharedData.ts';
 
-// Each of these feeds has one product a line. The styles named are those worn in the outdoor looks.
+// Each of these feeds has one product a line. The groups named are those worn in the outdoor looks.
 const SHOPS: { name: string; feed: string; keep: (line: string, index: number) => boolean }[] = [
   {
     name: 'venia',

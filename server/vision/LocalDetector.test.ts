@@ -15,7 +15,7 @@ const vision = await createVision({ ...testModelStore, threads: 2 });
 after(() => vision.close());
 
 const open = (photo) => vision.open(photo, new AbortController().signal);
-const categories = (sightings) => sightings.map(({ category }) => category);
+const categories = (detections) => detections.map(({ category }) => category);
 const flatLay = await readPhoto(join(import.meta.dirname, '../../src/pages/Welcome/sampleLook.png'));
 
 /** A man and a taller woman, shoulder to shoulder. */
@@ -32,8 +32,11 @@ async function couple() {
 }
 
 /** As when a stored scan is embedded again. */
-async function assertSameAfresh(view, sighting) {
-  const [[now], [afresh]] = [await view.probes(sighting), await open(view.photo).probes(sighting)];
+async function assertSameAfresh(view, detection) {
+  const [[now], [afresh]] = [
+    await view.queryVectors(detection),
+    await open(view.photo).queryVectors(detection),
+  ];
   assert.ok(dot(unit(now.vector), unit(afresh.vector)) > 0.999);
 }
 
@@ -110,7 +113,7 @@ test('Claude’s box on a piece of a flat lay reads that piece alone', async () 
   const view = open(flatLay);
   const bag = await view.detectAt({ point: { x: 0.17, y: 0.86 } });
   const theirs = { ...bag, box: { x: 0.075, y: 0.72, w: 0.21, h: 0.22 }, statedBy: { box: 'claude' } };
-  const [[ours], [fromClaude]] = [await view.probes(bag), await view.probes(theirs)];
+  const [[ours], [fromClaude]] = [await view.queryVectors(bag), await view.queryVectors(theirs)];
   assert.ok(dot(ours.vector, fromClaude.vector) > 0.97);
   assert.ok(holds(bag.box, await view.anchorOf(theirs)));
 });

@@ -11,7 +11,7 @@ import { NAMED_BY_PLACE, sureCut, type Likeness } from './likeness/Likeness.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
 import { SUBJECT_AREA, type Subject } from './Subject.ts';
 import type { Subjects } from './Subjects.ts';
-import type { Sighting } from './types.ts';
+import type { Detection } from './types.ts';
 
 /** Finds and names the items of a photo's subjects. `PhotoView` says what each of its questions means. */
 export class LocalDetector {
@@ -23,11 +23,11 @@ export class LocalDetector {
     this.#likeness = likeness;
   }
 
-  async detect(): Promise<Sighting[]> {
+  async detect(): Promise<Detection[]> {
     return this.#subjects.pieces().length > 0 ? this.#inPieces() : this.#onPerson(0);
   }
 
-  async detectAs(category: Category): Promise<Sighting> {
+  async detectAs(category: Category): Promise<Detection> {
     const piece = (await this.#inPieces()).find((item) => item.category === category);
     if (piece) return piece;
     const subject = await this.#subjects.person(0);
@@ -39,48 +39,48 @@ export class LocalDetector {
     return this.#describe(subject, { category, box, kind });
   }
 
-  async detectPerson(box: Box): Promise<Sighting[]> {
+  async detectPerson(box: Box): Promise<Detection[]> {
     const number = this.#subjects.personLike(box);
     return number === undefined ? [] : this.#onPerson(number);
   }
 
-  async detectAt(target: Target): Promise<Sighting | null> {
+  async detectAt(target: Target): Promise<Detection | null> {
     const { piece, wearers } = this.#subjects.at(target);
     if (piece) return this.#inCutOut(piece);
     if ('box' in target && (await this.#subjects.isBackground(target.box))) return null;
     for (const wearer of wearers) {
-      const sighting = await this.#pointedAt(await this.#subjects.person(wearer), target);
-      if (sighting) return sighting;
+      const detection = await this.#pointedAt(await this.#subjects.person(wearer), target);
+      if (detection) return detection;
     }
     if ('box' in target) return this.#inCutOut(target.box);
     const person = await this.#subjects.personAfar(target.point);
     return person ? this.#pointedAt(person, target) : null;
   }
 
-  async #onPerson(number: number): Promise<Sighting[]> {
+  async #onPerson(number: number): Promise<Detection[]> {
     const subject = await this.#subjects.person(number);
     const items = await findItems(subject.segmentation, subject.worn, subject.judge);
     return Promise.all(items.map((item) => this.#describe(subject, item)));
   }
 
-  async #inPieces(): Promise<Sighting[]> {
+  async #inPieces(): Promise<Detection[]> {
     const found = await Promise.all(this.#subjects.pieces().map((box) => this.#inCutOut(box)));
-    return found.filter((sighting) => sighting !== null);
+    return found.filter((detection) => detection !== null);
   }
 
-  async #inCutOut(box: Box): Promise<Sighting | null> {
+  async #inCutOut(box: Box): Promise<Detection | null> {
     const subject = await this.#subjects.cutOut(box);
     const item = await findPointed(subject.segmentation, { box: subject.ownBox(box) }, subject.judge);
     return item ? this.#describe(subject, item, box) : null;
   }
 
-  async #pointedAt(subject: Subject, target: Target): Promise<Sighting | null> {
+  async #pointedAt(subject: Subject, target: Target): Promise<Detection | null> {
     const item = await findPointed(subject.segmentation, target, subject.judge);
     return item ? this.#describe(subject, item) : null;
   }
 
   /** `box` is where the item lies in the photo. */
-  async #describe(subject: Subject, item: FoundItem, box = item.box): Promise<Sighting> {
+  async #describe(subject: Subject, item: FoundItem, box = item.box): Promise<Detection> {
     const { category } = item;
     const traits = await subject.traitsIn(category, item.box);
     const kind = NAMED_BY_PLACE.includes(category)

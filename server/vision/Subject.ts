@@ -10,7 +10,7 @@ import { garmentMask, isOverlooked } from './detection/garmentMask.ts';
 import { deepestPoint, type Mask } from './detection/Mask.ts';
 import type { Segmentation } from './detection/Segmentation.ts';
 import { standingOut } from './detection/standingOut.ts';
-import { wornItems, type Candidate } from './detection/wornItems.ts';
+import { wornItems, type Proposal } from './detection/wornItems.ts';
 import type { FeatureExtractor } from './FeatureExtractor.ts';
 import { hasPlainBackdrop } from './likeness/hasPlainBackdrop.ts';
 import { kindCosines } from './likeness/kindCosines.ts';
@@ -19,7 +19,7 @@ import type { Traits } from './likeness/Traits.ts';
 import { withSurroundings } from './likeness/withSurroundings.ts';
 import { memoised } from './memoised.ts';
 import { WHOLE_PICTURE } from './Picture.ts';
-import type { Sighting } from './types.ts';
+import type { Detection } from './types.ts';
 
 /** An item whose box has a smaller share of its photo is too small to be read without cropping. */
 export const SUBJECT_AREA = 0.06;
@@ -37,13 +37,13 @@ interface Placing {
 
 /**
  * What is looked at closely, segmented: one person, a photo's only item, or a cut-out of a collage's piece. It gives
- * the traits of whatever is boxed in it, each read once. A sighting's box is of the photo, and any other box is of
+ * the traits of whatever is boxed in it, each read once. A detection's box is of the photo, and any other box is of
  * the subject's own picture, which differs only for a cut-out.
  */
 export class Subject {
   readonly segmentation: Segmentation;
   /** What the garment head is sure of. */
-  readonly worn: Candidate[];
+  readonly worn: Proposal[];
   readonly #extractor: FeatureExtractor;
   readonly #region: Box;
   readonly #isShopLike: boolean;
@@ -72,13 +72,13 @@ export class Subject {
     return this.worn.some(({ slot }) => slot.kinds.some((kind) => kinds.includes(kind)));
   }
 
-  anchorOf({ category, box }: Pick<Sighting, 'category' | 'box'>): Point {
+  anchorOf({ category, box }: Pick<Detection, 'category' | 'box'>): Point {
     const { x, y } = deepestPoint(this.#maskOf(category, this.ownBox(box)));
     return { x: this.#region.x + x * this.#region.w, y: this.#region.y + y * this.#region.h };
   }
 
   /** Where Claude has boxed a piece that we have too, our own box is read, since that one is embedded already. */
-  traitsOf({ category, box: given, statedBy }: Sighting): Promise<Traits> {
+  traitsOf({ category, box: given, statedBy }: Detection): Promise<Traits> {
     const box = this.ownBox(given);
     const own = this.worn.map((piece) => ({ box: piece.box, category: categoryOf(piece.slot) }));
     const agreed = statedBy?.box === 'claude' ? findSamePiece({ category, box }, own) : undefined;

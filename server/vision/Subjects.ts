@@ -11,7 +11,7 @@ import {
   glanceAt,
   segmentOutfit,
   segmentPerson,
-  type Look,
+  type HeadOutputs,
 } from './detection/segment.ts';
 import { maskOf } from './detection/Segmentation.ts';
 import { personAt, survey, type Survey } from './detection/survey.ts';
@@ -19,7 +19,7 @@ import type { FeatureExtractor } from './FeatureExtractor.ts';
 import { isScenery } from './likeness/isScenery.ts';
 import { memoised } from './memoised.ts';
 import { Subject } from './Subject.ts';
-import type { Sighting } from './types.ts';
+import type { Detection } from './types.ts';
 
 const MOST_OF_IT = 0.7;
 /** How far a finger may miss, as a share of the photo's longer side. */
@@ -35,7 +35,7 @@ export class Subjects {
     this.#survey = found;
   }
 
-  static async find(extractor: FeatureExtractor, glance: Look): Promise<Subjects> {
+  static async find(extractor: FeatureExtractor, glance: HeadOutputs): Promise<Subjects> {
     return new Subjects(extractor, await survey(extractor.segment, extractor.picture, glance));
   }
 
@@ -112,7 +112,7 @@ export class Subjects {
   }
 
   /** The one in which an item is read, whichever detector boxed it. */
-  async of({ box, statedBy }: Sighting): Promise<Subject> {
+  async of({ box, statedBy }: Detection): Promise<Subject> {
     if (statedBy?.box && this.#isPartOfLone(box)) return this.cutOut(box);
     const { piece, wearers } = this.at({ box });
     let likeliest: Subject | undefined;

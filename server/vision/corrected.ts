@@ -2,13 +2,13 @@ import type { Correction } from '../../core/api/pointing.ts';
 import { describePiece } from '../../core/colours.ts';
 import { ASPECTS, aspectsOf, type Cut } from '../../core/cut.ts';
 import { CATEGORY_OF_KIND } from '../../core/kinds.ts';
-import type { Sighting } from './types.ts';
+import type { Detection } from './types.ts';
 
 /**
- * The item as a shopper wants it. Its probes then seek the same piece in that colour or cut, or as that kind. What
+ * The item as a shopper wants it. Its query vectors then seek the same piece in that colour or cut, or as that kind. What
  * its kind cannot have, such as the length of a top, is dropped.
  */
-export function corrected<Item extends Sighting>(item: Item, correction: Correction): Item {
+export function corrected<Item extends Detection>(item: Item, correction: Correction): Item {
   const { colour = item.colour, kind = item.kind, box = item.box } = correction;
   const category = correction.kind ? CATEGORY_OF_KIND[correction.kind] : item.category;
   const aspects = aspectsOf({ category, kind });

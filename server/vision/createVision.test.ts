@@ -3,8 +3,8 @@ import { after, test } from 'node:test';
 import sharp from 'sharp';
 import { readPhoto } from '../../training/Workbench.ts';
 import { overlapOf } from '../../core/boxes.ts';
-import { stylesFound, WORN_STYLES } from '../../bench/quality/outdoorLooks.ts';
-import { Shelf } from '../../bench/quality/Shelf.ts';
+import { groupsFound, WORN_GROUPS } from '../../bench/quality/outdoorLooks.ts';
+import { Catalogue } from '../../bench/quality/Catalogue.ts';
 import { sampleProducts } from '../../training/sampleProducts.ts';
 import { dataPath, needsData } from '../testing/sharedData.ts';
 import { visionOn } from './createVision.ts';
@@ -48,15 +48,21 @@ test('a picture of any shape gives a unit vector', async () => {
   }
 });
 
-test("another detector's box gives a probe, however thin or far out it is", async () => {
+test("another detector's box gives a query vector, however thin or far out it is", async () => {
   const view = open(await plain(300, 400));
   for (const box of [
     { x: 0.5, y: 0.5, w: 0, h: 0 },
     { x: 0.999, y: 0.9, w: 0.2, h: 0.3 },
   ]) {
-    const [probe] = await view.probes({ category: 'shoes', kind: null, colour: '', description: '', box });
-    assert.equal(probe.category, 'shoes');
-    assertUnit(probe.vector);
+    const [queryVector] = await view.queryVectors({
+      category: 'shoes',
+      kind: null,
+      colour: '',
+      description: '',
+      box,
+    });
+    assert.equal(queryVector.category, 'shoes');
+    assertUnit(queryVector.vector);
   }
 });
 
@@ -70,30 +76,33 @@ test('a cancelled view rejects, and one that nobody reads does no harm', async (
   assert.equal((await open(photo).detectAs('top')).colour, 'red');
 });
 
-test('probes reuse the passes that named the items', { skip: needsData }, async (t) => {
+test('queryVectors reuse the passes that named the items', { skip: needsData }, async (t) => {
   const view = await openSample('looks', 'beach.jpg');
-  const sightings = await view.detect();
+  const detections = await view.detect();
   const run = t.mock.method(pool, 'run');
-  await Promise.all(sightings.map((sighting) => view.probes(sighting)));
-  assert.ok(sightings.length >= 2);
+  await Promise.all(detections.map((detection) => view.queryVectors(detection)));
+  assert.ok(detections.length >= 2);
   assert.equal(run.mock.callCount(), 0);
 });
 
 test("Claude's boxes, a little off ours, cost no further pass", { skip: needsData }, async (t) => {
   const view = await openSample('looks', 'beach.jpg');
-  const sightings = await view.detect();
+  const detections = await view.detect();
   const run = t.mock.method(pool, 'run');
-  const shifted = (sighting, by, speaker) => ({
-    ...sighting,
-    box: { ...sighting.box, x: sighting.box.x + by * sighting.box.w, h: (1 - by) * sighting.box.h },
+  const shifted = (detection, by, speaker) => ({
+    ...detection,
+    box: { ...detection.box, x: detection.box.x + by * detection.box.w, h: (1 - by) * detection.box.h },
     statedBy: { box: speaker },
   });
-  for (const sighting of sightings)
-    assert.deepEqual(await view.probes(shifted(sighting, 0.06, 'claude')), await view.probes(sighting));
+  for (const detection of detections)
+    assert.deepEqual(
+      await view.queryVectors(shifted(detection, 0.06, 'claude')),
+      await view.queryVectors(detection),
+    );
   assert.equal(run.mock.callCount(), 0);
 
-  for (const other of [shifted(sightings[0], 0.7, 'claude'), shifted(sightings[0], 0.06, 'shopper')])
-    assert.notDeepEqual(await view.probes(other), await view.probes(sightings[0]));
+  for (const other of [shifted(detections[0], 0.7, 'claude'), shifted(detections[0], 0.06, 'shopper')])
+    assert.notDeepEqual(await view.queryVectors(other), await view.queryVectors(detections[0]));
 });
 
 test('other formats and orientations give the same outfit', { skip: needsData }, async () => {
@@ -127,9 +136,9 @@ test('an unworn item is one item, of the right category', { skip: needsData }, a
     necklace: 'jewellery',
   };
   for (const [name, category] of Object.entries(categories)) {
-    const sightings = await (await openSample('unworn', `${name}.jpg`)).detect();
+    const detections = await (await openSample('unworn', `${name}.jpg`)).detect();
     assert.deepEqual(
-      sightings.map((sighting) => sighting.category),
+      detections.map((detection) => detection.category),
       [category],
       name,
     );
@@ -138,12 +147,12 @@ test('an unworn item is one item, of the right category', { skip: needsData }, a
 
 test('clothes worn outdoors find their own styles', { skip: needsData }, async () => {
   const products = (await sampleProducts()).filter(
-    ({ shop, sku }, index) => shop === 'venia' && (index % 5 === 0 || sku.split('-')[0] in WORN_STYLES),
+    ({ shop, sku }, index) => shop === 'venia' && (index % 5 === 0 || sku.split('-')[0] in WORN_GROUPS),
   );
   const vectors = products.map(async (product) =>
     vision.embedProduct(await readPhoto(product.imagePath), product),
   );
-  const shelf = new Shelf(
+  const catalogue = new Catalogue(
     products,
     (await Promise.all(vectors)).map(({ vector }) => vector),
     vision.recipe.calibration,
@@ -151,10 +160,10 @@ test('clothes worn outdoors find their own styles', { skip: needsData }, async (
   const scan = memoised(async (path) => {
     const view = open(await readPhoto(path));
     return Promise.all(
-      (await view.detect()).map(async (sighting) => ({ probes: await view.probes(sighting) })),
+      (await view.detect()).map(async (detection) => ({ queryVectors: await view.queryVectors(detection) })),
     );
   });
-  assert.deepEqual(await stylesFound(shelf, scan), Object.keys(WORN_STYLES));
+  assert.deepEqual(await groupsFound(catalogue, scan), Object.keys(WORN_GROUPS));
 });
 
 test('another colour finds the same piece in that colour', { skip: needsData }, async () => {
@@ -163,32 +172,34 @@ test('another colour finds the same piece in that colour', { skip: needsData }, 
   const vectors = await Promise.all(
     photos.map((photo, index) => vision.embedProduct(photo, colourways[index])),
   );
-  const shelf = new Shelf(
+  const catalogue = new Catalogue(
     colourways,
     vectors.map(({ vector }) => vector),
     vision.recipe.calibration,
   );
   const view = open(photos[colourways.findIndex(({ sku }) => sku === 'mh01-black')]);
   const hoodie = await view.detectAs('top');
-  const firstFor = async (sighting) =>
-    shelf.search(await view.probes(sighting)).find((hit) => hit.aboveFloor).product.sku;
+  const firstFor = async (detection) =>
+    catalogue.search(await view.queryVectors(detection)).find((hit) => hit.aboveFloor).product.sku;
   assert.equal(await firstFor(hoodie), 'mh01-black');
   assert.equal(await firstFor(corrected(hoodie, { colour: 'orange' })), 'mh01-orange');
   assert.equal(await firstFor(corrected(hoodie, { colour: 'grey' })), 'mh01-gray');
 });
 
 test(
-  "a shopper's kind moves a probe further than Claude's, and our own not at all",
+  "a shopper's kind moves a query vector further than Claude's, and our own not at all",
   { skip: needsData },
   async () => {
     const view = await openSample('looks', 'vt10_look.jpg');
     const top = await view.detectAs('top');
-    const [{ vector: seen }] = await view.probes(top);
+    const [{ vector: seen }] = await view.queryVectors(top);
     const likeness = (vector) => unit(vector.slice(0, -CUT_VALUES - 1));
     const nearness = async (speaker) =>
       dot(
         likeness(seen),
-        likeness((await view.probes({ ...top, kind: 'hoodie', statedBy: { kind: speaker } }))[0].vector),
+        likeness(
+          (await view.queryVectors({ ...top, kind: 'hoodie', statedBy: { kind: speaker } }))[0].vector,
+        ),
       );
     const [ours, claude, shopper] = await Promise.all([undefined, 'claude', 'shopper'].map(nearness));
     assert.ok(ours > 0.9999 && claude < 0.995 && shopper < claude - 0.1, `${[ours, claude, shopper]}`);

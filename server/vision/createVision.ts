@@ -20,7 +20,7 @@ import { laneForEachModel, LanePool } from './runtime/LanePool.ts';
 import type { Runner, RunPass } from './runtime/passes.ts';
 import type { Subject } from './Subject.ts';
 import { Subjects } from './Subjects.ts';
-import type { Sighting, Vision, VisionOptions } from './types.ts';
+import type { Detection, Vision, VisionOptions } from './types.ts';
 
 /** Benchmarks call it with a runner that keeps or times the passes. */
 export function visionOn(runner: Runner, models: Models): Vision {
@@ -40,7 +40,7 @@ export function visionOn(runner: Runner, models: Models): Vision {
       // When a remote detector fails or finds nothing, no call below awaits it.
       subjects.catch(() => {});
       const detector = async (): Promise<LocalDetector> => new LocalDetector(await subjects, likeness);
-      const subjectOf = async (item: Sighting): Promise<Subject> => (await subjects).of(item);
+      const subjectOf = async (item: Detection): Promise<Subject> => (await subjects).of(item);
       return {
         photo,
         signal,
@@ -56,7 +56,7 @@ export function visionOn(runner: Runner, models: Models): Vision {
         anchorOf: async (item) => (await subjectOf(item)).anchorOf(item),
         cutOf: async (item) =>
           aspectsOf(item).length > 0 ? sureCut(await (await subjectOf(item)).traitsOf(item), item) : {},
-        probes: async (item) => embedItem(await subjectOf(item), item, likeness),
+        queryVectors: async (item) => embedItem(await subjectOf(item), item, likeness),
       };
     },
     async embedProduct(photo, facts) {

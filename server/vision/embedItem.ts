@@ -3,10 +3,14 @@ import { kindCosines } from './likeness/kindCosines.ts';
 import type { Likeness } from './likeness/Likeness.ts';
 import { rivalKinds } from './likeness/rivalKinds.ts';
 import type { Subject } from './Subject.ts';
-import type { Probe, Sighting } from './types.ts';
+import type { QueryVector, Detection } from './types.ts';
 
 /** An item's vector in its own category, and another where it may be sold in a second one. */
-export async function embedItem(subject: Subject, item: Sighting, likeness: Likeness): Promise<Probe[]> {
+export async function embedItem(
+  subject: Subject,
+  item: Detection,
+  likeness: Likeness,
+): Promise<QueryVector[]> {
   const traits = await subject.traitsOf(item);
   const readings = [item];
   // A top under a coat looks like a coat too, but there the coat is an item of its own.

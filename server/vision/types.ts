@@ -14,7 +14,7 @@ export interface Photo {
 export type Speaker = 'claude' | 'shopper';
 
 /** One garment or accessory, as a detector reports it. */
-export interface Sighting {
+export interface Detection {
   category: Category;
   kind: Kind | null;
   colour: string;
@@ -32,7 +32,7 @@ export interface Sighting {
 }
 
 /** What to search one category with. An item that may belong to two categories has two. */
-export interface Probe {
+export interface QueryVector {
   category: Category;
   vector: Float32Array;
 }
@@ -44,25 +44,25 @@ export interface PhotoView {
   /** Resolves once further passes would hold up no other scan. Under a backlog it rejects when the view's signal aborts. */
   untilSpare(): Promise<void>;
   /** The local detector: the most prominent person's outfit, or the pieces that nobody wears. */
-  detect(): Promise<Sighting[]>;
+  detect(): Promise<Detection[]>;
   /** The photo is known to show one item of this category. */
-  detectAs(category: Category): Promise<Sighting>;
+  detectAs(category: Category): Promise<Detection>;
   /** Everyone who is large enough to shop, starting with the one whom `detect` reads. A collage has nobody. */
   people(): Promise<Box[]>;
   /** The outfit of the person whose box is most like this one. */
-  detectPerson(box: Box): Promise<Sighting[]>;
+  detectPerson(box: Box): Promise<Detection[]>;
   /** On anyone, or in a collage. Null if nothing worn is there. */
-  detectAt(target: Target): Promise<Sighting | null>;
+  detectAt(target: Target): Promise<Detection | null>;
   /** For a box that the local detector did not draw. */
-  anchorOf(sighting: Sighting): Promise<Point>;
-  /** What is sure of the cut, from the picture and from whoever stated it. It shares its pass with `probes`. */
-  cutOf(sighting: Sighting): Promise<Cut>;
-  /** Takes a sighting from any detector. The first probe is in the sighting's own category. */
-  probes(sighting: Sighting): Promise<Probe[]>;
+  anchorOf(detection: Detection): Promise<Point>;
+  /** What is sure of the cut, from the picture and from whoever stated it. It shares its pass with `queryVectors`. */
+  cutOf(detection: Detection): Promise<Cut>;
+  /** Takes a detection from any detector. The first query vector is in the detection's own category. */
+  queryVectors(detection: Detection): Promise<QueryVector[]>;
 }
 
 /** A slow detector may give a first guess at the items while it works, but never after it has answered. */
-export type Detector = (view: PhotoView, onGuess?: (sightings: Sighting[]) => void) => Promise<Sighting[]>;
+export type Detector = (view: PhotoView, onGuess?: (detections: Detection[]) => void) => Promise<Detection[]>;
 
 /** Turns one category's inner products into similarities from 0 to 1. */
 export interface Calibration {
@@ -103,7 +103,7 @@ export interface Vision {
   recipe: Recipe;
   /** How many model passes run at once. */
   lanes: number;
-  /** Starts the passes that need no sighting, so that they overlap a remote detector's wait. */
+  /** Starts the passes that need no detection, so that they overlap a remote detector's wait. */
   open(photo: Photo, signal: AbortSignal): PhotoView;
   /** Its passes wait while those of an open photo are queued. */
   embedProduct(photo: Photo, facts: ProductFacts): Promise<EmbeddedProduct>;

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { idParamsSchema, pageOf } from '../common.ts';
+import { idParamsSchema, pagedListOf } from '../common.ts';
 import { dismissalsSchema } from '../products.ts';
 import { collectionSchema, entrySchema, favouriteSchema, productTodaySchema } from '../saved.ts';
 import { scanSummarySchema } from '../scans.ts';
@@ -19,7 +19,7 @@ export const savedCases: Cases = {
     await api.refused('duplicate_favourite', 'POST /favourites', { id: newId(), productMatchId: SHIRT.id });
     await api.refused('not_found', 'POST /favourites', { id: newId(), productMatchId: newId() });
 
-    const list = (query = '') => api.ok(pageOf(favouriteSchema), `GET /favourites${query}`);
+    const list = (query = '') => api.ok(pagedListOf(favouriteSchema), `GET /favourites${query}`);
     const first = await list('?limit=1');
     assert.deepEqual(first.items, [jeans]);
     await api.noContent(`DELETE /favourites/${JEANS.id}`);
@@ -39,8 +39,10 @@ export const savedCases: Cases = {
     await backend.sellOut(SHIRT.id);
     const gone = { available: false, today: null };
     assert.deepEqual([await check(SHIRT.id), await check(newId())], [gone, gone]);
-    has(await api.ok(pageOf(favouriteSchema), 'GET /favourites'), { items: [{ ...favourite, ...gone }] });
-    has(await api.ok(pageOf(entrySchema), `GET /collections/${id}/entries`), {
+    has(await api.ok(pagedListOf(favouriteSchema), 'GET /favourites'), {
+      items: [{ ...favourite, ...gone }],
+    });
+    has(await api.ok(pagedListOf(entrySchema), `GET /collections/${id}/entries`), {
       items: [{ ...entry, ...gone }],
     });
   },
@@ -58,14 +60,14 @@ export const savedCases: Cases = {
       name: 'WORK',
       description: null,
     });
-    const { items } = await api.ok(pageOf(collectionSchema), 'GET /collections');
+    const { items } = await api.ok(pagedListOf(collectionSchema), 'GET /collections');
     assert.deepEqual(idsOf(items), [work.id, summer.id]);
   },
 
   async "a collection holds a product or a scan once, and shows the scan's latest state"(api) {
     const [scan, { id }] = [await api.scan(), await collect(api, 'Summer')];
     const entries = `/collections/${id}/entries`;
-    const list = async () => (await api.ok(pageOf(entrySchema), `GET ${entries}`)).items;
+    const list = async () => (await api.ok(pagedListOf(entrySchema), `GET ${entries}`)).items;
     const [product, look] = [
       await addEntry(api, id, 'product', SHIRT.id),
       await addEntry(api, id, 'scan', scan.id),
@@ -91,7 +93,7 @@ export const savedCases: Cases = {
   async 'clearing history keeps hidden products, and a scan for as long as it is collected'(api) {
     const [kept, other, { id }] = [await api.scan(), await api.scan(), await collect(api, 'Summer')];
     const scans = async (query = '') =>
-      idsOf((await api.ok(pageOf(scanSummarySchema), `GET /scans${query}`)).items);
+      idsOf((await api.ok(pagedListOf(scanSummarySchema), `GET /scans${query}`)).items);
     await addEntry(api, id, 'scan', kept.id);
     await api.created(idParamsSchema, 'POST /signals', {
       id: newId(),

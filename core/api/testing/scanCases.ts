@@ -1,10 +1,10 @@
 import assert from 'node:assert/strict';
 import { profileSchema } from '../account.ts';
-import { pageOf } from '../common.ts';
+import { pagedListOf } from '../common.ts';
 import { linkPreviewSchema, scanSummarySchema } from '../scans.ts';
 import { has, idsOf, newId, type Cases } from './contract.ts';
 
-const summaries = pageOf(scanSummarySchema);
+const summaries = pagedListOf(scanSummarySchema);
 
 export const scanCases: Cases = {
   async 'a scan that is sent twice is made once, and a held read ends with it'(api, backend) {

@@ -66,7 +66,7 @@ export async function queueCatalogue(db: Db, version: string): Promise<void> {
   `.execute(db);
 }
 
-/** Call it before making vectors or probes. A recipe that is new to the database gets the whole catalogue to do. */
+/** Call it before making vectors or query vectors. A recipe that is new to the database gets the whole catalogue to do. */
 export async function adoptRecipe(db: Db, recipe: Recipe, now: Date): Promise<void> {
   await db.transaction().execute(async (transaction) => {
     const { numInsertedOrUpdatedRows } = await transaction

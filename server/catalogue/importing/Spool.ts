@@ -8,7 +8,7 @@ import type { Skip } from '../offers/Skip.ts';
 import type { OfferedSize } from '../tables.ts';
 
 /** A colourway, as its cheapest size in stock. */
-export interface Listing {
+export interface FeedProduct {
   id: string;
   row: number;
   offer: Offer;
@@ -29,16 +29,16 @@ export interface SkipCount {
 const SCHEMA = /* sql */ `
   pragma journal_mode = off;
   begin;
-  create table listing (id text not null unique, row integer, in_stock integer, price integer, offer text);
-  create table sku (sku text primary key, listing_id text not null) without rowid;
-  create table size (listing_id text, label text, currency text, price integer, size text);
-  create index size_of_listing on size (listing_id);
+  create table feed_product (id text not null unique, row integer, in_stock integer, price integer, offer text);
+  create table sku (sku text primary key, feed_product_id text not null) without rowid;
+  create table size (feed_product_id text, label text, currency text, price integer, size text);
+  create index size_of_feed_product on size (feed_product_id);
   -- The sizes of trousers and skirts, in stock or not.
-  create table label (listing_id text, label text, primary key (listing_id, label)) without rowid;
+  create table label (feed_product_id text, label text, primary key (feed_product_id, label)) without rowid;
   create table skipped (row integer, reason text, value text);
-  -- The shop's stored products, each with the listing that it has become, and the order of the pictures.
-  create table stored (id text, sku text, available integer, went_lately integer, listing_id text unique, product text);
-  create table turn (turn integer, listing_id text, primary key (turn, listing_id)) without rowid;
+  -- The shop's stored products, each with the feed product that it has become, and the order of the pictures.
+  create table stored (id text, sku text, available integer, went_lately integer, feed_product_id text unique, product text);
+  create table turn (turn integer, feed_product_id text, primary key (turn, feed_product_id)) without rowid;
   create index skipped_order on skipped (row);
 `;
 export const ROWS_BETWEEN_BREATHS = 100;
@@ -82,12 +82,12 @@ export class Spool implements Disposable {
   }
 
   /** Merges a row into its colourway. Returns false if its sku belongs to another one. */
-  add({ id, row, offer }: Listing, price: number): boolean {
+  add({ id, row, offer }: FeedProduct, price: number): boolean {
     const isNew = this.run('insert or ignore into sku values (?, ?)', offer.sku, id);
-    if (!isNew && !this.get('select 1 from sku where sku = ? and listing_id = ?', offer.sku, id))
+    if (!isNew && !this.get('select 1 from sku where sku = ? and feed_product_id = ?', offer.sku, id))
       return false;
     this.run(
-      `insert into listing values (?, ?, ?, ?, ?) on conflict (id) do update
+      `insert into feed_product values (?, ?, ?, ?, ?) on conflict (id) do update
        set row = excluded.row, in_stock = excluded.in_stock, price = excluded.price, offer = excluded.offer
        where (excluded.in_stock, -excluded.price) > (in_stock, -price)`,
       ...[id, row, Number(offer.inStock), price, JSON.stringify(offer)],
@@ -110,15 +110,17 @@ export class Spool implements Disposable {
   }
 
   /** Those in stock, each at its lowest price. None if the feed names no size. */
-  sizesOf({ id, offer }: Listing): OfferedSize[] {
-    const sql = `select size, min(price) as price from size where listing_id = ? and currency = ?
+  sizesOf({ id, offer }: FeedProduct): OfferedSize[] {
+    const sql = `select size, min(price) as price from size where feed_product_id = ? and currency = ?
       group by label order by price, label limit ${MOST_SIZES}`;
     const { category, department, sizeSystem: system, currency } = offer;
     const stocked: OfferedSize[] = this.#prepared(sql)
       .all(id, currency)
       .map(({ size }) => JSON.parse(size as string));
     if (category !== 'bottom') return stocked;
-    const labels = this.#prepared(`select label from label where listing_id = ? limit ${MOST_SIZES}`).all(id);
+    const labels = this.#prepared(
+      `select label from label where feed_product_id = ? limit ${MOST_SIZES}`,
+    ).all(id);
     return readTogether(
       stocked,
       labels.map(({ label }) => label as string),
@@ -136,23 +138,23 @@ export class Spool implements Disposable {
 
   /** No row could be understood. */
   get isEmpty(): boolean {
-    return !this.get('select 1 from listing');
+    return !this.get('select 1 from feed_product');
   }
 
   /** What can be bought, in the feed's order. */
-  listings(): AsyncGenerator<Listing> {
-    return this.#listings('listing where in_stock order by rowid');
+  feedProducts(): AsyncGenerator<FeedProduct> {
+    return this.#feedProducts('feed_product where in_stock order by rowid');
   }
 
-  giveTurn(listingId: string, turn: number): void {
-    this.run('insert into turn values (?, ?)', turn, listingId);
+  giveTurn(feedProductId: string, turn: number): void {
+    this.run('insert into turn values (?, ?)', turn, feedProductId);
   }
 
-  listingsInTurn(): AsyncGenerator<Listing> {
-    return this.#listings('turn cross join listing on id = listing_id order by turn');
+  feedProductsInTurn(): AsyncGenerator<FeedProduct> {
+    return this.#feedProducts('turn cross join feed_product on id = feed_product_id order by turn');
   }
 
-  async *#listings(from: string): AsyncGenerator<Listing> {
+  async *#feedProducts(from: string): AsyncGenerator<FeedProduct> {
     const sql = `select id, row, offer from ${from}`;
     for await (const { id, row, offer } of this.each<{ id: string; row: number; offer: string }>(sql)) {
       yield { id, row, offer: JSON.parse(offer) };

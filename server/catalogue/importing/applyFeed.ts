@@ -14,7 +14,7 @@ import { PictureLoader, pictureVersion, storePicture, UNREACHABLE } from './Pict
 import { productRow, type ProductRow } from './productRow.ts';
 import { ProductWriter } from './ProductWriter.ts';
 import { doubtMark, settleCategory, settledBefore } from './settleCategory.ts';
-import type { Listing, Spool } from './Spool.ts';
+import type { FeedProduct, Spool } from './Spool.ts';
 
 export interface ImportRun extends ShopEmbeddingRun {
   services: Pick<Services, 'db' | 'blobs' | 'fetch' | 'now' | 'settings'>;
@@ -74,16 +74,16 @@ export async function applyFeed(
   });
 
   const rowOf = (
-    listing: Listing,
+    feedProduct: FeedProduct,
     stored: KnownProduct | null,
     picture: Picture,
-    garment = settledBefore(listing.offer, stored),
+    garment = settledBefore(feedProduct.offer, stored),
   ): ProductRow =>
     productRow(
       shop,
-      stored?.id ?? listing.id,
-      { ...listing.offer, ...garment },
-      spool.sizesOf(listing),
+      stored?.id ?? feedProduct.id,
+      { ...feedProduct.offer, ...garment },
+      spool.sizesOf(feedProduct),
       picture,
       now(),
     );
@@ -96,12 +96,12 @@ export async function applyFeed(
     }
     // Categories take turns, so that each has products from the start.
     const turns = new Map<Category, number>();
-    for await (const listing of spool.listings()) {
-      const { id, offer } = listing;
+    for await (const feedProduct of spool.feedProducts()) {
+      const { id, offer } = feedProduct;
       signal.throwIfAborted();
       const stored = storedFor(spool, id);
       if (stored) {
-        const row = rowOf(listing, stored, stored);
+        const row = rowOf(feedProduct, stored, stored);
         if (!stored.available || row.digest !== stored.digest) await writer.put(row);
         if (row.category !== stored.category || row.kind !== stored.kind) tally.embedded++;
       }
@@ -124,7 +124,7 @@ export async function applyFeed(
   }
 
   async function choosePicture(
-    { offer, row }: Listing,
+    { offer, row }: FeedProduct,
     stored: KnownProduct | null,
   ): Promise<Picture | null> {
     const imageVersion = (await pictureVersion(offer.image)) + doubtMark(offer);
@@ -155,14 +155,14 @@ export async function applyFeed(
         : new Skip(UNREACHABLE);
     });
 
-  async function applyPicture(listing: Listing): Promise<void> {
-    const stored = storedFor(spool, listing.id);
-    const picture = await choosePicture(listing, stored);
+  async function applyPicture(feedProduct: FeedProduct): Promise<void> {
+    const stored = storedFor(spool, feedProduct.id);
+    const picture = await choosePicture(feedProduct, stored);
     if (!picture) return;
     const garment =
-      listing.offer.doubt && picture !== stored ? await settle(listing.offer, picture) : undefined;
-    if (garment instanceof Skip && !stored) return spool.skip(listing.row, garment);
-    const row = rowOf(listing, stored, picture, garment instanceof Skip ? undefined : garment);
+      feedProduct.offer.doubt && picture !== stored ? await settle(feedProduct.offer, picture) : undefined;
+    if (garment instanceof Skip && !stored) return spool.skip(feedProduct.row, garment);
+    const row = rowOf(feedProduct, stored, picture, garment instanceof Skip ? undefined : garment);
     if (picture !== stored) {
       await embedding.begin();
       await writer.put(row);
@@ -173,11 +173,11 @@ export async function applyFeed(
   }
 
   async function applyPictures(): Promise<void> {
-    const queue = spool.listingsInTurn();
+    const queue = spool.feedProductsInTurn();
     async function work(): Promise<void> {
-      for await (const listing of queue) {
+      for await (const feedProduct of queue) {
         signal.throwIfAborted();
-        await applyPicture(listing);
+        await applyPicture(feedProduct);
         progress.done++;
       }
     }

@@ -21,7 +21,7 @@ type Unmatched = { sku: string } & Record<'rowid' | 'available' | 'wentLately', 
 
 const PAGE = 200;
 
-/** Pairs each stored product with its listing: by colourway or, if the shop has renamed that, by sku. */
+/** Pairs each stored product with its product in the feed: by colourway or, if the shop has renamed that, by sku. */
 export async function matchStored(db: Db, shopId: string, spool: Spool, lately: Date): Promise<Losses> {
   let live = 0;
   for (let after: string | undefined = NIL; after; await breathe()) {
@@ -36,7 +36,7 @@ export async function matchStored(db: Db, shopId: string, spool: Spool, lately: 
     for (const { goneAt, ...product } of page) {
       const { id, sku, available } = product;
       spool.run(
-        'insert into stored values (?, ?, ?, ?, (select id from listing where id = ?), ?)',
+        'insert into stored values (?, ?, ?, ?, (select id from feed_product where id = ?), ?)',
         ...[id, sku, Number(available), Number(!!goneAt && goneAt > lately), id, JSON.stringify(product)],
       );
       live += Number(available);
@@ -46,9 +46,9 @@ export async function matchStored(db: Db, shopId: string, spool: Spool, lately: 
 
   const losses = { live, dropped: 0, droppedBefore: 0 };
   const unmatched =
-    'select rowid, sku, available, went_lately as wentLately from stored not indexed where listing_id is null';
+    'select rowid, sku, available, went_lately as wentLately from stored not indexed where feed_product_id is null';
   const claim =
-    'update or ignore stored set listing_id = sku.listing_id from sku where sku.sku = ? and stored.rowid = ?';
+    'update or ignore stored set feed_product_id = sku.feed_product_id from sku where sku.sku = ? and stored.rowid = ?';
   for await (const { rowid, sku, available, wentLately } of spool.each<Unmatched>(unmatched)) {
     if (spool.run(claim, sku, rowid) > 0) continue;
     losses.dropped += available;
@@ -57,13 +57,16 @@ export async function matchStored(db: Db, shopId: string, spool: Spool, lately: 
   return losses;
 }
 
-export function storedFor(spool: Spool, listingId: string): KnownProduct | null {
-  const row = spool.get<{ product: string }>('select product from stored where listing_id = ?', listingId);
+export function storedFor(spool: Spool, feedProductId: string): KnownProduct | null {
+  const row = spool.get<{ product: string }>(
+    'select product from stored where feed_product_id = ?',
+    feedProductId,
+  );
   return row ? JSON.parse(row.product) : null;
 }
 
 /** The products on offer that have left the feed or sold out. */
 export const goneProducts = (spool: Spool): AsyncGenerator<{ id: string }> =>
   spool.each(
-    'select stored.id from stored left join listing on listing.id = listing_id where available and in_stock is not 1',
+    'select stored.id from stored left join feed_product on feed_product.id = feed_product_id where available and in_stock is not 1',
   );

@@ -43,7 +43,7 @@ async function fill(spool: Spool, source: FeedSource, options: SpoolOptions): Pr
   }
   if (spool.rows === 0) throw new FeedError('The feed is empty: it lists no products.');
 
-  const soldOut = "select row, offer ->> 'title' as title from listing where not in_stock";
+  const soldOut = "select row, offer ->> 'title' as title from feed_product where not in_stock";
   for await (const { row, title } of spool.each<{ row: number; title: string }>(soldOut)) {
     spool.skip(row, new Skip('sold out', title));
   }

@@ -26,7 +26,7 @@ export interface Classified extends Garment {
 }
 
 /** Where the shop has filed a product. */
-interface Shelf {
+interface Section {
   senses: Sense[];
   /** It may hold what it does not name, as "Bags & Accessories" does, and so overrules no title. */
   isOpen: boolean;
@@ -38,11 +38,11 @@ export const UNNAMED = 'neither the title nor the category names a garment';
 const SWIMWEAR = /\b(bikinis?|tankinis?|swim)\b/i;
 /** So do these, unless the shop files it as that garment: there are silk "Pyjama Shirts" for the day. */
 const PYJAMAS = /\b(p[ya]jamas?|pjs?)\b/i;
-/** Whole names of shelves, so that "Garden Party" is not one. */
+/** Whole names of sections, so that "Garden Party" is not one. */
 const NOT_FOR_PEOPLE =
   /^((pet|dog|doll|toy)s?( (supplies|clothing|accessories|coats))?|kitchen|garden|beauty)$/i;
 const FANCY_DRESS = /^(costumes?( accessories)?|déguisements|kostüme|disfraces)$/i;
-const OPEN_SHELF = /acces+o|complementos|\b(suits?|sets?|more|ords?)\b/i;
+const OPEN_SECTION = /acces+o|complementos|\b(suits?|sets?|more|ords?)\b/i;
 const FRENCH = /v[êe]tements?|\b(femmes?|hommes?|avec|manches|longues?|courtes?|soir[ée]e)\b|\sà\s|\bété/i;
 /** What follows comes with the garment: "Dress with Belt". */
 const WITH = /\s(?:with|mit|met)\s/i;
@@ -57,8 +57,8 @@ const isKind = (sense: Sense): sense is Kind => sense in CATEGORY_OF_KIND;
 const isLeftOut = (sense: Sense): sense is LeftOut => sense in LEFT_OUT;
 const isAllLeftOut = (senses: Sense[]): senses is LeftOut[] => senses.length > 0 && senses.every(isLeftOut);
 
-const senseAmong = ({ senses }: Mention, shelf: Sense[]): Sense | undefined =>
-  senses.find((sense) => shelf.some((shelved) => groupOf(shelved) === groupOf(sense)));
+const senseAmong = ({ senses }: Mention, section: Sense[]): Sense | undefined =>
+  senses.find((sense) => section.some((inSection) => groupOf(inSection) === groupOf(sense)));
 
 /** English and German name a thing last ("Dress Shirt"), and French, Spanish and Italian first ("Robe chemise"). */
 function headOf(terms: Mention[]): Mention | undefined {
@@ -84,68 +84,70 @@ function sensesOfName(name: string, parent: Sense[], isFrench: boolean): Sense[]
 }
 
 /** What a path such as "Women > Tops > Bras & Tanks" may hold: the senses of its last telling level. */
-function shelfOf(path: string, isFrench: boolean): Shelf {
-  let shelf: Shelf = { senses: [], isOpen: true };
+function sectionOf(path: string, isFrench: boolean): Section {
+  let section: Section = { senses: [], isOpen: true };
   for (const level of path.split(/>|\s\/\s/)) {
-    const senses = level.split(AND).flatMap((name) => sensesOfName(name.trim(), shelf.senses, isFrench));
-    if (senses.length > 0) shelf = { senses, isOpen: OPEN_SHELF.test(level) };
-    else if (OPEN_SHELF.test(level)) shelf.isOpen = true;
+    const senses = level.split(AND).flatMap((name) => sensesOfName(name.trim(), section.senses, isFrench));
+    if (senses.length > 0) section = { senses, isOpen: OPEN_SECTION.test(level) };
+    else if (OPEN_SECTION.test(level)) section.isOpen = true;
     // "Swimwear > Tops" is still swimwear.
-    if (isAllLeftOut(shelf.senses)) break;
+    if (isAllLeftOut(section.senses)) break;
   }
-  return shelf;
+  return section;
 }
 
-function findShelf({ productType, taxonomy, tags }: Wording, isFrench: boolean): Shelf {
-  const typed = shelfOf(productType, isFrench);
+function findSection({ productType, taxonomy, tags }: Wording, isFrench: boolean): Section {
+  const typed = sectionOf(productType, isFrench);
   const official = taxonomySense(taxonomy);
-  const filed = official ? { senses: [official], isOpen: false } : shelfOf(taxonomy, isFrench);
+  const filed = official ? { senses: [official], isOpen: false } : sectionOf(taxonomy, isFrench);
   // "Shorts" does not say that they are for sleeping, or for babies; Google's category does.
   if (typed.senses.length > 0)
     return isAllLeftOut(filed.senses) && !filed.senses.includes('other') ? filed : typed;
   if (filed.senses.length > 0) return filed;
   // Tags are too loose to rule a product out: a sundress may be tagged "swim".
-  return { senses: shelfOf(tags, isFrench).senses.filter((sense) => !isLeftOut(sense)), isOpen: true };
+  return { senses: sectionOf(tags, isFrench).senses.filter((sense) => !isLeftOut(sense)), isOpen: true };
 }
 
-const shelves = new Remembered<Shelf>();
+const sections = new Remembered<Section>();
 
 /** What the title alone says, with the filing to choose among a word's senses. */
 function senseOfTitle(
   clauses: Mention[][],
-  shelf: Sense[],
+  section: Sense[],
 ): { sense: Sense; neverWorn?: boolean } | undefined {
-  const shelved = (term: Mention): Sense | undefined => senseAmong(term, shelf);
+  const inSection = (term: Mention): Sense | undefined => senseAmong(term, section);
   const isTelling = (term: Mention): boolean =>
-    term.firm || !!shelved(term) || (!!term.leads && term.opens && shelf.length === 0);
+    term.firm || !!inSection(term) || (!!term.leads && term.opens && section.length === 0);
   const heads = clauses.flatMap((terms) => {
     const telling = terms.filter(isTelling);
-    return headOf(telling) ?? telling.filter(shelved);
+    return headOf(telling) ?? telling.filter(inSection);
   });
   const head =
-    heads.find(shelved) ?? heads[0] ?? (shelf.length === 0 ? clauses.map(headOf).find(Boolean) : undefined);
-  return head && { sense: shelved(head) ?? head.senses[0]!, neverWorn: head.neverWorn };
+    heads.find(inSection) ??
+    heads[0] ??
+    (section.length === 0 ? clauses.map(headOf).find(Boolean) : undefined);
+  return head && { sense: inSection(head) ?? head.senses[0]!, neverWorn: head.neverWorn };
 }
 
 /** Shops blur the lines among garments, and among small things. They do not file a jacket under Shoes. */
-function mayOverrule(named: Sense, shelved: Sense): boolean {
-  const [title, filing] = [groupOf(named), groupOf(shelved)];
+function mayOverrule(named: Sense, inSection: Sense): boolean {
+  const [title, filing] = [groupOf(named), groupOf(inSection)];
   if (filing === 'shoes' || filing === 'bag') return false;
   return !GARMENTS.has(filing) || GARMENTS.has(title) || title === 'underwear';
 }
 
 /** Undefined leaves it to the filing. */
-function senseNamed(title: string, clauses: Mention[][], { senses, isOpen }: Shelf): Sense | undefined {
+function senseNamed(title: string, clauses: Mention[][], { senses, isOpen }: Section): Sense | undefined {
   const named = senseOfTitle(clauses, senses);
   if (named?.neverWorn) return named.sense;
-  const isOnShelf = named && senses.some((sense) => groupOf(sense) === groupOf(named.sense));
+  const isInSection = named && senses.some((sense) => groupOf(sense) === groupOf(named.sense));
   const wearable = isOpen ? [] : senses.filter((sense) => !isLeftOut(sense));
   const alsoNamed = clauses.flat().flatMap((term) => senseAmong(term, wearable) ?? []);
 
   const isWornAsUnderwear = SWIMWEAR.test(title) || (PYJAMAS.test(title) && alsoNamed.length === 0);
   const isCarriedOrShoes = wearable.length > 0 && !wearable.some((sense) => mayOverrule('underwear', sense));
   if (isWornAsUnderwear && !isCarriedOrShoes) return 'underwear';
-  if (!named || isOnShelf || wearable.length === 0) return named?.sense;
+  if (!named || isInSection || wearable.length === 0) return named?.sense;
   return (
     alsoNamed[0] ?? (wearable.some((sense) => mayOverrule(named.sense, sense)) ? named.sense : undefined)
   );
@@ -155,7 +157,7 @@ function findKind(
   category: Category,
   named: Sense | undefined,
   terms: Mention[],
-  shelf: Sense[],
+  section: Sense[],
 ): Kind | null {
   if (named && isKind(named) && !GENERAL.has(named)) return named;
   const isFiner = (sense: Sense): sense is Kind => isKind(sense) && groupOf(sense) === category;
@@ -164,14 +166,14 @@ function findKind(
     .filter(isFiner);
   const finer = inTitle.findLast((kind) => !GENERAL.has(kind));
   if (finer) return finer;
-  const [shelved, ...others] = new Set(shelf.filter((sense) => groupOf(sense) === category));
+  const [inSection, ...others] = new Set(section.filter((sense) => groupOf(sense) === category));
   if (
-    shelved &&
+    inSection &&
     others.length === 0 &&
-    isKind(shelved) &&
-    !(named && isKind(named) && GENERAL.has(shelved))
+    isKind(inSection) &&
+    !(named && isKind(named) && GENERAL.has(inSection))
   ) {
-    return shelved;
+    return inSection;
   }
   return named && isKind(named) ? named : null;
 }
@@ -202,27 +204,27 @@ export function classify(written: Wording): Classified | Skip {
   const title = wording.brand ? wording.title.replace(wording.brand, ' ') : wording.title;
   const isFrench = FRENCH.test(`${title} ${wording.productType} ${wording.taxonomy}`);
   const filing = `${isFrench}\n${wording.productType}\n${wording.taxonomy}\n${wording.tags}`;
-  const shelf = shelves.get(filing, () => findShelf(wording, isFrench));
+  const section = sections.get(filing, () => findSection(wording, isFrench));
   const leftOut = (sense: LeftOut): Skip => new Skip(LEFT_OUT[sense], written.title);
-  if (isAllLeftOut(shelf.senses)) return leftOut(shelf.senses[0]!);
+  if (isAllLeftOut(section.senses)) return leftOut(section.senses[0]!);
 
   const clauses =
     title
       .split(WITH)
       .map((part) => part.split(CLAUSE_BREAK).map((clause) => termsIn(clause, isFrench)))
       .find((part) => part.some((terms) => terms.length > 0)) ?? [];
-  const named = senseNamed(title, clauses, shelf);
+  const named = senseNamed(title, clauses, section);
   const [group, ...rivals] = new Set(
-    (named ? [named] : shelf.senses.filter((sense) => !isLeftOut(sense))).map(groupOf),
+    (named ? [named] : section.senses.filter((sense) => !isLeftOut(sense))).map(groupOf),
   );
   if (!group || rivals.length > 0) return new Skip(UNNAMED, wording.title);
   if (isLeftOut(group)) return leftOut(group);
 
-  const kind = findKind(group, named, clauses.flat(), shelf.senses);
+  const kind = findKind(group, named, clauses.flat(), section.senses);
   const isLongSleeved =
     group === 'top' && (kind ?? 't-shirt') === 't-shirt' && /\blong[- ]sleeve/i.test(title);
   const garment: Garment = { category: group, kind: isLongSleeved ? 'long-sleeve top' : kind };
-  const overruled = senseOfTitle(clauses, shelf.senses)?.sense;
+  const overruled = senseOfTitle(clauses, section.senses)?.sense;
   if (!overruled || isLeftOut(overruled) || groupOf(overruled) === group) return garment;
   return {
     ...garment,

@@ -8,7 +8,7 @@ import type { Services } from '../../services.ts';
 import type { Recipe } from '../../vision/types.ts';
 import { productLink } from '../productLink.ts';
 import { productPictureUrl } from '../productPicture.ts';
-import { CLOSEST, closestOnShelf, type Neighbour, type Shelf } from './closestOnShelf.ts';
+import { CLOSEST, closestInPartition, type Neighbour, type Partition } from './closestInPartition.ts';
 import { Halfvec } from './Halfvec.ts';
 import { offersOf } from './offersOf.ts';
 import { priceBands } from './priceBands.ts';
@@ -48,26 +48,26 @@ export async function openCatalogue(db: Db, version: string): Promise<Catalogue 
 }
 
 /**
- * The catalogue as one item sees it. Style fit and learned preference are the same for all products of a shelf, so
- * the best products overall are among the closest of each shelf.
+ * The catalogue as one item sees it. Style fit and learned preference are the same for all products of a partition, so
+ * the best products overall are among the closest of each partition.
  */
 export class Search {
-  readonly shelves: readonly Shelf[];
+  readonly partitions: readonly Partition[];
   readonly #services: Searching;
   readonly #catalogue: Catalogue;
   readonly #rates: Rates;
 
-  constructor(services: Searching, catalogue: Catalogue, { probes }: ItemQuery, rates: Rates) {
+  constructor(services: Searching, catalogue: Catalogue, { queryVectors }: ItemQuery, rates: Rates) {
     this.#services = services;
     this.#catalogue = catalogue;
     this.#rates = rates;
-    this.shelves = probes.flatMap(({ category, vector }) => {
-      const probe = new Halfvec(vector);
+    this.partitions = queryVectors.flatMap(({ category, vector }) => {
+      const queryVector = new Halfvec(vector);
       return TIERS.map((tier) => ({
         table: `${catalogue.prefix}_${category}_${tier}`,
         category,
         tier,
-        probe,
+        queryVector,
         hasGraph: catalogue.hasGraph,
       }));
     });
@@ -79,29 +79,31 @@ export class Search {
     return catalogue && new Search(services, catalogue, query, rates);
   }
 
-  /** A shelf's closest products above the floor. `hasMore` says that it may hold further ones. */
-  async closest(shelf: Shelf, shopper: Shopper): Promise<{ hits: Hit[]; hasMore: boolean }> {
+  /** A partition's closest products above the floor. `hasMore` says that it may hold further ones. */
+  async closest(partition: Partition, shopper: Shopper): Promise<{ hits: Hit[]; hasMore: boolean }> {
     const { recipe, currencies } = this.#catalogue;
     const bands = priceBands(shopper.budget, currencies, this.#rates);
-    const neighbours = await closestOnShelf(this.#services.db, shelf, shopper, bands);
-    const alike = neighbours.filter(({ likeness }) => likeness >= recipe.calibration[shelf.category].floor);
-    return { hits: this.#score(alike, shelf, shopper), hasMore: alike.length === CLOSEST };
+    const neighbours = await closestInPartition(this.#services.db, partition, shopper, bands);
+    const alike = neighbours.filter(
+      ({ likeness }) => likeness >= recipe.calibration[partition.category].floor,
+    );
+    return { hits: this.#score(alike, partition, shopper), hasMore: alike.length === CLOSEST };
   }
 
   /** Those of the given products that suit the shopper, at any price and however unlike the item. */
   async among(productIds: readonly string[], shopper: Shopper): Promise<Hit[]> {
-    const onShelves = this.shelves.map(async (shelf) => {
-      const { table, category, probe } = shelf;
+    const inPartitions = this.partitions.map(async (partition) => {
+      const { table, category, queryVector } = partition;
       const price = priceIn(shopper, category);
       const { rows } = await sql<Neighbour>`
-        select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${probe}::halfvec) as likeness
+        select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${queryVector}::halfvec) as likeness
         from ${sql.id(table)}
         where product_id = any(${productIds}::uuid[]) and ${suits(shopper)} and ${price} is not null`.execute(
         this.#services.db,
       );
-      return this.#score(rows, shelf, shopper);
+      return this.#score(rows, partition, shopper);
     });
-    return (await Promise.all(onShelves)).flat();
+    return (await Promise.all(inPartitions)).flat();
   }
 
   /** Leaves out a product whose price changed since it was found, so that no card is over the budget. */
@@ -132,7 +134,7 @@ export class Search {
     });
   }
 
-  #score(neighbours: readonly Neighbour[], { category, tier }: Shelf, shopper: Shopper): Hit[] {
+  #score(neighbours: readonly Neighbour[], { category, tier }: Partition, shopper: Shopper): Hit[] {
     const preference = learnedPreference(shopper.signals, tier, category);
     return neighbours.flatMap((neighbour) => {
       const { price: minor, currency, likeness } = neighbour;

@@ -7,7 +7,7 @@ import { findMatches } from './findMatches.ts';
 import { findOptions } from './findOptions.ts';
 import { findSimilar } from './findSimilar.ts';
 import { Search } from './Search.ts';
-import { at, PROBE, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
+import { at, QUERY_VECTOR, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 import { addShop, inSizes, productWith, stockProducts } from './testing/stockProducts.ts';
 
 const services = await openTestServices();
@@ -16,7 +16,7 @@ after(() => services.close());
 beforeEach(() => db.deleteFrom('product').execute());
 
 const recipe = recipeWithFloor(0.3);
-const query = { version: recipe.version, probes: [{ category: 'top', vector: PROBE }] };
+const query = { version: recipe.version, queryVectors: [{ category: 'top', vector: QUERY_VECTOR }] };
 const times = (length, make) => Array.from({ length }, (_, n) => make(n));
 const stock = (products) => stockProducts(db, recipe, products);
 const ids = (products) => products.map(({ id }) => id);

@@ -74,7 +74,7 @@ const shopper = fc.record({
   country: oneOf([null, 'US', 'FR']),
   newOnly: fc.boolean(),
 });
-const probes = fc
+const queryVectors = fc
   .tuple(fc.subarray(['top', 'outerwear'], { minLength: 1 }), vector)
   .map(([categories, vector]) => categories.map((category) => ({ category, vector })));
 
@@ -83,10 +83,10 @@ const cards = (matches) => matches.map(({ id, score, displayPrice }) => [id, sco
 async function agreesWithOracle(seed) {
   const outcomes = new Set();
   await fc.assert(
-    fc.asyncProperty(probes, shopper, async (probes, shopper) => {
-      const query = { version: recipe.version, probes };
+    fc.asyncProperty(queryVectors, shopper, async (queryVectors, shopper) => {
+      const query = { version: recipe.version, queryVectors };
       const found = await findMatches(services, query, shopper, RATES);
-      const exact = exactMatches(catalogue, probes, shopper);
+      const exact = exactMatches(catalogue, queryVectors, shopper);
       assert.deepEqual(cards(found.matches), cards(exact.matches));
       assert.deepEqual(
         cards(await findOptions(await Search.open(services, query, RATES), shopper)),
@@ -123,7 +123,7 @@ test('and still are after prices, sizes, tiers and stock have changed', async ()
 });
 
 test(
-  'a large shelf is searched by its graph, and exactly where a filter passes few',
+  'a large partition is searched by its graph, and exactly where a filter passes few',
   { skip: onPglite },
   async () => {
     const dresses = (
@@ -138,9 +138,9 @@ test(
     await stockInBulk(db, recipe, () => stockProducts(db, recipe, dresses));
 
     for (const [n, choices] of [{}, { sizes: { dress: M } }, { newOnly: true }].entries()) {
-      const probes = [{ category: 'dress', vector: products[n].vector }];
-      const asked = [{ version: recipe.version, probes }, shopperWith(choices), RATES];
-      const exact = exactMatches({ ...catalogue, products: dresses }, probes, shopperWith(choices));
+      const queryVectors = [{ category: 'dress', vector: products[n].vector }];
+      const asked = [{ version: recipe.version, queryVectors }, shopperWith(choices), RATES];
+      const exact = exactMatches({ ...catalogue, products: dresses }, queryVectors, shopperWith(choices));
       assert.deepEqual(cards((await findMatches(services, ...asked)).matches), cards(exact.matches));
       assert.deepEqual(
         cards(await findOptions(await Search.open(services, asked[0], RATES), asked[1])),
@@ -151,7 +151,10 @@ test(
     // Counters that are read in a transaction are its own.
     const walks = await db.transaction().execute(async (transaction) => {
       const count = sql`select sum(pg_stat_get_xact_numscans(oid))::int as walks from pg_class where relname like '%dress_budget_embedding%'`;
-      const query = { version: recipe.version, probes: [{ category: 'dress', vector: products[0].vector }] };
+      const query = {
+        version: recipe.version,
+        queryVectors: [{ category: 'dress', vector: products[0].vector }],
+      };
       const before = (await count.execute(transaction)).rows[0].walks;
       await findMatches({ ...services, db: transaction }, query, shopperWith({ sizes: { dress: M } }), RATES);
       return (await count.execute(transaction)).rows[0].walks - before;

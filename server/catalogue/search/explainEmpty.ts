@@ -19,9 +19,11 @@ const LIFTED = {
   size: { sizes: {} },
 } satisfies Partial<Record<LostReason, Partial<Shopper>>>;
 
-async function everyShelf(search: Search, shopper: Shopper): Promise<Hit[]> {
-  const shelves = await Promise.all(search.shelves.map((shelf) => search.closest(shelf, shopper)));
-  return shelves.flatMap(({ hits }) => hits);
+async function everyPartition(search: Search, shopper: Shopper): Promise<Hit[]> {
+  const partitions = await Promise.all(
+    search.partitions.map((partition) => search.closest(partition, shopper)),
+  );
+  return partitions.flatMap(({ hits }) => hits);
 }
 
 /**
@@ -40,7 +42,7 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
       { min: min - gap, max: min - halfUnit, currency },
       { min: max + halfUnit, max: Math.min(max + gap, ceiling), currency },
     ].filter((side) => side.max > 0 && side.min <= side.max);
-    const hits = await Promise.all(sides.map((budget) => everyShelf(search, { ...shopper, budget })));
+    const hits = await Promise.all(sides.map((budget) => everyPartition(search, { ...shopper, budget })));
     const [found] = hits
       .flat()
       .map(({ displayPrice }) => displayPrice)
@@ -53,7 +55,7 @@ async function nearestPrice(search: Search, shopper: Shopper): Promise<DisplayPr
 
 /** Lifts all of the shopper's filters, then puts back each one that still leaves a match. */
 async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[]> {
-  const isSized = search.shelves.some(({ category }) => sizeFor(shopper, category));
+  const isSized = search.partitions.some(({ category }) => sizeFor(shopper, category));
   const isSet: Record<Filter, unknown> = {
     size: isSized,
     unknown_size: isSized && shopper.knownSizeOnly,
@@ -62,7 +64,7 @@ async function filtersToBlame(search: Search, shopper: Shopper): Promise<Filter[
   };
   const matchesWithout = async (filters: Filter[]): Promise<boolean> => {
     const lifted: Shopper = Object.assign({}, shopper, ...filters.map((filter) => LIFTED[filter]));
-    return filters.length > 0 && (await everyShelf(search, lifted)).length > 0;
+    return filters.length > 0 && (await everyPartition(search, lifted)).length > 0;
   };
 
   let blamed = FILTERS.filter((filter) => isSet[filter]);

@@ -6,7 +6,7 @@ import { openTestServices } from '../../testing/openTestServices.ts';
 import { findMatches } from './findMatches.ts';
 import { storeVectors } from './storeVectors.ts';
 import { productWith, stockInBulk, stockProducts } from './testing/stockProducts.ts';
-import { at, PROBE, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
+import { at, QUERY_VECTOR, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 
 const services = await openTestServices();
 const { db } = services;
@@ -21,7 +21,7 @@ const stock = (products) => stockProducts(db, recipe, products);
 const ids = (products) => products.map(({ id }) => id);
 const upTo = (max, min = 0) => ({ budget: { min, max, currency: 'USD' } });
 async function search(shopper = {}, rates = RATES, version = recipe.version) {
-  const query = { version, probes: [{ category: 'top', vector: PROBE }] };
+  const query = { version, queryVectors: [{ category: 'top', vector: QUERY_VECTOR }] };
   return findMatches(services, query, shopperWith(shopper), rates);
 }
 const found = async (...terms) => ids((await search(...terms)).matches);

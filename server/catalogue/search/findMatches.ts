@@ -1,6 +1,6 @@
 import type { Rates } from '../../../core/money.ts';
 import { MATCHES_PER_ITEM, rank } from '../../../core/ranking.ts';
-import type { Shelf } from './closestOnShelf.ts';
+import type { Partition } from './closestInPartition.ts';
 import { explainEmpty } from './explainEmpty.ts';
 import { Search, type Hit, type Searching } from './Search.ts';
 import type { Found, ItemQuery, Shopper } from './types.ts';
@@ -14,11 +14,11 @@ function closestColours(hits: readonly Hit[]): Hit[] {
 }
 
 /** Where the colours of a few groups fill a search, it searches again without those groups. */
-async function closestGroups(search: Search, shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
+async function closestGroups(search: Search, partition: Partition, shopper: Shopper): Promise<Hit[]> {
   const groups: Hit[] = [];
   for (;;) {
     const dismissed = [...shopper.dismissed, ...groups.map(({ id }) => id)];
-    const { hits, hasMore } = await search.closest(shelf, { ...shopper, dismissed });
+    const { hits, hasMore } = await search.closest(partition, { ...shopper, dismissed });
     groups.push(...closestColours(hits));
     if (!hasMore || groups.length >= MATCHES_PER_ITEM) return groups;
   }
@@ -26,8 +26,10 @@ async function closestGroups(search: Search, shelf: Shelf, shopper: Shopper): Pr
 
 /** An item's best twenty products, or why there are none. */
 export async function bestMatches(search: Search, shopper: Shopper): Promise<Found> {
-  const shelves = await Promise.all(search.shelves.map((shelf) => closestGroups(search, shelf, shopper)));
-  const best = rank(closestColours(shelves.flat()), shopper.style);
+  const partitions = await Promise.all(
+    search.partitions.map((partition) => closestGroups(search, partition, shopper)),
+  );
+  const best = rank(closestColours(partitions.flat()), shopper.style);
   if (best.length === 0) return { matches: [], ...(await explainEmpty(search, shopper)) };
   return { matches: await search.cards(best, shopper), nearestPrice: null };
 }

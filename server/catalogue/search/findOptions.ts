@@ -2,7 +2,7 @@
 import type { Match } from '../../../core/api/products.ts';
 import { MAX_BUDGET, withinBudget, type Budget } from '../../../core/budget.ts';
 import { frontier, isLoose, thinned } from '../../../core/look.ts';
-import type { Shelf } from './closestOnShelf.ts';
+import type { Partition } from './closestInPartition.ts';
 import { halfUnitOf } from './priceBands.ts';
 import type { Hit, Search } from './Search.ts';
 import type { Shopper } from './types.ts';
@@ -11,14 +11,14 @@ import type { Shopper } from './types.ts';
 const MOST_OUTSIDE = 12;
 
 /**
- * A product that is not among a shelf's closest is worth having only if it is cheaper than all of them. So each search
+ * A product that is not among a partition's closest is worth having only if it is cheaper than all of them. So each search
  * goes on under the lowest price of the one before, which leaves a small part of the products.
  */
-async function bestAtEveryPrice(search: Search, shelf: Shelf, shopper: Shopper): Promise<Hit[]> {
+async function bestAtEveryPrice(search: Search, partition: Partition, shopper: Shopper): Promise<Hit[]> {
   const halfUnit = halfUnitOf(shopper.budget);
   const found: Hit[] = [];
   for (let budget = shopper.budget; ;) {
-    const { hits, hasMore } = await search.closest(shelf, { ...shopper, budget });
+    const { hits, hasMore } = await search.closest(partition, { ...shopper, budget });
     found.push(...hits);
     if (!hasMore || hits.some(isLoose)) return found;
     budget = { ...budget, max: Math.min(...hits.map(({ displayPrice }) => displayPrice.amount)) - halfUnit };
@@ -43,8 +43,10 @@ export async function findOptions(
   const { budget, ceiling = MAX_BUDGET } = shopper;
   const bestIn = async (range: Partial<Budget>): Promise<Hit[]> => {
     const buyer = { ...shopper, budget: { ...budget, ...range } };
-    const shelves = await Promise.all(search.shelves.map((shelf) => bestAtEveryPrice(search, shelf, buyer)));
-    return frontier(shelves.flat(), rivals);
+    const partitions = await Promise.all(
+      search.partitions.map((partition) => bestAtEveryPrice(search, partition, buyer)),
+    );
+    return frontier(partitions.flat(), rivals);
   };
   // What lies below the minimum is searched apart, since it must not displace anything that the budget allows.
   const below =

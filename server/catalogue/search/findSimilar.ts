@@ -28,6 +28,6 @@ export async function findSimilar(
   // While it is on offer it would be its own best match. Once it is not, its other colours are the likest things.
   const itself = await offersOf(services.db, [productId], shopper);
   const dismissed = [...shopper.dismissed, ...itself.keys()];
-  const query = { version, probes: [{ category, vector: readHalfvec(bytes) }] };
+  const query = { version, queryVectors: [{ category, vector: readHalfvec(bytes) }] };
   return findMatches(services, query, { ...shopper, dismissed }, rates);
 }

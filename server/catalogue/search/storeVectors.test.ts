@@ -10,7 +10,7 @@ import { readSettings, settingsSchema } from '../../settings.ts';
 import { testEnvironment } from '../../testing/testEnvironment.ts';
 import { findMatches } from './findMatches.ts';
 import { storeVectors } from './storeVectors.ts';
-import { at, PROBE, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
+import { at, QUERY_VECTOR, RATES, recipeWithFloor, shopperWith } from './testing/searchTerms.ts';
 import { productWith, stockProducts } from './testing/stockProducts.ts';
 
 const log = pino({ level: 'silent' });
@@ -57,8 +57,8 @@ const services = await openServices(readSettings(settingsSchema, environment), l
 const { db } = services;
 after(() => services.close().finally(remove));
 
-async function search({ version }, vector = PROBE) {
-  const query = { version, probes: [{ category: 'top', vector }] };
+async function search({ version }, vector = QUERY_VECTOR) {
+  const query = { version, queryVectors: [{ category: 'top', vector }] };
   return (
     await findMatches(
       services,
@@ -78,14 +78,14 @@ test("a released database's vectors are searched as before, each under its own r
     [near.id, near.groupId, '0.90'],
     [far.id, far.groupId, '0.50'],
   ]);
-  assert.deepEqual(summary(await search(long, widened(PROBE))), [[far.id, far.groupId, '0.75']]);
+  assert.deepEqual(summary(await search(long, widened(QUERY_VECTOR))), [[far.id, far.groupId, '0.75']]);
   await change(db, soldOut, { available: true });
   assert.equal((await search(short))[1].id, soldOut.id);
 });
 
 test("a product's change reaches every recipe, and a deleted recipe or product leaves no vector", async () => {
   await change(db, far, { tier: 'mid', price: 7000 });
-  assert.equal((await search(long, widened(PROBE)))[0].price, 70);
+  assert.equal((await search(long, widened(QUERY_VECTOR)))[0].price, 70);
   assert.equal((await search(short)).at(-1).price, 70);
 
   await db.deleteFrom('recipe').where('version', '=', short.version).execute();

@@ -5,7 +5,7 @@ import type { DisplayPrice } from '../../../core/money.ts';
 import type { Signal } from '../../../core/ranking.ts';
 import type { Sizes } from '../../../core/sizes.ts';
 import type { Department, Style } from '../../../core/taxonomy.ts';
-import type { Probe } from '../../vision/types.ts';
+import type { QueryVector } from '../../vision/types.ts';
 
 /** Who is searching. */
 export interface Shopper {
@@ -28,10 +28,10 @@ export interface Shopper {
   ownShopsOnly?: boolean;
 }
 
-/** An item's probes, with the version of the recipe that made them. */
+/** An item's query vectors, with the version of the recipe that made them. */
 export interface ItemQuery {
   version: string;
-  probes: readonly Probe[];
+  queryVectors: readonly QueryVector[];
 }
 
 export interface Found {

@@ -54,9 +54,9 @@ export async function readSource(source: FeedSource, allowed: string[] = []): Pr
     fetch: createGuardedFetch(allowed),
     signal: new AbortController().signal,
   });
-  const listings = await Array.fromAsync(spool.listings());
+  const feedProducts = await Array.fromAsync(spool.feedProducts());
   const skipped = await Array.fromAsync(spool.skippedRows(), (entry) => ({ ...entry }));
-  return { offers: listings.map(({ offer }) => offer), skipped };
+  return { offers: feedProducts.map(({ offer }) => offer), skipped };
 }
 
 /** Reads a feed from a file with no telling name. */

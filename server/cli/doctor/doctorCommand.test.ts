@@ -49,7 +49,7 @@ await writeFile(join(OUTFIT_HOME, 'look.jpg'), outfit);
 // Every outside address is on loopback. On PGlite the database is the one held here, as inside a demo.
 const WORKING = {
   ...{ OUTFIT_HOME, OUTFIT_MODELS, S3_BUCKET, S3_ENDPOINT, HF_ENDPOINT: site.url, PUBLIC_URL: api.url },
-  ...standIns.outside,
+  ...standIns.vendors,
   ...claude.environment,
   DATABASE_URL: settings.DATABASE_URL ?? `postgres://${site.host}/held`,
 };
@@ -98,8 +98,10 @@ test('with a key for the outside search that works, having no shop is no failure
 });
 
 test("products that only another release's recipe has read cannot be found", async () => {
-  const probe = { category: 'top', vector: new Float32Array(vision.recipe.dimensions).fill(0.01) };
-  await stockLookalikes(db, { ...vision.recipe, version: 'earlier' }, probe, [{ sku: 'old', price: 900 }]);
+  const queryVector = { category: 'top', vector: new Float32Array(vision.recipe.dimensions).fill(0.01) };
+  await stockLookalikes(db, { ...vision.recipe, version: 'earlier' }, queryVector, [
+    { sku: 'old', price: 900 },
+  ]);
   assertFinding((await doctor()).products, 'failed', /can find 0 products. 1 more/);
   await db.deleteFrom('product').execute();
 });
@@ -134,13 +136,13 @@ test('a working service passes, with a real scan and a link, and no row changes'
     .values({ ...BUNDLED_RATES, date: new Date().toISOString().slice(0, 10) })
     .execute();
   const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
-  const [probe] = await view.probes({
+  const [queryVector] = await view.queryVectors({
     category: 'top',
     kind: 'blouse',
     box: { x: 0.3, y: 0.2, w: 0.4, h: 0.3 },
   });
   const tops = Array.from({ length: LEAST_GROUPS }, (_, n) => ({ sku: `top${n}`, price: 900 }));
-  await stockLookalikes(db, vision.recipe, probe, [...tops, { sku: 'dear', price: 9000, tier: 'mid' }]);
+  await stockLookalikes(db, vision.recipe, queryVector, [...tops, { sku: 'dear', price: 9000, tier: 'mid' }]);
   await eventually(() => countScanWorkers(services.boss));
 
   const stored = async () => [

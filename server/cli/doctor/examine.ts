@@ -6,7 +6,7 @@ import { productionSettings } from '../productionSettings.ts';
 import { checkProducts, checkRates, checkShops } from './catalogueChecks.ts';
 import { checkDatabase, checkWorker } from './databaseChecks.ts';
 import { failed, failedWith, ok, skipped, type Finding, type Verdict } from './Finding.ts';
-import { checkApple, checkChannel3, checkClaude, checkPublicUrl, checkRevenueCat } from './outsideChecks.ts';
+import { checkApple, checkChannel3, checkClaude, checkPublicUrl, checkRevenueCat } from './vendorChecks.ts';
 import { checkLink, checkModels, checkPhoto } from './scanChecks.ts';
 
 export interface DoctorOptions {

@@ -66,10 +66,12 @@ export async function checkModels({ settings, vision }: CommandContext): Promise
       );
 }
 
-async function countMatched(db: Db, { version, probes }: Analysis): Promise<number> {
+async function countMatched(db: Db, { version, queryVectors }: Analysis): Promise<number> {
   const rates = await currentRates(db);
   const found = await Promise.all(
-    probes.map((own) => findMatches({ db, publicUrl: '' }, { version, probes: own }, ANYONE, rates)),
+    queryVectors.map((own) =>
+      findMatches({ db, publicUrl: '' }, { version, queryVectors: own }, ANYONE, rates),
+    ),
   );
   return found.filter(({ matches }) => matches.length > 0).length;
 }

@@ -158,8 +158,8 @@ test('Ctrl-C ends the command without a line for what was cut off', async () => 
 
 test("--as needs no Claude, there is no maximum unless given, and a feed's text cannot drive the terminal", async () => {
   const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
-  const [probe] = await view.probes(await view.detectAs('top'));
-  await stockLookalikes(services.db, vision.recipe, probe, [
+  const [queryVector] = await view.queryVectors(await view.detectAs('top'));
+  await stockLookalikes(services.db, vision.recipe, queryVector, [
     { sku: 'plain', price: 2400, title: 'Red\u001b[2J\u202e top' },
     { sku: 'couture', price: 90_000_000, tier: 'designer' },
   ]);
@@ -201,7 +201,7 @@ test('--at gives the piece at that point alone, with no Claude', { skip: needsDa
 
 test('--total prints a shopping list that obeys the total, the size, the country and --new-only', async () => {
   const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
-  const [{ vector }] = await view.probes(await view.detectAs('shoes'));
+  const [{ vector }] = await view.queryVectors(await view.detectAs('shoes'));
   const shoes = (prices, facts = {}) =>
     productWith(vector, { category: 'shoes', ...inSizes('shoes', prices), ...facts });
   await stockProducts(services.db, vision.recipe, [
@@ -250,9 +250,9 @@ test(
 
 test("a product's page is headed by the original, and opens on that piece with what its lookalikes save", async () => {
   const view = vision.open(await normalisePhoto(outfit), new AbortController().signal);
-  const [probe] = await view.probes(await view.detectAs('bottom'));
+  const [queryVector] = await view.queryVectors(await view.detectAs('bottom'));
   await services.db.deleteFrom('product').execute();
-  await stockLookalikes(services.db, vision.recipe, probe, [
+  await stockLookalikes(services.db, vision.recipe, queryVector, [
     { sku: 'dupe', price: 4000 },
     { sku: 'dearer', price: 95000 },
   ]);

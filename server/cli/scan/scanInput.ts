@@ -106,8 +106,11 @@ export async function scanInput(input: string, scanner: InputScanner): Promise<I
         shopper.budget.currency,
         rates,
       );
-    const { items, version, probes } = analysis;
-    const searchable = items.map((item, index) => ({ item, query: { version, probes: probes[index]! } }));
+    const { items, version, queryVectors } = analysis;
+    const searchable = items.map((item, index) => ({
+      item,
+      query: { version, queryVectors: queryVectors[index]! },
+    }));
     const shopping = { shopper, rates, original, choices: NO_CHOICES, limit: total };
     const people = analysis.people.map((person) => ({ ...person, chosen: person.read }));
     const found = { ...scan, itemCount: items.length, name: nameOfLook(items), people, original };

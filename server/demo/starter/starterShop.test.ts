@@ -28,9 +28,16 @@ test('a real outfit finds the drawings of its own kinds and colours', { skip: ne
 
   const photo = await normalisePhoto(await readFile(dataPath('looks/beach.jpg')));
   const detector = (view) => view.detect();
-  const { items, version, probes } = await analysePhoto(photo, { vision, detector, signal: run.signal });
+  const { items, version, queryVectors } = await analysePhoto(photo, {
+    vision,
+    detector,
+    signal: run.signal,
+  });
   async function best(category) {
-    const query = { version, probes: probes[items.findIndex((item) => item.category === category)] };
+    const query = {
+      version,
+      queryVectors: queryVectors[items.findIndex((item) => item.category === category)],
+    };
     return (await findMatches(services, query, shopperWith(), BUNDLED_RATES)).matches[0]?.title;
   }
   assert.match(await best('top'), /^Drawing: (beige|white) sweater$/);

@@ -7,9 +7,9 @@ import { unavailable } from '../../http/asRefusal.ts';
 import type { Services } from '../../services.ts';
 import type { Vision } from '../../vision/types.ts';
 import type { ScanKey } from '../scanState.ts';
-import { packProbe } from '../storedProbes.ts';
+import { packQueryVector } from '../storedQueryVectors.ts';
 import { changeItems, type ItemChange } from './changeItems.ts';
-import { doneScan, changeListing } from './storedListing.ts';
+import { doneScan, changeStoredItems } from './storedItems.ts';
 
 export interface PointingJob {
   key: ScanKey;
@@ -35,19 +35,19 @@ async function applyChange(
   const view = vision.open({ jpeg, width, height }, signal);
   const { version } = vision.recipe;
 
-  return changeListing(db, key, async (scan) => {
+  return changeStoredItems(db, key, async (scan) => {
     const changed = await changeItems(view, scan, change);
     // During an upgrade the other items keep their vectors, since the new recipe may not have its products yet.
     const scanVersion = catalogue ? scan.recipeVersion : version;
-    const probes = changed.items.map(async (item) => {
+    const queryVectors = changed.items.map(async (item) => {
       const stored = scanVersion === scan.recipeVersion && scan.probes[scan.items.indexOf(item)];
       if (stored) return stored;
-      const made = (await view.probes(item)).map(packProbe);
-      return version === scanVersion ? made : made.map((probe) => ({ ...probe, version }));
+      const made = (await view.queryVectors(item)).map(packQueryVector);
+      return version === scanVersion ? made : made.map((queryVector) => ({ ...queryVector, version }));
     });
-    const listing = { ...changed, probes: await Promise.all(probes), recipeVersion: scanVersion };
+    const after = { ...changed, probes: await Promise.all(queryVectors), recipeVersion: scanVersion };
     signal.throwIfAborted();
-    return listing;
+    return after;
   }).then(({ itemId }) => itemId);
 }
 

@@ -5,19 +5,19 @@ import { listedItems } from '../outfits.ts';
 import { itemWith } from '../testing/finishedScan.ts';
 import { changeItems } from './changeItems.ts';
 
-const sighting = (category, kind, box, facts = {}) => {
+const detection = (category, kind, box, facts = {}) => {
   const { id, ...seen } = itemWith({ category, kind, box, ...facts });
   return seen;
 };
-const jacket = sighting('outerwear', 'jacket', { x: 0.1, y: 0.2, w: 0.3, h: 0.3 });
-const skirt = sighting(
+const jacket = detection('outerwear', 'jacket', { x: 0.1, y: 0.2, w: 0.3, h: 0.3 });
+const skirt = detection(
   'bottom',
   'skirt',
   { x: 0.15, y: 0.5, w: 0.2, h: 0.3 },
   { description: 'A-line skirt' },
 );
-const dress = sighting('dress', 'dress', { x: 0.6, y: 0.2, w: 0.3, h: 0.5 });
-const boots = sighting('shoes', 'boots', { x: 0.65, y: 0.8, w: 0.2, h: 0.1 });
+const dress = detection('dress', 'dress', { x: 0.6, y: 0.2, w: 0.3, h: 0.5 });
+const boots = detection('shoes', 'boots', { x: 0.65, y: 0.8, w: 0.2, h: 0.1 });
 
 const outfits = {
   items: [jacket, skirt].map((seen) => ({ ...seen, id: seen.kind, person: 0 })),
@@ -39,7 +39,7 @@ const undo = (before) => changeItems(seeing(null), before, { type: 'undo', itemI
 test('a loose box round a listed piece opens it, and a box on the top under a jacket gives the top', async () => {
   const loose = await draw({ ...skirt, box: { x: 0.1, y: 0.45, w: 0.3, h: 0.42 } });
   assert.deepEqual([loose.itemId, loose.items], ['skirt', outfits.items]);
-  const under = await draw(sighting('top', 'blouse', { x: 0.17, y: 0.22, w: 0.16, h: 0.27 }));
+  const under = await draw(detection('top', 'blouse', { x: 0.17, y: 0.22, w: 0.16, h: 0.27 }));
   assert.deepEqual(kinds(under), ['jacket', 'skirt', 'blouse']);
 });
 

@@ -6,7 +6,7 @@ import { findSamePiece } from '../../../core/boxes.ts';
 import { ASPECTS, aspectsOf } from '../../../core/cut.ts';
 import { Refusal } from '../../errors.ts';
 import { corrected } from '../../vision/corrected.ts';
-import type { PhotoView, Sighting } from '../../vision/types.ts';
+import type { PhotoView, Detection } from '../../vision/types.ts';
 import { listedItems, wearerOf, type Outfits } from '../outfits.ts';
 import type { StoredItem } from '../tables.ts';
 
@@ -67,13 +67,13 @@ async function pointedAt(view: Eyes, outfits: Outfits, target: Target): Promise<
   return showing(read, known && !known.removed ? known : { ...seen, id: known?.id ?? randomUUID(), person });
 }
 
-function saidByShopper({ statedBy = {}, kind, colour, cut }: Sighting): Correction {
+function saidByShopper({ statedBy = {}, kind, colour, cut }: Detection): Correction {
   const stated = Object.entries({ kind, colour, ...cut });
   return Object.fromEntries(stated.filter(([name]) => statedBy[name as keyof typeof statedBy] === 'shopper'));
 }
 
 /** A new box is read afresh, but what the shopper has said of the item stays. */
-async function corrects(view: Eyes, item: Sighting, correction: Correction): Promise<Sighting> {
+async function corrects(view: Eyes, item: Detection, correction: Correction): Promise<Detection> {
   const { box } = correction;
   const seen = (box && (await view.detectAt({ box }))) ?? item;
   const changed = corrected(seen, { ...(box && saidByShopper(item)), ...correction });
@@ -98,10 +98,10 @@ export async function changeItems(view: Eyes, outfits: Outfits, change: ItemChan
 
   const item = outfits.items.find(({ id, removed }) => id === change.itemId && !removed);
   if (!item) throw noSuchItem();
-  const { id, person, before, ...sighting } = item;
+  const { id, person, before, ...detection } = item;
   if (change.type === 'undo') return showing(outfits, before ? { ...before, id, person } : item);
-  const changed = await corrects(view, sighting, change.correction);
+  const changed = await corrects(view, detection, change.correction);
   // A request that is sent again must not take the place of what Undo goes back to.
-  const isRepeat = isDeepStrictEqual(JSON.parse(JSON.stringify(changed)), sighting);
-  return showing(outfits, isRepeat ? item : { ...changed, id, person, before: sighting });
+  const isRepeat = isDeepStrictEqual(JSON.parse(JSON.stringify(changed)), detection);
+  return showing(outfits, isRepeat ? item : { ...changed, id, person, before: detection });
 }

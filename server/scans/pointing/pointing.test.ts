@@ -9,7 +9,7 @@ import { openTestApp } from '../../app/testing/openTestApp.ts';
 import { twoFriends } from '../../testing/joinedPhoto.ts';
 import { openTestVision } from '../../testing/openTestVision.ts';
 import { dataPath, needsData } from '../../testing/sharedData.ts';
-import { unpackProbe } from '../storedProbes.ts';
+import { unpackQueryVector } from '../storedQueryVectors.ts';
 import { countedScans, endedScan, startScan } from '../testing/scanning.ts';
 import { stockLookalikes } from '../testing/stockLookalikes.ts';
 import { workScans } from '../worker/workScans.ts';
@@ -26,8 +26,10 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
     const user = await api.signUp();
     const { id } = await endedScan(user, await startScan(user, await readFile(dataPath('looks/beach.jpg'))));
     original = await row(id);
-    for (const [index, [probe]] of original.probes.entries()) {
-      await stockLookalikes(db, vision.recipe, unpackProbe(probe), [{ sku: `like-${index}`, price: 2000 }]);
+    for (const [index, [queryVector]] of original.probes.entries()) {
+      await stockLookalikes(db, vision.recipe, unpackQueryVector(queryVector), [
+        { sku: `like-${index}`, price: 2000 },
+      ]);
     }
   });
   after(async () => {
@@ -109,7 +111,7 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
     const { id, call, read, trousers, index } = await shopper();
     const older = { ...vision.recipe, version: 'before the upgrade' };
     const other = original.probes.toSpliced(index, 1)[0][0];
-    await stockLookalikes(db, older, unpackProbe(other), [{ sku: 'not moved yet', price: 2000 }]);
+    await stockLookalikes(db, older, unpackQueryVector(other), [{ sku: 'not moved yet', price: 2000 }]);
     await store(id, { recipeVersion: older.version });
     const { body: red } = await call('PATCH', `/items/${trousers.id}`, { colour: 'red' });
     assert.equal(red.id, trousers.id);
@@ -132,7 +134,9 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
 
   test("a change to a scan whose recipe is gone moves all of its items to today's", async () => {
     const { id, call, read, trousers, index } = await shopper();
-    const stale = original.probes.map((own) => own.map((probe) => ({ ...probe, vector: 'AAAAAA==' })));
+    const stale = original.probes.map((own) =>
+      own.map((queryVector) => ({ ...queryVector, vector: 'AAAAAA==' })),
+    );
     await store(id, { recipeVersion: 'older', probes: JSON.stringify(stale) });
     assert.equal((await call('PATCH', `/items/${trousers.id}`, { colour: 'red' })).status, 200);
     const { recipeVersion, probes } = await row(id);

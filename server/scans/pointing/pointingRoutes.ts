@@ -19,7 +19,7 @@ import { readItem, readScan } from '../reading/readScan.ts';
 import type { ScanKey } from '../scanState.ts';
 import type { ItemChange } from './changeItems.ts';
 import { createWorkerLine } from './createWorkerLine.ts';
-import { choosePerson, doneScan, removeItem, restoreItem } from './storedListing.ts';
+import { choosePerson, doneScan, removeItem, restoreItem } from './storedItems.ts';
 
 const config = { rateLimit: { max: 30, timeWindow: '1 minute' } };
 const ONE_ITEM = {

@@ -14,7 +14,7 @@ import { listedItems, withWearers } from '../outfits.ts';
 import { noSuchItem } from '../pointing/changeItems.ts';
 import { isScan, type ScanKey } from '../scanState.ts';
 import { noSuchScan, SUMMARY_COLUMNS, toSummary } from '../scanSummary.ts';
-import { queryOf } from '../storedProbes.ts';
+import { queryOf } from '../storedQueryVectors.ts';
 import { termsFor, type Shopping } from './shopItem.ts';
 import { shopItems, shopLook, type Searchable } from './shopLook.ts';
 
@@ -65,8 +65,8 @@ async function openReading(services: Searching, key: ScanKey, query: ScanQuery):
       people,
     },
     listed: items.map((item) => {
-      const probes = row.probes?.[row.items.indexOf(item)];
-      return { item, query: probes && queryOf(probes, row.recipeVersion!) };
+      const queryVectors = row.probes?.[row.items.indexOf(item)];
+      return { item, query: queryVectors && queryOf(queryVectors, row.recipeVersion!) };
     }),
     shopping: {
       shopper: { ...saved, budget, style },

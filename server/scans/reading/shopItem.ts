@@ -81,7 +81,7 @@ async function pickToday(
     .where('id', '=', fixed.productId)
     .executeTakeFirst();
   // It is from before the item was given another category, so calling it lost would be untrue.
-  if (product && search.shelves.every(({ category }) => category !== product.category)) return {};
+  if (product && search.partitions.every(({ category }) => category !== product.category)) return {};
   const reason = product?.available ? await explainHidden(search, fixed.productId, shopper) : 'gone';
   return reason ? { lost: { ...fixed, reason } } : {};
 }

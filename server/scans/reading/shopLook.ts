@@ -9,7 +9,7 @@ import { Turns } from '../../Turns.ts';
 import type { StoredItem } from '../tables.ts';
 import { shopItem, termsFor, toItem, type Shopping } from './shopItem.ts';
 
-/** `query` is absent while the scan has no probes. */
+/** `query` is absent while the scan has no query vectors. */
 export interface Searchable {
   item: StoredItem;
   query?: ItemQuery;

@@ -2,7 +2,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Person } from '../../../core/api/scans.ts';
 import type { TestUser } from '../../app/testing/openTestApp.ts';
-import { PROBE } from '../../catalogue/search/testing/searchTerms.ts';
+import { QUERY_VECTOR } from '../../catalogue/search/testing/searchTerms.ts';
 import type { Db } from '../../db/tables.ts';
 import { claimScan, finishScan } from '../scanState.ts';
 import type { StoredItem } from '../tables.ts';
@@ -20,7 +20,7 @@ export const itemWith = (facts: ItemFacts): StoredItem => ({
   ...facts,
 });
 
-/** Returns the scan's id. Each item is searched for with `PROBE`. */
+/** Returns the scan's id. Each item is searched for with `QUERY_VECTOR`. */
 export async function finishedScan(
   db: Db,
   user: TestUser,
@@ -33,7 +33,7 @@ export async function finishedScan(
     .where('id', '=', id)
     .executeTakeFirstOrThrow();
   await claimScan(db, attempt, new Date());
-  const probes = items.map(({ category }) => [{ category, vector: PROBE }]);
-  await finishScan(db, attempt, { items, version, probes, people });
+  const queryVectors = items.map(({ category }) => [{ category, vector: QUERY_VECTOR }]);
+  await finishScan(db, attempt, { items, version, queryVectors, people });
   return id;
 }

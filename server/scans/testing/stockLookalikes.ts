@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { storeVectors } from '../../catalogue/search/storeVectors.ts';
 import type { ProductTable } from '../../catalogue/tables.ts';
 import type { Db } from '../../db/tables.ts';
-import type { Probe, Recipe } from '../../vision/types.ts';
+import type { QueryVector, Recipe } from '../../vision/types.ts';
 
 /** Puts products in the catalogue that look exactly like an item. */
 export async function stockLookalikes(
   db: Db,
   recipe: Recipe,
-  { category, vector }: Probe,
+  { category, vector }: QueryVector,
   products: (Pick<ProductTable, 'sku' | 'price'> &
     Partial<Pick<ProductTable, 'title' | 'currency' | 'tier'>>)[],
 ): Promise<void> {

@@ -3,43 +3,43 @@ import { setImmediate } from 'node:timers/promises';
 import type { Box, Person, ScanFailure } from '../../../core/api/scans.ts';
 import { centreOf, findSamePiece, holds } from '../../../core/boxes.ts';
 import { Refusal } from '../../errors.ts';
-import type { Detector, Photo, Probe, Sighting, Vision } from '../../vision/types.ts';
+import type { Detector, Photo, QueryVector, Detection, Vision } from '../../vision/types.ts';
 import type { StoredItem } from '../tables.ts';
 
 export interface Analysis {
   items: StoredItem[];
-  /** The version of the recipe that made the probes. */
+  /** The version of the recipe that made the query vectors. */
   version: string;
   /** Each item's, in the same order. */
-  probes: Probe[][];
+  queryVectors: QueryVector[][];
 }
 
 export interface Findings extends Analysis {
   people: Person[];
 }
 
-/** Items that are not final: a first guess with its probes, or the detector's answer before it has any. */
+/** Items that are not final: a first guess with its query vectors, or the detector's answer before it has any. */
 export type Interim = Pick<Analysis, 'items'> & Partial<Analysis>;
 
 export interface AnalysisOptions {
   vision: Vision;
   detector: Detector;
   signal: AbortSignal;
-  /** Runs with the detector's first guess or, if it made none and the probes take a while, with its answer. */
+  /** Runs with the detector's first guess or, if it made none and the query vectors take a while, with its answer. */
   onItems?: (interim: Interim) => Promise<void>;
 }
 
 /** What agrees with an item of the first guess keeps that one's id and place. The others fill the gaps. */
-function inPlaceOf(guess: readonly StoredItem[], sightings: readonly Sighting[]): StoredItem[] {
+function inPlaceOf(guess: readonly StoredItem[], detections: readonly Detection[]): StoredItem[] {
   const agreed = new Map<string, StoredItem>();
   const others: StoredItem[] = [];
-  for (const sighting of sightings) {
+  for (const detection of detections) {
     const same = findSamePiece(
-      sighting,
+      detection,
       guess.filter(({ id }) => !agreed.has(id)),
     );
-    if (same) agreed.set(same.id, { ...sighting, id: same.id });
-    else others.push({ id: randomUUID(), ...sighting });
+    if (same) agreed.set(same.id, { ...detection, id: same.id });
+    else others.push({ id: randomUUID(), ...detection });
   }
   return [...guess.flatMap(({ id }) => agreed.get(id) ?? others.shift() ?? []), ...others];
 }
@@ -66,29 +66,29 @@ export async function analysePhoto(
   try {
     const view = vision.open(photo, AbortSignal.any([signal, finished.signal]));
     const { version } = vision.recipe;
-    const probesOf = (items: StoredItem[]): Promise<Probe[][]> =>
-      Promise.all(items.map((item) => view.probes(item)));
+    const queryVectorsOf = (items: StoredItem[]): Promise<QueryVector[][]> =>
+      Promise.all(items.map((item) => view.queryVectors(item)));
 
     let guess: StoredItem[] = [];
     let guessShown: Promise<unknown> | undefined;
-    const sightings = await detector(view, (seen) => {
+    const detections = await detector(view, (seen) => {
       if (seen.length === 0 || !onItems) return;
       guess = inPlaceOf([], seen);
       // Only a courtesy, so failing to show it fails nothing.
-      guessShown = probesOf(guess)
-        .then((probes) => onItems({ items: guess, version, probes }))
+      guessShown = queryVectorsOf(guess)
+        .then((queryVectors) => onItems({ items: guess, version, queryVectors }))
         .catch(() => {});
     });
-    const items = inPlaceOf(guess, sightings);
-    const probing = probesOf(items);
-    // Probes that need no further pass are there within this turn.
-    const isSlow = await Promise.race([probing.then(() => false), setImmediate(true)]);
-    const [probes, people] = await Promise.all([
-      probing,
+    const items = inPlaceOf(guess, detections);
+    const embedding = queryVectorsOf(items);
+    // QueryVectors that need no further pass are there within this turn.
+    const isSlow = await Promise.race([embedding.then(() => false), setImmediate(true)]);
+    const [queryVectors, people] = await Promise.all([
+      embedding,
       view.people(),
       guessShown ?? (isSlow && onItems?.({ items })),
     ]);
-    return { version, probes, ...withWearer(people, items) };
+    return { version, queryVectors, ...withWearer(people, items) };
   } finally {
     finished.abort();
   }

@@ -6,7 +6,7 @@ import { BUNDLED_RATES } from '../../catalogue/rates/currentRates.ts';
 import { startClaudeStandIn } from '../../demo/claudeStandIn.ts';
 import { openTestApp } from '../../app/testing/openTestApp.ts';
 import { openTestVision } from '../../testing/openTestVision.ts';
-import { unpackProbe } from '../storedProbes.ts';
+import { unpackQueryVector } from '../storedQueryVectors.ts';
 import {
   countedScans,
   drawnOutfit,
@@ -71,7 +71,7 @@ test('items show before their products', async (t) => {
     return {
       ...view,
       detect: async () => [],
-      probes: (sighting) => seen.promise.then(() => view.probes(sighting)),
+      queryVectors: (detection) => seen.promise.then(() => view.queryVectors(detection)),
     };
   });
   const id = await startScan(user);
@@ -138,7 +138,7 @@ test('the first guess has matches, an item that Claude agrees with keeps its id 
   t.mock.method(vision, 'open', (...args) => ({
     ...open(...args),
     detect: async () => guess,
-    probes: async ({ category }) => [{ category, vector }],
+    queryVectors: async ({ category }) => [{ category, vector }],
   }));
   const user = await api.signUp();
   async function scanUntil(answer) {
@@ -332,7 +332,7 @@ describe('the budget of a done scan', () => {
       .select('probes')
       .where('id', '=', id)
       .executeTakeFirst();
-    await stockLookalikes(services.db, vision.recipe, unpackProbe(probes[0][0]), [
+    await stockLookalikes(services.db, vision.recipe, unpackQueryVector(probes[0][0]), [
       { sku: 'euro', price: 2600, currency: 'EUR' },
       { sku: 'plain', price: 6000 },
       { sku: 'fine', price: 18_000, tier: 'designer' },

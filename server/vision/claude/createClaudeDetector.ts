@@ -56,8 +56,8 @@ export function createClaudeDetector({
     // cores that would idle.
     async function guess(): Promise<void> {
       await view.untilSpare();
-      const sightings = isWaiting ? await view.detect() : [];
-      if (isWaiting) onGuess?.(sightings);
+      const detections = isWaiting ? await view.detect() : [];
+      if (isWaiting) onGuess?.(detections);
     }
     guess().catch(() => {});
     const message = await ask(view)
@@ -70,10 +70,10 @@ export function createClaudeDetector({
     onUsage?.(message.usage);
     if (message.stop_reason !== 'end_turn') throw new Error(`Claude stopped early: ${message.stop_reason}`);
     const text = message.content.map((block) => (block.type === 'text' ? block.text : '')).join('');
-    const read = readOutfitReply(text, view.photo).map(async (sighting) => ({
-      ...sighting,
-      anchor: await view.anchorOf(sighting),
-      cut: await view.cutOf(sighting),
+    const read = readOutfitReply(text, view.photo).map(async (detection) => ({
+      ...detection,
+      anchor: await view.anchorOf(detection),
+      cut: await view.cutOf(detection),
     }));
     return Promise.all(read);
   };

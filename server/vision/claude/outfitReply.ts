@@ -3,7 +3,7 @@ import { aspectsOf, CUTS } from '../../../core/cut.ts';
 import { ALL_KINDS, CATEGORY_OF_KIND } from '../../../core/kinds.ts';
 import { DETECTED_ITEMS } from '../../../core/limits.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
-import type { Photo, Sighting } from '../types.ts';
+import type { Photo, Detection } from '../types.ts';
 
 const COLOUR_LENGTH = 30;
 const DESCRIPTION_LENGTH = 120;
@@ -50,7 +50,7 @@ function span(from: number, to: number, size: number): [start: number, length: n
 
 type Size = Pick<Photo, 'width' | 'height'>;
 
-function toSighting(item: ReplyItem, size: Size): Sighting {
+function toDetection(item: ReplyItem, size: Size): Detection {
   const { box } = item;
   const [x, w] = span(box.x1, box.x2, size.width);
   const [y, h] = span(box.y1, box.y2, size.height);
@@ -71,11 +71,11 @@ function toSighting(item: ReplyItem, size: Size): Sighting {
 }
 
 /** Throws on a reply that cannot be used, because only an empty list may mean "No outfit found". */
-export function readOutfitReply(json: string, size: Size): Sighting[] {
+export function readOutfitReply(json: string, size: Size): Detection[] {
   const { items } = replySchema.parse(JSON.parse(json));
-  const sightings = items
-    .map((item) => toSighting(item, size))
+  const detections = items
+    .map((item) => toDetection(item, size))
     .filter(({ box }) => box.w * size.width >= 1 && box.h * size.height >= 1);
-  if (items.length > 0 && sightings.length === 0) throw new Error('Claude put no box inside the photo');
-  return sightings.slice(0, DETECTED_ITEMS);
+  if (items.length > 0 && detections.length === 0) throw new Error('Claude put no box inside the photo');
+  return detections.slice(0, DETECTED_ITEMS);
 }

@@ -15,8 +15,8 @@ const vision = await createVision({ ...testModelStore, threads: 1 });
 after(() => vision.close());
 
 async function garmentsIn(photo) {
-  const sightings = await vision.open(photo, new AbortController().signal).detect();
-  return sightings.filter(({ category }) => ['outerwear', 'top', 'dress', 'bottom'].includes(category));
+  const detections = await vision.open(photo, new AbortController().signal).detect();
+  return detections.filter(({ category }) => ['outerwear', 'top', 'dress', 'bottom'].includes(category));
 }
 
 /** Studio photos stood on a wide white stage, each as [name, left, height]. */

@@ -9,7 +9,7 @@ import { locateGarment } from './garmentMask.ts';
 import { totalWeight } from './Mask.ts';
 import { itemAtPoint, itemInBox } from './pointedItem.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
-import type { Candidate } from './wornItems.ts';
+import type { Proposal } from './wornItems.ts';
 
 /** SigLIP's cosines to the prompts of each kind. */
 export interface Judge {
@@ -57,7 +57,7 @@ function kindIn({ kinds }: Slot, cosines: KindCosines): Kind {
 }
 
 /** Proven items are those that need no shopper to point at them. */
-async function judgeWorn({ slot, box }: Candidate, judge: Judge): Promise<FoundItem & { isProven: boolean }> {
+async function judgeWorn({ slot, box }: Proposal, judge: Judge): Promise<FoundItem & { isProven: boolean }> {
   const cosines = await judge.item(categoryOf(slot), box);
   const kind = kindIn(slot, cosines);
   const isProven = slot.isSmall ? cosines[kind] >= LEAST_SMALL_COSINE : showsClothing(cosines);
@@ -106,10 +106,10 @@ async function findLone(segmentation: Segmentation, judge: Judge): Promise<Found
 /** The items of the most prominent person's outfit, or the one item that a photo without a person shows. */
 export async function findItems(
   segmentation: Segmentation,
-  candidates: readonly Candidate[],
+  proposals: readonly Proposal[],
   judge: Judge,
 ): Promise<FoundItem[]> {
-  const judged = segmentation.scene === 'worn' ? candidates.map((one) => judgeWorn(one, judge)) : [];
+  const judged = segmentation.scene === 'worn' ? proposals.map((one) => judgeWorn(one, judge)) : [];
   const worn = await Promise.all(judged);
   if (!worn.some(({ isProven }) => isProven)) return findLone(segmentation, judge);
   // One piece shows that this is someone dressed. A plain top, dim or seen from behind, is like no prompt.

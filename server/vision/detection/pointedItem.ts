@@ -4,7 +4,7 @@ import { categoryOf, ITEM_CLASSES, SLOTS } from './classes.ts';
 import { boxAround, cellsNear, islandsOf, mainCells, THIN_PART, weightIn, within } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 import { settleOutfit } from './settleOutfit.ts';
-import type { Candidate } from './wornItems.ts';
+import type { Proposal } from './wornItems.ts';
 
 /** How far a finger may miss, in cells. */
 const REACH = 2;
@@ -14,7 +14,7 @@ const LEAST_ODDS = 0.2;
 const LEAST_PART = 0.3;
 
 /** What is worn under a finger. */
-export function itemAtPoint(segmentation: Segmentation, point: Point): Candidate | undefined {
+export function itemAtPoint(segmentation: Segmentation, point: Point): Proposal | undefined {
   const settled = settleOutfit(segmentation);
   const masks = SLOTS.map((slot) => ({ slot, mask: maskOf(settled, slot.classes) }));
   const clothing = maskOf(settled, ITEM_CLASSES);
@@ -29,7 +29,7 @@ export function itemAtPoint(segmentation: Segmentation, point: Point): Candidate
 }
 
 /** What is worn in a dragged box. The box stays as it was drawn unless it goes round the whole item. */
-export function itemInBox(segmentation: Segmentation, box: Box): Candidate | undefined {
+export function itemInBox(segmentation: Segmentation, box: Box): Proposal | undefined {
   const settled = settleOutfit(segmentation);
   const fits = SLOTS.flatMap((slot) => {
     const mask = maskOf(settled, slot.classes);

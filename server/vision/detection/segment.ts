@@ -17,7 +17,7 @@ export interface Grid {
 export type SegmentPass = (region: Box, grid: Grid) => Promise<Outputs>;
 
 /** What both heads see in one pass. */
-export interface Look extends Segmentation {
+export interface HeadOutputs extends Segmentation {
   layout: Layout;
 }
 
@@ -50,7 +50,7 @@ export async function segmentRegion(
   photo: Size,
   region: Box,
   patches: number,
-): Promise<Look> {
+): Promise<HeadOutputs> {
   const grid = gridFor((region.w * photo.width) / (region.h * photo.height), patches);
   const { cells, scene, layout, arrangement } = await pass(region, grid);
   const place = { region, width: grid.cols * CELLS_PER_PATCH, height: grid.rows * CELLS_PER_PATCH };
@@ -95,7 +95,7 @@ function framePerson(segmentation: Segmentation, photo: Size): Box | undefined {
   return frameAround(box, photo);
 }
 
-export const glanceAt = (pass: SegmentPass, photo: Size, region = WHOLE_PICTURE): Promise<Look> =>
+export const glanceAt = (pass: SegmentPass, photo: Size, region = WHOLE_PICTURE): Promise<HeadOutputs> =>
   segmentRegion(pass, photo, region, GLANCE_PATCHES);
 
 /** A glance at the whole photo finds the person, so that the close look spends its patches on them alone. */

@@ -9,7 +9,7 @@ import {
   glanceAt,
   segmentRegion,
   widened,
-  type Look,
+  type HeadOutputs,
   type SegmentPass,
 } from './segment.ts';
 
@@ -20,7 +20,7 @@ export interface Person extends Figure {
 
 /** Who and what a photo shows. */
 export interface Survey {
-  glance: Look;
+  glance: HeadOutputs;
   /** The most prominent first. */
   people: Person[];
   /** Of a collage or a flat lay, from the top down. A photo of one item has none. */
@@ -53,7 +53,7 @@ function piecesAmong(figures: Figure[]): Figure[] {
   return pieces.slice(0, DETECTED_ITEMS).sort((a, b) => centreOf(a.box).y - centreOf(b.box).y);
 }
 
-export async function survey(pass: SegmentPass, photo: Size, glance: Look): Promise<Survey> {
+export async function survey(pass: SegmentPass, photo: Size, glance: HeadOutputs): Promise<Survey> {
   if (glance.layout.arrangement === 'people')
     return { glance, people: peopleAmong(findFigures(glance.layout)), pieces: [] };
   if (glance.layout.arrangement === 'pieces') {

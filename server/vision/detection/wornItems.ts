@@ -4,7 +4,7 @@ import { GARMENTS, reweighed, settleOutfit } from './settleOutfit.ts';
 import { boxAround, islandsOf, mainCells, THIN_PART } from './Mask.ts';
 import { maskOf, type Segmentation } from './Segmentation.ts';
 
-export interface Candidate {
+export interface Proposal {
   slot: Slot;
   box: Box;
 }
@@ -21,7 +21,7 @@ const PROOF = {
 const proofFor = ({ classes, isSmall }: Slot): { confidence: number; cells: number } =>
   PROOF[classes.find((name) => name === 'bag' || name === 'shoes') ?? (isSmall ? 'small' : 'garment')];
 
-interface Reading extends Candidate {
+interface Reading extends Proposal {
   weight: number;
   isSure: boolean;
 }
@@ -36,7 +36,7 @@ function readSlot(segmentation: Segmentation, slot: Slot): Reading[] {
 }
 
 /** Two garments in doubt are mostly one piece of cloth, so the lesser gives way, or there would be neither. */
-function sureItems(segmentation: Segmentation): Candidate[] {
+function sureItems(segmentation: Segmentation): Proposal[] {
   const readings = SLOTS.flatMap((slot) => readSlot(segmentation, slot));
   const [lesser, rival] = readings
     .filter(({ slot, isSure }) => !isSure && GARMENTS.includes(slot.classes[0]!))
@@ -47,4 +47,4 @@ function sureItems(segmentation: Segmentation): Candidate[] {
 }
 
 /** What the head sees a person wear: one box for each filled slot. */
-export const wornItems = (segmentation: Segmentation): Candidate[] => sureItems(settleOutfit(segmentation));
+export const wornItems = (segmentation: Segmentation): Proposal[] => sureItems(settleOutfit(segmentation));

@@ -6,7 +6,7 @@ import { fittedPath } from '../fittedPath.ts';
 import { SIGLIP_WIDTH } from '../graphs/siglip.ts';
 import { Weights } from '../graphs/Weights.ts';
 import { memoised } from '../memoised.ts';
-import type { EmbeddedProduct, ProductFacts, Sighting } from '../types.ts';
+import type { EmbeddedProduct, ProductFacts, Detection } from '../types.ts';
 import { COLOUR_DIMENSIONS, colourHistogram } from './colourHistogram.ts';
 import { Colouring } from './Colouring.ts';
 import { CUT_VALUES, CutChances } from './CutChances.ts';
@@ -18,7 +18,7 @@ import type { Traits } from './Traits.ts';
 import { dot, joined, minus, scaled, unit } from './vectors.ts';
 
 /** What an item is called, and by whom. */
-type Naming = Pick<Sighting, 'category' | 'kind' | 'cut' | 'statedBy'> & { colour?: string };
+type Naming = Pick<Detection, 'category' | 'kind' | 'cut' | 'statedBy'> & { colour?: string };
 
 export const DIMENSIONS = SIGLIP_WIDTH + COLOUR_DIMENSIONS + KIND_DIMENSIONS + CUT_VALUES + 1;
 

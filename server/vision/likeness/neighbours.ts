@@ -4,7 +4,7 @@ import { GARMENT_CATEGORIES, SMALL_CATEGORIES, type Category } from '../../../co
 import type { CellClass } from '../detection/classes.ts';
 import { weightAt, weightIn, within, type Mask } from '../detection/Mask.ts';
 import { maskOf, type Segmentation } from '../detection/Segmentation.ts';
-import type { Candidate } from '../detection/wornItems.ts';
+import type { Proposal } from '../detection/wornItems.ts';
 import type { Tensor } from '../runtime/passes.ts';
 import { clothDistance, type Lab } from './lab.ts';
 
@@ -24,7 +24,7 @@ const REACH = 0.02;
 
 export function neighboursOf(
   segmentation: Segmentation,
-  worn: readonly Candidate[],
+  worn: readonly Proposal[],
   { category, box, mask }: { category: Category; box: Box; mask: Mask },
 ): Neighbours {
   if (segmentation.scene !== 'worn') return {};

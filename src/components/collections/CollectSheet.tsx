@@ -5,10 +5,10 @@ import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { selectCollections, selectIsInCollection } from '../../utils/store/savedSelectors';
 import { addToCollection, removeFromCollection } from '../../utils/store/thunks/collections';
 import type { CollectionView, Product } from '../../utils/store/types';
-import { Action } from '../Action';
-import { ChoiceRow } from '../ChoiceRow';
-import { Sheet } from '../Sheet';
-import { Type } from '../Type';
+import { Action } from '../controls/Action';
+import { ChoiceRow } from '../controls/ChoiceRow';
+import { Sheet } from '../overlays/Sheet';
+import { Type } from '../layout/Type';
 import { CollectionCover } from './CollectionCover';
 import { CollectionFormSheet } from './CollectionFormSheet';
 

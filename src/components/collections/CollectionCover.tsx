@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useProductPicture, useScanPhoto } from '../../utils/store/pictureHooks';
 import type { CollectionView, Product } from '../../utils/store/types';
-import { Picture } from '../Picture';
+import { Picture } from '../layout/Picture';
 
 export function CollectionCover({
   cover,

@@ -2,9 +2,9 @@ import { useState, type ReactElement } from 'react';
 import { useTask } from '../../utils/store/hooks';
 import type { CollectionView } from '../../utils/store/types';
 import { saveCollection } from '../../utils/store/thunks/collections';
-import { Action } from '../Action';
-import { Field } from '../Field';
-import { Sheet } from '../Sheet';
+import { Action } from '../controls/Action';
+import { Field } from '../controls/Field';
+import { Sheet } from '../overlays/Sheet';
 
 interface Props {
   /** The collection to edit; without one, a new one is made. */

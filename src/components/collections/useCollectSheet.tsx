@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Overlay } from '../Overlay';
+import { Overlay } from '../overlays/Overlay';
 import { CollectSheet, type Collectable } from './CollectSheet';
 
 /** One "Add to a collection" sheet for a whole list: render `sheet`, and hand `collect` to the cards. */

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { COLOURS, SWATCHES, type Colour } from '../../../core/colours';
 import { radius, TOUCH } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
-import { Tappable } from '../Tappable';
+import { Tappable } from '../controls/Tappable';
 
 interface Props {
   value: string;

@@ -7,13 +7,13 @@ import { KINDS } from '../../../core/kinds';
 import { CATEGORIES } from '../../../core/taxonomy';
 import type { ScanChange } from '../../utils/store/thunks/pointing';
 import { space } from '../../utils/theme/scales';
-import { Action } from '../Action';
-import { ErrorText } from '../ErrorText';
+import { Action } from '../controls/Action';
+import { ErrorText } from '../feedback/ErrorText';
 import { useScanChange } from '../look/useScanChange';
-import { Pill } from '../Pill';
-import { Section } from '../Section';
-import { Sheet } from '../Sheet';
-import { TextLink } from '../TextLink';
+import { Pill } from '../controls/Pill';
+import { Section } from '../layout/Section';
+import { Sheet } from '../overlays/Sheet';
+import { TextLink } from '../controls/TextLink';
 import { ColourSwatches } from './ColourSwatches';
 
 interface Props {

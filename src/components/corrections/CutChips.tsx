@@ -6,12 +6,12 @@ import type { Item } from '../../../core/api/scans';
 import { SWATCHES, type Colour } from '../../../core/colours';
 import { aspectsOf, CUTS, type Aspect, type Cut } from '../../../core/cut';
 import { cutLabel } from '../../utils/format/labels';
-import { ChoiceChip } from '../ChoiceChip';
+import { ChoiceChip } from '../controls/ChoiceChip';
 import { useScanChange } from '../look/useScanChange';
-import { useNotice } from '../Notices';
-import { Overlay } from '../Overlay';
-import { RadioList } from '../RadioList';
-import { Sheet } from '../Sheet';
+import { useNotice } from '../feedback/Notices';
+import { Overlay } from '../overlays/Overlay';
+import { RadioList } from '../controls/RadioList';
+import { Sheet } from '../overlays/Sheet';
 import { ColourSwatches } from './ColourSwatches';
 
 interface Props extends Pick<Item, 'category' | 'kind' | 'colour' | 'cut'> {

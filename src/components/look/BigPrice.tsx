@@ -3,7 +3,7 @@ import { StyleSheet, Text } from 'react-native';
 import type { DisplayPrice } from '../../../core/money';
 import { formatLookPrice } from '../../utils/format/look';
 import { typeScale } from '../../utils/theme/scales';
-import { Type } from '../Type';
+import { Type } from '../layout/Type';
 
 interface Props {
   price: DisplayPrice;

@@ -3,8 +3,8 @@ import { lostText } from '../../../core/productFacts';
 import { useAppDispatch } from '../../utils/store/hooks';
 import { chooseForItem } from '../../utils/store/thunks/choices';
 import type { ScanResult } from '../../utils/store/useScanResult';
-import { Note } from '../Note';
-import { TextLink } from '../TextLink';
+import { Note } from '../feedback/Note';
+import { TextLink } from '../controls/TextLink';
 
 /** What has changed, or may yet change, the look without the shopper's say. */
 export function LookNotes({ result }: { result: ScanResult }): ReactElement {

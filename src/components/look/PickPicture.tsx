@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { useProductPicture } from '../../utils/store/pictureHooks';
 import type { Product } from '../../utils/store/types';
-import { Picture } from '../Picture';
+import { Picture } from '../layout/Picture';
 
 export const PickPicture = memo(function PickPicture({
   product,

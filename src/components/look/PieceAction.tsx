@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { formatLookPrice } from '../../utils/format/look';
 import { formatAmount } from '../../utils/format/money';
 import type { ResultItem, ScanResult } from '../../utils/store/useScanResult';
-import { TextLink } from '../TextLink';
+import { TextLink } from '../controls/TextLink';
 import { useItemChoice } from './useItemChoice';
 
 /** What takes a piece out of the look, or brings it in. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { space } from '../../utils/theme/scales';
-import { Type } from '../Type';
+import { Type } from '../layout/Type';
 
 export function SmallPrint(): ReactElement {
   return (

@@ -7,7 +7,7 @@ import type { RootState } from '../../utils/store/reducer';
 import { selectChoices } from '../../utils/store/resultTerms';
 import { choose } from '../../utils/store/thunks/choices';
 import { changeScan, type ScanChange } from '../../utils/store/thunks/pointing';
-import { useNotice } from '../Notices';
+import { useNotice } from '../feedback/Notices';
 
 /** Changes a scan's items. A removal or a correction is then told in a notice with Undo, which outlives the screen. */
 export function useScanChange(scanId: string): TaskState<string | null, ScanChange> {

@@ -4,7 +4,7 @@ import { useAppDispatch, useAppSelector } from '../../utils/store/hooks';
 import { selectNextShare, selectPrompt } from '../../utils/store/selectors';
 import { promptClosed } from '../../utils/store/slices/app';
 import type { Share } from '../../utils/store/types';
-import { ConsentDialog } from '../ConsentDialog';
+import { ConsentDialog } from '../account/ConsentDialog';
 
 /** Opens what the store asks for, over any page: the paywall, the consent dialog, and a share that has arrived. */
 export function Interruptions(): ReactElement | null {

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { usePalette } from '../../utils/theme/themedStyles';
-import { Icon } from '../Icon';
+import { Icon } from '../layout/Icon';
 import type { Pages, TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/theme/scales';
-import { Field } from '../Field';
+import { Field } from '../controls/Field';
 import type { BudgetForm } from './useBudgetForm';
 
 const ENDS = [

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { CATEGORIES, type Category } from '../../../core/taxonomy';
 import { CATEGORY_LABELS } from '../../utils/format/labels';
 import { space } from '../../utils/theme/scales';
-import { Pill } from '../Pill';
+import { Pill } from '../controls/Pill';
 
 interface Props {
   value: Category[];

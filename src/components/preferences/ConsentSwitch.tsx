@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectProfile } from '../../utils/store/selectors';
-import { SwitchRow, type SwitchRowProps } from '../SwitchRow';
+import { SwitchRow, type SwitchRowProps } from '../controls/SwitchRow';
 
 const PHOTO_TERMS =
   'To find the clothes, each photo you scan is sent to Anthropic, whose AI model Claude analyses it.';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Department } from '../../../core/taxonomy';
 import { DEPARTMENT_LABELS } from '../../utils/format/labels';
-import { RadioList } from '../RadioList';
+import { RadioList } from '../controls/RadioList';
 
 interface Props {
   value: Department | undefined;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactElement } from 'react';
 import type { ProfileChange } from '../../../core/api/account';
-import { Action } from '../Action';
-import { ErrorText } from '../ErrorText';
-import { Sheet } from '../Sheet';
+import { Action } from '../controls/Action';
+import { ErrorText } from '../feedback/ErrorText';
+import { Sheet } from '../overlays/Sheet';
 import { useTask } from '../../utils/store/hooks';
 import { updateProfile } from '../../utils/store/thunks/account';
 

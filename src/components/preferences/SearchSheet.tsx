@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
-import { Field } from '../Field';
-import { RadioList } from '../RadioList';
-import { Sheet } from '../Sheet';
-import { Type } from '../Type';
+import { Field } from '../controls/Field';
+import { RadioList } from '../controls/RadioList';
+import { Sheet } from '../overlays/Sheet';
+import { Type } from '../layout/Type';
 
 interface Props {
   title: string;

@@ -15,9 +15,9 @@ import { useAppSelector } from '../../utils/store/hooks';
 import { selectProfile } from '../../utils/store/selectors';
 import { space, TOUCH } from '../../utils/theme/scales';
 import { usePalette } from '../../utils/theme/themedStyles';
-import { Pill } from '../Pill';
-import { Tappable } from '../Tappable';
-import { Type } from '../Type';
+import { Pill } from '../controls/Pill';
+import { Tappable } from '../controls/Tappable';
+import { Type } from '../layout/Type';
 import { ProfileFormSheet } from './ProfileFormSheet';
 import { ValueRow } from './ValueRow';
 

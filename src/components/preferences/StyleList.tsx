@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { STYLES, type Style } from '../../../core/taxonomy';
 import { STYLE_LABELS } from '../../utils/format/labels';
-import { RadioList } from '../RadioList';
+import { RadioList } from '../controls/RadioList';
 
 interface Props {
   value: Style;

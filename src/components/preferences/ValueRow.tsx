@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { space } from '../../utils/theme/scales';
-import { Chevron } from '../Chevron';
-import { Row } from '../Row';
-import { Type } from '../Type';
+import { Chevron } from '../controls/Chevron';
+import { Row } from '../controls/Row';
+import { Type } from '../layout/Type';
 
 interface Props {
   title: string;

@@ -1,5 +1,5 @@
 import type { ProfileChange } from '../../../core/api/account';
-import { useNotice } from '../Notices';
+import { useNotice } from '../feedback/Notices';
 import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { updateProfile } from '../../utils/store/thunks/account';
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Message } from '../../components/Message';
+import { Message } from '../../components/feedback/Message';
 import { adviceFor } from '../../utils/format/failures';
 import { itemsHeading } from '../../utils/format/labels';
 import { scanFailure } from '../../utils/store/scanFailure';

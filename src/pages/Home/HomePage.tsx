@@ -1,12 +1,12 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { EmptyState } from '../../components/EmptyState';
-import { ListFallback } from '../../components/ListFallback';
-import { Page } from '../../components/Page';
-import { ScanRow } from '../../components/ScanRow';
-import { Section } from '../../components/Section';
-import { Type } from '../../components/Type';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListFallback } from '../../components/feedback/ListFallback';
+import { Page } from '../../components/layout/Page';
+import { ScanRow } from '../../components/scans/ScanRow';
+import { Section } from '../../components/layout/Section';
+import { Type } from '../../components/layout/Type';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
 import {
   selectHasMoreScans,

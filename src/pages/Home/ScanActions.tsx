@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { FailureDialog } from '../../components/FailureDialog';
-import { Icon, type IconName } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
-import { useScanPicker } from '../../components/useScanPicker';
-import { useScanTask } from '../../components/useScanTask';
+import { FailureDialog } from '../../components/overlays/FailureDialog';
+import { Icon, type IconName } from '../../components/layout/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
+import { useScanPicker } from '../../components/scans/useScanPicker';
+import { useScanTask } from '../../components/scans/useScanTask';
 import { checkCanScan } from '../../utils/store/thunks/scans';
 import { radius, space } from '../../utils/theme/scales';
 import { themedStyles, usePalette } from '../../utils/theme/themedStyles';

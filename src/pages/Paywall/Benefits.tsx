@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { NumberBadge } from '../../components/plate/NumberBadge';
-import { Type } from '../../components/Type';
+import { NumberBadge } from '../../components/photo/NumberBadge';
+import { Type } from '../../components/layout/Type';
 import { space } from '../../utils/theme/scales';
 
 /** Each line holds whichever shops the service has, and each title holds without its detail. */

@@ -2,26 +2,26 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { Plan } from '../../../core/entitlement';
 import { SCANS_PER_DAY } from '../../../core/limits';
-import { Action } from '../../components/Action';
-import { DeleteAccountDialog } from '../../components/DeleteAccountDialog';
-import { ErrorText } from '../../components/ErrorText';
-import { IconAction } from '../../components/IconAction';
-import { LegalLinks } from '../../components/LegalLinks';
-import { Loading } from '../../components/Loading';
+import { Action } from '../../components/controls/Action';
+import { DeleteAccountDialog } from '../../components/account/DeleteAccountDialog';
+import { ErrorText } from '../../components/feedback/ErrorText';
+import { IconAction } from '../../components/controls/IconAction';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Loading } from '../../components/feedback/Loading';
 import type { PageProps } from '../../components/navigation/routes';
-import { useNotice } from '../../components/Notices';
-import { Page, PageBody } from '../../components/Page';
-import { TextLink } from '../../components/TextLink';
-import { Type } from '../../components/Type';
-import { useRestore } from '../../components/useRestore';
+import { useNotice } from '../../components/feedback/Notices';
+import { Page, PageBody } from '../../components/layout/Page';
+import { TextLink } from '../../components/controls/TextLink';
+import { Type } from '../../components/layout/Type';
+import { useRestore } from '../../components/account/useRestore';
 import type { Failure } from '../../utils/api/failure';
-import type { Offer } from '../../utils/device/types';
+import type { StorePlan } from '../../utils/device/types';
 import { countOf, PLAN_LABELS } from '../../utils/format/labels';
 import { useAppDispatch, useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectHasAccess, selectStage } from '../../utils/store/selectors';
 import { promptClosed } from '../../utils/store/slices/app';
 import { signOut } from '../../utils/store/thunks/account';
-import { loadOffers, purchase } from '../../utils/store/thunks/billing';
+import { loadPlans, purchase } from '../../utils/store/thunks/billing';
 import { space } from '../../utils/theme/scales';
 import { useCompact } from '../../utils/theme/useCompact';
 import { Benefits } from './Benefits';
@@ -30,14 +30,14 @@ import { PlanCard } from './PlanCard';
 /** On a shorter screen the benefits would push the plans out of sight, so they follow them. */
 const ROOMY_HEIGHT = 740;
 
-function useOffers(): { offers: Offer[] | undefined; failure: Failure | null; reload: () => void } {
-  const { run, failure } = useTask(loadOffers);
-  const [offers, setOffers] = useState<Offer[]>();
+function usePlans(): { plans: StorePlan[] | undefined; failure: Failure | null; reload: () => void } {
+  const { run, failure } = useTask(loadPlans);
+  const [plans, setPlans] = useState<StorePlan[]>();
   const reload = useCallback(() => {
-    run().then((result) => result.ok && setOffers(result.value));
+    run().then((result) => result.ok && setPlans(result.value));
   }, [run]);
   useEffect(reload, [reload]);
-  return { offers, failure, reload };
+  return { plans, failure, reload };
 }
 
 export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement {
@@ -47,13 +47,13 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
   const notify = useNotice();
   const hasAccess = useAppSelector(selectHasAccess);
   const overTabs = useAppSelector(selectStage) === 'main';
-  const { offers, failure, reload } = useOffers();
+  const { plans, failure, reload } = usePlans();
   const buying = useTask(purchase);
   const leaving = useTask(signOut);
   const { restore, restoring } = useRestore();
   const [plan, setPlan] = useState<Plan>('yearly');
   const [deleting, setDeleting] = useState(false);
-  const offer = offers?.find((candidate) => candidate.plan === plan) ?? offers?.[0];
+  const storePlan = plans?.find((each) => each.plan === plan) ?? plans?.[0];
 
   // However access comes (a purchase, a restore, a parent's approval), it leads Home.
   const [hadAccess] = useState(hasAccess);
@@ -78,18 +78,18 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
         <>
           <ErrorText message={(failure ?? buying.failure)?.message} />
           {failure && <Action label="Retry" onPress={reload} />}
-          {offer && (
+          {storePlan && (
             <Type
               variant="small"
               centred
               style={styles.price}
-            >{`${offer.trial ? `Free for ${countOf(offer.trial.count, offer.trial.unit)}, then ` : ''}${offer.price} a ${PLAN_LABELS[offer.plan].period}`}</Type>
+            >{`${storePlan.trial ? `Free for ${countOf(storePlan.trial.count, storePlan.trial.unit)}, then ` : ''}${storePlan.price} a ${PLAN_LABELS[storePlan.plan].period}`}</Type>
           )}
-          {offer && (
+          {storePlan && (
             <Action
-              label={offer.trial ? 'Start trial' : 'Subscribe'}
+              label={storePlan.trial ? 'Start trial' : 'Subscribe'}
               busy={buying.busy}
-              onPress={() => buy(offer.plan)}
+              onPress={() => buy(storePlan.plan)}
             />
           )}
           <View style={styles.links}>
@@ -115,13 +115,13 @@ export function PaywallPage({ navigation }: PageProps<'Paywall'>): ReactElement 
           {overTabs && !hadAccess ? 'Pick up where\nyou left off.' : 'Every look,\nin your budget.'}
         </Type>
         {!short && <Benefits brief={compact} />}
-        {!offers && !failure && <Loading label="Loading the plans" />}
+        {!plans && !failure && <Loading label="Loading the plans" />}
         <View role="radiogroup" aria-label="Plan" style={styles.plans}>
-          {offers?.map((each) => (
+          {plans?.map((each) => (
             <PlanCard
               key={each.plan}
-              offer={each}
-              chosen={each === offer}
+              storePlan={each}
+              chosen={each === storePlan}
               onPress={() => setPlan(each.plan)}
             />
           ))}

@@ -1,23 +1,23 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
-import type { Offer } from '../../utils/device/types';
+import { Icon } from '../../components/layout/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
+import type { StorePlan } from '../../utils/device/types';
 import { PLAN_LABELS } from '../../utils/format/labels';
 import { radius, space } from '../../utils/theme/scales';
 import { themedStyles, usePalette } from '../../utils/theme/themedStyles';
 
 interface Props {
-  offer: Offer;
+  storePlan: StorePlan;
   chosen: boolean;
   onPress: () => void;
 }
 
-export function PlanCard({ offer, chosen, onPress }: Props): ReactElement {
+export function PlanCard({ storePlan, chosen, onPress }: Props): ReactElement {
   const styles = useStyles();
   const { accent, edge } = usePalette();
-  const { name, period } = PLAN_LABELS[offer.plan];
+  const { name, period } = PLAN_LABELS[storePlan.plan];
   return (
     <Tappable
       role="radio"
@@ -28,12 +28,15 @@ export function PlanCard({ offer, chosen, onPress }: Props): ReactElement {
       <Icon name={chosen ? 'radiobox-marked' : 'radiobox-blank'} size={24} colour={chosen ? accent : edge} />
       <View style={styles.plan}>
         <Type variant="heading">{name}</Type>
-        {offer.trial && (
-          <Type variant="small" tone="quiet">{`${offer.trial.count}-${offer.trial.unit} free trial`}</Type>
+        {storePlan.trial && (
+          <Type
+            variant="small"
+            tone="quiet"
+          >{`${storePlan.trial.count}-${storePlan.trial.unit} free trial`}</Type>
         )}
       </View>
       <View style={styles.price}>
-        <Type variant="price">{offer.price}</Type>
+        <Type variant="price">{storePlan.price}</Type>
         <Type variant="small" tone="quiet">{`a ${period}`}</Type>
       </View>
     </Tappable>

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Match } from '../../../core/api/products';
-import { Chevron } from '../../components/Chevron';
-import { IconAction } from '../../components/IconAction';
-import { Picture } from '../../components/Picture';
-import { NumberBadge } from '../../components/plate/NumberBadge';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
+import { Chevron } from '../../components/controls/Chevron';
+import { IconAction } from '../../components/controls/IconAction';
+import { Picture } from '../../components/layout/Picture';
+import { NumberBadge } from '../../components/photo/NumberBadge';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
 import { formatPrice } from '../../utils/format/money';
 import { useProductPicture } from '../../utils/store/pictureHooks';
 import type { ResultItem } from '../../utils/store/useScanResult';

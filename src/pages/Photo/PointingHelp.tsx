@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Person } from '../../../core/api/scans';
 import { centreOf } from '../../../core/boxes';
-import { Pill } from '../../components/Pill';
-import { Type } from '../../components/Type';
+import { Pill } from '../../components/controls/Pill';
+import { Type } from '../../components/layout/Type';
 import { isChosen } from '../../utils/format/look';
 import { space } from '../../utils/theme/scales';
 

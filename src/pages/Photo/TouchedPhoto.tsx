@@ -15,8 +15,8 @@ import {
   useTapGesture,
 } from 'react-native-gesture-handler';
 import type { Box, Point } from '../../../core/api/scans';
-import { DrawnBox } from '../../components/plate/BoxOverlay';
-import { placeBox, type Rect, type Size } from '../../utils/format/plateLayout';
+import { DrawnBox } from '../../components/photo/BoxOverlay';
+import { placeBox, type Rect, type Size } from '../../utils/format/photoLayout';
 import { boxBetween, NO_ZOOM, pinched, placeZoomed, type Zoom } from './zoom';
 
 interface Props {

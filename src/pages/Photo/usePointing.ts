@@ -4,7 +4,7 @@ import { LEAST_BOX_SIDE } from '../../../core/api/pointing';
 import type { Box, Person, Point } from '../../../core/api/scans';
 import { areaOf, centreOf, holds } from '../../../core/boxes';
 import { useScanChange } from '../../components/look/useScanChange';
-import { useNotice } from '../../components/Notices';
+import { useNotice } from '../../components/feedback/Notices';
 import { isChosen } from '../../utils/format/look';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectHasAccess, selectOnline } from '../../utils/store/selectors';

@@ -1,7 +1,7 @@
 import clamp from 'lodash/clamp';
 import type { Box, Point } from '../../../core/api/scans';
 import { boxAround } from '../../../core/boxes';
-import { centredOn, placePhoto, WHOLE_PHOTO, type Rect, type Size } from '../../utils/format/plateLayout';
+import { centredOn, placePhoto, WHOLE_PHOTO, type Rect, type Size } from '../../utils/format/photoLayout';
 
 /** How far the photo is enlarged, and which point of it is in the middle of the frame. */
 export interface Zoom {

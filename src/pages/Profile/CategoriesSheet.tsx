@@ -2,7 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { Category } from '../../../core/taxonomy';
 import { CategoryChips } from '../../components/preferences/CategoryChips';
 import { ProfileFormSheet } from '../../components/preferences/ProfileFormSheet';
-import { Type } from '../../components/Type';
+import { Type } from '../../components/layout/Type';
 
 export function CategoriesSheet({
   saved,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { MessageDialog } from '../../components/MessageDialog';
-import { useNotice } from '../../components/Notices';
+import { MessageDialog } from '../../components/overlays/MessageDialog';
+import { useNotice } from '../../components/feedback/Notices';
 import { useTask } from '../../utils/store/hooks';
 import { clearHistory } from '../../utils/store/thunks/account';
 

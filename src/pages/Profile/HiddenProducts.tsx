@@ -1,7 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef, useState, type ReactElement } from 'react';
-import { MessageDialog } from '../../components/MessageDialog';
-import { useNotice } from '../../components/Notices';
+import { MessageDialog } from '../../components/overlays/MessageDialog';
+import { useNotice } from '../../components/feedback/Notices';
 import { ValueRow } from '../../components/preferences/ValueRow';
 import { useTask } from '../../utils/store/hooks';
 import { countHiddenProducts, restoreHiddenProducts } from '../../utils/store/thunks/products';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Action } from '../../components/Action';
-import { EmptyState } from '../../components/EmptyState';
-import { ListFallback } from '../../components/ListFallback';
-import { ProductGrid } from '../../components/ProductGrid';
+import { Action } from '../../components/controls/Action';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { ListFallback } from '../../components/feedback/ListFallback';
+import { ProductGrid } from '../../components/products/ProductGrid';
 import { useAppSelector, useTask } from '../../utils/store/hooks';
 import { selectFavourites, selectSavedStatus } from '../../utils/store/savedSelectors';
 import { refreshSaved } from '../../utils/store/thunks/sync';

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Page } from '../../components/Page';
-import { Segments } from '../../components/Segments';
-import { Type } from '../../components/Type';
+import { Page } from '../../components/layout/Page';
+import { Segments } from '../../components/controls/Segments';
+import { Type } from '../../components/layout/Type';
 import { space } from '../../utils/theme/scales';
 import { CollectionList } from './CollectionList';
 import { FavouriteGrid } from './FavouriteGrid';

@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { TextLink } from '../../components/TextLink';
-import { Type } from '../../components/Type';
+import { TextLink } from '../../components/controls/TextLink';
+import { Type } from '../../components/layout/Type';
 import { space } from '../../utils/theme/scales';
 import { LookStrip } from './LookStrip';
 import { WhichPiece } from './WhichPiece';

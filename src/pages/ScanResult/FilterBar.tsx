@@ -3,10 +3,10 @@ import { memo, useCallback, useEffect, useRef, useState, type ReactElement } fro
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { priceOfLook } from '../../../core/look';
-import { useNoticesAbove } from '../../components/Notices';
-import { Overlay } from '../../components/Overlay';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
+import { useNoticesAbove } from '../../components/feedback/Notices';
+import { Overlay } from '../../components/overlays/Overlay';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
 import { roundUp } from '../../utils/format/budgetStops';
 import { formatLookPrice } from '../../utils/format/look';
 import { formatAmount, formatBudget } from '../../utils/format/money';

@@ -3,15 +3,15 @@ import upperFirst from 'lodash/upperFirst';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DisplayPrice } from '../../../core/money';
-import { Chevron } from '../../components/Chevron';
-import { IconAction } from '../../components/IconAction';
-import { NumberBadge } from '../../components/plate/NumberBadge';
-import { Plate } from '../../components/plate/Plate';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
+import { Chevron } from '../../components/controls/Chevron';
+import { IconAction } from '../../components/controls/IconAction';
+import { NumberBadge } from '../../components/photo/NumberBadge';
+import { CroppedPhoto } from '../../components/photo/CroppedPhoto';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
 import { emptyTitle, MORE_SHOPS_TITLES } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
-import type { Size } from '../../utils/format/plateLayout';
+import type { Size } from '../../utils/format/photoLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
 import { space } from '../../utils/theme/scales';
 import { themedStyles } from '../../utils/theme/themedStyles';
@@ -43,7 +43,7 @@ const Crop = memo(function Crop({
   return (
     <>
       <NumberBadge number={number} chosen={open} />
-      <Plate uri={uri} photo={photo} frame={CROP} focus={box} />
+      <CroppedPhoto uri={uri} photo={photo} frame={CROP} focus={box} />
     </>
   );
 });

@@ -2,11 +2,11 @@ import isEqual from 'lodash/isEqual';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Box } from '../../../core/api/scans';
-import { Icon } from '../../components/Icon';
-import { BoxOverlay, type MarkedItem } from '../../components/plate/BoxOverlay';
-import { Plate } from '../../components/plate/Plate';
-import { Tappable } from '../../components/Tappable';
-import { outfitBox, type Size } from '../../utils/format/plateLayout';
+import { Icon } from '../../components/layout/Icon';
+import { BoxOverlay, type MarkedItem } from '../../components/photo/BoxOverlay';
+import { CroppedPhoto } from '../../components/photo/CroppedPhoto';
+import { Tappable } from '../../components/controls/Tappable';
+import { outfitBox, type Size } from '../../utils/format/photoLayout';
 import { onPhoto } from '../../utils/theme/palette';
 import { radius, space } from '../../utils/theme/scales';
 
@@ -30,7 +30,7 @@ export const MarkedPhoto = memo(function MarkedPhoto({
 }: Props): ReactElement {
   const focus = outfitBox(overlay.items.map(({ box }) => box));
   return (
-    <Plate uri={uri} label="Your photo" photo={photo} frame={overlay.frame} focus={focus}>
+    <CroppedPhoto uri={uri} label="Your photo" photo={photo} frame={overlay.frame} focus={focus}>
       {(placed) => (
         <>
           <Tappable aria-label="Open the whole photo" onPress={onExpand} style={styles.whole}>
@@ -41,7 +41,7 @@ export const MarkedPhoto = memo(function MarkedPhoto({
           <BoxOverlay photo={placed} {...overlay} />
         </>
       )}
-    </Plate>
+    </CroppedPhoto>
   );
 }, isEqual);
 

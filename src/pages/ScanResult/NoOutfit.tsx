@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Action } from '../../components/Action';
-import { Message } from '../../components/Message';
-import { Page, PageBody } from '../../components/Page';
-import { WholePhoto } from '../../components/plate/WholePhoto';
-import { TopBar } from '../../components/TopBar';
-import { useScanPicker } from '../../components/useScanPicker';
+import { Action } from '../../components/controls/Action';
+import { Message } from '../../components/feedback/Message';
+import { Page, PageBody } from '../../components/layout/Page';
+import { WholePhoto } from '../../components/photo/WholePhoto';
+import { TopBar } from '../../components/layout/TopBar';
+import { useScanPicker } from '../../components/scans/useScanPicker';
 import type { ScanRecord } from '../../utils/store/types';
 
 export function NoOutfit({ scan }: { scan: ScanRecord }): ReactElement {

@@ -1,17 +1,17 @@
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { Action } from '../../components/Action';
+import { Action } from '../../components/controls/Action';
 import { useCollectSheet } from '../../components/collections/useCollectSheet';
 import { CorrectionSheet } from '../../components/corrections/CorrectionSheet';
-import { EmptyState } from '../../components/EmptyState';
-import { IconAction } from '../../components/IconAction';
-import { Loading } from '../../components/Loading';
+import { EmptyState } from '../../components/feedback/EmptyState';
+import { IconAction } from '../../components/controls/IconAction';
+import { Loading } from '../../components/feedback/Loading';
 import { LookNotes } from '../../components/look/LookNotes';
 import { SmallPrint } from '../../components/look/SmallPrint';
 import type { PageProps } from '../../components/navigation/routes';
-import { Overlay } from '../../components/Overlay';
-import { Page } from '../../components/Page';
-import { TopBar } from '../../components/TopBar';
+import { Overlay } from '../../components/overlays/Overlay';
+import { Page } from '../../components/layout/Page';
+import { TopBar } from '../../components/layout/TopBar';
 import { leftOutText } from '../../utils/format/look';
 import { useScanPhoto } from '../../utils/store/pictureHooks';
 import { useScanResult } from '../../utils/store/useScanResult';
@@ -22,7 +22,7 @@ import { ItemHeader } from './ItemHeader';
 import { ItemMatches } from './ItemMatches';
 import { isAboutOriginal, LookHeader } from './LookHeader';
 import { NoOutfit } from './NoOutfit';
-import { SizesOffer } from './SizesOffer';
+import { SizesPrompt } from './SizesPrompt';
 import { useOpenItem } from './useOpenItem';
 import { WhichPiece } from './WhichPiece';
 
@@ -124,7 +124,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
               />
               {item.id === openId && <ItemMatches item={item} result={result} onCollect={collect} />}
               {/* Not above the cards, where it would push their prices off the first screen. */}
-              {item.id === firstId && <SizesOffer />}
+              {item.id === firstId && <SizesPrompt />}
             </View>
           );
         })}

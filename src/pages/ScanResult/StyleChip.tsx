@@ -1,9 +1,9 @@
 import { memo, useState, type ReactElement } from 'react';
 import type { Style } from '../../../core/taxonomy';
-import { ChoiceChip } from '../../components/ChoiceChip';
-import { Overlay } from '../../components/Overlay';
+import { ChoiceChip } from '../../components/controls/ChoiceChip';
+import { Overlay } from '../../components/overlays/Overlay';
 import { StyleList } from '../../components/preferences/StyleList';
-import { Sheet } from '../../components/Sheet';
+import { Sheet } from '../../components/overlays/Sheet';
 import { STYLE_LABELS } from '../../utils/format/labels';
 
 interface Props {

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { amountSchema } from '../../../core/api/common';
-import { Action } from '../../components/Action';
-import { Field } from '../../components/Field';
-import { Sheet } from '../../components/Sheet';
+import { Action } from '../../components/controls/Action';
+import { Field } from '../../components/controls/Field';
+import { Sheet } from '../../components/overlays/Sheet';
 import { parseAmount } from '../../utils/format/money';
 
 interface Props {

@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { ErrorText } from '../../components/ErrorText';
+import { ErrorText } from '../../components/feedback/ErrorText';
 import { useScanChange } from '../../components/look/useScanChange';
-import { Plate } from '../../components/plate/Plate';
-import { Tappable } from '../../components/Tappable';
-import { TextLink } from '../../components/TextLink';
-import { Type } from '../../components/Type';
-import type { Size } from '../../utils/format/plateLayout';
+import { CroppedPhoto } from '../../components/photo/CroppedPhoto';
+import { Tappable } from '../../components/controls/Tappable';
+import { TextLink } from '../../components/controls/TextLink';
+import { Type } from '../../components/layout/Type';
+import type { Size } from '../../utils/format/photoLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { radius, space } from '../../utils/theme/scales';
 import { themedStyles, usePalette } from '../../utils/theme/themedStyles';
@@ -49,7 +49,7 @@ export function WhichPiece({ result: { scanId, items }, uri, photo, onAnswered }
       <View style={styles.choices}>
         {items.map(({ id, box, name }) => (
           <Tappable key={id} onPress={() => send(id)} style={styles.choice}>
-            <Plate uri={uri} photo={photo} frame={CROP} focus={box} />
+            <CroppedPhoto uri={uri} photo={photo} frame={CROP} focus={box} />
             <Type variant="small" numberOfLines={3} style={styles.name}>
               {name}
             </Type>

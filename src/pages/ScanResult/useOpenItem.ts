@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useEffectEvent, useRef, useState, type RefObject } from 'react';
 import { useWindowDimensions, type LayoutChangeEvent, type ScrollViewInstance } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import type { Size } from '../../utils/format/plateLayout';
+import type { Size } from '../../utils/format/photoLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
 
 type OnLayout = (event: LayoutChangeEvent) => void;

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
-import { Icon } from '../../components/Icon';
-import { Tappable } from '../../components/Tappable';
-import { Type } from '../../components/Type';
+import { Icon } from '../../components/layout/Icon';
+import { Tappable } from '../../components/controls/Tappable';
+import { Type } from '../../components/layout/Type';
 import { apple, dark } from '../../utils/theme/palette';
 import { radius, space } from '../../utils/theme/scales';
 import { usePalette } from '../../utils/theme/themedStyles';

@@ -3,8 +3,8 @@ import { Image, StyleSheet, View } from 'react-native';
 import drawing from './sampleLook.png';
 import { onPhoto } from '../../utils/theme/palette';
 import { radius } from '../../utils/theme/scales';
-import { BoxOverlay, type MarkedItem } from '../../components/plate/BoxOverlay';
-import { FittedFrame } from '../../components/plate/FittedFrame';
+import { BoxOverlay, type MarkedItem } from '../../components/photo/BoxOverlay';
+import { FittedFrame } from '../../components/photo/FittedFrame';
 
 const SHAPE = { width: 700, height: 760 };
 
@@ -27,7 +27,7 @@ export function SampleLook(): ReactElement {
   return (
     <FittedFrame shape={SHAPE}>
       {(frame) => (
-        <View aria-hidden style={styles.plate}>
+        <View aria-hidden style={styles.photo}>
           <Image source={drawing} style={frame} />
           <BoxOverlay items={ITEMS} frame={frame} openId="coat" />
         </View>
@@ -37,5 +37,5 @@ export function SampleLook(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  plate: { overflow: 'hidden', borderRadius: radius.sharp, backgroundColor: onPhoto.paper },
+  photo: { overflow: 'hidden', borderRadius: radius.sharp, backgroundColor: onPhoto.paper },
 });

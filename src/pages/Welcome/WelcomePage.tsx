@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Action } from '../../components/Action';
-import { ErrorText } from '../../components/ErrorText';
-import { LegalLinks } from '../../components/LegalLinks';
-import { Page, PageBody } from '../../components/Page';
-import { Type } from '../../components/Type';
+import { Action } from '../../components/controls/Action';
+import { ErrorText } from '../../components/feedback/ErrorText';
+import { LegalLinks } from '../../components/account/LegalLinks';
+import { Page, PageBody } from '../../components/layout/Page';
+import { Type } from '../../components/layout/Type';
 import { useTask } from '../../utils/store/hooks';
 import { signIn } from '../../utils/store/thunks/account';
 import { space } from '../../utils/theme/scales';

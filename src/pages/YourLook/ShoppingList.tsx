@@ -3,14 +3,14 @@ import { StyleSheet, View } from 'react-native';
 import { factsText } from '../../../core/productFacts';
 import { PickPicture } from '../../components/look/PickPicture';
 import { PieceAction } from '../../components/look/PieceAction';
-import { Plate } from '../../components/plate/Plate';
-import { Row } from '../../components/Row';
-import { Section } from '../../components/Section';
-import { Type } from '../../components/Type';
-import { useOpenProduct } from '../../components/useOpenProduct';
+import { CroppedPhoto } from '../../components/photo/CroppedPhoto';
+import { Row } from '../../components/controls/Row';
+import { Section } from '../../components/layout/Section';
+import { Type } from '../../components/layout/Type';
+import { useOpenProduct } from '../../components/products/useOpenProduct';
 import { leftOutText, listsByShop } from '../../utils/format/look';
 import { formatPrice } from '../../utils/format/money';
-import type { Size } from '../../utils/format/plateLayout';
+import type { Size } from '../../utils/format/photoLayout';
 import type { ScanResult } from '../../utils/store/useScanResult';
 import { PICTURE_SHAPE, space } from '../../utils/theme/scales';
 
@@ -53,7 +53,7 @@ export function ShoppingList({ result, uri, photo }: Props): ReactElement {
             const item = itemOf(out.itemId);
             return (
               <View key={item.id} testID="look-left-out" style={styles.leftOut}>
-                <Plate uri={uri} photo={photo} frame={THUMB} focus={item.box} />
+                <CroppedPhoto uri={uri} photo={photo} frame={THUMB} focus={item.box} />
                 <View style={styles.words}>
                   <Type variant="strong">{item.name}</Type>
                   <Type variant="small" tone="quiet">

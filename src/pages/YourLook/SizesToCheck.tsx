@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { ScanLook } from '../../../core/api/look';
 import { useSaveProfile, useSavingSettings } from '../../components/preferences/useSaveProfile';
-import { SwitchRow } from '../../components/SwitchRow';
+import { SwitchRow } from '../../components/controls/SwitchRow';
 import { sizesToCheckText } from '../../utils/format/look';
 import { useAppSelector } from '../../utils/store/hooks';
 import { selectProfile } from '../../utils/store/selectors';

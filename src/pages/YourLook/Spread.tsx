@@ -2,9 +2,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
 import type { Match } from '../../../core/api/products';
 import { PickPicture } from '../../components/look/PickPicture';
-import { Plate } from '../../components/plate/Plate';
+import { CroppedPhoto } from '../../components/photo/CroppedPhoto';
 import { formatLookPrice } from '../../utils/format/look';
-import { outfitBox, type Size } from '../../utils/format/plateLayout';
+import { outfitBox, type Size } from '../../utils/format/photoLayout';
 import type { ResultItem } from '../../utils/store/useScanResult';
 import { onPhoto } from '../../utils/theme/palette';
 import { PICTURE_SHAPE, space, typeScale } from '../../utils/theme/scales';
@@ -53,7 +53,7 @@ export function Spread({ uri, photo, items, picks, width }: Props): ReactElement
   ));
   return (
     <View style={styles.grid}>
-      <Plate
+      <CroppedPhoto
         uri={uri}
         label="Your photo"
         photo={photo}

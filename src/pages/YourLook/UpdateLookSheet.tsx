@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Action } from '../../components/Action';
-import { Sheet } from '../../components/Sheet';
-import { SwitchRow } from '../../components/SwitchRow';
-import { Type } from '../../components/Type';
+import { Action } from '../../components/controls/Action';
+import { Sheet } from '../../components/overlays/Sheet';
+import { SwitchRow } from '../../components/controls/SwitchRow';
+import { Type } from '../../components/layout/Type';
 import type { SavedLook } from '../../utils/store/savedLook';
 
 interface Props {

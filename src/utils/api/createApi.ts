@@ -10,7 +10,7 @@ import {
   type ProfileChange,
   type Session,
 } from '../../../core/api/account';
-import { MAX_PAGE_SIZE, pageOf, type Page } from '../../../core/api/common';
+import { MAX_PAGE_SIZE, pagedListOf, type PagedList } from '../../../core/api/common';
 import { choicesSchema, type ChoiceChange, type Choices } from '../../../core/api/look';
 import type { Correction, Target } from '../../../core/api/pointing';
 import {
@@ -65,8 +65,8 @@ export interface Api {
   scanPhoto(id: string, sourceType: SourceType, image: Blob, signal: AbortSignal): Promise<unknown>;
   scanLink(id: string, url: string, signal: AbortSignal): Promise<unknown>;
   scan(id: string, query: ScanQuery, signal?: AbortSignal): Promise<Scan>;
-  scans(cursor?: string): Promise<Page<ScanSummary>>;
-  scansById(ids: string[]): Promise<Page<ScanSummary>>;
+  scans(cursor?: string): Promise<PagedList<ScanSummary>>;
+  scansById(ids: string[]): Promise<PagedList<ScanSummary>>;
   addItem(id: string, target: Target, query: ScanQuery): Promise<ChangedItem>;
   correctItem(id: string, itemId: string, correction: Correction, query: ScanQuery): Promise<ChangedItem>;
   undoCorrection(id: string, itemId: string, query: ScanQuery): Promise<ChangedItem>;
@@ -112,7 +112,7 @@ const ITEM_CHANGE = { reply: changedItemSchema, wording: POINTING_WORDS };
 
 export function createApi(request: Request): Api {
   async function everyPage<T>(path: string, row: z.ZodType<T>): Promise<T[]> {
-    const reply = pageOf(row);
+    const reply = pagedListOf(row);
     const rows: T[] = [];
     let cursor: string | undefined;
     do {
@@ -144,9 +144,9 @@ export function createApi(request: Request): Api {
     scanLink: (id, url, signal) =>
       request('POST', '/scans', { body: { id, url }, signal, reply: scanCreatedSchema }),
     scan: (id, query, signal) => request('GET', `/scans/${id}`, { query, signal, reply: scanSchema }),
-    scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pageOf(scanSummarySchema) }),
+    scans: (cursor) => request('GET', '/scans', { query: { cursor }, reply: pagedListOf(scanSummarySchema) }),
     scansById: (ids) =>
-      request('GET', '/scans', { query: { ids: ids.join() }, reply: pageOf(scanSummarySchema) }),
+      request('GET', '/scans', { query: { ids: ids.join() }, reply: pagedListOf(scanSummarySchema) }),
     addItem: (id, body, query) => request('POST', `/scans/${id}/items`, { body, query, ...ITEM_CHANGE }),
     correctItem: (id, itemId, body, query) =>
       request('PATCH', `/scans/${id}/items/${itemId}`, { body, query, ...ITEM_CHANGE }),

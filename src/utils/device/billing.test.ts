@@ -10,7 +10,7 @@ afterEach(() => billing.logOut());
 
 test("the SDK is configured once, with this platform's key, and follows the signed-in user", async () => {
   await billing.subscription('ann');
-  await billing.offers('ann');
+  await billing.plans('ann');
   await billing.subscription('bob');
   expect(jest.mocked(Purchases.configure).mock.calls).toEqual([
     [{ apiKey: config.revenueCatKeys[Platform.OS], appUserID: 'ann' }],
@@ -28,17 +28,17 @@ test('nothing is bought while the SDK may still be logged in as someone else', a
 });
 
 test('both plans offer the trial until it has been used', async () => {
-  expect(await billing.offers('ann')).toEqual([
+  expect(await billing.plans('ann')).toEqual([
     { plan: 'weekly', price: '$4.99', trial: { count: 7, unit: 'day' } },
     { plan: 'yearly', price: '$39.99', trial: { count: 7, unit: 'day' } },
   ]);
   phone.server.account.setStatus('expired');
-  expect(await billing.offers('ann')).toMatchObject([{ trial: null }, { trial: null }]);
+  expect(await billing.plans('ann')).toMatchObject([{ trial: null }, { trial: null }]);
 });
 
 test('a project without a current offering is a failure, not an empty paywall', async () => {
   jest.mocked(Purchases.getOfferings).mockResolvedValueOnce({ all: {}, current: null });
-  await expect(billing.offers('ann')).rejects.toMatchObject({ failure: { code: 'store_unreachable' } });
+  await expect(billing.plans('ann')).rejects.toMatchObject({ failure: { code: 'store_unreachable' } });
 });
 
 test.each([

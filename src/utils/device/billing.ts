@@ -82,7 +82,7 @@ async function freeTrialOf({
 export const billing: Billing = {
   subscription: (userId) => asUser(userId, async () => subscriptionOf(await Purchases.getCustomerInfo())),
 
-  offers: (userId) =>
+  plans: (userId) =>
     asUser(userId, async () =>
       Promise.all(
         (await packagesOnSale()).map(async ({ plan, item: { product } }) => ({

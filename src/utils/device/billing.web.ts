@@ -22,7 +22,7 @@ export const billing: Billing = {
   subscription,
   restore: subscription,
 
-  async offers(userId) {
+  async plans(userId) {
     const { offers, trialEligible } = await customerOf(userId);
     return offers.map(({ plan, price, currency }) => ({
       plan,

@@ -25,7 +25,7 @@ export interface Period {
   unit: 'day' | 'month' | 'year';
 }
 
-export interface Offer {
+export interface StorePlan {
   plan: Plan;
   /** As the store words it, in the store's currency. */
   price: string;
@@ -35,7 +35,7 @@ export interface Offer {
 
 export interface Billing {
   subscription(userId: string): Promise<Subscription>;
-  offers(userId: string): Promise<Offer[]>;
+  plans(userId: string): Promise<StorePlan[]>;
   purchase(userId: string, plan: Plan): Promise<Subscription | 'cancelled' | 'pending'>;
   restore(userId: string): Promise<Subscription>;
   manage(userId: string): Promise<void>;

@@ -4,9 +4,9 @@ import sortBy from 'lodash/sortBy';
 import type { Box, Point } from '../../../core/api/scans';
 import { areaOf, centreOf, holds } from '../../../core/boxes';
 import { TOUCH } from '../theme/scales';
-import type { Rect, Size } from './plateLayout';
+import type { Rect, Size } from './photoLayout';
 
-export interface Piece {
+export interface NumberedBox {
   box: Box;
   /** A point that is known to lie on the piece itself. */
   anchor?: Point;
@@ -22,7 +22,7 @@ const gridIn = ({ x, y, w, h }: Box): Point[] =>
   GRID.flatMap((down) => GRID.map((across) => ({ x: x + across * w, y: y + down * h })));
 
 /** Where a number may lie, best first. Without an anchor, a place inside a smaller box is likely that piece's. */
-function placesOn({ box, anchor }: Piece, pieces: readonly Piece[]): Point[] {
+function placesOn({ box, anchor }: NumberedBox, pieces: readonly NumberedBox[]): Point[] {
   const smaller = pieces.filter((other) => areaOf(other.box) < areaOf(box));
   const wanted = anchor ?? centreOf(box);
   const others = sortBy(
@@ -37,7 +37,7 @@ function placesOn({ box, anchor }: Piece, pieces: readonly Piece[]): Point[] {
  * A square target for each piece's number: on that piece, inside the frame and clear of the others. A piece
  * that is zoomed out of sight has none.
  */
-export function placeBadges(pieces: readonly Piece[], photo: Rect, frame: Size): (Rect | null)[] {
+export function placeBadges(pieces: readonly NumberedBox[], photo: Rect, frame: Size): (Rect | null)[] {
   const half = LEAST_SIZE / 2;
   const [x, y] = [-photo.left / photo.width, -photo.top / photo.height];
   const inSight = { x, y, w: frame.width / photo.width, h: frame.height / photo.height };
@@ -50,7 +50,7 @@ export function placeBadges(pieces: readonly Piece[], photo: Rect, frame: Size):
       range(half, frame.width - half, half / 2).map((x) => ({ x, y })),
     );
 
-  const centres = new Map<Piece, Point>();
+  const centres = new Map<NumberedBox, Point>();
   const isFree = (place: Point) => [...centres.values()].every((other) => gap(place, other) >= LEAST_SIZE);
   // A small piece has the least room to give way.
   for (const piece of sortBy(pieces, ({ box }) => areaOf(box))) {

@@ -52,8 +52,8 @@ const EVENTS = {
         ),
       ),
     ),
-  reprice: ({ shelf }, n) => void Object.assign(nth(shelf, n) ?? {}, { price: 1 + n }),
-  sellOut: ({ shelf }, n) => void shelf.splice(n % shelf.length, 1),
+  reprice: ({ stock }, n) => void Object.assign(nth(stock, n) ?? {}, { price: 1 + n }),
+  sellOut: ({ stock }, n) => void stock.splice(n % stock.length, 1),
   unhideElsewhere: ({ server }) => void (server.account.signals = []),
   newRates: ({ server }, n) =>
     void (server.rates = { date: `2027-02-${10 + (n % 9)}`, perEuro: { EUR: 1, USD: 1 + (n % 9) / 10 } }),
@@ -70,7 +70,7 @@ const product = fc.record({
   department: fc.constantFrom('women', 'men', undefined),
   secondHand: fc.boolean(),
 });
-const shelves = fc.array(fc.array(product, { maxLength: 35, size: 'max' }), { minLength: 2, maxLength: 3 });
+const stocks = fc.array(fc.array(product, { maxLength: 35, size: 'max' }), { minLength: 2, maxLength: 3 });
 const step = fc.record({
   event: fc.constantFrom(...Object.keys(EVENTS)),
   n: fc.nat(300),
@@ -80,7 +80,7 @@ const step = fc.record({
 
 test("after any changes of terms, catalogue and network, the screen at rest has the server's answer", async () => {
   const steps = fc.array(step, { minLength: 4, maxLength: 14, size: 'max' });
-  const property = fc.asyncProperty(shelves, steps, async (catalogue, story) => {
+  const property = fc.asyncProperty(stocks, steps, async (catalogue, story) => {
     phone.reset();
     phone.server.outfit = catalogue.map((products) => ({
       ...garmentOf('top', 'shirt', []),
@@ -98,7 +98,7 @@ test("after any changes of terms, catalogue and network, the screen at rest has 
           ...opened,
           item,
           card: nth(item.matches, n),
-          shelf: nth(stored.garments, n).products,
+          stock: nth(stored.garments, n).products,
         };
         await act(() => {
           if (endsOne) endings.shift()?.();

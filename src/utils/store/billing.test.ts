@@ -3,7 +3,7 @@ import { phone } from '../testing/phone';
 import { customerInfo } from '../testing/purchasesStandIn';
 import { scan } from '../testing/scanning';
 import { selectEntitlement, selectPrompt, selectStage } from './selectors';
-import { loadOffers, purchase, refreshEntitlement, restorePurchases } from './thunks/billing';
+import { loadPlans, purchase, refreshEntitlement, restorePurchases } from './thunks/billing';
 import { checkCanScan } from './thunks/scans';
 
 const DAY_MS = 24 * 3600_000;
@@ -40,10 +40,10 @@ test('an unreachable store leaves the last status and can be tried again', async
   await expect(store.dispatch(refreshEntitlement()).unwrap()).rejects.toMatchObject({
     code: 'store_unreachable',
   });
-  await expect(store.dispatch(loadOffers()).unwrap()).rejects.toMatchObject({ code: 'store_unreachable' });
+  await expect(store.dispatch(loadPlans()).unwrap()).rejects.toMatchObject({ code: 'store_unreachable' });
   expect(selectEntitlement(store.getState()).status).toBe('active');
   phone.storeError = null;
-  expect(await store.dispatch(loadOffers()).unwrap()).toHaveLength(2);
+  expect(await store.dispatch(loadPlans()).unwrap()).toHaveLength(2);
 });
 
 test('Restore says whether it found a subscription', async () => {

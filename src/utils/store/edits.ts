@@ -49,9 +49,9 @@ export function applyEdit(saved: Saved, edit: Edit): Saved {
 }
 
 export function applyToHidden(hidden: string[], edit: Edit): string[] {
-  if (!('styleId' in edit) || !edit.styleId) return hidden;
-  const others = hidden.filter((styleId) => styleId !== edit.styleId);
-  return edit.type === 'addSignal' ? [...others, edit.styleId] : others;
+  if (!('groupId' in edit) || !edit.groupId) return hidden;
+  const others = hidden.filter((groupId) => groupId !== edit.groupId);
+  return edit.type === 'addSignal' ? [...others, edit.groupId] : others;
 }
 
 export function applyToChoices(choices: Choices, edit: Edit, scanId: string): Choices {

@@ -23,7 +23,7 @@ beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 
 const READ = 'GET /scans/:id';
-const shelf = (item = 0) => phone.server.account.scans[0].garments[item].products;
+const stock = (item = 0) => phone.server.account.scans[0].garments[item].products;
 
 async function foreground() {
   await act(() => phone.foreground());
@@ -47,9 +47,9 @@ test("Widen offers today's price, after a product outside the slider's range has
     await wait(1000);
     return result.current.items[1].nearestPrice.amount;
   };
-  shelf(1)[1].price = 55;
+  stock(1)[1].price = 55;
   expect(await offered(30)).toBe(55);
-  shelf(1).splice(1, 1);
+  stock(1).splice(1, 1);
   expect(await offered(31)).toBe(60);
 });
 
@@ -63,7 +63,7 @@ test('a widened scan opens offline with the pictures of the cards that it showed
   await wait(1000);
 
   expect((await reopenOffline(scanId)).prices()).toEqual([250, 251]);
-  expect(phone.pictures('product')).toEqual(shelf().map(({ imageUrl }) => imageUrl));
+  expect(phone.pictures('product')).toEqual(stock().map(({ imageUrl }) => imageUrl));
 });
 
 test('products hidden or brought back on another phone are so here, offline too', async () => {
@@ -72,12 +72,12 @@ test('products hidden or brought back on another phone are so here, offline too'
   await wait(100);
   expect(prices()).not.toContain(48);
 
-  server.account.signals = [{ id: 'other', event: 'dismiss', productMatchId: shelf()[3].id }];
+  server.account.signals = [{ id: 'other', event: 'dismiss', productMatchId: stock()[3].id }];
   await foreground();
   expect(prices()).toEqual([48, 24, 19, 150]);
   await close();
 
-  server.account.signals.push({ id: 'more', event: 'dismiss', productMatchId: shelf()[1].id });
+  server.account.signals.push({ id: 'more', event: 'dismiss', productMatchId: stock()[1].id });
   await foreground();
   expect((await reopenOffline(scanId)).prices()).toEqual([48, 19, 150]);
 });
@@ -140,7 +140,7 @@ test('a kept scan beyond the first page follows the server, and a collected one 
 test("a slider moved offline leaves another phone's pick standing", async () => {
   const { server, scanId, result, slideTo } = await scanAndOpen();
   await act(() => phone.setOnline(false));
-  const { id: productId, title } = shelf()[1];
+  const { id: productId, title } = stock()[1];
   chooseOnOtherPhone(scanId, { items: { [result.current.items[0].id]: { productId, title } } });
   await wait(1000);
   await slideTo(100);
@@ -246,7 +246,7 @@ test('what More like this finds is in the look at once, offline too, and then at
 test('a newer reply waits for the finger that is on the cards', async () => {
   const { result, prices } = await scanAndOpen();
   result.current.touch.onTouchStart();
-  shelf().shift();
+  stock().shift();
   await foreground();
   await wait(2000);
   expect(prices()[0]).toBe(48);

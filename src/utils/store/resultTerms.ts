@@ -24,8 +24,8 @@ export const selectHidden = createSelector(
 );
 
 /** Every held result has one, so it stands in for up to 2,000 ids. The end of an id is random. */
-export const checksumOf = (styleIds: Iterable<string>): number =>
-  [...styleIds].reduce((sum, id) => sum + parseInt(id.slice(-8), 16), 0);
+export const checksumOf = (groupIds: Iterable<string>): number =>
+  [...groupIds].reduce((sum, id) => sum + parseInt(id.slice(-8), 16), 0);
 const selectHiddenChecksum = createSelector([selectHidden], checksumOf);
 
 export const selectChoices = (state: RootState, scanId: string, draft?: Draft): Choices => ({

@@ -87,9 +87,9 @@ export interface Saved {
 export type Edit =
   | { type: 'addFavourite'; favourite: Favourite }
   | { type: 'removeFavourite'; productId: string }
-  /** `styleId` is what a dismissal hides, or what taking one back shows again. */
-  | { type: 'addSignal'; signal: Required<NewSignal>; styleId?: string }
-  | { type: 'removeSignal'; signalId: string; styleId?: string }
+  /** `groupId` is what a dismissal hides, or what taking one back shows again. */
+  | { type: 'addSignal'; signal: Required<NewSignal>; groupId?: string }
+  | { type: 'removeSignal'; signalId: string; groupId?: string }
   | { type: 'addCollection'; collectionId: string; form: CollectionForm }
   | { type: 'changeCollection'; collectionId: string; form: CollectionForm }
   | { type: 'removeCollection'; collectionId: string }
@@ -113,7 +113,7 @@ export interface AccountState {
 export interface Sections {
   account: AccountState;
   saved: Saved;
-  /** The styles that "Not for me" hides. */
+  /** The groups of colourways that "Not for me" hides. */
   hidden: string[];
   scans: ScanRecord[];
   /** The only copy of this work, so it is never evicted. `dismissed` is where earlier versions kept `hidden`. */

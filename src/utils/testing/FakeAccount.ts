@@ -11,7 +11,7 @@ import type { Original, Person, Scan, ScanQuery, ScanSummary } from '../../../co
 import { convertBudget, withinBudget } from '../../../core/budget';
 import type { EntitlementStatus, Plan } from '../../../core/entitlement';
 import { filtersOf, NO_CHOICES, termsOf } from '../../../core/choices';
-import { frontier, mainPieces, nameOfLook, planLooks, type Piece } from '../../../core/look';
+import { frontier, mainPieces, nameOfLook, planLooks, type LookItem } from '../../../core/look';
 import { displayPrice, toMinor, type Rates } from '../../../core/money';
 import { rank, scoreOf } from '../../../core/ranking';
 import { cheaperThan, withSaving } from '../../../core/saving';
@@ -159,7 +159,7 @@ export class FakeAccount {
     const band = limit === null ? terms.budget : terms.band;
     const { min = band.min, max = band.max, style = terms.style } = query;
     const budget = { min, max, currency };
-    const pieces: Piece<Match>[] = [];
+    const pieces: LookItem<Match>[] = [];
     const items = listedIn(scan).map(({ products, similar = [], before: _, ...garment }, index) => {
       const toBeat = scan.original?.itemId === garment.id && scan.original.displayPrice;
       function cardOf(product: ShopProduct): Match {

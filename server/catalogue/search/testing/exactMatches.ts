@@ -3,7 +3,7 @@ import { displayPrice, type DisplayPrice, type Rates } from '../../../../core/mo
 import { learnedPreference, rank, scoreOf, type Rankable } from '../../../../core/ranking.ts';
 import { FITS, fitOf, isSized } from '../../../../core/sizes.ts';
 import { dot } from '../../../vision/likeness/vectors.ts';
-import type { Probe, Recipe } from '../../../vision/types.ts';
+import type { QueryVector, Recipe } from '../../../vision/types.ts';
 import { similarityOf } from '../similarity.ts';
 import type { Shopper } from '../types.ts';
 import type { StockedProduct } from './stockProducts.ts';
@@ -37,21 +37,21 @@ function priceFor({ sizes: own }: Shopper, { category, sizes, price }: StockedPr
 /** The rules of search, written plainly over products in memory, for the database to be checked against. */
 export function exactMatches(
   { products, shipsTo, recipe, rates }: PlainCatalogue,
-  probes: readonly Probe[],
+  queryVectors: readonly QueryVector[],
   shopper: Shopper,
 ): ExactResult {
   const dismissed = new Set(shopper.dismissed);
   const hidden = new Set(products.filter(({ id }) => dismissed.has(id)).map(({ groupId }) => groupId));
   const alike = products.flatMap((product): Alike[] => {
     const { id, groupId, category, tier, department, currency } = product;
-    const probe = probes.find((each) => each.category === category);
+    const queryVector = queryVectors.find((each) => each.category === category);
     const minor = priceFor(shopper, product);
-    if (!probe || !product.available || minor === null || hidden.has(groupId)) return [];
+    if (!queryVector || !product.available || minor === null || hidden.has(groupId)) return [];
     if (shopper.department !== 'all' && department !== 'all' && department !== shopper.department) return [];
     if (shopper.newOnly && product.secondHand) return [];
     if (shopper.country && shipsTo[product.shopId ?? '']?.includes(shopper.country) === false) return [];
     const shown = displayPrice({ minor, currency }, shopper.budget.currency, rates);
-    const [likeness, calibration] = [dot(probe.vector, product.vector), recipe.calibration[category]];
+    const [likeness, calibration] = [dot(queryVector.vector, product.vector), recipe.calibration[category]];
     if (!shown || likeness < calibration.floor) return [];
     const preference = learnedPreference(shopper.signals, tier, category);
     const merits = { tier, preference, similarity: similarityOf(calibration, likeness) };

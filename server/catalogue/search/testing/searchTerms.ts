@@ -8,14 +8,14 @@ export const RATES: Rates = {
   perEuro: { EUR: 1, USD: 1.1372, GBP: 0.8613, JPY: 171.3, KWD: 0.349 },
 };
 
-export const PROBE = Float32Array.of(1, 0, 0);
+export const QUERY_VECTOR = Float32Array.of(1, 0, 0);
 
-/** A unit vector whose inner product with `PROBE` is `likeness`. */
+/** A unit vector whose inner product with `QUERY_VECTOR` is `likeness`. */
 export const at = (likeness: number, turn = 0): Float32Array =>
   Float32Array.of(likeness, ...[Math.cos(turn), Math.sin(turn)].map((x) => x * Math.sqrt(1 - likeness ** 2)));
 
 /** Its similarity is the inner product itself. */
-export function recipeWithFloor(floor: number, version = 'test', dimensions = PROBE.length): Recipe {
+export function recipeWithFloor(floor: number, version = 'test', dimensions = QUERY_VECTOR.length): Recipe {
   const calibration: Calibration = {
     floor,
     curve: [

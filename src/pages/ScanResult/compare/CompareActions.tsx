@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { Action } from '../../../components/Action';
-import { CommissionNotice } from '../../../components/CommissionNotice';
-import { Icon, type IconName } from '../../../components/Icon';
-import { Tappable } from '../../../components/Tappable';
-import { Type } from '../../../components/Type';
+import { Action } from '../../../components/controls/Action';
+import { CommissionNotice } from '../../../components/products/CommissionNotice';
+import { Icon, type IconName } from '../../../components/layout/Icon';
+import { Tappable } from '../../../components/controls/Tappable';
+import { Type } from '../../../components/layout/Type';
 import { space, TOUCH } from '../../../utils/theme/scales';
 import { usePalette } from '../../../utils/theme/themedStyles';
 

@@ -5,10 +5,10 @@ import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import type { Match } from '../../../../core/api/products';
 import type { Box } from '../../../../core/api/scans';
-import { Picture } from '../../../components/Picture';
-import { Plate } from '../../../components/plate/Plate';
-import { PictureTag, ProductHeart } from '../../../components/ProductMarks';
-import type { Size } from '../../../utils/format/plateLayout';
+import { Picture } from '../../../components/layout/Picture';
+import { CroppedPhoto } from '../../../components/photo/CroppedPhoto';
+import { PictureTag, ProductHeart } from '../../../components/products/ProductMarks';
+import type { Size } from '../../../utils/format/photoLayout';
 import { useProductPicture } from '../../../utils/store/pictureHooks';
 import { onPhoto } from '../../../utils/theme/palette';
 import { MOTION_MS, space } from '../../../utils/theme/scales';
@@ -88,7 +88,7 @@ export function SideBySide({ uri, photo, box, products, position, inLook, onStep
     <GestureDetector gesture={swipe} touchAction="pan-y">
       <View testID="side-by-side" collapsable={false} style={styles.pair}>
         <View testID="compared-piece" style={styles.passive}>
-          <Plate uri={uri} label="The piece in your photo" photo={photo} frame={frame} focus={focus} />
+          <CroppedPhoto uri={uri} label="The piece in your photo" photo={photo} frame={frame} focus={focus} />
           <PictureTag label="Your photo" />
         </View>
         <View testID="compared-product" style={[styles.window, frame]}>

@@ -10,7 +10,7 @@ interface SavedState {
   confirmed: Saved;
   /** Oldest first. */
   outbox: Edit[];
-  /** The styles that the server is known to hide. */
+  /** The groups of colourways that the server is known to hide. */
   hidden: string[];
   status: LoadStatus;
 }

@@ -1,7 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import isEqual from 'lodash/isEqual';
 import keyBy from 'lodash/keyBy';
-import type { Page } from '../../../../core/api/common';
+import type { PagedList } from '../../../../core/api/common';
 import type { Choices } from '../../../../core/api/look';
 import type { ScanSummary } from '../../../../core/api/scans';
 import type { LoadStatus, ScanRecord } from '../types';
@@ -72,7 +72,7 @@ export const scansSlice = createSlice({
       const scan = state.byId[payload.id];
       if (scan) scan.choices = newerChoices(scan.choices, payload.choices);
     },
-    pageReceived(state, { payload }: PayloadAction<Page<ScanSummary>>) {
+    pageReceived(state, { payload }: PayloadAction<PagedList<ScanSummary>>) {
       for (const summary of payload.items) merge(state, summary, true);
       state.nextCursor = payload.nextCursor;
       state.status = 'ready';

@@ -52,8 +52,8 @@ export const refreshEntitlement = createTask('billing/refresh', async (_, { disp
   if (server.status === 'rejected') throw server.reason;
 });
 
-export const loadOffers = createTask('billing/loadOffers', async (_, { getState }) =>
-  billing.offers(userOf(getState())),
+export const loadPlans = createTask('billing/loadPlans', async (_, { getState }) =>
+  billing.plans(userOf(getState())),
 );
 
 export const purchase = createTask('billing/purchase', async (plan: Plan, { dispatch, getState }) => {

@@ -73,11 +73,11 @@ export const findMoreLike = createTask(
 
 /** "Not for me" hides every colourway of a product, as it does on the server. Answers with its Undo. */
 export const dismissProduct =
-  ({ id, styleId }: Pick<Match, 'id' | 'styleId'>): Thunk<() => void> =>
+  ({ id, styleId: groupId }: Pick<Match, 'id' | 'styleId'>): Thunk<() => void> =>
   (dispatch, getState) => {
     const signal = signalOf(id, 'dismiss');
-    if (!selectHidden(getState()).has(styleId)) dispatch(makeEdit({ type: 'addSignal', signal, styleId }));
-    return () => dispatch(makeEdit({ type: 'removeSignal', signalId: signal.id, styleId }));
+    if (!selectHidden(getState()).has(groupId)) dispatch(makeEdit({ type: 'addSignal', signal, groupId }));
+    return () => dispatch(makeEdit({ type: 'removeSignal', signalId: signal.id, groupId }));
   };
 
 export const countHiddenProducts = createTask('products/countHidden', async (_, { dispatch, extra }) => {

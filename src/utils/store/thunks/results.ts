@@ -67,7 +67,7 @@ export const sendTerms =
   (scanId: string): Thunk<Promise<void>> =>
   async (dispatch, getState) => {
     function isTerm(edit: Edit): boolean {
-      if (edit.type !== 'choose') return edit.type === 'chooseLook' || 'styleId' in edit;
+      if (edit.type !== 'choose') return edit.type === 'chooseLook' || 'groupId' in edit;
       const { items, total } = edit.change;
       return edit.scanId === scanId && (items !== undefined || total?.active === false);
     }
