@@ -36,11 +36,14 @@ export type Difference = (typeof DIFFERENCES)[number];
 
 const SLEEVES = { none: 'sleeveless', short: 'short_sleeves', long: 'long_sleeves' } as const;
 
-/** Only an aspect that is sure on both sides can differ. */
+/**
+ * Only an aspect that is sure on both sides can differ. A midi and a maxi, or one pattern and another, are too often
+ * taken for each other to be called different.
+ */
 export function differencesOf(item: Cut, product: Cut): Difference[] {
   const found: Difference[] = [];
-  if (item.length && product.length && item.length !== product.length)
-    found.push(CUTS.length.indexOf(product.length) < CUTS.length.indexOf(item.length) ? 'shorter' : 'longer');
+  if (item.length && product.length && (item.length === 'mini') !== (product.length === 'mini'))
+    found.push(product.length === 'mini' ? 'shorter' : 'longer');
   if (item.sleeves && product.sleeves && item.sleeves !== product.sleeves)
     found.push(SLEEVES[product.sleeves]);
   if (item.pattern && product.pattern && (item.pattern === 'plain') !== (product.pattern === 'plain'))

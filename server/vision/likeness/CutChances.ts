@@ -125,6 +125,11 @@ export class CutChances {
     );
   }
 
+  /** Whether the pixels hardly show the all-over pattern that this value names. */
+  isFaint(value: Value | undefined): boolean {
+    return ALL_OVER.some((one) => one === value) && this.#garment.spread < SPREAD.faint;
+  }
+
   /** For a product: how surely it has each value. What is unknown, unlikely or faint is 0, and so no miss. */
   toVector(): Float32Array {
     const sureness = ASPECTS.flatMap((aspect) =>

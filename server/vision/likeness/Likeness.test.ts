@@ -54,6 +54,18 @@ test("Claude's word is sure unless the picture speaks against it, and a shopper'
   assert.ok(asked > Math.max(...others) + 0.3);
 });
 
+test('a worn pattern that the pixels hardly show is stated only on someone’s word', () => {
+  const striped = (contrast) => ({
+    ...seenAs('striped'),
+    colours: [-1, -1, 0, 1, 1].map((side) => [50 + side * contrast, 0, 0]),
+  });
+  assert.equal(sureCut(striped(30), skirt).pattern, 'striped');
+  assert.equal(sureCut(striped(10), skirt).pattern, undefined);
+  const told = { ...skirt, cut: { pattern: 'striped' }, statedBy: { pattern: 'claude' } };
+  assert.equal(sureCut(striped(10), told).pattern, 'striped');
+  assert.equal(likeness.product(striped(10), skirt).cut.pattern, 'striped');
+});
+
 test("a hem's height on a standing person decides where the picture does not", () => {
   const lengthAt = (hem) => sureCut(seenAs('plain', { hidden: [], hem }), skirt).length;
   assert.deepEqual([0.5, 1.05].map(lengthAt), ['mini', 'maxi']);

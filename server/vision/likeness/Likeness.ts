@@ -91,8 +91,13 @@ function itemCut(traits: Traits, item: Naming): CutChances {
   );
 }
 
-/** What is sure of an item's cut. */
-export const sureCut = (traits: Traits, item: Naming): Cut => itemCut(traits, item).sure();
+/** What is sure of an item's cut. On a worn piece a faint pattern may be only the cloth's texture, unless someone stated it. */
+export function sureCut(traits: Traits, item: Naming): Cut {
+  const chances = itemCut(traits, item);
+  const cut = chances.sure();
+  if (!item.statedBy?.pattern && chances.isFaint(cut.pattern)) delete cut.pattern;
+  return cut;
+}
 
 /** Turns traits into vectors whose inner product says how alike two garments are. */
 export class Likeness {
