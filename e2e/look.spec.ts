@@ -1,7 +1,7 @@
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
+import type { Page } from '@playwright/test';
 import { outfitProcess } from '../server/testing/outfitProcess.ts';
-import { dataPath } from '../server/testing/sharedData.ts';
 import { startDemo, type Demo } from '../server/testing/startDemo.ts';
 import { test as base, DEMO_START_MS, expect } from './testing/fixtures.ts';
 import { Shopper } from './testing/Shopper.ts';
@@ -58,6 +58,21 @@ async function lookOf(shopper: Shopper): Promise<string[]> {
   ];
 }
 
+/** The app encodes a photo anew, which can move a match across a threshold. Returns where its copy will be. */
+async function keepSentPhoto(page: Page): Promise<string> {
+  const path = test.info().outputPath('sent.jpg');
+  await page.exposeFunction('keepPhoto', (bytes: number[]) => writeFile(path, Buffer.from(bytes)));
+  await page.addInitScript(() => {
+    const { convertToBlob } = OffscreenCanvas.prototype;
+    OffscreenCanvas.prototype.convertToBlob = async function (options) {
+      const jpeg = await convertToBlob.call(this, options);
+      await globalThis.keepPhoto([...new Uint8Array(await jpeg.arrayBuffer())]);
+      return jpeg;
+    };
+  });
+  return path;
+}
+
 const dollarsIn = (text: string): number => Number(/\$([\d.]+)/.exec(text)![1]);
 
 test('a look for $150 in size M, with a swap and a skip, is the same after a restart and on a second phone', async ({
@@ -67,6 +82,7 @@ test('a look for $150 in size M, with a swap and a skip, is the same after a res
   shopper,
 }) => {
   test.slow();
+  const sentPhoto = await keepSentPhoto(page);
   await shopper.signIn();
   await shopper.scan(PHOTO);
   await shopper.button('Set sizes').click();
@@ -84,7 +100,7 @@ test('a look for $150 in size M, with a swap and a skip, is the same after a res
 
   const sizes = Object.keys(SIZED).flatMap((category) => ['--size', `${category}=M`]);
   const options = ['--total', '150', '--max', '150', ...sizes, '--json'];
-  const { look } = JSON.parse(await outfit(demo, 'scan', dataPath(PHOTO), ...options));
+  const { look } = JSON.parse(await outfit(demo, 'scan', sentPhoto, ...options));
   expect(look.picks.length).toBeGreaterThan(1);
   expect(look.total).toBeLessThanOrEqual(150);
   for (const { match } of look.picks.filter(({ match }) => match.category in SIZED)) {

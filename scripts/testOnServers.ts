@@ -19,7 +19,7 @@ process.on('SIGINT', () => {});
 
 const named = process.argv.slice(2);
 const files = named.length > 0 ? named : await testsOnServers();
-await using postgres = await localPostgres(['max_connections=300']);
+await using postgres = await localPostgres(['max_connections=300', 'fsync=off']);
 await using s3 = await localS3();
 const env = { ...process.env, ...s3.credentials, TEST_DATABASE_URL: postgres.url, TEST_S3_ENDPOINT: s3.url };
 const tests = spawn(process.execPath, ['--test', '--test-concurrency=2', ...files], {

@@ -45,7 +45,14 @@ export async function startDemo(overrides: Environment = {}): Promise<Demo> {
   const stocked = await stockedHome();
   const PORT = String(await freePort());
   const url = `http://127.0.0.1:${PORT}`;
-  const environment = { ...stocked, PORT, OUTFIT_RATES_URL: `${url}/no-rates`, ...overrides };
+  // Other tests run beside it, and a pass on all the cores would spin while it waits for theirs.
+  const environment = {
+    ...stocked,
+    PORT,
+    OUTFIT_THREADS: '2',
+    OUTFIT_RATES_URL: `${url}/no-rates`,
+    ...overrides,
+  };
   const demo = outfitProcess(['demo'], environment);
   await untilHealthy(url, demo);
   return {
