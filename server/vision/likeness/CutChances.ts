@@ -18,6 +18,7 @@ interface Garment {
   category: Category;
   kind: Kind | null;
   spread: number;
+  hem: number | undefined;
 }
 
 const valuesOf = (aspect: Aspect): readonly Value[] => CUTS[aspect];
@@ -33,6 +34,8 @@ const SHARPNESS = { length: 170, sleeves: 170, pattern: 130 };
 const LOG_ODDS = { graphic: 2, hem: 60, spread: 3 };
 /** The hem's heights at the knee and above the ankle, where a mini becomes a midi and a midi a maxi. */
 const [KNEE, ANKLE] = [0.7, 0.87];
+/** The hem's heights between which shops sell a garment as either mini or midi, and from which even its length is `doubtful`. */
+const NEAR_KNEE = { from: 0.64, doubtful: 0.68, to: 0.76 };
 /** In Lab. Folds and shade spread a plain cloth's pixels less than `usual`. A `bold` pattern shows from afar, and a `faint` one hardly. */
 const SPREAD = { usual: 16, least: 2, bold: 20, faint: 12 };
 /** From this chance on, a value is stated. */
@@ -41,8 +44,11 @@ const SURE = 0.9;
 const UNLIKELY = 1 / 3;
 /** A midi for a maxi, or checks for stripes, is less of a miss than a mini for either, or plain cloth. */
 const NEAR_MISS = 0.4;
-/** Stripes are like stripes, but prints differ so much that another one is worth less than the right colour. */
-const ANY_PRINT = 0.5;
+/**
+ * Stripes are like stripes, but prints differ so much that another one is worth less than the right colour. Coats and
+ * trousers are bought for their shape, and so few are printed that the nearest print is seldom alike.
+ */
+const ANY_PRINT = { usual: 0.5, tailored: 0.15 };
 const ALL_OVER: Value[] = ['striped', 'checked', 'print'];
 
 /** How far a garment's pixels lie from their median. SigLIP gives a plain top some of the pattern of the skirt below it, and these do not. */
@@ -53,11 +59,7 @@ function spreadOf(colours: Lab[]): number {
 }
 
 /** What the pixels and the garment's place on the body add to the prompts' log-odds. */
-function measuredOdds(
-  aspect: Aspect,
-  { category, spread }: Garment,
-  hem: number | undefined,
-): Partial<Record<Value, number>> {
+function measuredOdds(aspect: Aspect, { category, spread, hem }: Garment): Partial<Record<Value, number>> {
   if (aspect === 'pattern') {
     const plain = LOG_ODDS.spread * Math.log((SPREAD.usual + SPREAD.least) / (spread + SPREAD.least));
     return { plain, graphic: category === 'top' ? 0 : -LOG_ODDS.graphic };
@@ -66,13 +68,25 @@ function measuredOdds(
   return { mini: LOG_ODDS.hem * (KNEE - hem), maxi: LOG_ODDS.hem * (hem - ANKLE) };
 }
 
-function missOf(aspect: Aspect, wanted: Value, got: Value, spread: number): number {
+const endsNearKnee = ({ hem }: Garment, from: number): boolean =>
+  hem !== undefined && hem > from && hem < NEAR_KNEE.to;
+
+function isNearMiss(aspect: Aspect, wanted: Value, got: Value, garment: Garment): boolean {
+  // A shirt that shows the arms often has long sleeves, rolled up.
+  if (aspect === 'sleeves') return garment.kind === 'shirt' && got === 'long';
+  const neitherIs = (value: Value): boolean => wanted !== value && got !== value;
+  if (aspect === 'pattern') return neitherIs('plain');
+  return neitherIs('mini') || (neitherIs('maxi') && endsNearKnee(garment, NEAR_KNEE.from));
+}
+
+function missOf(aspect: Aspect, wanted: Value, got: Value, garment: Garment): number {
   if (wanted === got) return 0;
-  const isNear =
-    aspect !== 'sleeves' && [wanted, got].every((value) => value !== 'mini' && value !== 'plain');
+  const { category, kind, spread } = garment;
+  const isTailored = category === 'outerwear' || (category === 'bottom' && kind !== 'skirt');
+  const worth = wanted === 'print' ? ANY_PRINT[isTailored ? 'tailored' : 'usual'] : 1;
   // Lace or a tone-on-tone check is better matched by plain cloth than by a loud print.
   const boldness = ALL_OVER.includes(wanted) ? Math.min(1, spread / SPREAD.bold) ** 2 : 1;
-  return boldness * (wanted === 'print' ? ANY_PRINT : 1) * (isNear ? NEAR_MISS : 1);
+  return boldness * worth * (isNearMiss(aspect, wanted, got, garment) ? NEAR_MISS : 1);
 }
 
 const evenChances = (aspect: Aspect): Float32Array =>
@@ -90,13 +104,13 @@ export class CutChances {
   }
 
   static read(
-    { category, kind }: Omit<Garment, 'spread'>,
+    { category, kind }: Pick<Garment, 'category' | 'kind'>,
     { embedding, colours, inView }: Traits,
   ): CutChances {
-    const garment = { category, kind, spread: spreadOf(colours) };
+    const garment = { category, kind, spread: spreadOf(colours), hem: inView?.hem };
     const seen = aspectsOf(garment).filter((aspect) => !inView?.hidden.includes(aspect));
     const chances = seen.map((aspect) => {
-      const measured = measuredOdds(aspect, garment, inView?.hem);
+      const measured = measuredOdds(aspect, garment);
       const logits = Float32Array.from(valuesOf(aspect), (value) => {
         const cosines = promptsOf(category, aspect, value).map((prompt) => dot(embedding, prompt));
         return SHARPNESS[aspect] * Math.max(...cosines) + (measured[value] ?? 0);
@@ -125,9 +139,20 @@ export class CutChances {
     );
   }
 
-  /** Whether the pixels hardly show the all-over pattern that this value names. */
-  isFaint(value: Value | undefined): boolean {
-    return ALL_OVER.some((one) => one === value) && this.#garment.spread < SPREAD.faint;
+  /** On a worn piece a faint pattern may be only the cloth's texture, and a shirt's missing sleeves may be rolled up. */
+  mayMislead(aspect: Aspect): boolean {
+    const chanceOf = (values: Value[]): number =>
+      valuesOf(aspect).reduce(
+        (sum, value, index) => sum + (values.includes(value) ? (this.#chances[aspect]?.[index] ?? 0) : 0),
+        0,
+      );
+    if (aspect === 'sleeves') return this.#garment.kind === 'shirt' && chanceOf(['none']) > UNLIKELY;
+    return this.#garment.spread < SPREAD.faint && chanceOf(ALL_OVER) > 1 / 2;
+  }
+
+  /** Such a hem rules out a maxi, but is too doubtful to be called mini or midi. */
+  endsAtKnee(): boolean {
+    return endsNearKnee(this.#garment, NEAR_KNEE.doubtful);
   }
 
   /** For a product: how surely it has each value. What is unknown, unlikely or faint is 0, and so no miss. */
@@ -153,7 +178,7 @@ export class CutChances {
     const misses = Float32Array.from(values, (got) =>
       dot(
         chances,
-        Float32Array.from(values, (wanted) => missOf(aspect, wanted, got, this.#garment.spread)),
+        Float32Array.from(values, (wanted) => missOf(aspect, wanted, got, this.#garment)),
       ),
     );
     return misses.map((miss) => miss - Math.min(...misses));

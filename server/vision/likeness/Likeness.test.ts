@@ -7,14 +7,15 @@ import { CUTS } from '../../../core/cut.ts';
 import { CATEGORIES } from '../../../core/taxonomy.ts';
 import { fittedPath } from '../fittedPath.ts';
 import { Weights } from '../graphs/Weights.ts';
+import { CutChances } from './CutChances.ts';
 import { Likeness, sureCut } from './Likeness.ts';
 import { dot, unit } from './vectors.ts';
 
 const likeness = new Likeness();
 const prompts = new Weights(readFileSync(fittedPath('cuts.safetensors')));
 const skirt = { category: 'bottom', kind: 'skirt' };
-const seenAs = (phrase, inView) => ({
-  embedding: unit(prompts.get(`bottom: ${phrase} #`).data),
+const seenAs = (phrase, inView, category = 'bottom') => ({
+  embedding: unit(prompts.get(`${category}: ${phrase} #`).data),
   framing: 'whole',
   colours: [[40, 50, 30]],
   inView,
@@ -69,6 +70,49 @@ test('a worn pattern that the pixels hardly show is stated only on someone’s w
 test("a hem's height on a standing person decides where the picture does not", () => {
   const lengthAt = (hem) => sureCut(seenAs('plain', { hidden: [], hem }), skirt).length;
   assert.deepEqual([0.5, 1.05].map(lengthAt), ['mini', 'maxi']);
+});
+
+test('near the knee, mini for midi is a near miss, and at the knee only someone’s word names the length', () => {
+  const endingAt = (hem) => seenAs('mini', { hidden: [], hem });
+  const [high, near] = [0.55, 0.66]
+    .map((hem) => scores(endingAt(hem)))
+    .map(([mini, ...longer]) => longer.map((score) => mini - score));
+  assert.ok(near[0] < high[0] / 2);
+  assert.ok(Math.abs(near[1] - high[1]) < 0.01);
+  assert.equal(sureCut(endingAt(0.66), skirt).length, 'mini');
+  assert.equal(sureCut(endingAt(0.7), skirt).length, undefined);
+  const told = { ...skirt, cut: { length: 'mini' }, statedBy: { length: 'claude' } };
+  assert.equal(sureCut(endingAt(0.7), told).length, 'mini');
+});
+
+test('a shirt that shows the arms may have its sleeves rolled up', () => {
+  const [shirt, blouse] = ['shirt', 'blouse'].map((kind) => ({ category: 'top', kind }));
+  const bare = seenAs('sleeveless', undefined, 'top');
+  assert.equal(sureCut(bare, blouse).sleeves, 'none');
+  assert.equal(sureCut(bare, shirt).sleeves, undefined);
+  const costOfLong = (item) =>
+    CutChances.read(item, seenAs('short-sleeved', undefined, 'top')).misses('sleeves')[2];
+  assert.ok(costOfLong(shirt) < costOfLong(blouse) / 2);
+});
+
+test('plain cloth is less of a miss for printed trousers than for a printed skirt', () => {
+  const printed = { ...seenAs('floral print'), colours: [20, 20, 50, 80, 80].map((light) => [light, 0, 0]) };
+  const costOfPlain = (kind) => CutChances.read({ category: 'bottom', kind }, printed).misses('pattern')[0];
+  assert.ok(costOfPlain('trousers') < costOfPlain('skirt') / 2);
+});
+
+test('who asks for another length keeps the colour and the pattern', () => {
+  const maxi = (colours, pattern) =>
+    likeness.product({ ...seenAs('maxi'), colours }, { ...skirt, statedCut: { length: 'maxi', pattern } })
+      .vector;
+  const worn = seenAs('plain');
+  const lead = (item, rival) => {
+    const vector = likeness.itemVector(worn, { ...skirt, ...item });
+    return dot(vector, maxi(worn.colours, 'plain')) - dot(vector, rival);
+  };
+  const asked = { cut: { length: 'maxi' }, statedBy: { length: 'shopper' } };
+  for (const rival of [maxi([[80, -10, -20]], 'plain'), maxi(worn.colours, 'graphic')])
+    assert.ok(lead(asked, rival) > 0.9 * lead({}, rival));
 });
 
 test("a product's vector has unit length, whatever is seen and stated", () => {

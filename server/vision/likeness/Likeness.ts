@@ -44,8 +44,8 @@ const CUT_PENALTY = { length: 0.18, sleeves: 0.14, pattern: 0.09 };
 const CUT_SHARE = 0.1;
 /** Once a shopper has asked for a cut, this share of the likeness is having it, and any other value is a sure miss. */
 const ASKED_CUT = { share: 0.25, penalty: 0.3 };
-/** How many times as much a part weighs once a shopper has corrected it. */
-const INSISTENCE = { colour: 2, kind: 4 };
+/** How many times as much a part weighs once a shopper has corrected it. Who asks for another cut still wants the same cloth. */
+const INSISTENCE = { colour: 2, kind: 4, pattern: 2 };
 /** How far the appearance is moved towards a colour or cut that a shopper asks for, in steps between their prompts. */
 const STEPS = 1.5;
 /** The share of the probability that goes to a stated kind's family. */
@@ -62,14 +62,13 @@ interface Parts {
 
 function vectorOf(
   { category, appearance, colours, kinds }: Parts,
-  statedBy?: Naming['statedBy'],
+  stress = { colour: 1, kind: 1 },
 ): Float32Array {
-  const stress = (part: 'colour' | 'kind'): number => (statedBy?.[part] === 'shopper' ? INSISTENCE[part] : 1);
   return unit(
     joined([
       appearance,
-      scaled(colourHistogram(colours), Math.sqrt(COLOUR_WEIGHT * stress('colour'))),
-      scaled(kinds.toVector(), Math.sqrt(KIND_WEIGHTS[category] * stress('kind'))),
+      scaled(colourHistogram(colours), Math.sqrt(COLOUR_WEIGHT * stress.colour)),
+      scaled(kinds.toVector(), Math.sqrt(KIND_WEIGHTS[category] * stress.kind)),
     ]),
   );
 }
@@ -85,17 +84,17 @@ function itemCut(traits: Traits, item: Naming): CutChances {
   return ASPECTS.reduce(
     (chances, aspect) => {
       const speaker = item.statedBy?.[aspect];
-      return speaker ? chances.given(aspect, item.cut?.[aspect], CUT_TRUST[speaker]) : chances;
+      if (speaker) return chances.given(aspect, item.cut?.[aspect], CUT_TRUST[speaker]);
+      return chances.mayMislead(aspect) ? chances.given(aspect, undefined, 1) : chances;
     },
     CutChances.read(item, traits),
   );
 }
 
-/** What is sure of an item's cut. On a worn piece a faint pattern may be only the cloth's texture, unless someone stated it. */
 export function sureCut(traits: Traits, item: Naming): Cut {
   const chances = itemCut(traits, item);
   const cut = chances.sure();
-  if (!item.statedBy?.pattern && chances.isFaint(cut.pattern)) delete cut.pattern;
+  if (!item.statedBy?.length && chances.endsAtKnee()) delete cut.length;
   return cut;
 }
 
@@ -162,16 +161,22 @@ export class Likeness {
 
     const scales = scalesIn(category);
     const askedShare = asked.length > 0 ? ASKED_CUT.share : 0;
+    const penalties = { ...CUT_PENALTY };
+    if (asked.length > 0) penalties.pattern *= INSISTENCE.pattern;
     const cut = itemCut(traits, item);
+    const stress = {
+      colour: statedBy?.colour === 'shopper' || asked.length > 0 ? INSISTENCE.colour : 1,
+      kind: statedBy?.kind === 'shopper' ? INSISTENCE.kind : 1,
+    };
     const gains = ASPECTS.map((aspect) =>
       asked.includes(aspect)
         ? Float32Array.from(CUTS[aspect], (value) =>
             value === item.cut![aspect] ? askedShare / asked.length : -ASKED_CUT.penalty,
           )
-        : scaled(cut.misses(aspect), -CUT_PENALTY[aspect]),
+        : scaled(cut.misses(aspect), -penalties[aspect]),
     );
     return joined([
-      scaled(vectorOf({ category, appearance, colours, kinds }, statedBy), (1 - askedShare) / scales.rest),
+      scaled(vectorOf({ category, appearance, colours, kinds }, stress), (1 - askedShare) / scales.rest),
       scaled(joined(gains), scales.aspect && 1 / scales.aspect),
       Float32Array.of(0),
     ]);
