@@ -41,6 +41,20 @@ test("a shopper's passes, and those that follow from them, overtake waiting prod
   assert.deepEqual(order, [3, 4, 1, 2]);
 });
 
+test('a product does not take the lane while a scan prepares its next pass', async (t) => {
+  const { double } = await startPool(t);
+  t.mock.timers.enable({ apis: ['setTimeout'] });
+  const order = [];
+  const note = async (x, urgent) => order.push((await double(x, { urgent })) / 2);
+  const product = note(1, false);
+  await note(2, true);
+  for (let turn = 0; turn < 5; turn++) await new Promise(setImmediate);
+  await note(3, true);
+  t.mock.timers.runAll();
+  await product;
+  assert.deepEqual(order, [2, 3, 1]);
+});
+
 test("a shopper's passes that would leave most lanes idle take all the cores, and no others do", async (t) => {
   const { double } = await startPool(t, 4);
   const ask = t.mock.method(Lane.prototype, 'ask');

@@ -4,6 +4,8 @@ import type { Inputs, Model, Outputs, PassOptions, Runner } from './passes.ts';
 
 /** Each lane holds its own copy of the models. Past this number, further cores go to wider lanes. */
 const MAX_LANES = 4;
+/** A scan crops its photo between passes. A product that took a lane meanwhile would hold it far longer than this. */
+const BETWEEN_PASSES_MS = 100;
 
 interface Pass extends PromiseWithResolvers<Outputs> {
   model: Model;
@@ -23,7 +25,7 @@ const closedError = (): Error => new Error('The models have been shut down');
 /**
  * Runs model passes off the main thread. Passes side by side, a lane each, make the most of the cores. The few of a
  * shopper's that would leave most lanes idle go first instead, in turn, on all the cores. Product passes start only
- * while no shopper's pass waits or runs.
+ * while no shopper's pass waits, runs or has just ended.
  */
 export class LanePool implements Runner {
   readonly lanes: number;
@@ -34,6 +36,7 @@ export class LanePool implements Runner {
   readonly #background = new Set<Pass>();
   readonly #news = new EventEmitter().setMaxListeners(0);
   #urgentRunning = 0;
+  #awaitingNextPass: NodeJS.Timeout | undefined;
   #allCoresTaken = false;
   #closed = false;
 
@@ -85,6 +88,7 @@ export class LanePool implements Runner {
 
   async close(): Promise<void> {
     this.#closed = true;
+    clearTimeout(this.#awaitingNextPass);
     for (const queue of [this.#light, this.#urgent, this.#background]) {
       for (const pass of queue) pass.reject(closedError());
       queue.clear();
@@ -107,7 +111,8 @@ export class LanePool implements Runner {
       return;
     }
     for (const lane of this.#pool.filter(({ busy }) => !busy)) {
-      const queue = this.#urgent.size + this.#urgentRunning > 0 ? this.#urgent : this.#background;
+      const isScanning = this.#urgent.size + this.#urgentRunning > 0 || this.#awaitingNextPass;
+      const queue = isScanning ? this.#urgent : this.#background;
       if (queue.size > 0) void this.#occupy(lane, queue, 'aLane', round.shift());
     }
   }
@@ -127,10 +132,19 @@ export class LanePool implements Runner {
       pass.reject,
     );
     if (cores === 'all') this.#allCoresTaken = false;
-    if (queue === this.#urgent) this.#urgentRunning--;
+    if (queue === this.#urgent) this.#endUrgentPass();
     lane.busy = false;
-    // A turn later, so that a pass which follows from this one is queued before a product takes the lane.
+    // A turn later, so that the passes which follow from this one are shared out together.
     setImmediate(() => this.#dispatch());
+  }
+
+  #endUrgentPass(): void {
+    this.#urgentRunning--;
+    clearTimeout(this.#awaitingNextPass);
+    this.#awaitingNextPass = setTimeout(() => {
+      this.#awaitingNextPass = undefined;
+      this.#dispatch();
+    }, BETWEEN_PASSES_MS);
   }
 
   async #askWithRetry(lane: Lane, { path, mend }: Model, threads: number, inputs?: Inputs): Promise<Outputs> {
