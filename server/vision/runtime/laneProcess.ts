@@ -1,5 +1,5 @@
 import { flushCompileCache } from 'node:module';
-import { constants, setPriority } from 'node:os';
+import { constants, getPriority, setPriority } from 'node:os';
 import { InferenceSession, Tensor } from 'onnxruntime-node';
 import { messageOf } from '../../errors.ts';
 import type { LaneReply, LaneRequest, Outputs } from './passes.ts';
@@ -46,7 +46,8 @@ async function answer(request: LaneRequest): Promise<LaneReply> {
 flushCompileCache();
 
 // Requests and the database need a core for a moment, and should not queue for one behind a pass.
-setPriority(constants.priority.PRIORITY_BELOW_NORMAL);
+// Only root may raise a priority, so one that is lower already stays.
+setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 
 // Ctrl-C and service managers signal the whole group. The server may still be finishing a scan, so a lane
 // lives until its parent ends it or goes away.
