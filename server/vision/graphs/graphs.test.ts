@@ -1,12 +1,14 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { readFile, rm } from 'node:fs/promises';
 import { after, test } from 'node:test';
 import { dot, unit } from '../likeness/vectors.ts';
-import { prepareModels } from '../models.ts';
+import { modelSpecs, prepareModels } from '../models.ts';
+import { downloadModelFile } from '../runtime/downloadModelFile.ts';
 import { LanePool } from '../runtime/LanePool.ts';
 import { DINOV2_WEIGHTS } from '../runtime/modelFiles.ts';
 import { prepareModel } from '../runtime/prepareModel.ts';
+import { sealed } from '../runtime/seal.ts';
 import { testModelStore } from '../testing/testModelStore.ts';
 // From transformers 5.27 in fp32, on `pattern`: every 8th value of SigLIP's pooled output at 224 × 224, and
 // every 1601st of DINOv2's blocks at 224 × 350.
@@ -15,7 +17,9 @@ import pytorch from '../testing/pytorchOutputs.json' with { type: 'json' };
 import heads from '../testing/headOutputs.json' with { type: 'json' };
 import { detector } from './detector.ts';
 import { dinov2Blocks, dinov2Pixels } from './dinov2Blocks.ts';
+import { Graph } from './Graph.ts';
 import { Layers } from './Layers.ts';
+import { Weights } from './Weights.ts';
 
 const models = await prepareModels(testModelStore);
 const pool = new LanePool(1);
@@ -34,6 +38,15 @@ const everyNth = (values, n) => values.filter((_, i) => i % n === 0);
 const cosine = (a, b) => dot(unit(Float32Array.from(a)), unit(Float32Array.from(b)));
 const pooled = async (tokens, focus) =>
   (await run(models.pooling, { tokens, focus: { data: focus, dims: [1, 1, focus.length] } })).vectors.data;
+
+// The models folder outlives a checkout, so no other test would notice a graph that can no longer be built.
+for (const [role, spec] of Object.entries(modelSpecs())) {
+  test(`a new machine builds the same ${role} as the models folder holds under its name`, async () => {
+    const graph = new Graph();
+    spec.build(graph, new Weights(await readFile(await downloadModelFile(spec.weights, testModelStore))));
+    assert.ok(Buffer.concat(sealed(graph.toOnnx(spec.name))).equals(await readFile(models[role].path)));
+  });
+}
 
 for (const [precision, least] of [
   ['fp32', 0.9999],

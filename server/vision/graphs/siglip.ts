@@ -73,7 +73,7 @@ export const SIGLIP_POOLING: ModelSpec = {
     // The one query is a constant, so it is folded into the keys' matrix, and the tokens are averaged before
     // the values' matrix. The keys' bias shifts every logit of a head alike, which softmax ignores.
     const query = graph.op('Div', [
-      project(layers.weight(`${at}.queryVector`), 0),
+      project(layers.weight(`${at}.probe`), 0),
       graph.floats(Math.sqrt(HEAD_WIDTH)),
     ]);
     const folded = graph.op('Reshape', [
