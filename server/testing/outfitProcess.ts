@@ -9,7 +9,7 @@ const START_WAIT_MS = 120_000;
 
 // Only what Node and the model cache need: a developer's own keys and database must never reach a test.
 const INHERITED =
-  /^(PATH|HOME|TMPDIR|NODE_COMPILE_CACHE|NODE_EXTRA_CA_CERTS|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
+  /^(PATH|HOME|TMPDIR|NODE_(COMPILE_CACHE|EXTRA_CA_CERTS|OPTIONS)|HF_ENDPOINT|OUTFIT_MODELS|AWS_.*)$/;
 
 export interface Ended {
   code: number | null;
