@@ -96,25 +96,25 @@ const worthOf = (category: Category, { score }: Candidate): number =>
 
 /** Without a limit nothing counts as a cost. That leaves one set at each step, which is quick enough for a moving slider. */
 function solve<T extends Candidate>(
-  pieces: readonly LookItem<T>[],
+  items: readonly LookItem<T>[],
   hasLimit: boolean,
 ): OptionSet<Priced<T>>[] {
-  const fixedIds = pieces.map(({ fixed, skipped }) => !skipped && fixed?.id);
+  const fixedIds = items.map(({ fixed, skipped }) => !skipped && fixed?.id);
   // A product that is fixed for two items stays with the first.
-  const kept = pieces.map(({ fixed }, place) =>
+  const kept = items.map(({ fixed }, place) =>
     fixed && fixedIds.indexOf(fixed.id) === place ? fixed : undefined,
   );
-  const free = pieces.map(({ candidates, skipped }, place) =>
+  const free = items.map(({ candidates, skipped }, place) =>
     kept[place] || skipped ? [] : candidates.filter((one) => !fixedIds.includes(one.id) && !isLoose(one)),
   );
   const groups = rivalGroups(free.map((candidates) => candidates.map(({ id }) => id)));
 
-  const slots = pieces.map(({ category }, place) => {
+  const slots = items.map(({ category }, place) => {
     const rivals = groups.find((group) => group.includes(place))!.length - 1;
     const fixed = kept[place];
     const matches = fixed
       ? [fixed]
-      : thinned(frontier(free[place]!, rivals), optionsEach(pieces.length), rivals);
+      : thinned(frontier(free[place]!, rivals), optionsEach(items.length), rivals);
     const options = matches.map((match) => ({
       match,
       productId: match.id,
@@ -142,11 +142,11 @@ function whyLeftOut(
  * first total that is asked for solves them all.
  */
 export function planLooks<T extends Candidate>(
-  pieces: readonly LookItem<T>[],
+  items: readonly LookItem<T>[],
   currency: string,
 ): (limit: number | null) => Look<T> {
   // In one order for every caller, so that all break a tie alike.
-  const sorted = [...pieces].sort((a, b) => (a.itemId < b.itemId ? -1 : 1));
+  const sorted = [...items].sort((a, b) => (a.itemId < b.itemId ? -1 : 1));
   const priceOf = ({ cost }: OptionSet<unknown>): number => toMajor({ minor: cost, currency });
   let everyTotal: OptionSet<Priced<T>>[] | undefined;
 
@@ -156,12 +156,12 @@ export function planLooks<T extends Candidate>(
     const best = sets[sets.length - dearer.length - 1]!;
     const picks: Look<T>['picks'] = [];
     const leftOut: LeftOut[] = [];
-    for (const piece of pieces) {
-      const slot = sorted.indexOf(piece);
+    for (const item of items) {
+      const slot = sorted.indexOf(item);
       const match = optionIn(best, slot)?.match;
       const next = match ? undefined : dearer.find((set) => fills(set, slot));
-      if (match) picks.push({ itemId: piece.itemId, match, fixed: match === piece.fixed });
-      else leftOut.push(whyLeftOut(piece, next ? priceOf(next) : null));
+      if (match) picks.push({ itemId: item.itemId, match, fixed: match === item.fixed });
+      else leftOut.push(whyLeftOut(item, next ? priceOf(next) : null));
     }
     return {
       total: toMajor({ minor: picks.reduce((sum, { match }) => sum + minorOf(match), 0), currency }),

@@ -12,7 +12,7 @@ import { CLOSEST, closestInPartition, type Neighbour, type Partition } from './c
 import { Halfvec } from './Halfvec.ts';
 import { offersOf } from './offersOf.ts';
 import { priceBands } from './priceBands.ts';
-import { priceIn, suits } from './rules.ts';
+import { shopperPrice, suits } from './rules.ts';
 import { similarityOf } from './similarity.ts';
 import type { ItemQuery, Shopper } from './types.ts';
 
@@ -94,7 +94,7 @@ export class Search {
   async among(productIds: readonly string[], shopper: Shopper): Promise<Hit[]> {
     const inPartitions = this.partitions.map(async (partition) => {
       const { table, category, queryVector } = partition;
-      const price = priceIn(shopper, category);
+      const price = shopperPrice(shopper, category);
       const { rows } = await sql<Neighbour>`
         select product_id as id, group_id, currency, ${price} as price, inner_product(embedding, ${queryVector}::halfvec) as likeness
         from ${sql.id(table)}

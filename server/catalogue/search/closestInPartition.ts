@@ -4,7 +4,7 @@ import type { Db } from '../../db/tables.ts';
 import type { Halfvec } from './Halfvec.ts';
 import { sizeFor } from './offersOf.ts';
 import type { PriceBand } from './priceBands.ts';
-import { priceIn, suits, withinBands } from './rules.ts';
+import { shopperPrice, suits, withinBands } from './rules.ts';
 import type { Shopper } from './types.ts';
 
 /** Far more than are shown, since they include each group's other colours, and a longer walk misses less. */
@@ -49,7 +49,7 @@ interface Terms {
 
 function termsOf({ table, category }: Partition, shopper: Shopper, bands: readonly PriceBand[]): Terms {
   const size = sizeFor(shopper, category);
-  const price = priceIn(shopper, category);
+  const price = shopperPrice(shopper, category);
   const literals = bands.map(({ currency, low, high }) => `(${currency},${low},${high})`);
   return {
     columns: sql`product_id as id, group_id, currency, ${price} as price`,

@@ -7,7 +7,7 @@ import type { PriceBand } from './priceBands.ts';
 import type { Shopper } from './types.ts';
 
 /** What the shopper would pay, or null if it cannot be had in their size. */
-export function priceIn(shopper: Shopper, category: Category): RawBuilder<number | null> {
+export function shopperPrice(shopper: Shopper, category: Category): RawBuilder<number | null> {
   const size = sizeFor(shopper, category);
   if (!size) return sql`price`;
   const keys = acceptedKeys(size).filter((key) => !shopper.knownSizeOnly || fitOf([key], size) !== 'unknown');

@@ -61,7 +61,7 @@ export async function shopItems(
 /** From the items alone, so that a phone which holds them comes to the same look. */
 function fitLook(items: readonly Item[], shopping: Shopping): ScanLook {
   const { shopper, choices, limit } = shopping;
-  const pieces = items.map((item) => {
+  const lookItems = items.map((item) => {
     const { id: itemId, category, matches, options = [], pick: fixed, nearestPrice } = item;
     const { budget } = termsFor(item, shopping).buyer;
     const candidates = [
@@ -71,7 +71,7 @@ function fitLook(items: readonly Item[], shopping: Shopping): ScanLook {
     return { itemId, category, candidates, fixed, nearestPrice, skipped: choices.skips.includes(itemId) };
   });
   const lost = items.flatMap(({ id, lost }) => (lost && !choices.skips.includes(id) ? [lost] : []));
-  return { ...planLooks(pieces, shopper.budget.currency)(limit), lost };
+  return { ...planLooks(lookItems, shopper.budget.currency)(limit), lost };
 }
 
 export async function shopLook(

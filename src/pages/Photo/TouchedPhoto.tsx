@@ -17,6 +17,7 @@ import {
 import type { Box, Point } from '../../../core/api/scans';
 import { DrawnBox } from '../../components/photo/BoxOverlay';
 import { placeBox, type Rect, type Size } from '../../utils/format/photoLayout';
+import { DRAG_FROM } from '../../utils/theme/scales';
 import { boxBetween, NO_ZOOM, pinched, placeZoomed, type Zoom } from './zoom';
 
 interface Props {
@@ -30,9 +31,6 @@ interface Props {
   onBox: (box: Box) => void;
   children: ReactNode;
 }
-
-/** A finger that moves less than this is tapping. */
-const DRAG_FROM = 10;
 
 /** As a transform, so that a pinch does not decode the picture again at every size. */
 function enlarged(whole: Rect, { left, top, width, height }: Rect): object {

@@ -5,6 +5,8 @@ export const radius = { sharp: 2, sheet: 16, round: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
 export const TOUCH = 44;
+/** A finger that moves less than this is tapping. */
+export const DRAG_FROM = 10;
 /** Width over height of every product picture. */
 export const PICTURE_SHAPE = 4 / 5;
 export const MOTION_MS = 200;

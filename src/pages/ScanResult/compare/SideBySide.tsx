@@ -11,7 +11,7 @@ import { PictureTag, ProductHeart } from '../../../components/products/ProductMa
 import type { Size } from '../../../utils/format/photoLayout';
 import { useProductPicture } from '../../../utils/store/pictureHooks';
 import { onPhoto } from '../../../utils/theme/palette';
-import { MOTION_MS, space } from '../../../utils/theme/scales';
+import { DRAG_FROM, MOTION_MS, space } from '../../../utils/theme/scales';
 
 interface Props {
   uri: string | undefined;
@@ -35,7 +35,6 @@ const MARGIN = space.s;
 const GAP = space.xs;
 /** Air around the piece, as a share of its size, so that a tight box cuts off no hem. */
 const AIR = 0.06;
-const DRAG_FROM = 10;
 const SWIPE_FROM = 40;
 
 const ProductFrame = memo(function ProductFrame({
