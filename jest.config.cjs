@@ -25,6 +25,8 @@ const project = (platform) => ({
   setupFiles: ['react-native-gesture-handler/jestSetup'],
   setupFilesAfterEnv: ['<rootDir>/src/utils/testing/setUp.ts'],
   moduleNameMapper: { '\\.ttf$': '<rootDir>/src/utils/testing/font.cjs' },
+  // A global is slow to look up from inside Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'JSON', 'Math', 'Object', 'Reflect'],
   transformIgnorePatterns: [`node_modules/(?!(${ES_MODULES.join('|')})/)`],
 });
 

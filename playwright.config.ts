@@ -1,11 +1,10 @@
 import { execSync } from 'node:child_process';
-import { availableParallelism } from 'node:os';
 import { defineConfig } from '@playwright/test';
 
 export default defineConfig({
   testDir: 'e2e',
   // Each has a demo server of its own, which holds the models in memory.
-  workers: availableParallelism() < 4 ? 1 : 2,
+  workers: '50%',
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
   timeout: 120_000,

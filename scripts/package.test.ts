@@ -37,12 +37,16 @@ const sources = {
   'a git URL': async () => `git+${pathToFileURL(checkout)}`,
 };
 
+// One folder for both, since they have the same dependencies, and those are slow to install.
+const folder = join(scratch, 'project');
+await mkdir(folder);
+await writeFile(join(folder, 'package.json'), '{}');
+
 for (const [name, source] of Object.entries(sources)) {
   test(`installed from ${name}, outfit imports a shop and finds matches`, { skip: needsData }, async () => {
-    const folder = join(scratch, name);
-    await mkdir(folder);
-    await writeFile(join(folder, 'package.json'), '{}');
-    await run(folder, 'npm', 'install', await source());
+    for (const earlier of ['node_modules/outfit-shopping-finder', 'home'])
+      await rm(join(folder, earlier), { recursive: true, force: true });
+    await run(folder, 'npm', 'install', '--no-audit', await source());
 
     assert.ok(!existsSync(join(folder, 'node_modules/react-native')));
     assert.ok(existsSync(join(folder, 'node_modules/outfit-shopping-finder/dist/web/index.html')));

@@ -119,17 +119,26 @@ describe('pointing at a finished scan', { skip: needsData }, () => {
     assert.equal((await call('POST', `/items/${trousers.id}/undo`)).body.matches[0].sku, `like-${index}`);
   });
 
-  test("a shopper's many taps do not hold up another's", async () => {
+  test("a shopper's many taps do not hold up another's", async (t) => {
     const [eager, other] = [await shopper(), await shopper()];
-    const answered = [];
-    const tap = (who) =>
-      who
-        .call('POST', '/items', { point: who.trousers.anchor })
-        .then(({ status }) => answered.push(status === 200 && who));
-    const many = Array.from({ length: 4 }, () => tap(eager));
-    await Promise.race(many);
-    await Promise.all([tap(other), ...many]);
-    assert.ok(answered.indexOf(other) < 3 && answered.every(Boolean));
+    const tap = async ({ call }, point) => (await call('POST', '/items', { point })).status;
+    // The eager shopper's taps get no answer from the models until the other has had one.
+    const { anchor } = eager.trousers;
+    const slowPoint = { ...anchor, y: anchor.y + 0.001 };
+    const [reached, released] = [Promise.withResolvers(), Promise.withResolvers()];
+    const { open } = vision;
+    t.mock.method(vision, 'open', (...args) => {
+      const view = open(...args);
+      async function detectAt(target) {
+        if (target.point.y === slowPoint.y) await (reached.resolve(), released.promise);
+        return view.detectAt(target);
+      }
+      return { ...view, detectAt };
+    });
+    const many = Array.from({ length: 6 }, () => tap(eager, slowPoint));
+    await reached.promise;
+    assert.equal(await tap(other, anchor).finally(released.resolve), 200);
+    assert.deepEqual(await Promise.all(many), Array(6).fill(200));
   });
 
   test("a change to a scan whose recipe is gone moves all of its items to today's", async () => {
