@@ -94,7 +94,7 @@ export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget)
 
   return (budget) => {
     const items: Item[] = [];
-    const pieces = priced.map(({ item, held, prices }) => {
+    const lookItems = priced.map(({ item, held, prices }) => {
       const { id: itemId, category, pick: fixed } = item;
       const band = budgetForItem(itemId, budget, original);
       const candidates = held.filter((match) => withinBudget(match.displayPrice, band));
@@ -104,7 +104,7 @@ export function previewScan(found: Found, terms: PreviewTerms): (budget: Budget)
       items.push({ ...item, matches: bestCards(candidates, style), nearestPrice });
       return { itemId, category, candidates, fixed, skipped: skips.includes(itemId), nearestPrice };
     });
-    const plan = planLooks(pieces, currency);
+    const plan = planLooks(lookItems, currency);
     return { items, original, lookAt: (limit) => ({ ...plan(limit), lost }) };
   };
 }

@@ -1,3 +1,4 @@
+import { createRequire } from 'node:module';
 import { fileURLToPath } from 'node:url';
 import babel from '@babel/core';
 import react from '@vitejs/plugin-react';
@@ -5,17 +6,17 @@ import { defineConfig, type Plugin } from 'vite';
 
 const here = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
 
-/** Without this transform Reanimated's animations freeze, with no error. */
-const worklets: Plugin = {
-  name: 'worklets',
+/** The phone's Babel plugins. Without them Reanimated's animations freeze, with no error. */
+const phonePlugins: Plugin = {
+  name: 'phone-plugins',
   enforce: 'pre',
   async transform(source, id) {
-    if (id.includes('node_modules') || !source.includes('react-native-reanimated')) return null;
+    if (!id.startsWith(here('../src/')) || !/\.tsx?$/.test(id)) return null;
     const result = await babel.transformAsync(source, {
       filename: id,
       configFile: false,
-      parserOpts: { plugins: ['jsx', 'typescript'] },
-      plugins: ['react-native-worklets/plugin'],
+      parserOpts: { plugins: id.endsWith('x') ? ['jsx', 'typescript'] : ['typescript'] },
+      plugins: createRequire(import.meta.url)('../babel.config.cjs').plugins,
     });
     return result?.code;
   },
@@ -30,7 +31,7 @@ const paperPressable: Plugin = {
 
 export default defineConfig(({ mode }) => ({
   root: here('.'),
-  plugins: [worklets, paperPressable, react()],
+  plugins: [phonePlugins, paperPressable, react()],
   define: { __DEV__: JSON.stringify(mode !== 'production'), global: 'globalThis' },
   resolve: {
     extensions: ['.web.tsx', '.web.ts', '.web.js', '.tsx', '.ts', '.mjs', '.js', '.json'],

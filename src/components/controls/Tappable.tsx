@@ -7,6 +7,7 @@ import {
   type ViewProps,
 } from 'react-native';
 import { useSingleTap } from './TapGuard';
+import { useStableHandler } from './useStableHandler';
 
 type Props = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 
@@ -17,13 +18,13 @@ type Props = Omit<PressableProps, 'style'> & Pick<ViewProps, 'style'>;
 export function Tappable({ style, onPress, ...props }: Props): ReactElement {
   const singleTap = useSingleTap();
   const working = useRef(false);
-  function press(event: GestureResponderEvent): void {
+  const press = useStableHandler((event: GestureResponderEvent) => {
     if (working.current) return;
     const work: unknown = onPress?.(event);
     if (!(work instanceof Promise)) return;
     working.current = true;
     void work.finally(() => (working.current = false));
-  }
+  });
   return (
     <Pressable
       role="button"

@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Keyboard } from 'react-native';
+import { DeviceEventEmitter, Keyboard, Platform } from 'react-native';
 import { happen, openApp, tap } from '../../pages/testing/openApp';
 
 const keyboard = (event: string) =>
@@ -23,4 +23,13 @@ test('a dialog puts the keyboard away', async () => {
   await keyboard('keyboardDidShow');
   await tap('Delete account');
   expect(dismiss).toHaveBeenCalled();
+});
+
+test("Android's Back button, or a screen reader's escape gesture, closes a sheet and leaves the page", async () => {
+  await openApp({ status: 'none', onboarded: false });
+  await tap(/^Currency/);
+  if (Platform.OS === 'android') await happen(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  else await fireEvent(screen.getByTestId('keyboard-clearance'), 'accessibilityEscape');
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  expect(screen.getByText('How do you shop?')).toBeOnTheScreen();
 });

@@ -1,6 +1,13 @@
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Modal } from 'react-native-paper';
+import {
+  BackHandler,
+  Platform,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MOTION_MS, radius, space, TOUCH } from '../../utils/theme/scales';
@@ -11,6 +18,7 @@ import { MessageDialog } from './MessageDialog';
 import { useNoticesAbove } from '../feedback/Notices';
 import { useCovered } from './Overlay';
 import { useSingleTap } from '../controls/TapGuard';
+import { useStableHandler } from '../controls/useStableHandler';
 import { Type } from '../layout/Type';
 
 interface Props {
@@ -40,11 +48,11 @@ export function Sheet({
   const singleTap = useSingleTap();
   const { top, bottom } = useSafeAreaInsets();
   const [asking, setAsking] = useState(false);
-  function close(): void {
+  const close = useStableHandler(() => {
     if (busy) return;
     if (unsaved) setAsking(true);
     else onClose();
-  }
+  });
 
   const offset = useSharedValue<number>(space.huge);
   useEffect(() => offset.set(withTiming(0, { duration: MOTION_MS })), [offset]);
@@ -57,17 +65,22 @@ export function Sheet({
   const room = useWindowDimensions().height - top - height;
   useNoticesAbove(room >= NOTICE_HEIGHT ? height - bottom : footerHeight + space.m, !covered);
 
+  useEffect(() => {
+    if (covered || Platform.OS !== 'android') return;
+    const listener = BackHandler.addEventListener('hardwareBackPress', () => (close(), true));
+    return () => listener.remove();
+  }, [close, covered]);
+
   if (covered) return null;
   return (
-    <Modal
-      visible
-      dismissable={!busy}
-      onDismiss={close}
+    <View
+      accessibilityViewIsModal
+      accessibilityLiveRegion="polite"
+      onAccessibilityEscape={close}
       style={styles.screen}
-      contentContainerStyle={styles.surface}
     >
       <KeyboardClearance>
-        {/* The surface covers Paper's backdrop, so this takes the taps beside the sheet. */}
+        {/* It takes the taps beside the sheet. */}
         <Pressable
           aria-hidden
           accessible={false}
@@ -110,16 +123,13 @@ export function Sheet({
           onClose={() => setAsking(false)}
         />
       )}
-    </Modal>
+    </View>
   );
 }
 
 const useStyles = themedStyles((colours) =>
   StyleSheet.create({
-    // Paper keeps its modal inside the safe area, but a sheet reaches the bottom edge.
-    screen: { marginTop: 0, marginBottom: 0 },
-    // On iOS Paper splits its surface in two, and only a height makes the inner half fill the outer.
-    surface: { height: '100%' },
+    screen: { position: 'absolute', inset: 0, backgroundColor: colours.scrim },
     sheet: {
       flexShrink: 1,
       borderTopLeftRadius: radius.sheet,

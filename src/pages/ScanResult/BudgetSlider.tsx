@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import sortedIndex from 'lodash/sortedIndex';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Budget } from '../../../core/budget';
 import { budgetStops, sliderScale } from '../../utils/format/budgetStops';
@@ -26,7 +26,7 @@ export function BudgetSlider({ label, amount, saved, onChange }: Props): ReactEl
   const [highest, setHighest] = useState(amount);
   const { max, step } = sliderScale(saved, highest, rates);
   if (amount > max) setHighest(amount);
-  const stops = useMemo(() => budgetStops({ max, step }), [max, step]);
+  const stops = budgetStops({ max, step });
   // Counted from 1: the slider takes a value of 0 for no value, and would not move there.
   const position = sortedIndex(stops, amount) + 1;
   const moveTo = (next: number) => {

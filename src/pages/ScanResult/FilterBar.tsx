@@ -1,11 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { memo, useCallback, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { priceOfLook } from '../../../core/look';
 import { useNoticesAbove } from '../../components/feedback/Notices';
 import { Overlay } from '../../components/overlays/Overlay';
 import { Tappable } from '../../components/controls/Tappable';
+import { useStableHandler } from '../../components/controls/useStableHandler';
 import { Type } from '../../components/layout/Type';
 import { roundUp } from '../../utils/format/budgetStops';
 import { formatLookPrice } from '../../utils/format/look';
@@ -30,12 +31,7 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   const whole = limit !== null;
   // The first total takes in the look as it stands, so that the switch alone leaves nothing out.
   const firstTotal = result.lastTotal ?? roundUp(look.total || saved.max);
-  const latest = useRef({ firstTotal, setLimit });
-  useEffect(() => void (latest.current = { firstTotal, setLimit }));
-  const switchMode = useCallback(
-    (toWhole: boolean) => latest.current.setLimit(toWhole ? latest.current.firstTotal : null),
-    [],
-  );
+  const switchMode = useStableHandler((toWhole: boolean) => setLimit(toWhole ? firstTotal : null));
 
   return (
     <View
@@ -70,8 +66,7 @@ export function FilterBar({ result }: { result: ScanResult }): ReactElement {
   );
 }
 
-/** Drawn apart, so that the slider's moves pass it by. */
-const ModeSwitch = memo(function ModeSwitch({
+function ModeSwitch({
   whole,
   onChange,
 }: {
@@ -105,7 +100,7 @@ const ModeSwitch = memo(function ModeSwitch({
       {mode('Whole look', whole)}
     </View>
   );
-});
+}
 
 function TotalRow({ limit, result }: { limit: number; result: ScanResult }): ReactElement {
   const styles = useStyles();

@@ -32,22 +32,6 @@ interface Props {
 
 const CROP = { width: 40, height: 50 };
 
-/** Drawn apart, since a move of the total changes the price in most headers. */
-const Crop = memo(function Crop({
-  number,
-  box,
-  uri,
-  photo,
-  open,
-}: Pick<ResultItem, 'number' | 'box'> & Pick<Props, 'uri' | 'photo' | 'open'>): ReactElement {
-  return (
-    <>
-      <NumberBadge number={number} chosen={open} />
-      <CroppedPhoto uri={uri} photo={photo} frame={CROP} focus={box} />
-    </>
-  );
-});
-
 /** A header shows none of the matches, so most moves of the slider leave it alone. */
 const shown = ({ item, ...rest }: Props) => ({ ...rest, ...item, matches: null, options: null });
 
@@ -70,7 +54,8 @@ export const ItemHeader = memo(
           onPress={() => onToggle(item.id)}
           style={styles.header}
         >
-          <Crop number={item.number} box={item.box} uri={uri} photo={photo} open={open} />
+          <NumberBadge number={item.number} chosen={open} />
+          <CroppedPhoto uri={uri} photo={photo} frame={CROP} focus={item.box} />
           <View style={styles.words}>
             <Type variant="strong" numberOfLines={open ? undefined : 2}>
               {name}

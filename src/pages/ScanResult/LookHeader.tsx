@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import clamp from 'lodash/clamp';
-import { useCallback, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CARD_SHARE } from '../../components/products/ProductCard';
 import { Tappable } from '../../components/controls/Tappable';
@@ -43,7 +43,7 @@ export function LookHeader({ uri, photo, result, viewport, openId, onOpen }: Pro
   const { scanId, items, people, original } = result;
   const compact = useCompact();
   const navigation = useNavigation();
-  const openPhoto = useCallback(() => navigation.navigate('Photo', { scanId }), [navigation, scanId]);
+  const openPhoto = () => navigation.navigate('Photo', { scanId });
   const others = othersIn(people);
   const column = viewport.width - 2 * space.gutter;
   const width = Math.min(column * (original ? PHOTO_SHARE_BESIDE_ORIGINAL : PHOTO_SHARE), WIDEST_PHOTO);

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/controls/Action';
 import { useCollectSheet } from '../../components/collections/useCollectSheet';
@@ -38,35 +38,7 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   );
   const [editingId, setEditingId] = useState<string>();
   const editing = items.find(({ id }) => id === editingId);
-  const openPhoto = useCallback(
-    (reboxId?: string) => navigation.navigate('Photo', { scanId, reboxId }),
-    [navigation, scanId],
-  );
-
-  const aboutOriginal = isAboutOriginal(result);
-
-  // The page renders on every move of the slider.
-  const topBar = useMemo(
-    () => (
-      <TopBar title={aboutOriginal ? 'Find it for less' : 'Shop the look'}>
-        <IconAction
-          icon="bookmark-plus-outline"
-          label="Add scan to a collection"
-          onPress={() => collect({ scanId })}
-        />
-      </TopBar>
-    ),
-    [aboutOriginal, collect, scanId],
-  );
-  const foot = useMemo(
-    () => (
-      <View style={styles.foot}>
-        <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
-        <SmallPrint />
-      </View>
-    ),
-    [openPhoto],
-  );
+  const openPhoto = (reboxId?: string) => navigation.navigate('Photo', { scanId, reboxId });
 
   if (scan?.status === 'done' && scan.itemCount === 0) return <NoOutfit scan={scan} />;
   if (!scan?.photo || items.length === 0) {
@@ -87,7 +59,13 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
   const { photo } = scan;
   return (
     <Page>
-      {topBar}
+      <TopBar title={isAboutOriginal(result) ? 'Find it for less' : 'Shop the look'}>
+        <IconAction
+          icon="bookmark-plus-outline"
+          label="Add scan to a collection"
+          onPress={() => collect({ scanId })}
+        />
+      </TopBar>
       <ScrollView {...scroller} {...result.touch} contentContainerStyle={styles.content}>
         <LookHeader
           uri={uri}
@@ -128,7 +106,10 @@ export function ScanResultPage({ route, navigation }: PageProps<'ScanResult'>): 
             </View>
           );
         })}
-        {foot}
+        <View style={styles.foot}>
+          <Action kind="outline" icon="gesture-tap" label="Missed something?" onPress={() => openPhoto()} />
+          <SmallPrint />
+        </View>
       </ScrollView>
       <FilterBar result={result} />
       {sheet}

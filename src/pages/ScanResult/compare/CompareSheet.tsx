@@ -7,6 +7,7 @@ import { Note } from '../../../components/feedback/Note';
 import { useNotice } from '../../../components/feedback/Notices';
 import { Sheet } from '../../../components/overlays/Sheet';
 import { TextLink } from '../../../components/controls/TextLink';
+import { useStableHandler } from '../../../components/controls/useStableHandler';
 import { useOpenProduct } from '../../../components/products/useOpenProduct';
 import { formatPrice } from '../../../utils/format/money';
 import { useAppDispatch, useAppSelector, useTask } from '../../../utils/store/hooks';
@@ -108,21 +109,19 @@ export function CompareSheet({ item, result, first, onClose }: Props): ReactElem
     }
   }
 
+  // So that a step leaves the actions as they are.
+  const actions = {
+    onShop: useStableHandler(() => open({ ...product, available })),
+    onPick: useStableHandler(() => choose(fixed ? 'best' : product)),
+    onMore: useStableHandler(findMore),
+    onDismiss: useStableHandler(dismiss),
+  };
+
   return (
     <Sheet
       title={item.name}
       onClose={onClose}
-      footer={
-        <CompareActions
-          available={available}
-          fixed={fixed}
-          searching={search.busy}
-          onShop={() => open({ ...product, available })}
-          onPick={() => choose(fixed ? 'best' : product)}
-          onMore={findMore}
-          onDismiss={dismiss}
-        />
-      }
+      footer={<CompareActions available={available} fixed={fixed} searching={search.busy} {...actions} />}
     >
       {/* The sheet grows upwards, so a note at its top moves nothing under the finger. */}
       {outcome ? (

@@ -1,5 +1,5 @@
 import clamp from 'lodash/clamp';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -37,7 +37,7 @@ const GAP = space.xs;
 const AIR = 0.06;
 const SWIPE_FROM = 40;
 
-const ProductFrame = memo(function ProductFrame({
+function ProductFrame({
   product,
   left,
   width,
@@ -51,7 +51,7 @@ const ProductFrame = memo(function ProductFrame({
       style={[styles.product, { left, width, height, aspectRatio: width / height }]}
     />
   );
-});
+}
 
 /** The piece from the photo beside the whole of a product, at one size. A swipe on either steps to the next. */
 export function SideBySide({ uri, photo, box, products, position, inLook, onStep }: Props): ReactElement {
@@ -93,10 +93,12 @@ export function SideBySide({ uri, photo, box, products, position, inLook, onStep
         <View testID="compared-product" style={[styles.window, frame]}>
           <Animated.View style={[styles.passive, dragged]}>
             {/* Its neighbours wait on either side, already loaded. */}
-            {[-1, 0, 1].map((by) => {
-              const each = products[position + by];
-              return each && <ProductFrame key={each.id} product={each} left={by * width} {...frame} />;
-            })}
+            <View style={{ left: -position * width }}>
+              {[position - 1, position, position + 1].map((place) => {
+                const each = products[place];
+                return each && <ProductFrame key={each.id} product={each} left={place * width} {...frame} />;
+              })}
+            </View>
           </Animated.View>
           {inLook && <PictureTag label="In your look" chosen />}
           <View style={styles.heart}>
