@@ -6,6 +6,8 @@ export default defineConfig({
   // Each has a demo server of its own, which holds the models in memory.
   workers: '50%',
   forbidOnly: Boolean(process.env.CI),
+  // The other checks share the cores there. A test that passes only at its second try is reported as flaky.
+  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: { timeout: 10_000 },
@@ -16,8 +18,13 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: process.env.CHROMIUM ?? execSync('command -v chromium', { encoding: 'utf8' }).trim(),
-      // No test can reach beyond this machine.
-      args: ['--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1'],
+      args: [
+        // No test can reach beyond this machine.
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1',
+        // The first two would start renderers for each window's address bar. This replaces Playwright's own list, of
+        // which the tests need the other two.
+        '--disable-features=WebUIOmniboxPopup,WebUIOmniboxAimPopup,PaintHolding,DestroyProfileOnBrowserClose',
+      ],
     },
   },
 });

@@ -15,7 +15,8 @@ for (const phone of PHONES) {
     for (const [name, tour] of Object.entries(TOURS)) {
       test(`${name}: no serious fault on any screen`, async ({ shopper, page, postSite }) => {
         const see = async (screen: string) => {
-          await page.screenshot({ path: test.info().outputPath(`${screen}.png`) });
+          // For a developer to look at.
+          if (!process.env.CI) await page.screenshot({ path: test.info().outputPath(`${screen}.png`) });
           expect.soft(await accessibilityFaults(page), screen).toEqual([]);
         };
         await tour(shopper, see, postSite.url);
