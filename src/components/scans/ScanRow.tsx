@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DisplayPrice } from '../../../core/money';
 import { priceIn } from '../../../core/preview';
+import { useNow } from '../../utils/device/useNow';
 import { formatMoment } from '../../utils/format/dates';
 import { countOf, siteOf, SOURCE_LABELS } from '../../utils/format/labels';
 import { formatLookPrice } from '../../utils/format/look';
@@ -40,6 +41,7 @@ function LookPrice({ price }: { price: DisplayPrice }): ReactElement {
 
 export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElement }): ReactElement {
   const navigation = useNavigation();
+  const now = useNow();
   const source = siteOf(scan.sourceUrl ?? '') ?? SOURCE_LABELS[scan.sourceType];
   const waitsFor = scan.status === 'pending' ? scanFailure(scan)?.message : undefined;
   const name = useAppSelector((state) => selectScanNames(state)[scan.id]);
@@ -51,7 +53,7 @@ export function ScanRow({ scan, aside }: { scan: ScanRecord; aside?: ReactElemen
       leading={<Picture uri={useScanPhoto(scan.id)} width={64} />}
       title={name ?? statusOf(scan)}
       tone={scan.status === 'failed' ? 'error' : 'ink'}
-      detail={`${formatMoment(scan.createdAt)}\n${waitsFor ?? about}`}
+      detail={`${formatMoment(scan.createdAt, now)}\n${waitsFor ?? about}`}
       trailing={price ? <LookPrice price={price} /> : !aside && <Chevron />}
       aside={aside}
       onPress={() =>

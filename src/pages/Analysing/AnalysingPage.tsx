@@ -11,6 +11,7 @@ import { BoxOverlay } from '../../components/photo/BoxOverlay';
 import { WholePhoto } from '../../components/photo/WholePhoto';
 import { TopBar } from '../../components/layout/TopBar';
 import { useScanPicker } from '../../components/scans/useScanPicker';
+import { useNow } from '../../utils/device/useNow';
 import { useAppDispatch, useTask } from '../../utils/store/hooks';
 import { canRetry, meetsDailyLimit } from '../../utils/store/scanFailure';
 import { cancelScan, retryScan } from '../../utils/store/thunks/scans';
@@ -26,6 +27,7 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
   const dispatch = useAppDispatch();
   const result = useScanResult(scanId);
   const { scan, items } = result;
+  const now = useNow();
   const retry = useTask(retryScan);
   const { pick, dialog } = useScanPicker();
 
@@ -42,7 +44,7 @@ export function AnalysingPage({ navigation, route }: PageProps<'Analysing'>): Re
 
   const stopped = scan?.status === 'failed' || scan?.status === 'cancelled';
   const waiting = scan?.status === 'pending';
-  const limited = !!scan && meetsDailyLimit(scan);
+  const limited = !!scan && meetsDailyLimit(scan, now);
   const retryable = !!scan && canRetry(scan) && !limited;
   const source = scan?.sourceType === 'camera' ? 'camera' : 'upload';
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import { Message } from '../../components/feedback/Message';
+import { useNow } from '../../utils/device/useNow';
 import { adviceFor } from '../../utils/format/failures';
 import { itemsHeading } from '../../utils/format/labels';
 import { scanFailure } from '../../utils/store/scanFailure';
 import type { ScanRecord } from '../../utils/store/types';
 
-function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: string } {
+function wordsFor(scan: ScanRecord, found: number, now: number): { title: string; detail?: string } {
   const failure = scanFailure(scan);
   if (scan.status === 'cancelled') return { title: 'Scan cancelled' };
   if (scan.status === 'pending') {
@@ -14,11 +15,11 @@ function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: st
       title: failure?.message ?? 'Pending',
       detail: waiting
         ? 'This scan starts by itself when the connection returns.'
-        : `${adviceFor(failure) ?? ''} This scan is kept, and starts by itself when it can.`.trim(),
+        : `${adviceFor(failure, now) ?? ''} This scan is kept, and starts by itself when it can.`.trim(),
     };
   }
   if (failure) {
-    const advice = adviceFor(failure);
+    const advice = adviceFor(failure, now);
     return advice
       ? { title: failure.message, detail: advice }
       : { title: 'Scan failed', detail: failure.message };
@@ -29,5 +30,5 @@ function wordsFor(scan: ScanRecord, found: number): { title: string; detail?: st
 }
 
 export function ScanProgress({ scan, found }: { scan: ScanRecord; found: number }): ReactElement {
-  return <Message {...wordsFor(scan, found)} />;
+  return <Message {...wordsFor(scan, found, useNow())} />;
 }

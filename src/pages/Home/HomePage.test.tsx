@@ -17,6 +17,16 @@ test('lists recent scans with their status, and opens a finished one', async () 
   expect(screen.getByText('Navy shirt')).toBeOnTheScreen();
 });
 
+test('a scan from today is from yesterday when the app comes back after midnight', async () => {
+  const { account, outfit } = storeSession({ status: 'trial' });
+  account.addScan({}, outfit);
+  await openApp();
+  expect(screen.getByText(/^Today, /)).toBeOnTheScreen();
+  jest.setSystemTime(new Date().setHours(24, 1));
+  await happen(phone.foreground);
+  expect(screen.getByText(/^Yesterday, /)).toBeOnTheScreen();
+});
+
 test('a list that fails to load can be tried again', async () => {
   const mend = storeSession({ status: 'trial' }).fail('GET /scans', 'internal');
   await openApp();

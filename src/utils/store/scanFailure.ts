@@ -16,5 +16,5 @@ export function canRetry(scan: ScanRecord): boolean {
 }
 
 /** The server has refused this scan until a time that is still to come, and would refuse any other. */
-export const meetsDailyLimit = ({ resetAt }: ScanRecord): boolean =>
-  resetAt !== undefined && Date.parse(resetAt) > Date.now();
+export const meetsDailyLimit = ({ resetAt }: ScanRecord, now: number): boolean =>
+  resetAt !== undefined && Date.parse(resetAt) > now;

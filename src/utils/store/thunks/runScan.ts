@@ -118,7 +118,7 @@ function reasonToWait({ app, account }: RootState, scan: ScanRecord): string | n
   if (!app.online) return 'offline';
   if (!grantsAccess(account.entitlement)) return 'subscription_required';
   if (!account.profile?.consent) return 'consent_required';
-  return meetsDailyLimit(scan) ? 'daily_limit' : null;
+  return meetsDailyLimit(scan, Date.now()) ? 'daily_limit' : null;
 }
 
 /** Takes up the scans that a restart interrupted, and those that have nothing left to wait for. */

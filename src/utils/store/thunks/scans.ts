@@ -29,7 +29,9 @@ export const findObstacle = (): Thunk<Promise<Failure | null>> => async (dispatc
     dispatch(prompted('consent'));
     return failureOf('consent_required');
   }
-  const resetAt = selectRecentScans(getState()).find((scan) => !scan.sent && meetsDailyLimit(scan))?.resetAt;
+  const resetAt = selectRecentScans(getState()).find(
+    (scan) => !scan.sent && meetsDailyLimit(scan, Date.now()),
+  )?.resetAt;
   return resetAt ? { ...failureOf('daily_limit'), resetAt } : null;
 };
 

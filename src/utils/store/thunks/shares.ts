@@ -48,7 +48,7 @@ const startOrQueue =
     if (obstacle?.code === 'offline')
       dispatch(noticed("You're offline. This scan will start when you're back online."));
     if (obstacle?.resetAt)
-      dispatch(noticed(`${obstacle.message}, so this scan waits. ${adviceFor(obstacle)}`));
+      dispatch(noticed(`${obstacle.message}, so this scan waits. ${adviceFor(obstacle, Date.now())}`));
     return { scanId, queued: obstacle !== null };
   };
 
