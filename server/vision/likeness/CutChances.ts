@@ -38,8 +38,8 @@ const [KNEE, ANKLE] = [0.7, 0.87];
 const NEAR_KNEE = { from: 0.64, doubtful: 0.68, to: 0.76 };
 /** In Lab. Folds and shade spread a plain cloth's pixels less than `usual`. A `bold` pattern shows from afar, and a `faint` one hardly. */
 const SPREAD = { usual: 16, least: 2, bold: 20, faint: 12 };
-/** From this chance on, a value is stated. */
-const SURE = 0.9;
+/** From this chance on, a value is stated. Pleats and folds pass for a pattern, so the picture alone must be surer of one. */
+const SURE = { usual: 0.9, seenPattern: 0.95 };
 /** Up to this chance, a value is not held against a product. */
 const UNLIKELY = 1 / 3;
 /** A midi for a maxi, or checks for stripes, is less of a miss than a mini for either, or plain cloth. */
@@ -97,10 +97,13 @@ export class CutChances {
   readonly #garment: Garment;
   /** An aspect that is hidden, or that the garment has not, is left out. */
   readonly #chances: Partial<Record<Aspect, Float32Array>>;
+  /** The aspects that someone has spoken of. */
+  readonly #told: Aspect[];
 
-  constructor(garment: Garment, chances: Partial<Record<Aspect, Float32Array>>) {
+  constructor(garment: Garment, chances: Partial<Record<Aspect, Float32Array>>, told: Aspect[] = []) {
     this.#garment = garment;
     this.#chances = chances;
+    this.#told = told;
   }
 
   static read(
@@ -126,14 +129,19 @@ export class CutChances {
     const seen = this.#chances[aspect];
     const told = Float32Array.from(valuesOf(aspect), (value) => Number(value === stated));
     const mixed = seen?.map((chance, index) => trust * told[index]! + (1 - trust) * chance) ?? told;
-    return new CutChances(this.#garment, { ...this.#chances, [aspect]: stated && mixed });
+    return new CutChances(this.#garment, { ...this.#chances, [aspect]: stated && mixed }, [
+      ...this.#told,
+      aspect,
+    ]);
   }
 
   sure(): Cut {
+    const least = (aspect: Aspect): number =>
+      aspect === 'pattern' && !this.#told.includes(aspect) ? SURE.seenPattern : SURE.usual;
     return Object.fromEntries(
       aspectsOf(this.#garment).flatMap((aspect) =>
         valuesOf(aspect)
-          .filter((_, index) => (this.#chances[aspect]?.[index] ?? 0) >= SURE)
+          .filter((_, index) => (this.#chances[aspect]?.[index] ?? 0) >= least(aspect))
           .map((value) => [aspect, value]),
       ),
     );

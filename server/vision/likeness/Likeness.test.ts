@@ -125,3 +125,13 @@ test("a product's vector has unit length, whatever is seen and stated", () => {
     Math.abs(Math.hypot(...likeness.product(seenAs(phrase), { ...product, kind: null }).vector) - 1) < 1e-4;
   fc.assert(fc.property(fc.constantFrom('mini', 'plain', 'striped'), facts, isUnit), { seed: 3 });
 });
+
+test('the picture alone must be surer of a pattern than of a length, and a word settles it', () => {
+  const likely = (aspect) => Float32Array.from(CUTS[aspect], (_, index) => [0.08, 0.92][index] ?? 0);
+  const seen = new CutChances(
+    { ...skirt, spread: 30 },
+    { length: likely('length'), pattern: likely('pattern') },
+  );
+  assert.deepEqual(seen.sure(), { length: 'midi' });
+  assert.deepEqual(seen.given('pattern', 'striped', 0.1).sure(), { length: 'midi', pattern: 'striped' });
+});
