@@ -14,6 +14,8 @@ export type Progress = Extract<MoreShops, 'searching' | 'unreachable'> | 'answer
 
 export type ClaimedRequest = Pick<Selectable<OutsideRequestTable>, 'key' | 'reply'> & {
   request: OutsideRequest;
+  /** It is for the item that a shopper has open. */
+  isOpen: boolean;
 };
 
 /** Wakes the workers. */
@@ -127,13 +129,15 @@ export async function makeRequests(
 }
 
 /** Takes the first request that no process has in hand. */
-export function claimRequest({ db, now }: Queueing): Promise<ClaimedRequest | undefined> {
+export function claimRequest({ db, now }: Queueing, onlyOpen = false): Promise<ClaimedRequest | undefined> {
+  const isOpen = sql<boolean>`due_at < asked_at + ${OPEN_ITEM_LEAD_MS} * interval '1 millisecond'`;
   const first = db
     .selectFrom('outsideRequest')
     .select('key')
     .where('askedAt', '>', later(now(), -DEADLINE_MS))
     .where('state', '=', 'waiting')
     .where(sql<boolean>`coalesce(claimed_until <= ${now()}, true)`)
+    .$if(onlyOpen, (requests) => requests.where(isOpen))
     .orderBy('dueAt')
     .limit(1)
     .forUpdate()
@@ -142,7 +146,7 @@ export function claimRequest({ db, now }: Queueing): Promise<ClaimedRequest | un
     .updateTable('outsideRequest')
     .set({ claimedUntil: later(now(), CLAIM_MS) })
     .where('key', '=', first)
-    .returning(['key', 'request', 'reply'])
+    .returning(['key', 'request', 'reply', isOpen.as('isOpen')])
     .$castTo<ClaimedRequest>()
     .executeTakeFirst();
 }

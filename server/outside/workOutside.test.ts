@@ -5,7 +5,7 @@ import { at } from '../catalogue/search/testing/searchTerms.ts';
 import { productWith, stockProducts } from '../catalogue/search/testing/stockProducts.ts';
 import { eventually } from '../scans/testing/scanning.ts';
 import { loopbackServer } from '../testing/loopbackServer.ts';
-import { CLAIM_MS } from './requests.ts';
+import { CLAIM_MS, claimRequest, makeRequests } from './requests.ts';
 import { openTestOutside } from './testing/openTestOutside.ts';
 import { workOutside } from './workOutside.ts';
 
@@ -144,4 +144,18 @@ test('two workers that are woken by the same question search once, and fetch and
   await Promise.all(workers.map((finished) => finished()));
   assert.deepEqual(outcome((await scans[1].read()).items[0]), [['a', 'b'], undefined]);
   assert.deepEqual([service.searches.length, pictureRequests.length, embedded.length], [1, 2, 2]);
+});
+
+test("during an open item's head start, a worker takes only what someone has open", async () => {
+  await stopWorkers();
+  const { services } = api;
+  const [open, other, openedLater] = [1, 2, 3].map(() => ({ productId: crypto.randomUUID() }));
+  const asked = [open, other, openedLater].map((request) => ({ request, isOpen: request === open }));
+  await makeRequests(services, null, asked);
+  assert.partialDeepStrictEqual(await claimRequest(services), { request: open, isOpen: true });
+  assert.equal(await claimRequest(services, true), undefined);
+
+  await makeRequests(services, null, [{ request: openedLater, isOpen: true }]);
+  assert.partialDeepStrictEqual(await claimRequest(services, true), { request: openedLater, isOpen: true });
+  assert.partialDeepStrictEqual(await claimRequest(services), { request: other, isOpen: false });
 });
