@@ -14,8 +14,6 @@ export type Progress = Extract<MoreShops, 'searching' | 'unreachable'> | 'answer
 
 export type ClaimedRequest = Pick<Selectable<OutsideRequestTable>, 'key' | 'reply'> & {
   request: OutsideRequest;
-  /** It is for the item that a shopper has open. */
-  isOpen: boolean;
 };
 
 /** Wakes the workers. */
@@ -26,6 +24,8 @@ export const DEADLINE_MS = 180_000;
 export const CLAIM_MS = 30_000;
 /** Everyone's open item comes before the other items that were asked for in this long. */
 const OPEN_ITEM_LEAD_MS = 60_000;
+/** The other items wait this long, since their pictures would take the cores from the open item's first matches. */
+export const HEAD_START_MS = 1000;
 
 export const keyOf = (request: OutsideRequest): string => hash('sha256', JSON.stringify(request));
 
@@ -129,15 +129,14 @@ export async function makeRequests(
 }
 
 /** Takes the first request that no process has in hand. */
-export function claimRequest({ db, now }: Queueing, onlyOpen = false): Promise<ClaimedRequest | undefined> {
-  const isOpen = sql<boolean>`due_at < asked_at + ${OPEN_ITEM_LEAD_MS} * interval '1 millisecond'`;
+export function claimRequest({ db, now }: Queueing): Promise<ClaimedRequest | undefined> {
   const first = db
     .selectFrom('outsideRequest')
     .select('key')
     .where('askedAt', '>', later(now(), -DEADLINE_MS))
     .where('state', '=', 'waiting')
     .where(sql<boolean>`coalesce(claimed_until <= ${now()}, true)`)
-    .$if(onlyOpen, (requests) => requests.where(isOpen))
+    .where('dueAt', '<=', later(now(), OPEN_ITEM_LEAD_MS - HEAD_START_MS))
     .orderBy('dueAt')
     .limit(1)
     .forUpdate()
@@ -146,7 +145,7 @@ export function claimRequest({ db, now }: Queueing, onlyOpen = false): Promise<C
     .updateTable('outsideRequest')
     .set({ claimedUntil: later(now(), CLAIM_MS) })
     .where('key', '=', first)
-    .returning(['key', 'request', 'reply', isOpen.as('isOpen')])
+    .returning(['key', 'request', 'reply'])
     .$castTo<ClaimedRequest>()
     .executeTakeFirst();
 }

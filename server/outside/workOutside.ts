@@ -30,8 +30,6 @@ export interface OutsideRun {
 
 /** A process starts one request in this long, which keeps it within the service's ten calls a second. */
 const PACE_MS = 100;
-/** After an open item's request, others wait this long. Their pictures would take the cores from its first matches. */
-const HEAD_START_MS = 1000;
 const REQUESTS_AT_ONCE = 8;
 const DOWNLOADS = 6;
 /** For all the pictures of one search. */
@@ -117,14 +115,10 @@ export async function workWhile(run: OutsideRun, isNeeded: () => Promise<boolean
   };
   const embedding = embedDue(working, { isOutside: true, isFinished: async () => false }).catch(fail);
   const inHand = new Set<Promise<void>>();
-  let headStartEnd = 0;
   try {
     do {
-      const claimed =
-        inHand.size < REQUESTS_AT_ONCE &&
-        (await claimRequest(run.services, performance.now() < headStartEnd));
+      const claimed = inHand.size < REQUESTS_AT_ONCE && (await claimRequest(run.services));
       if (claimed) {
-        if (claimed.isOpen) headStartEnd = performance.now() + HEAD_START_MS;
         const work: Promise<void> = answer(working, claimed)
           .catch(fail)
           .finally(() => inHand.delete(work));
