@@ -9,7 +9,7 @@ const PHONES = [
 
 for (const phone of PHONES) {
   test.describe(`${phone.colorScheme}, ${phone.viewport.width} px`, () => {
-    // Without motion, no screen is judged halfway through a fade.
+    // Without motion, no screen is judged halfway through a transition.
     test.use({ ...phone, contextOptions: { reducedMotion: 'reduce' } });
 
     for (const [name, tour] of Object.entries(TOURS)) {

@@ -39,7 +39,13 @@ const layoutFaults = (page: Page): Promise<string[]> =>
     });
   });
 
-export const accessibilityFaults = async (page: Page): Promise<string[]> => [
-  ...(await axeFaults(page)),
-  ...(await layoutFaults(page)),
-];
+/** Longer than any fade, and far shorter than a notice stays. */
+const FADE_MS = 600;
+
+export async function accessibilityFaults(page: Page): Promise<string[]> {
+  const look = async (): Promise<string[]> => [...(await axeFaults(page)), ...(await layoutFaults(page))];
+  if ((await look()).length === 0) return [];
+  // A notice that is still fading in lacks contrast.
+  await page.waitForTimeout(FADE_MS);
+  return look();
+}
